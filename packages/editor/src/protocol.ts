@@ -1,0 +1,149 @@
+import type {Block, NoteFormat, TextBlockType} from '@inkleaf/model/blocks';
+import type {BlockOp} from '@inkleaf/model/ops';
+import type {TextSelection} from '@inkleaf/model/protocol';
+import type {MarkName} from '@inkleaf/model/richText';
+
+export interface EditorTheme {
+  colorScheme: 'light' | 'dark';
+  fontScale: number;
+  colors: Record<
+    | 'text'
+    | 'secondaryText'
+    | 'surface'
+    | 'insetSurface'
+    | 'border'
+    | 'primary'
+    | 'primaryTint',
+    string
+  >;
+}
+
+export type TableAction =
+  | 'addRowBefore'
+  | 'addRowAfter'
+  | 'deleteRow'
+  | 'addColumnBefore'
+  | 'addColumnAfter'
+  | 'deleteColumn'
+  | 'deleteTable';
+
+/** Toolbar commands. Each works in both formats, except `editTable`. */
+export type EditorCommand =
+  | {name: 'toggleMark'; mark: MarkName}
+  | {name: 'toggleBlockType'; blockType: TextBlockType; level?: number}
+  | {name: 'setLink'; url: string | null; text?: string}
+  | {name: 'editTable'; action: TableAction}
+  | {name: 'insertBlocks'; blocks: Block[]}
+  | {name: 'completeNoteLink'; noteId: string; title: string}
+  | {name: 'scrollToBlock'; blockId: string}
+  | {name: 'find'; query: string}
+  | {name: 'replaceMatch' | 'replaceAllMatches'; replacement: string}
+  | {
+      name:
+        | 'findNext'
+        | 'findPrevious'
+        | 'insertTable'
+        | 'insertDivider'
+        | 'indent'
+        | 'outdent'
+        | 'undo'
+        | 'redo'
+        | 'focus'
+        | 'blur';
+    };
+
+export interface RemoteCursor {
+  clientId: string;
+  displayName: string;
+  color: string;
+  selection: TextSelection;
+}
+
+/** How an image, file or component block is drawn. The editor itself fetches nothing. */
+export interface EmbedPresentation {
+  title?: string;
+  subtitle?: string;
+  badge?: {label: string; color: string};
+  /** A `data:` or `blob:` URL: the image, the first page or the diagram's SVG. */
+  imageUrl?: string;
+  imageWidth?: number;
+  imageHeight?: number;
+  /** Upload progress from 0 to 1. */
+  progress?: number;
+  warning?: string;
+  /** Buttons; pressing one emits `blockAction` with its `action`. */
+  actions?: {action: string; label: string}[];
+}
+
+/** What the host knows about a block beyond its fields. */
+export interface BlockAnnotation {
+  embed?: EmbedPresentation;
+  commentCount?: number;
+  assignee?: {displayName: string; color: string};
+  dueDate?: {label: string; isOverdue: boolean};
+}
+
+/** A pasted or dropped file. `url` is a `blob:` URL in a browser and a `data:` URL in a WebView. */
+export interface EditorFile {
+  fileName: string;
+  mime: string;
+  sizeBytes: number;
+  url: string;
+}
+
+export interface ToolbarState {
+  marks: MarkName[];
+  blockId: string | null;
+  /** In a Markdown note, the rich type that the line denotes. */
+  blockType: Block['type'] | null;
+  headingLevel: number | null;
+  linkUrl: string | null;
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+/**
+ * Messages from the host to the editor.
+ *
+ * A `patch` is a compare-and-set. `changeCount` is the number of `change` events that the host has
+ * received. The editor rejects the patch when it has emitted more, or while an IME composition is
+ * open in an affected block; it then emits `patchRequested` once it can accept one. The host
+ * therefore always knows which version the editor showed when it emitted a change. A patch whose
+ * `format` differs from the editor's switches between the rich and the Markdown editor.
+ */
+export type HostMessage =
+  | {type: 'load'; format: NoteFormat; blocks: readonly Block[]}
+  | {type: 'patch'; changeCount: number; format: NoteFormat; ops: BlockOp[]}
+  | {type: 'setReadOnly'; readOnly: boolean}
+  | {type: 'setTheme'; theme: EditorTheme}
+  | {type: 'setCursors'; cursors: RemoteCursor[]}
+  /** By block id. Blocks that are not listed keep their annotation; `null` removes it. */
+  | {
+      type: 'updateAnnotations';
+      annotations: Record<string, BlockAnnotation | null>;
+    }
+  | {type: 'command'; command: EditorCommand}
+  /** Ends an open composition and emits its `change`, then `flushed`. */
+  | {type: 'flush'; requestId: number};
+
+/** Messages from the editor to the host. */
+export type EditorEvent =
+  | {type: 'ready'}
+  /** One atomic group of ops. Also emitted during a composition, so no typed text is held back. */
+  | {type: 'change'; ops: BlockOp[]}
+  | {type: 'patchResult'; applied: boolean}
+  | {type: 'patchRequested'}
+  | {type: 'flushed'; requestId: number}
+  | {type: 'selection'; selection: TextSelection | null}
+  | {type: 'toolbarState'; state: ToolbarState}
+  | {type: 'focusChange'; focused: boolean}
+  | {type: 'openLink'; url: string}
+  /** `action` is `open` (an embed), `comments`, `editTodo`, or one of the embed's `actions`. */
+  | {type: 'blockAction'; blockId: string; action: string}
+  | {type: 'filesAdded'; files: EditorFile[]}
+  /** The text typed after `[[`; null when the cursor has left it. */
+  | {type: 'noteLinkQuery'; query: string | null}
+  /** A key pressed while a note link query is open. */
+  | {type: 'noteLinkKey'; key: 'ArrowUp' | 'ArrowDown' | 'Enter'}
+  | {type: 'findResult'; matchCount: number; matchIndex: number}
+  | {type: 'shortcut'; name: 'link' | 'find'};

@@ -1,0 +1,116 @@
+import type {Block, JsonValue, NoteFormat} from '../blocks';
+import type {
+  BlockEntry,
+  ClientOp,
+  ConflictCopy,
+  NoteState,
+  WriteStamp,
+} from '../ops';
+import {getPlainText, isRichText} from '../richText';
+import {GapBuffer} from './GapBuffer';
+import {assertValidBlock, getBlockSize} from './validation';
+
+type NoteProperties = {
+  -readonly [Name in Exclude<keyof NoteState, 'entries'>]: NoteState[Name];
+};
+
+/** The mutable working copy of a `NoteState` during one call of `applyOps`. */
+export class NoteDraft {
+  readonly properties: NoteProperties;
+  readonly conflictCopies: ConflictCopy[] = [];
+  entries: GapBuffer<BlockEntry>;
+
+  constructor({entries, ...properties}: NoteState) {
+    this.properties = properties;
+    this.entries = new GapBuffer(entries, getEntryId);
+  }
+
+  /** Inserts `entry` at the cursor. */
+  insertEntry(entry: BlockEntry): void {
+    if (!entry.deleteStamp) {
+      assertValidBlock(entry.block, this.properties.format);
+    }
+    this.entries.insertItem(entry);
+    this.updateTotals(entry, 1);
+  }
+
+  /** Removes the entry at the cursor. */
+  removeEntry(): void {
+    this.updateTotals(this.entries.removeItem(), -1);
+  }
+
+  replaceEntry(entry: BlockEntry): void {
+    this.removeEntry();
+    this.insertEntry(entry);
+  }
+
+  clearEntries(): void {
+    this.entries = new GapBuffer([], getEntryId);
+    this.properties.size = 0;
+    this.properties.blockCount = 0;
+  }
+
+  toState(): NoteState {
+    return {...this.properties, entries: this.entries.toArray()};
+  }
+
+  private updateTotals(entry: BlockEntry | undefined, sign: 1 | -1): void {
+    if (entry && !entry.deleteStamp) {
+      this.properties.size += sign * getBlockSize(entry.block);
+      this.properties.blockCount += sign;
+    }
+  }
+}
+
+function getEntryId(entry: BlockEntry): string {
+  return entry.block.id;
+}
+
+/** The op that is being applied to a draft. */
+export interface OpContext {
+  draft: NoteDraft;
+  clientOp: ClientOp;
+  stamp: WriteStamp;
+  /** The format that the op was written for. */
+  opFormat: NoteFormat;
+}
+
+/** True when the op's author had not seen the write that `stamp` identifies. */
+export function isConcurrent(
+  clientOp: ClientOp,
+  stamp: WriteStamp | undefined,
+): stamp is WriteStamp {
+  if (!stamp) {
+    return false;
+  }
+  const [version, clientId, sequence = Infinity] = stamp;
+  const isObserved = sequence <= (clientOp.observedSequences?.[clientId] ?? -1);
+  return (
+    version > clientOp.baseVersion &&
+    clientId !== clientOp.clientId &&
+    !isObserved
+  );
+}
+
+/** Saves `value`, which the write `sourceStamp` stored, unless it has no text. */
+export function saveConflictCopy(
+  {draft, stamp}: OpContext,
+  block: Pick<Partial<Block>, 'id' | 'type'>,
+  fieldName: string,
+  value: JsonValue | undefined,
+  [sourceVersion, sourceClientId]: WriteStamp,
+): void {
+  const text = getPlainText(value);
+  if (isRichText(value) && text.trim() !== '') {
+    draft.conflictCopies.push({
+      version: stamp[0],
+      blockId: block.id ?? null,
+      blockType: block.type ?? null,
+      fieldName,
+      value,
+      text,
+      sourceVersion,
+      sourceClientId,
+    });
+  }
+}

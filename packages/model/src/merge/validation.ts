@@ -1,0 +1,93 @@
+import {
+  isEmbedBlockType,
+  isTextField,
+  type Block,
+  type BlockType,
+  type NoteFormat,
+} from '../blocks';
+import {MAX_BLOCK_COUNT, MAX_BLOCK_SIZE, MAX_NOTE_SIZE} from '../limits';
+import {isRichText} from '../richText';
+
+const FIELD_NAME_PATTERN = /^[A-Za-z][\w:.-]{0,199}$/;
+
+/** An op that cannot be applied. `code` is the API's error code. */
+export class OpError extends Error {
+  constructor(
+    readonly code: 'invalid_op' | 'limit_exceeded',
+    message: string,
+  ) {
+    super(message);
+    this.name = 'OpError';
+  }
+}
+
+export function assertWithinLimit(
+  quantityName: string,
+  value: number,
+  limit: number,
+): void {
+  if (value > limit) {
+    throw new OpError(
+      'limit_exceeded',
+      `${quantityName} ${value} exceeds the limit of ${limit}`,
+    );
+  }
+}
+
+export function assertWithinNoteLimits(size: number, blockCount: number): void {
+  assertWithinLimit('note size', size, MAX_NOTE_SIZE);
+  assertWithinLimit('block count', blockCount, MAX_BLOCK_COUNT);
+}
+
+/** Returns the size of `block`. Throws `OpError` when it exceeds `MAX_BLOCK_SIZE`. */
+export function getBlockSize(block: Block): number {
+  const size = JSON.stringify(block.fields).length;
+  assertWithinLimit('block size', size, MAX_BLOCK_SIZE);
+  return size;
+}
+
+export function isBlockTypeOfFormat(
+  type: BlockType,
+  format: NoteFormat,
+): boolean {
+  return (
+    (type === 'sourceLine') === (format === 'markdown') ||
+    isEmbedBlockType(type)
+  );
+}
+
+export function assertValidBlock(
+  {id, type, fields}: Block,
+  format: NoteFormat,
+): void {
+  if (!isBlockTypeOfFormat(type, format)) {
+    throw new OpError(
+      'invalid_op',
+      `block ${id} has type ${type}, which format ${format} does not allow`,
+    );
+  }
+  for (const [fieldName, value] of Object.entries(fields)) {
+    if (!FIELD_NAME_PATTERN.test(fieldName)) {
+      throw new OpError(
+        'invalid_op',
+        `block ${id} has a field name that does not match ${FIELD_NAME_PATTERN}`,
+      );
+    }
+    if (isTextField(fieldName) && !isRichText(value)) {
+      throw new OpError(
+        'invalid_op',
+        `field ${fieldName} of block ${id} must be a string or an array of spans`,
+      );
+    }
+  }
+  const {text = ''} = fields;
+  if (
+    type === 'sourceLine' &&
+    (typeof text !== 'string' || text.includes('\n'))
+  ) {
+    throw new OpError(
+      'invalid_op',
+      `field text of sourceLine ${id} must be a string without a line feed`,
+    );
+  }
+}

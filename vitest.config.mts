@@ -1,0 +1,21 @@
+import {defineConfig} from 'vitest/config';
+
+const CORPUS_TESTS = '**/*.corpus.test.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{packages,server,src,dev,scripts,web}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', '**/*.native.test.ts', CORPUS_TESTS],
+        },
+      },
+      {extends: true, test: {name: 'corpus', include: [CORPUS_TESTS]}},
+    ],
+  },
+});
