@@ -1,0 +1,62 @@
+import type {EditorEvent, HostMessage} from '@inkleaf/editor/protocol';
+import type {
+  KeyValueStore,
+  NetworkMonitor,
+  TabCoordinator,
+  Transport,
+  Unsubscribe,
+} from '@inkleaf/sync/ports';
+import type {ComponentType, PropsWithChildren, Ref} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+/** Small secrets: the keychain on phones. */
+export interface SecureStore {
+  getSecret(name: string): Promise<string | null>;
+  setSecret(name: string, value: string): Promise<void>;
+  deleteSecret(name: string): Promise<void>;
+}
+
+export interface EditorViewHandle {
+  postMessage(message: HostMessage): void;
+}
+
+export interface EditorViewProps {
+  ref: Ref<EditorViewHandle>;
+  /** The first event is `ready`. It repeats if the system restarts the WebView's process. */
+  onEvent(event: EditorEvent): void;
+}
+
+/** Everything that differs between phones and browsers. The entry point hands it to `App`. */
+export interface PlatformServices {
+  server: {
+    defaultUrl: string;
+    /** True on phones, where the sign-in screen can change the address. */
+    isUrlEditable: boolean;
+    createTransport(
+      serverUrl: string,
+      getToken: () => string | null,
+    ): Transport;
+  };
+  /** Opens the store with this name; stores are independent of each other. */
+  openStore(storeName: string): KeyValueStore;
+  secureStore: SecureStore;
+  network: NetworkMonitor;
+  openTabCoordinator(channelName: string): TabCoordinator;
+  clipboard: {
+    copyText(text: string): Promise<void>;
+    readText(): Promise<string>;
+  };
+  /** Registers a hardware keyboard shortcut such as `Mod+k`. */
+  registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
+  /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */
+  subscribeToUpdates(listener: (applyUpdate: () => void) => void): Unsubscribe;
+  hideSplashScreen(): void;
+  /** Wraps the app in the providers that this platform's adapters need. */
+  RootProvider: ComponentType<PropsWithChildren>;
+  /** Shrinks so that its content stays above the on-screen keyboard. */
+  KeyboardAvoidingView: ComponentType<
+    PropsWithChildren<{style?: StyleProp<ViewStyle>}>
+  >;
+  /** Fills its parent and scrolls its own content. */
+  EditorView: ComponentType<EditorViewProps>;
+}
