@@ -10,9 +10,8 @@ import {getPlainText, isRichText} from '../richText';
 import {GapBuffer} from './GapBuffer';
 import {assertValidBlock, getBlockSize} from './validation';
 
-type NoteProperties = {
-  -readonly [Name in Exclude<keyof NoteState, 'entries'>]: NoteState[Name];
-};
+type Mutable<Value> = {-readonly [Name in keyof Value]: Value[Name]};
+type NoteProperties = Mutable<Omit<NoteState, 'entries'>>;
 
 /** The mutable working copy of a `NoteState` during one call of `applyOps`. */
 export class NoteDraft {
