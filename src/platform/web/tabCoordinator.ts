@@ -1,0 +1,18 @@
+import type {TabCoordinator} from '@inkleaf/sync/ports';
+
+export function openTabCoordinator(channelName: string): TabCoordinator {
+  const channel = new BroadcastChannel(`inkleaf.${channelName}`);
+  return {
+    runExclusive: async (lockName, task) =>
+      await navigator.locks.request(`${channel.name}.${lockName}`, () =>
+        task(),
+      ),
+    postMessage: message => channel.postMessage(message),
+    subscribe(listener) {
+      const handleMessage = (event: MessageEvent<string>) =>
+        listener(event.data);
+      channel.addEventListener('message', handleMessage);
+      return () => channel.removeEventListener('message', handleMessage);
+    },
+  };
+}

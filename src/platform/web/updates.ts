@@ -1,0 +1,36 @@
+import {registerSW} from 'virtual:pwa-register';
+import type {PlatformServices} from '../PlatformServices';
+
+const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Registers the service worker and returns the `subscribeToUpdates` adapter. */
+export function createUpdateSubscriber(): PlatformServices['subscribeToUpdates'] {
+  const listeners = new Set<(applyUpdate: () => void) => void>();
+  let isUpdateReady = false;
+
+  const activateWaitingWorker = registerSW({
+    onNeedRefresh() {
+      isUpdateReady = true;
+      listeners.forEach(listener => listener(applyUpdate));
+    },
+    onRegisteredSW(_scriptUrl, registration) {
+      // Browsers check only on navigation, and a tab can stay open for weeks. Offline checks reject.
+      setInterval(
+        () => registration?.update().catch(() => {}),
+        UPDATE_CHECK_INTERVAL_MS,
+      );
+    },
+  });
+
+  function applyUpdate() {
+    void activateWaitingWorker();
+  }
+
+  return listener => {
+    listeners.add(listener);
+    if (isUpdateReady) {
+      listener(applyUpdate);
+    }
+    return () => listeners.delete(listener);
+  };
+}
