@@ -1,0 +1,4 @@
+import {createWebPlatform} from '../../src/platform/web/createWebPlatform';
+import {renderApp} from '../../web/renderApp';
+
+renderApp(createWebPlatform());

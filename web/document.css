@@ -1,0 +1,30 @@
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  padding: calc(50dvh + 72px) 24px 0;
+  background: #212121 url('/icon.svg') center / 140px no-repeat;
+  color: #fff;
+  font-family: Poppins, sans-serif;
+  text-align: center;
+}
+
+* {
+  scrollbar-color: #8a8a8a80 transparent;
+  scrollbar-width: thin;
+}

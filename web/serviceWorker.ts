@@ -1,0 +1,20 @@
+/// <reference lib="webworker" />
+import {clientsClaim} from 'workbox-core';
+import {createHandlerBoundToURL, precacheAndRoute} from 'workbox-precaching';
+import {NavigationRoute, registerRoute} from 'workbox-routing';
+
+declare const self: ServiceWorkerGlobalScope;
+
+// Only the app's own files are cached. Notes are in the replica, and API requests bypass the cache.
+precacheAndRoute(self.__WB_MANIFEST);
+registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+
+// Control the first visit too, so that its lazy chunks load if the network drops.
+clientsClaim();
+
+// A new version waits until the user accepts the update.
+self.addEventListener('message', event => {
+  if (event.data?.type === 'SKIP_WAITING') {
+    void self.skipWaiting();
+  }
+});
