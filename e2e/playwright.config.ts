@@ -1,0 +1,35 @@
+import {defineConfig} from '@playwright/test';
+import {launchOptions} from './support/chromium';
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  outputDir: '../test-results',
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: {timeout: 30_000},
+  use: {
+    launchOptions,
+    actionTimeout: 30_000,
+    navigationTimeout: 60_000,
+    locale: 'en-US',
+    contextOptions: {reducedMotion: 'reduce'},
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {name: 'desktop', use: {viewport: {width: 1366, height: 800}}},
+    {
+      name: 'phone',
+      grep: /acceptance \d+|@phone/,
+      use: {
+        viewport: {width: 360, height: 740},
+        isMobile: true,
+        hasTouch: true,
+      },
+    },
+  ],
+});

@@ -1,0 +1,8 @@
+import {expect, type Page} from '@playwright/test';
+
+/** Waits until the whole app is cached, after which it reloads and opens any screen offline. */
+export async function waitForServiceWorker(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}
