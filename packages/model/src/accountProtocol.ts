@@ -46,14 +46,14 @@ export interface RequestCodeRequest {
  * `POST /auth/code/verify` confirms the address and returns `AuthResponse`. An address without an
  * account gets one. With the account's own bearer token, the response repeats that token.
  *
- * An unconfirmed account may have been registered by someone else. Without its token the call
- * answers 401 `password_required` and leaves the code valid. Repeat it with `password`, or with
- * `revokeAccess` or `newPassword`, which revoke every credential and grant that the account had.
+ * An unconfirmed account may have been registered by someone else. Without its token or its
+ * `password`, the call revokes every credential and grant that the account had.
  */
 export interface VerifyCodeRequest extends NewSessionRequest {
   code: string;
   password?: string;
-  revokeAccess?: boolean;
+  /** Answers 401 `password_required` instead of revoking, and leaves the code valid. */
+  askForPassword?: boolean;
   /** Resets a forgotten password and signs out every other device. */
   newPassword?: string;
 }
