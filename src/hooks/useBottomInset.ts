@@ -1,0 +1,14 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sizes} from '../utils/metrics';
+import {useLayout} from './useLayout';
+
+/** Returns the height that the tab bar and the home indicator cover at the bottom of this screen. */
+export function useBottomInset(): number {
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const {isDesktop} = useLayout();
+  return (
+    useSafeAreaInsets().bottom + (isInTab && !isDesktop ? sizes.tabBar : 0)
+  );
+}
