@@ -1,0 +1,53 @@
+import {createContext, useContext} from 'react';
+import {createThemedStyles} from '../core/theme';
+import type {ColorName} from '../utils/colors';
+import {radii, sizes} from '../utils/metrics';
+import {Icon, type IconName} from './Icon';
+import {Touchable, type TouchableProps} from './Touchable';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: IconName;
+  size?: number;
+  color?: ColorName;
+  /** Makes the button a toggle, tinted while true. */
+  isActive?: boolean;
+}
+
+/** The default icon colour, which the dark header overrides. */
+export const IconColorContext = createContext<ColorName>('text');
+
+export function IconButton({
+  icon,
+  size = 24,
+  color,
+  isActive,
+  style,
+  ...touchableProps
+}: IconButtonProps) {
+  const styles = useStyles();
+  const defaultColor = useContext(IconColorContext);
+  return (
+    <Touchable
+      aria-pressed={isActive}
+      accessibilityState={{selected: isActive}}
+      style={[styles.button, isActive && styles.active, style]}
+      {...touchableProps}>
+      <Icon
+        name={icon}
+        size={size}
+        color={isActive ? 'primary' : (color ?? defaultColor)}
+      />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  active: {backgroundColor: colors.tint},
+}));

@@ -1,0 +1,82 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import {createThemedStyles} from '../core/theme';
+
+export type PressHandler = (event: GestureResponderEvent) => void;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children'
+> {
+  /** The accessible name. */
+  label: string;
+  /** Called on a right click and on a long press. */
+  onContextMenu?: PressHandler;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+/** The base of every control: role, label, and the hover, pressed, focus and disabled states. */
+export function Touchable({
+  label,
+  role = 'button',
+  onContextMenu,
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  const {disabled, onPress} = pressableProps;
+
+  // React Native's types omit these handlers, which react-native-web forwards to the DOM.
+  const domHandlers: object = {
+    onContextMenu:
+      onContextMenu &&
+      ((event: GestureResponderEvent) => {
+        event.preventDefault();
+        onContextMenu(event);
+      }),
+    // react-native-web activates only the button role with Space.
+    onKeyDown(event: GestureResponderEvent & {key?: string}) {
+      if (event.key === ' ' && role !== 'button' && !disabled) {
+        event.preventDefault();
+        onPress?.(event);
+      }
+    },
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onLongPress={onContextMenu}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({pressed}) => [
+        styles.focusRing,
+        style,
+        isHovered && !disabled && styles.hovered,
+        pressed && [styles.hovered, styles.pressed],
+        disabled && styles.disabled,
+      ]}
+      {...domHandlers}
+      {...pressableProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  focusRing: {outlineColor: colors.primary},
+  // An inset shadow tints any background and follows the control's radius.
+  hovered: {boxShadow: `inset 0 0 0 200px ${colors.hover}`},
+  pressed: {opacity: 0.75},
+  disabled: {opacity: 0.45},
+}));

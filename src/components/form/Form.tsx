@@ -1,0 +1,54 @@
+import {NetworkError} from '@inkleaf/sync/errors';
+import {Formik, type FormikHelpers, type FormikValues} from 'formik';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {AnyObjectSchema} from 'yup';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {spacing} from '../../utils/metrics';
+import {Banner} from '../Banner';
+import {showErrorToast} from '../overlay/toast';
+
+interface FormProps<Values> {
+  initialValues: Values;
+  schema: AnyObjectSchema;
+  /** Receives the values as `schema` casts them. */
+  onSubmit(values: Values, helpers: FormikHelpers<Values>): unknown;
+  children: ReactNode;
+}
+
+/** A Formik form. A refusal is shown inline and an unreachable server as a toast; both keep the values. */
+export function Form<Values extends FormikValues>({
+  initialValues,
+  schema,
+  onSubmit,
+  children,
+}: FormProps<Values>) {
+  async function submitValues(values: Values, helpers: FormikHelpers<Values>) {
+    helpers.setStatus(undefined);
+    try {
+      await onSubmit(schema.cast(values), helpers);
+    } catch (error) {
+      if (error instanceof NetworkError) {
+        showErrorToast(error);
+      } else {
+        helpers.setStatus(getErrorMessage(error));
+      }
+    }
+  }
+
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={schema}
+      onSubmit={submitValues}>
+      {({status}) => (
+        <View style={styles.form}>
+          {status && <Banner tone="destructive" message={status} />}
+          {children}
+        </View>
+      )}
+    </Formik>
+  );
+}
+
+const styles = StyleSheet.create({form: {gap: spacing.md}});

@@ -1,0 +1,45 @@
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../../core/theme';
+import {radii, sizes, spacing} from '../../utils/metrics';
+import {ModalLayer} from './ModalLayer';
+import {OverlayContent, type OverlayProps} from './OverlayContent';
+
+export function Dialog(props: OverlayProps) {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <ModalLayer isDimmed label={props.title} onClose={props.onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          style={[
+            styles.dialog,
+            {marginTop: top + spacing.xl, marginBottom: bottom + spacing.xl},
+          ]}>
+          <OverlayContent {...props} />
+        </View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.form,
+    paddingTop: spacing.gutter,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+}));

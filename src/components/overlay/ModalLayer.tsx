@@ -1,0 +1,51 @@
+import type {PropsWithChildren} from 'react';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {fixedColors} from '../../utils/colors';
+import {IconColorContext} from '../IconButton';
+import {OverlayHost} from './OverlayHost';
+
+interface ModalLayerProps extends PropsWithChildren {
+  label: string;
+  isDimmed?: boolean;
+  onClose(): void;
+}
+
+/** Traps focus, and closes on Escape, Android's Back button and a press outside its content. */
+export function ModalLayer({
+  label,
+  isDimmed,
+  onClose,
+  children,
+}: ModalLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={() => onClose()}>
+      {/* The content precedes the backdrop so that it receives the initial focus. */}
+      <View style={styles.content}>
+        <IconColorContext value="text">{children}</IconColorContext>
+        <OverlayHost />
+      </View>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.backdrop,
+          isDimmed && styles.dimmed,
+        ]}
+      />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, zIndex: 1, pointerEvents: 'box-none'},
+  backdrop: {cursor: 'auto'},
+  dimmed: {backgroundColor: fixedColors.backdrop},
+});

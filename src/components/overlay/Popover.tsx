@@ -1,0 +1,80 @@
+import {useState, type PropsWithChildren} from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  type GestureResponderEvent,
+} from 'react-native';
+import {createThemedStyles} from '../../core/theme';
+import {useLayout} from '../../hooks/useLayout';
+import {radii, shadows, spacing} from '../../utils/metrics';
+import {ModalLayer} from './ModalLayer';
+import {Sheet} from './Sheet';
+
+export interface Anchor {
+  x: number;
+  y: number;
+}
+
+interface PopoverProps extends PropsWithChildren {
+  title: string;
+  /** In window coordinates. */
+  anchor: Anchor | undefined;
+  onClose(): void;
+}
+
+const WIDTH = 264;
+const MARGIN = spacing.md;
+
+/** Returns the pointer's position, or undefined when the keyboard caused `event`. */
+export function getEventAnchor(
+  event?: GestureResponderEvent,
+): Anchor | undefined {
+  const {pageX, pageY} = event?.nativeEvent ?? {};
+  return pageX && pageY ? {x: pageX, y: pageY} : undefined;
+}
+
+/** A panel at `anchor` on wide screens. On phones, and without an anchor, it is a sheet. */
+export function Popover({title, anchor, onClose, children}: PopoverProps) {
+  const styles = useStyles();
+  const {isWide} = useLayout();
+  const window = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+
+  if (!isWide || !anchor) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        {children}
+      </Sheet>
+    );
+  }
+  const position = {
+    left: Math.min(anchor.x, window.width - WIDTH - MARGIN),
+    top: Math.min(anchor.y + MARGIN, window.height - height - MARGIN),
+    maxHeight: window.height - 2 * MARGIN,
+    opacity: height === 0 ? 0 : 1,
+  };
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.panel, position]}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  panel: {
+    position: 'absolute',
+    width: WIDTH,
+    borderWidth: 1,
+    borderColor: colors.track,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  content: {padding: spacing.sm},
+}));

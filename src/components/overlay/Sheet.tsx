@@ -1,0 +1,82 @@
+import {useEffect, useRef, useState, type ComponentRef} from 'react';
+import {Animated, useWindowDimensions} from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../../core/theme';
+import {useLayout} from '../../hooks/useLayout';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {radii, sizes} from '../../utils/metrics';
+import {IconColorContext} from '../IconButton';
+import {Dialog} from './Dialog';
+import {OverlayContent, type OverlayProps} from './OverlayContent';
+import {OverlayHost} from './OverlayHost';
+
+const OPEN_DURATION_MS = 280;
+
+function BottomSheet(props: OverlayProps) {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
+  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
+  // The library animates to a fixed height; animating the maximum lets the sheet fit its content.
+  const [maxHeight] = useState(() => new Animated.Value(0));
+
+  useEffect(() => sheetRef.current?.open(), []);
+  useEffect(() => {
+    const animation = Animated.timing(maxHeight, {
+      toValue: height,
+      duration,
+      useNativeDriver: false,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [maxHeight, height, duration]);
+
+  return (
+    <RawBottomSheet
+      ref={sheetRef}
+      draggable
+      closeOnPressBack
+      openDuration={0}
+      closeDuration={0}
+      onClose={props.onClose}
+      customModalProps={{
+        'aria-label': props.title,
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+      }}
+      customAvoidingViewProps={{behavior: 'padding'}}
+      customStyles={{
+        wrapper: [styles.backdrop, {paddingTop: top + sizes.touchTarget}],
+        container: [
+          styles.sheet,
+          {height: 'auto', maxHeight, paddingBottom: bottom},
+        ],
+        draggableIcon: styles.handle,
+      }}>
+      <IconColorContext value="text">
+        <OverlayContent {...props} />
+      </IconColorContext>
+      <OverlayHost toastOffset={0} />
+    </RawBottomSheet>
+  );
+}
+
+/** A bottom sheet on phones and a dialog on wide screens. */
+export function Sheet(props: OverlayProps) {
+  // Fixed at mount, since swapping the container on rotation would discard typed text.
+  const [isDialog] = useState(useLayout().isWide);
+  return isDialog ? <Dialog {...props} /> : <BottomSheet {...props} />;
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  backdrop: {backgroundColor: colors.backdrop},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  handle: {width: 44, marginBottom: 4, backgroundColor: colors.inputBorder},
+}));

@@ -1,0 +1,50 @@
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {Text} from '../Text';
+import {Dialog} from './Dialog';
+import {presentOverlay} from './OverlayHost';
+
+interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+/** Asks a question in a dialog. Resolves to true when the user confirms. */
+export function confirmAction({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+}: ConfirmOptions): Promise<boolean> {
+  return new Promise(resolve =>
+    presentOverlay(close => {
+      function closeWith(isConfirmed: boolean) {
+        close();
+        resolve(isConfirmed);
+      }
+      return (
+        <Dialog
+          title={title}
+          onClose={() => closeWith(false)}
+          footer={
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label="Cancel"
+                onPress={() => closeWith(false)}
+              />
+              <Button
+                variant={isDestructive ? 'destructive' : 'primary'}
+                label={confirmLabel}
+                onPress={() => closeWith(true)}
+              />
+            </ButtonRow>
+          }>
+          <Text>{message}</Text>
+        </Dialog>
+      );
+    }),
+  );
+}

@@ -1,0 +1,102 @@
+import {useEffect, useRef} from 'react';
+import {View, type GestureResponderEvent} from 'react-native';
+import {Icon, type IconName} from '../Icon';
+import {NavigationRow} from '../NavigationRow';
+import {presentOverlay} from './OverlayHost';
+import {getEventAnchor, Popover, type Anchor} from './Popover';
+import {showErrorToast} from './toast';
+
+export interface MenuAction {
+  label: string;
+  icon?: IconName;
+  /** Runs once the menu has closed. A rejection is shown as a toast. */
+  onPress(): unknown;
+  isDestructive?: boolean;
+  /** Marks the current value in a menu of choices. */
+  isSelected?: boolean;
+}
+
+interface MenuOptions {
+  title: string;
+  actions: readonly MenuAction[];
+}
+
+interface ActionMenuProps extends MenuOptions {
+  anchor: Anchor | undefined;
+  onClose(): void;
+}
+
+const ARROW_KEY_STEPS: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
+
+async function runAction(action: MenuAction | null) {
+  try {
+    await action?.onPress();
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
+
+function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
+  const itemsRef = useRef<(View | null)[]>([]);
+  const focusedIndexRef = useRef(0);
+  const chosenActionRef = useRef<MenuAction>(null);
+
+  // A closing modal restores the previous focus, which must precede any focus that the action sets.
+  useEffect(
+    () => () => void Promise.resolve(chosenActionRef.current).then(runAction),
+    [],
+  );
+
+  // React Native's types omit the DOM event that react-native-web passes here.
+  const domHandlers: object = {
+    onKeyDown({key}: {key: string}) {
+      const step = ARROW_KEY_STEPS[key];
+      if (step) {
+        itemsRef.current
+          .at((focusedIndexRef.current + step) % actions.length)
+          ?.focus();
+      }
+    },
+  };
+
+  return (
+    <Popover title={title} anchor={anchor} onClose={onClose}>
+      <View role="menu" aria-label={title} {...domHandlers}>
+        {actions.map((action, index) => (
+          <NavigationRow
+            key={index}
+            ref={item => {
+              itemsRef.current[index] = item;
+            }}
+            role="menuitem"
+            label={action.label}
+            icon={action.icon}
+            color={action.isDestructive ? 'destructive' : 'text'}
+            isSelected={action.isSelected}
+            onFocus={() => {
+              focusedIndexRef.current = index;
+            }}
+            onPress={() => {
+              chosenActionRef.current = action;
+              onClose();
+            }}>
+            {action.isSelected && (
+              <Icon name="check" size={18} color="primary" />
+            )}
+          </NavigationRow>
+        ))}
+      </View>
+    </Popover>
+  );
+}
+
+/** Opens a sheet on phones, and on wide screens a popover where `event` happened. */
+export function openActionMenu(
+  options: MenuOptions,
+  event?: GestureResponderEvent,
+): void {
+  const anchor = getEventAnchor(event);
+  presentOverlay(close => (
+    <ActionMenu {...options} anchor={anchor} onClose={close} />
+  ));
+}

@@ -1,0 +1,116 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {createThemedStyles, useTheme} from '../../core/theme';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {radii, shadows, sizes, spacing} from '../../utils/metrics';
+import {Button} from '../Button';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+
+export interface ToastOptions {
+  message: string;
+  type?: keyof typeof STRIPE_COLORS;
+  action?: {label: string; onPress(): void};
+  /** Keeps the toast until it is dismissed or replaced. */
+  isPersistent?: boolean;
+}
+
+const STRIPE_COLORS = {
+  success: 'progress',
+  error: 'destructive',
+  info: 'brandCyan',
+} as const;
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+
+let visibleToast: ToastOptions | undefined;
+
+export function showToast(options: ToastOptions): void {
+  visibleToast = options;
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({
+    type: 'message',
+    props: options,
+    autoHide: !options.isPersistent,
+    visibilityTime:
+      options.action || options.type === 'error'
+        ? LONG_DURATION_MS
+        : SHORT_DURATION_MS,
+    onHide: () => {
+      visibleToast = undefined;
+    },
+  });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({type: 'error', message: getErrorMessage(error)});
+}
+
+function ToastCard({message, type = 'info', action}: ToastOptions) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.card}>
+      <View
+        style={[styles.stripe, {backgroundColor: colors[STRIPE_COLORS[type]]}]}
+      />
+      <Text role="alert" variant="smallLabel" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton
+        icon="close"
+        label="Dismiss message"
+        size={18}
+        color="textSecondary"
+        onPress={() => Toast.hide()}
+      />
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted off screen, where it would still take keyboard focus.
+const TOAST_CONFIG: ToastConfig = {
+  message: ({isVisible, props}) => isVisible && <ToastCard {...props} />,
+};
+
+/** Draws toasts at `offset` from the top of its parent; by default, below the header. */
+export function ToastHost({offset}: {offset?: number}) {
+  const {top} = useSafeAreaInsets();
+  // Hand a visible toast to the host below when a modal closes.
+  useEffect(() => () => visibleToast && showToast(visibleToast), []);
+  return (
+    <Toast
+      type="message"
+      config={TOAST_CONFIG}
+      topOffset={(offset ?? top + sizes.header) + spacing.sm}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: colors.card,
+    boxShadow: `0 0 0 1px ${colors.track}, ${shadows.floating}`,
+  },
+  stripe: {width: 6, alignSelf: 'stretch'},
+  message: {flex: 1, padding: spacing.md},
+}));
