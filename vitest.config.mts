@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    globalSetup: 'server/src/testing/globalSetup.ts',
     projects: [
       {
         extends: true,

@@ -1,0 +1,19 @@
+import Type, {type TSchema} from 'typebox';
+
+/** Lower case only, so that an id has one spelling in caches and on the bus. */
+export const UuidSchema = Type.String({
+  pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
+});
+
+export const IdParamsSchema = Type.Object({id: UuidSchema});
+
+export const EmptyResponseSchema = Type.Object({});
+
+export const ErrorBodySchema = Type.Object({
+  code: Type.String(),
+  message: Type.String(),
+});
+
+export function createNullableSchema<Schema extends TSchema>(schema: Schema) {
+  return Type.Union([schema, Type.Null()]);
+}

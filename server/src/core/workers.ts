@@ -1,0 +1,46 @@
+import {availableParallelism} from 'node:os';
+import {Piscina} from 'piscina';
+
+/** How the entry point loads `*.worker.ts` files: built, or from source. */
+export interface WorkerRuntime {
+  /** Returns the file URL for a path such as `clips/extractArticle.worker`. */
+  resolveWorkerUrl(workerPath: string): string;
+  execArgv: string[];
+}
+
+const IDLE_TIMEOUT_MS = 60_000;
+const MAX_HEAP_MEGABYTES = 1024;
+
+/** Runs CPU-heavy work in threads, so that it cannot stall live editing. */
+export class WorkerPool {
+  private readonly threads: Piscina;
+
+  constructor(private readonly runtime: WorkerRuntime) {
+    this.threads = new Piscina({
+      minThreads: 0,
+      maxThreads: Math.max(2, availableParallelism() - 1),
+      idleTimeout: IDLE_TIMEOUT_MS,
+      resourceLimits: {maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES},
+      execArgv: runtime.execArgv,
+    });
+  }
+
+  /**
+   * Calls the default export of `server/src/<workerPath>.ts`, whose type is `Task`. After
+   * `timeoutMs`, which includes waiting for a thread, it terminates the thread and rejects.
+   */
+  runTask<Task extends (input: never) => unknown>(
+    workerPath: `${string}.worker`,
+    input: Parameters<Task>[0],
+    timeoutMs: number,
+  ): Promise<Awaited<ReturnType<Task>>> {
+    return this.threads.run(input, {
+      filename: this.runtime.resolveWorkerUrl(workerPath),
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+  }
+
+  async stop(): Promise<void> {
+    await this.threads.destroy();
+  }
+}

@@ -1,0 +1,44 @@
+import {randomBytes} from 'node:crypto';
+import type {TestProject} from 'vitest/node';
+import {
+  getDefaultDatabaseUrl,
+  replaceDatabaseName,
+  runStatement,
+} from '../../../dev/server/databases';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    databasePrefix: string;
+  }
+}
+
+/** Tests use the server of DATABASE_URL, but never its database. */
+export const MAINTENANCE_DATABASE_URL = replaceDatabaseName(
+  process.env.TEST_DATABASE_URL ||
+    process.env.DATABASE_URL ||
+    getDefaultDatabaseUrl(),
+  'postgres',
+);
+
+async function dropDatabases(databasePrefix: string) {
+  // Tests that need no database also pass without PostgreSQL.
+  const {rows} = await runStatement(
+    MAINTENANCE_DATABASE_URL,
+    `SELECT datname FROM pg_database WHERE starts_with(datname, '${databasePrefix}')`,
+  ).catch(() => ({rows: []}));
+  await Promise.all(
+    rows.map(({datname}) =>
+      runStatement(
+        MAINTENANCE_DATABASE_URL,
+        `DROP DATABASE ${datname} WITH (FORCE)`,
+      ),
+    ),
+  );
+}
+
+/** Names the databases of this run, and drops them when it ends. */
+export default function setUpDatabases(project: TestProject) {
+  const databasePrefix = `inkleaf_test_${randomBytes(4).toString('hex')}`;
+  project.provide('databasePrefix', databasePrefix);
+  return () => dropDatabases(databasePrefix);
+}
