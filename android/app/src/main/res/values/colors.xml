@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#212121</color>
+</resources>
