@@ -3,10 +3,11 @@ import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {type AddressInfo, createServer} from 'node:net';
-import {tmpdir, userInfo} from 'node:os';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout} from 'node:timers/promises';
-import pg from 'pg';
+import {replaceDatabaseName, runStatement} from '../../dev/server/databases';
+import {MAINTENANCE_DATABASE_URL} from '../../server/src/testing/globalSetup';
 import {PROJECT_DIRECTORY} from './webBuild';
 
 export interface ServerInfo {
@@ -33,20 +34,17 @@ async function checkHealth(serverUrl: string): Promise<boolean> {
 
 /** Starts `dev/main.ts` on a temporary database, serving the built app from `webDirectory`. */
 export async function startDevServer(webDirectory: string) {
-  const clusterUrl =
-    process.env.DATABASE_URL ??
-    `postgres://${userInfo().username}@localhost:5432`;
   const databaseName = `inkleaf_e2e_${randomBytes(6).toString('hex')}`;
   const port = await findFreePort();
   const info: ServerInfo = {
     url: `http://127.0.0.1:${port}`,
-    databaseUrl: new URL(`/${databaseName}`, clusterUrl).href,
+    databaseUrl: replaceDatabaseName(MAINTENANCE_DATABASE_URL, databaseName),
     inboxSmtpPort: await findFreePort(),
     storageDirectory: await mkdtemp(join(tmpdir(), 'inkleaf-e2e-')),
   };
   const serverProcess = spawn(
     process.execPath,
-    ['--import=tsx', 'dev/main.ts'],
+    ['--import=tsx', 'dev/main.ts', '--no-seed'],
     {
       cwd: PROJECT_DIRECTORY,
       stdio: ['ignore', 'ignore', 'inherit'],
@@ -66,10 +64,10 @@ export async function startDevServer(webDirectory: string) {
   async function stopServer() {
     serverProcess.kill();
     await exited;
-    const client = new pg.Client(new URL('/postgres', clusterUrl).href);
-    await client.connect();
-    await client.query(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
-    await client.end();
+    await runStatement(
+      MAINTENANCE_DATABASE_URL,
+      `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
+    );
     await rm(info.storageDirectory, {recursive: true});
   }
 
