@@ -1,3 +1,4 @@
+import {accountFeature} from './account/feature';
 import {authFeature} from './auth/feature';
 import type {ServerFeature} from './core/feature';
 
@@ -5,4 +6,5 @@ import type {ServerFeature} from './core/feature';
 export const FEATURES: readonly ServerFeature[] = [
   // First, so that its bearer token check precedes the other features' request hooks.
   authFeature,
+  accountFeature,
 ];

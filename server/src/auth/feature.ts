@@ -1,7 +1,15 @@
 import type {ServerFeature} from '../core/feature';
 import {getBearerToken} from '../core/http/bearerToken';
-import {authenticateToken} from './sessions';
+import {purgeExpiredCodes, sendCodeMail} from './codes';
+import {registerAuthRoutes} from './routes';
+import {authenticateToken, purgeExpiredSessions} from './sessions';
 import {AUTH_MIGRATIONS} from './tables';
+
+declare module '../core/jobs' {
+  interface JobPayloads {
+    purgeExpiredCredentials: object;
+  }
+}
 
 export const authFeature: ServerFeature = {
   migrations: AUTH_MIGRATIONS,
@@ -15,5 +23,16 @@ export const authFeature: ServerFeature = {
         );
       }
     });
+    registerAuthRoutes(server, context);
+    context.jobs.registerJob('sendCodeMail', job => sendCodeMail(context, job));
+    context.jobs.registerJob(
+      'purgeExpiredCredentials',
+      () =>
+        Promise.all([
+          purgeExpiredSessions(context),
+          purgeExpiredCodes(context),
+        ]),
+      {cron: '17 3 * * *'},
+    );
   },
 };

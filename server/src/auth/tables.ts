@@ -36,6 +36,7 @@ interface EmailCodesTable {
   email: string;
   /** Null until the mail job has generated the code. */
   codeHash: string | null;
+  attemptCount: number;
   expiresAt: string;
 }
 
@@ -81,6 +82,7 @@ export const AUTH_MIGRATIONS = {
       scope text NOT NULL UNIQUE,
       email text NOT NULL,
       code_hash text,
+      attempt_count integer NOT NULL,
       expires_at timestamptz NOT NULL
     );
   `),

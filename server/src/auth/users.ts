@@ -49,6 +49,15 @@ export function selectCredentials(queryable: Queryable) {
     .select(['id', 'email', 'emailConfirmed', 'passwordHash']);
 }
 
+export function findCredentials(
+  queryable: Queryable,
+  email: string,
+): Promise<Credentials | undefined> {
+  return selectCredentials(queryable)
+    .where('email', '=', email)
+    .executeTakeFirst();
+}
+
 interface NewUser {
   email: string;
   passwordHash: string | null;
