@@ -1,0 +1,13 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      {include: ['INKLEAF_SERVER_URL']},
+    ],
+    // htmlparser2 uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
+};

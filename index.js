@@ -1,0 +1,16 @@
+import './src/platform/native/polyfills';
+import {createElement} from 'react';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name as appName} from './app.json';
+import {createNativePlatform} from './src/platform/native/createNativePlatform';
+
+// Babel inlines INKLEAF_SERVER_URL when Metro bundles the app.
+const platform = createNativePlatform(
+  process.env.INKLEAF_SERVER_URL || 'http://localhost:3000',
+);
+
+AppRegistry.registerComponent(
+  appName,
+  () => () => createElement(App, {platform}),
+);
