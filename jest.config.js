@@ -1,0 +1,47 @@
+// Prefixes of the packages that publish only ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@native-html',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'character-entities',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'immer',
+  'marked',
+  'nanoid',
+  'react-redux',
+  'standard-navigation',
+  'stringify-entities',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.native.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
+    clearMocks: true,
+    transform: {
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // A first run transforms React Native inside the first test.
+  testTimeout: 240_000,
+};

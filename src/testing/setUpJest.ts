@@ -1,0 +1,32 @@
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+// Each native module is replaced by its library's own mock, or by one in ./mocks if it has none.
+// react-native-mmkv switches to memory by itself, but still imports Nitro.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-bootsplash', () => ({hide: jest.fn(async () => {})}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-keychain', () => require('./mocks/keychain'));
+jest.mock('react-native-quick-crypto', () =>
+  require('react-native-quick-crypto/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => require('./mocks/webView'));
+
+// Chromium tests cover the editor bundle.
+jest.mock(
+  '@inkleaf/editor/generated/editorHtml',
+  () => ({EDITOR_HTML: '<!doctype html>'}),
+  {virtual: true},
+);
