@@ -1,0 +1,67 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {join, relative} from 'node:path';
+
+const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  linux: 'linux64-bin',
+  win32: 'win64-bin',
+};
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+const DEV_ONLY_SOURCE = /^dev[\\/]|^(src|packages)[\\/](.*[\\/])?testing[\\/]/;
+
+function runMetro(platform: string, outputDirectory: string): string {
+  const bundlePath = join(outputDirectory, 'index.bundle');
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      // Gradle and Xcode also leave minification to hermesc.
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${outputDirectory}`,
+    ],
+    {stdio: 'inherit'},
+  );
+  return bundlePath;
+}
+
+function assertNoDevSources(bundlePath: string): void {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(`${bundlePath}.map`, 'utf8'),
+  );
+  const devSources = sources
+    .map(source => relative('.', source))
+    .filter(source => DEV_ONLY_SOURCE.test(source));
+  if (devSources.length > 0) {
+    throw new Error(
+      `${bundlePath} contains development code: ${devSources.join(', ')}`,
+    );
+  }
+}
+
+function compileBytecode(bundlePath: string): string {
+  const bytecodePath = `${bundlePath}.hbc`;
+  execFileSync(
+    HERMESC_PATH,
+    ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath],
+    {stdio: 'inherit'},
+  );
+  return bytecodePath;
+}
+
+for (const platform of ['android', 'ios']) {
+  const outputDirectory = join('dist/native', platform);
+  mkdirSync(outputDirectory, {recursive: true});
+  const bundlePath = runMetro(platform, outputDirectory);
+  assertNoDevSources(bundlePath);
+  const bytecodePath = compileBytecode(bundlePath);
+  console.log(
+    `${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`,
+  );
+}
