@@ -11,6 +11,9 @@ export function createUpdateSubscriber(): PlatformServices['subscribeToUpdates']
   const activateWaitingWorker = registerSW({
     onNeedRefresh() {
       isUpdateReady = true;
+      // The new worker deletes this version's chunks, so every tab must reload. `registerSW`
+      // omits the tab that installed the first worker.
+      navigator.serviceWorker.oncontrollerchange = () => location.reload();
       listeners.forEach(listener => listener(applyUpdate));
     },
     onRegisteredSW(_scriptUrl, registration) {
