@@ -21,3 +21,18 @@ export class NetworkError extends Error {
     this.name = 'NetworkError';
   }
 }
+
+const RETRYABLE_STATUSES = [401, 408, 429];
+
+/** True when sending the same request again cannot succeed. */
+export function isRefusal(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError &&
+    error.status < 500 &&
+    !RETRYABLE_STATUSES.includes(error.status)
+  );
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}

@@ -3,7 +3,7 @@ export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   /** Returns the entries whose key starts with `prefix`, in key order. */
   getEntries(prefix: string): Promise<[key: string, value: string][]>;
-  /** Writes in order; `null` deletes the key. Atomic in IndexedDB, but not in MMKV. */
+  /** Writes in order, also across overlapping calls; `null` deletes the key. Atomic in IndexedDB, but not in MMKV. */
   writeEntries(
     entries: readonly (readonly [key: string, value: string | null])[],
   ): Promise<void>;

@@ -1,0 +1,12 @@
+export function getOrInsert<Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+}
