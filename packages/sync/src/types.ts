@@ -1,6 +1,6 @@
 import type {Block, NoteFormat} from '@inkleaf/model/blocks';
 import type {Folder, NoteSummary, User} from '@inkleaf/model/entities';
-import type {EditBase, Op} from '@inkleaf/model/ops';
+import type {EditBase, LocalOp, Op} from '@inkleaf/model/ops';
 import type {
   CollectionName,
   CreateNoteRequest,
@@ -44,7 +44,7 @@ export interface NoteSession {
   readonly noteId: string;
   getView(): NoteView;
   getPeers(): readonly Peer[];
-  /** True for a reader and after a 403. */
+  /** True for a reader, after a 403, and once the note is encrypted or removed. */
   isReadOnly(): boolean;
   subscribe(
     topic: 'view' | 'peers' | 'access',
@@ -138,6 +138,16 @@ export interface SyncClient {
   /** Opens a session and joins the note's live channel. Undefined when the device lacks the note. */
   openNote(noteId: string): Promise<NoteSession | undefined>;
   readNote(noteId: string): Promise<NoteView | undefined>;
+  /** Reads notes without keeping them in memory, and omits those that the device lacks. */
+  readNotes(noteIds: readonly string[]): Promise<Map<string, NoteView>>;
+  /** Reports notes that were added, edited or removed, in any tab or on any device. */
+  subscribeToNoteChanges(
+    listener: (noteIds: readonly string[]) => void,
+  ): Unsubscribe;
+  readCipher(noteId: string): Promise<string | null>;
+  /** Plaintext ops that were queued when the note became encrypted. They are never sent. */
+  getHeldOps(noteId: string): LocalOp[];
+  discardHeldOps(noteId: string, opIds: readonly string[]): Promise<void>;
   /** Edits a note without opening it. */
   submitOps(noteId: string, ops: Op[], base?: EditBase): Promise<void>;
   createNote(note: NewNote): Promise<NoteSummary>;

@@ -1,0 +1,121 @@
+import type {SyncedNote} from '@inkleaf/model/entities';
+import type {CollectionName, SyncResponse} from '@inkleaf/model/protocol';
+import type {SyncContext} from '../context';
+import {getBodyKey, projectNoteState} from '../replica/noteRecord';
+import {requeueLostOps} from '../restore/requeueLostOps';
+import {
+  getUnconfirmedFolderIds,
+  uploadLostEntities,
+} from '../restore/uploadLostEntities';
+import {applyRemovals} from './applyRemovals';
+
+/** The collections that are stored as the feed delivers them. To-dos derive from the notes. */
+const PLAIN_COLLECTIONS = Object.keys({
+  profiles: true,
+  spaces: true,
+  memberships: true,
+  noteShares: true,
+  folders: true,
+  attachments: true,
+  comments: true,
+  notifications: true,
+  inboxImports: true,
+} satisfies Record<PlainCollectionName, true>) as PlainCollectionName[];
+
+type PlainCollectionName = Exclude<CollectionName, 'notes' | 'todos'>;
+
+function storeNote(
+  {replica, store}: SyncContext,
+  {state, cipher, ...metadata}: SyncedNote,
+  epoch: string,
+): void {
+  const {id, encrypted} = metadata;
+  const record = replica.getEntities('notes').get(id);
+  const isStoredBodyCurrent =
+    record?.epoch === epoch &&
+    record.version >= state.version &&
+    !record.encrypted &&
+    !encrypted;
+  if (isStoredBodyCurrent) {
+    const {title, tags, format, version, updatedAt, updatedBy} = record;
+    const newerFields = {title, tags, format, version, updatedAt, updatedBy};
+    replica.putEntity('notes', {
+      ...record,
+      ...metadata,
+      ...(version > state.version && newerFields),
+    });
+    return;
+  }
+  store.writeValue(getBodyKey(id), {epoch, state, cipher});
+  replica.putEntity('notes', {
+    ...metadata,
+    ...projectNoteState(id, state),
+    version: state.version,
+    epoch,
+  });
+  if (encrypted && record?.encrypted === false) {
+    store.requestCompaction();
+  }
+}
+
+function applyNote(
+  context: SyncContext,
+  note: SyncedNote,
+  epoch: string,
+): void {
+  const {id, state, cipher, encrypted} = note;
+  const document = context.documents.getDocument(id);
+  if (document?.body.epoch !== undefined && document.body.epoch !== epoch) {
+    const isBehind = state.version < document.body.state.version;
+    if (document.isEncrypted() && (!encrypted || isBehind)) {
+      // A restore reverts an encrypted note neither to plaintext nor to an older cipher.
+      return;
+    }
+    if (!encrypted) {
+      requeueLostOps(context.queue, document, state);
+    }
+  }
+  storeNote(context, note, epoch);
+  document?.adoptBody({epoch, state, cipher});
+  if (document && encrypted) {
+    document.deleteCommittedOps();
+  }
+}
+
+/** Applies `page` within a replica transaction. */
+export async function applyFeedPage(
+  context: SyncContext,
+  page: SyncResponse,
+): Promise<void> {
+  const {replica, documents, queue} = context;
+  const {epoch, hasMore, user} = page;
+  let unconfirmedFolderIds = getUnconfirmedFolderIds(context, page);
+  const restoredNoteIds = page.notes
+    .map(note => note.id)
+    .filter(
+      id => (replica.getEntities('notes').get(id)?.epoch ?? epoch) !== epoch,
+    );
+
+  await documents.runWithDocuments(
+    [...restoredNoteIds, ...queue.opsByNoteId.keys()],
+    () => {
+      applyRemovals(context, page);
+      for (const name of PLAIN_COLLECTIONS) {
+        page[name].forEach(entity => replica.putEntity(name, entity));
+      }
+      page.notes.forEach(note => applyNote(context, note, epoch));
+      documents.projectSummaries();
+    },
+  );
+  if (unconfirmedFolderIds && !hasMore) {
+    await uploadLostEntities(context, epoch, unconfirmedFolderIds);
+    unconfirmedFolderIds = undefined;
+  }
+  replica.setFeedState({
+    user,
+    epoch,
+    hasMore,
+    cursor: page.version,
+    ...(unconfirmedFolderIds && {unconfirmedFolderIds}),
+  });
+}

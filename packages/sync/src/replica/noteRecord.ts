@@ -1,0 +1,37 @@
+import type {NoteSummary, Todo} from '@inkleaf/model/entities';
+import {getBlocks} from '@inkleaf/model/merge/noteState';
+import type {NoteState} from '@inkleaf/model/ops';
+import {getExcerpt, getTodos} from '@inkleaf/model/projections';
+
+/** The in-memory part of a note. Its content, `version` and `epoch` are those of the stored body. */
+export interface NoteRecord extends NoteSummary {
+  /** Absent until the feed has delivered the note. */
+  epoch?: string;
+  todos?: readonly Todo[];
+}
+
+/** The committed content of a note, stored under its own key. */
+export interface NoteBody {
+  /** Absent until the server has created the note. */
+  epoch?: string;
+  state: NoteState;
+  cipher: string | null;
+}
+
+export const BODY_KEY_PREFIX = 'body/';
+
+export function getBodyKey(noteId: string): string {
+  return BODY_KEY_PREFIX + noteId;
+}
+
+/** Returns the fields of a note record that derive from `state`. */
+export function projectNoteState(noteId: string, state: NoteState) {
+  const blocks = getBlocks(state);
+  return {
+    title: state.title,
+    tags: state.tags,
+    format: state.format,
+    excerpt: getExcerpt(blocks),
+    todos: getTodos(noteId, blocks),
+  } satisfies Partial<NoteRecord>;
+}
