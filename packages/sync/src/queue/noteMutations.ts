@@ -14,7 +14,11 @@ import type {
 } from '@inkleaf/model/protocol';
 import type {SyncContext} from '../context';
 import type {ApiRequest} from '../ports';
-import {getBodyKey, projectNoteState} from '../replica/noteRecord';
+import {
+  createNoteMetadata,
+  getBodyKey,
+  projectNoteState,
+} from '../replica/noteRecord';
 import type {Mutation, NewNote, OptimisticChange} from '../types';
 import {getRecoveryReason} from './RecoveredEdits';
 
@@ -77,25 +81,9 @@ export function createNote(
     blocks,
   });
   const userId = context.replica.feedState.user.id;
-  const createdAt = new Date().toISOString();
-  const note: NoteSummary = {
+  const note = {
+    ...createNoteMetadata({...newNote, id}, state, userId),
     ...projectNoteState(id, state),
-    id,
-    spaceId: newNote.spaceId,
-    folderId: newNote.folderId ?? null,
-    journalDate: newNote.journalDate ?? null,
-    version: 0,
-    createdAt,
-    createdBy: userId,
-    updatedAt: createdAt,
-    updatedBy: userId,
-    deletedAt: null,
-    encrypted: false,
-    publicLink: null,
-    source: 'manual',
-    sourceUrl: null,
-    pinned: false,
-    isTemplate: false,
   };
   context.store.writeValue(getBodyKey(id), {state, cipher: null});
   context.queue.appendMutation(buildNoteCreation(note, state));

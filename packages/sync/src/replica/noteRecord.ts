@@ -1,7 +1,8 @@
-import type {NoteSummary, Todo} from '@inkleaf/model/entities';
+import type {NoteMetadata, NoteSummary, Todo} from '@inkleaf/model/entities';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import type {NoteState} from '@inkleaf/model/ops';
 import {getExcerpt, getTodos} from '@inkleaf/model/projections';
+import type {NewNote} from '../types';
 
 /** The in-memory part of a note. Its content, `version` and `epoch` are those of the stored body. */
 export interface NoteRecord extends NoteSummary {
@@ -34,4 +35,34 @@ export function projectNoteState(noteId: string, state: NoteState) {
     excerpt: getExcerpt(blocks),
     todos: getTodos(noteId, blocks),
   } satisfies Partial<NoteRecord>;
+}
+
+/** Returns the metadata that the server gives a new note. */
+export function createNoteMetadata(
+  {id, spaceId, folderId = null, journalDate = null}: NewNote & {id: string},
+  {title, tags, format, version}: NoteState,
+  userId: string,
+): NoteMetadata {
+  const createdAt = new Date().toISOString();
+  return {
+    id,
+    spaceId,
+    folderId,
+    journalDate,
+    title,
+    tags,
+    format,
+    version,
+    createdAt,
+    createdBy: userId,
+    updatedAt: createdAt,
+    updatedBy: userId,
+    deletedAt: null,
+    encrypted: false,
+    publicLink: null,
+    source: 'manual',
+    sourceUrl: null,
+    pinned: false,
+    isTemplate: false,
+  };
 }
