@@ -75,6 +75,11 @@ export interface AppFeature {
   Provider?: ComponentType<PropsWithChildren>;
   /** Mounted beside the navigator while signed in. It may be `lazy`, and it may navigate. */
   Background?: ComponentType;
+  /** Counts the feature's own queued work, of which sign-out warns. */
+  countUnsentChanges?(
+    platform: PlatformServices,
+    userId: string,
+  ): Promise<number>;
   /** Removes what the feature keeps on the device for `userId`. Runs at sign-out. */
   clearDeviceData?(platform: PlatformServices, userId: string): Promise<void>;
 }

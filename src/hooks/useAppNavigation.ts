@@ -1,5 +1,14 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {getDrawerStatusFromState} from '@react-navigation/drawer';
+import {
+  DrawerActions,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+  type DrawerNavigationState,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import {useContext, useMemo} from 'react';
 import {
   createNavigateAction,
   TABS_ROUTE,
@@ -17,13 +26,37 @@ export interface AppNavigation {
   goBack(): void;
 }
 
+function getOpenDrawerKey(
+  rootState: NavigationState | undefined,
+): string | undefined {
+  const state = rootState?.routes[0]?.state as
+    DrawerNavigationState<ParamListBase> | undefined;
+  return state?.history && getDrawerStatusFromState(state) === 'open'
+    ? state.key
+    : undefined;
+}
+
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
   const features = useFeatures();
   return useMemo(
     () => ({
-      navigate: (name: string, params?: object) =>
-        navigation.dispatch(createNavigateAction(features, name, params)),
+      navigate(name: string, params?: object) {
+        const openScreen = () =>
+          navigation.dispatch(createNavigateAction(features, name, params));
+        const drawerKey = getOpenDrawerKey(container?.getRootState());
+        if (drawerKey) {
+          navigation.dispatch({
+            ...DrawerActions.closeDrawer(),
+            target: drawerKey,
+          });
+          // An open drawer is a browser history entry. In one update, the screen would replace the entry before it.
+          requestAnimationFrame(openScreen);
+        } else {
+          openScreen();
+        }
+      },
       push: (name: string, params?: object) =>
         navigation.dispatch(StackActions.push(name, params)),
       replace: (name: string, params?: object) =>
@@ -33,6 +66,6 @@ export function useAppNavigation(): AppNavigation {
           ? navigation.goBack()
           : navigation.dispatch(createNavigateAction(features, TABS_ROUTE)),
     }),
-    [navigation, features],
+    [navigation, container, features],
   );
 }

@@ -39,6 +39,7 @@ const SCHEME_COLORS = {
     highlight: '#FFF0A8',
     authPage: '#F4F4F4',
     authCurve: '#EBEBEB',
+    authHighlight: '#FCFCFC',
   },
   dark: {
     page: '#0E1013',
@@ -60,7 +61,8 @@ const SCHEME_COLORS = {
     warningTint: '#382C16',
     highlight: '#5C4E12',
     authPage: '#0E1013',
-    authCurve: '#14161A',
+    authCurve: '#08090B',
+    authHighlight: '#14161A',
   },
 };
 

@@ -9,11 +9,11 @@ import {radii, sizes, spacing} from '../../utils/metrics';
 import {getSpaceLabel} from '../../utils/spaces';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
-import {LeafMark} from '../LeafMark';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {HeaderBar} from './HeaderBar';
 import {SpaceSwitcher} from './SpaceSwitcher';
+import {Wordmark} from './Wordmark';
 
 /** The wordmark and the space switcher; on desktop, the features' header items stand between them. */
 export function MainHeader() {
@@ -35,16 +35,7 @@ export function MainHeader() {
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       )}
-      <View style={[styles.wordmark, isDesktop && styles.desktopWordmark]}>
-        <LeafMark size={16} />
-        <Text
-          variant="heading"
-          color="onHeader"
-          allowFontScaling={false}
-          style={styles.name}>
-          Inkleaf
-        </Text>
-      </View>
+      <Wordmark color="onHeader" style={isDesktop && styles.desktopWordmark} />
       {isDesktop && (
         <Suspense>
           {items.map(({Component}, index) => (
@@ -79,14 +70,7 @@ export function MainHeader() {
 }
 
 const styles = StyleSheet.create({
-  wordmark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 7,
-    paddingStart: 2,
-  },
   desktopWordmark: {flex: 1, paddingStart: spacing.gutter},
-  name: {fontSize: 18},
   end: {flex: 1, alignItems: 'flex-end', paddingStart: spacing.gutter},
   switcher: {
     maxWidth: '100%',

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -25,23 +25,33 @@ const STRIPE_COLORS = {
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
-let visibleToast: ToastOptions | undefined;
+let visibleToast: {options: ToastOptions; expiresAt: number} | undefined;
+
+/** Shows `visibleToast` in the topmost host for the rest of its duration. */
+function renderVisibleToast(): void {
+  if (visibleToast && visibleToast.expiresAt > Date.now()) {
+    Toast.show({
+      props: visibleToast.options,
+      autoHide: !visibleToast.options.isPersistent,
+      visibilityTime: visibleToast.expiresAt - Date.now(),
+      onHide: () => {
+        visibleToast = undefined;
+      },
+    });
+  }
+}
 
 export function showToast(options: ToastOptions): void {
-  visibleToast = options;
+  const durationMs =
+    options.action || options.type === 'error'
+      ? LONG_DURATION_MS
+      : SHORT_DURATION_MS;
+  visibleToast = {
+    options,
+    expiresAt: options.isPersistent ? Infinity : Date.now() + durationMs,
+  };
   AccessibilityInfo.announceForAccessibility(options.message);
-  Toast.show({
-    type: 'message',
-    props: options,
-    autoHide: !options.isPersistent,
-    visibilityTime:
-      options.action || options.type === 'error'
-        ? LONG_DURATION_MS
-        : SHORT_DURATION_MS,
-    onHide: () => {
-      visibleToast = undefined;
-    },
-  });
+  renderVisibleToast();
 }
 
 export function showErrorToast(error: unknown): void {
@@ -85,11 +95,14 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({isVisible, props}) => isVisible && <ToastCard {...props} />,
 };
 
-/** Draws toasts at `offset` from the top of its parent; by default, below the header. */
-export function ToastHost({offset}: {offset?: number}) {
+/**
+ * Draws toasts at `offset` from the top of its parent; by default, below the header. Memoized
+ * because the library sends each toast to the host that rendered last.
+ */
+export const ToastHost = memo(function ToastHost({offset}: {offset?: number}) {
   const {top} = useSafeAreaInsets();
   // Hand a visible toast to the host below when a modal closes.
-  useEffect(() => () => visibleToast && showToast(visibleToast), []);
+  useEffect(() => renderVisibleToast, []);
   return (
     <Toast
       type="message"
@@ -97,7 +110,7 @@ export function ToastHost({offset}: {offset?: number}) {
       topOffset={(offset ?? top + sizes.header) + spacing.sm}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {
