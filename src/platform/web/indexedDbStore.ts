@@ -5,6 +5,17 @@ interface StoreSchema extends DBSchema {
   entries: {key: string; value: string};
 }
 
+/** Closing a tab aborts its unfinished transactions, so the browser is told to ask first. */
+async function blockUnloadUntil(completion: Promise<void>): Promise<void> {
+  const blockUnload = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', blockUnload);
+  try {
+    await completion;
+  } finally {
+    window.removeEventListener('beforeunload', blockUnload);
+  }
+}
+
 export function openIndexedDbStore(storeName: string): KeyValueStore {
   const connection = openDB<StoreSchema>(`inkleaf.${storeName}`, 1, {
     upgrade: database => database.createObjectStore('entries'),
@@ -41,7 +52,7 @@ export function openIndexedDbStore(storeName: string): KeyValueStore {
       }
       // Auto-commit needs a round trip to the page, which a closing tab never completes.
       transaction.commit();
-      await transaction.done;
+      await blockUnloadUntil(transaction.done);
     },
 
     // IndexedDB has no compaction API; the browser rewrites its files on its own schedule.
