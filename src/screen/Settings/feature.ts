@@ -1,0 +1,23 @@
+import type {AppFeature} from '../../core/AppFeature';
+import {ConfirmEmailButton, ConfirmEmailReminder} from './ConfirmEmailPrompts';
+import {settingsSlice} from './settings.slice';
+import {settingsStack} from './settingsStack';
+
+export const settingsFeature: AppFeature = {
+  tab: {name: 'Settings', stack: settingsStack},
+  settingsTiles: [
+    {order: 10, label: 'Profile', icon: 'account-outline', route: ['Profile']},
+    {
+      order: 100,
+      label: 'Appearance',
+      icon: 'theme-light-dark',
+      route: ['Appearance'],
+    },
+    {order: 110, label: 'E-mail', icon: 'at', route: ['EmailAddress']},
+    {order: 120, label: 'Password', icon: 'key-outline', route: ['Password']},
+    {order: 130, label: 'Devices', icon: 'devices', route: ['Devices']},
+  ],
+  drawerSections: [{order: 0, Component: ConfirmEmailButton}],
+  persistedSlices: [settingsSlice],
+  Background: ConfirmEmailReminder,
+};
