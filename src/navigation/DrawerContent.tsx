@@ -1,0 +1,84 @@
+import {Suspense} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Badge} from '../components/Badge';
+import {Wordmark} from '../components/layout/Wordmark';
+import {NavigationRow} from '../components/NavigationRow';
+import {collectOrderedItems} from '../core/AppFeature';
+import {createThemedStyles} from '../core/theme';
+import {useAppNavigation} from '../hooks/useAppNavigation';
+import {useCurrentRoute} from '../hooks/useCurrentRoute';
+import {useFeatures} from '../hooks/useFeatures';
+import {useLayout} from '../hooks/useLayout';
+import {radii, spacing} from '../utils/metrics';
+import type {RouteArguments} from '../utils/routes';
+import {getRegisteredTabs, type RegisteredTab} from './tabs';
+import {useTabBadge} from './useTabBadge';
+
+function TabLink({tab}: {tab: RegisteredTab}) {
+  const {navigate} = useAppNavigation();
+  const currentRoute = useCurrentRoute();
+  const {count, label} = useTabBadge(tab);
+  // The root screen of a tab has no required params.
+  const rootRoute = [tab.stack[0]?.name] as RouteArguments;
+  return (
+    <NavigationRow
+      label={tab.name}
+      aria-label={label}
+      icon={tab.icon}
+      isSelected={tab.stack.some(({name}) => name === currentRoute?.name)}
+      onPress={() => navigate(...rootRoute)}>
+      <Badge count={count} />
+    </NavigationRow>
+  );
+}
+
+function TabLinks({position}: {position: RegisteredTab['drawerPosition']}) {
+  return getRegisteredTabs(useFeatures())
+    .filter(tab => tab.drawerPosition === position)
+    .map(tab => <TabLink key={tab.name} tab={tab} />);
+}
+
+export function DrawerContent() {
+  const styles = useStyles();
+  const {isDesktop} = useLayout();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const sections = collectOrderedItems(
+    useFeatures(),
+    feature => feature.drawerSections,
+  );
+  return (
+    <View
+      role="navigation"
+      aria-label="Menu"
+      style={[
+        styles.drawer,
+        isDesktop ? styles.card : {paddingTop: top},
+        {paddingBottom: bottom, paddingLeft: left},
+      ]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {!isDesktop && <Wordmark color="text" style={styles.wordmark} />}
+        <TabLinks position="top" />
+        <Suspense>
+          {sections.map(({Component}, index) => (
+            <Component key={index} />
+          ))}
+        </Suspense>
+        <TabLinks position="bottom" />
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  drawer: {flex: 1},
+  card: {
+    marginVertical: spacing.gutter,
+    marginStart: spacing.gutter,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  content: {padding: spacing.md},
+  wordmark: {padding: spacing.md},
+}));

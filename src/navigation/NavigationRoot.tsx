@@ -1,0 +1,56 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import {useMemo, type PropsWithChildren} from 'react';
+import {useTheme} from '../core/theme';
+import {usePlatform} from '../hooks/usePlatform';
+
+interface NavigationRootProps extends PropsWithChildren {
+  linking: LinkingOptions<ParamListBase>;
+  initialState?: InitialState;
+  onReady?(): void;
+}
+
+function formatDocumentTitle(options: {title?: string} | undefined): string {
+  return options?.title ? `${options.title} · Inkleaf` : 'Inkleaf';
+}
+
+/** The themed navigation container. It hides the splash screen once its navigator is ready. */
+export function NavigationRoot({
+  onReady,
+  ...containerProps
+}: NavigationRootProps) {
+  const platform = usePlatform();
+  const {colors, colorScheme} = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: {
+        primary: colors.primary,
+        background: colors.page,
+        card: colors.card,
+        text: colors.text,
+        border: colors.divider,
+        notification: colors.destructive,
+      },
+    }),
+    [colors, colorScheme],
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{formatter: formatDocumentTitle}}
+      onReady={() => {
+        platform.hideSplashScreen();
+        onReady?.();
+      }}
+      {...containerProps}>
+      {containerProps.children}
+    </NavigationContainer>
+  );
+}
