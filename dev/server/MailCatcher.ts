@@ -4,8 +4,7 @@ import type {Mail, MailTransport} from '@inkleaf/server/core/mail';
 /** Keeps outgoing mail in memory instead of sending it. */
 export class MailCatcher implements MailTransport {
   private readonly mails: Mail[] = [];
-
-  constructor(private readonly onMail?: (mail: Mail) => void) {}
+  onMail?: (mail: Mail) => void;
 
   async sendMail(mail: Mail): Promise<void> {
     this.mails.push(mail);

@@ -1,13 +1,18 @@
 import {loadConfig, type Environment} from '@inkleaf/server/core/config';
 import {registerWebApp} from '@inkleaf/server/core/http/webApp';
-import type {Mail} from '@inkleaf/server/core/mail';
 import {createDependencies} from '@inkleaf/server/createDependencies';
 import {createServer, type Server} from '@inkleaf/server/createServer';
 import {createDatabaseIfMissing, getDefaultDatabaseUrl} from './databases';
 import {MailCatcher} from './MailCatcher';
+import {OffsetClock} from './OffsetClock';
 import {registerOutbox} from './outbox';
 import {sourceWorkerRuntime} from './sourceWorkerRuntime';
 import {registerViteWebApp} from './viteWebApp';
+
+export interface DevServer extends Server {
+  mailCatcher: MailCatcher;
+  clock: OffsetClock;
+}
 
 const DEV_SETTINGS = {
   LOG_LEVEL: 'warn',
@@ -19,17 +24,18 @@ const DEV_SETTINGS = {
 /** The production server with stand-ins. It serves WEB_DIRECTORY if that is set, or else the source. */
 export async function createDevServer(
   environment: Environment,
-  onMail: (mail: Mail) => void,
-): Promise<Server> {
+): Promise<DevServer> {
   const config = loadConfig({
     ...DEV_SETTINGS,
     ...environment,
     DATABASE_URL: environment.DATABASE_URL || getDefaultDatabaseUrl(),
   });
   await createDatabaseIfMissing(config.databaseUrl);
-  const mailCatcher = new MailCatcher(onMail);
+  const mailCatcher = new MailCatcher();
+  const clock = new OffsetClock();
   const server = await createServer({
     ...(await createDependencies(config)),
+    clock,
     mailTransport: mailCatcher,
     workerRuntime: sourceWorkerRuntime,
   });
@@ -37,5 +43,5 @@ export async function createDevServer(
   await (config.webDirectory
     ? registerWebApp(server.httpServer, config.webDirectory)
     : registerViteWebApp(server));
-  return server;
+  return {...server, mailCatcher, clock};
 }

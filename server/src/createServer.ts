@@ -1,3 +1,4 @@
+import type {Config} from './core/config';
 import {
   createContext,
   type ServerContext,
@@ -14,8 +15,10 @@ export interface Server {
   /** An entry point can add routes before `start`. */
   httpServer: HttpServer;
   context: ServerContext;
-  /** Starts to accept requests and to run jobs. Returns the URL that it listens on. */
-  start(): Promise<string>;
+  /** Connects the bus and starts the job workers. */
+  start(): Promise<void>;
+  /** Accepts connections. Returns the URL that it listens on. */
+  listen(): Promise<string>;
   /** Finishes the running jobs and requests, then releases every resource. */
   close(): Promise<void>;
 }
@@ -36,13 +39,18 @@ function registerCoreJobs({
 async function startServer(
   httpServer: HttpServer,
   {config, bus, jobs}: ServerContext,
-): Promise<string> {
-  const {host, port, jobConcurrency} = config;
+): Promise<void> {
   await bus.start();
   await httpServer.ready();
-  if (jobConcurrency > 0) {
-    await jobs.start(jobConcurrency);
+  if (config.jobConcurrency > 0) {
+    await jobs.start(config.jobConcurrency);
   }
+}
+
+function startListening(
+  httpServer: HttpServer,
+  {host, port}: Config,
+): Promise<string> {
   return httpServer.listen({host, port}).catch((error: Error) => {
     throw new StartupError(
       `${error.message}\nSet HOST and PORT to a free address.`,
@@ -81,6 +89,7 @@ export async function createServer(
     httpServer,
     context,
     start: () => startServer(httpServer, context),
+    listen: () => startListening(httpServer, config),
     close: () => closeServer(httpServer, context),
   };
 }

@@ -16,4 +16,5 @@ await runEntryPoint(async environment => {
   );
   await server.start();
   registerShutdownHandler(server.close);
+  await server.listen();
 });

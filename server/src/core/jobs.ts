@@ -1,3 +1,4 @@
+import {EventEmitter} from 'node:events';
 import {
   parseCronItems,
   run,
@@ -5,11 +6,13 @@ import {
   type Runner,
   type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Queryable} from './database';
+import {HEARTBEAT_INTERVAL_MS, sendHeartbeat} from './jobRecovery';
 import {createJobLogger} from './logger';
 
 /** Payloads by job name. Features add theirs with `declare module '../core/jobs'`. */
@@ -47,6 +50,7 @@ interface RegisteredJob extends JobOptions {
 export class JobQueue {
   private readonly jobs: RegisteredJob[] = [];
   private readonly runners: Runner[] = [];
+  private heartbeatTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly pool: pg.Pool,
@@ -88,6 +92,9 @@ export class JobQueue {
   }
 
   async start(concurrency: number): Promise<void> {
+    const poolIds: string[] = [];
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({workerPool}) => poolIds.push(workerPool.id));
     const jobGroups = [
       this.jobs.filter(job => !job.isLongRunning),
       this.jobs.filter(job => job.isLongRunning),
@@ -103,9 +110,16 @@ export class JobQueue {
           ...this.getRunnerOptions(jobs),
           concurrency,
           parsedCronItems,
+          events,
         }),
       );
     }
+    await sendHeartbeat(this.pool, poolIds);
+    this.heartbeatTimer = setInterval(() => {
+      sendHeartbeat(this.pool, poolIds).catch((error: unknown) =>
+        this.logger.warn({err: error}, 'job heartbeat failed'),
+      );
+    }, HEARTBEAT_INTERVAL_MS);
   }
 
   /** Runs jobs one at a time until none is due. */
@@ -116,6 +130,7 @@ export class JobQueue {
   /** Waits for the running jobs to end. */
   async stop(): Promise<void> {
     await Promise.all(this.runners.splice(0).map(runner => runner.stop()));
+    clearInterval(this.heartbeatTimer);
   }
 
   private getRunnerOptions(jobs: RegisteredJob[]): RunnerOptions {

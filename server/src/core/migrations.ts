@@ -27,6 +27,11 @@ const CORE_MIGRATIONS = {
       attempt_count integer NOT NULL,
       expires_at timestamptz NOT NULL
     );
+
+    CREATE TABLE job_pools (
+      id text PRIMARY KEY,
+      heartbeat_at timestamptz NOT NULL
+    );
   `),
 };
 

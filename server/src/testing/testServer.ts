@@ -4,6 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {afterAll, beforeAll} from 'vitest';
 import {MailCatcher} from '../../../dev/server/MailCatcher';
+import {OffsetClock} from '../../../dev/server/OffsetClock';
 import {sourceWorkerRuntime} from '../../../dev/server/sourceWorkerRuntime';
 import {hashSecret} from '../auth/secrets';
 import {createSession} from '../auth/sessions';
@@ -15,7 +16,6 @@ import {createPool} from '../core/database';
 import type {JobPayloads} from '../core/jobs';
 import {createLogger} from '../core/logger';
 import {createServer, type Server} from '../createServer';
-import {TestClock} from './TestClock';
 import {createTestDatabase} from './testDatabase';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -106,7 +106,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       }
     },
   });
-  const clock = new TestClock();
+  const clock = new OffsetClock();
   const outbox = new MailCatcher();
   const server = await createServer({
     config,
@@ -124,7 +124,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.dependencies,
   });
   await options.extendServer?.(server);
-  const url = await server.start();
+  await server.start();
+  const url = await server.listen();
   const {context, httpServer} = server;
   return {
     url,
