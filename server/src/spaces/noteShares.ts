@@ -1,0 +1,62 @@
+import type {NoteShare} from '@inkleaf/model/entities';
+import {createId} from '@inkleaf/model/ids';
+import {getTimestamp} from '../core/clock';
+import type {ServerContext} from '../core/context';
+import type {DatabaseTransaction} from '../core/database';
+import {recordRemovals} from '../feed/removals';
+import {lockNote} from '../notes/lockNotes';
+
+export const NOTE_SHARE_COLUMNS = [
+  'id',
+  'noteId',
+  'userId',
+  'role',
+  'createdAt',
+] as const;
+
+type Invitee = Pick<NoteShare, 'noteId' | 'userId'>;
+
+/** Grants a share, with history from the current version on, or changes its role. The caller authorizes the change. */
+export async function setShareRole(
+  {clock}: ServerContext,
+  transaction: DatabaseTransaction,
+  {noteId, userId, role}: Invitee & Pick<NoteShare, 'role'>,
+): Promise<NoteShare> {
+  const {spaceId, version} = await lockNote(transaction, noteId);
+  return transaction
+    .insertInto('noteShares')
+    .values({
+      id: createId(),
+      noteId,
+      spaceId,
+      userId,
+      role,
+      historyFloor: version,
+      createdAt: getTimestamp(clock),
+    })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'noteId']).doUpdateSet({role}),
+    )
+    .returning(NOTE_SHARE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Removes a share, if present. The caller authorizes the change. */
+export async function revokeShare(
+  transaction: DatabaseTransaction,
+  {noteId, userId}: Invitee,
+): Promise<void> {
+  await lockNote(transaction, noteId);
+  const share = await transaction
+    .deleteFrom('noteShares')
+    .where('noteId', '=', noteId)
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirst();
+  if (share) {
+    await recordRemovals(transaction, 'noteShares', [
+      {entityId: share.id, noteId},
+    ]);
+    await recordRemovals(transaction, 'notes', [{entityId: noteId, userId}]);
+  }
+}
