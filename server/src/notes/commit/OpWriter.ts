@@ -1,0 +1,174 @@
+import {EventEmitter} from 'node:events';
+import {setImmediate, setTimeout} from 'node:timers/promises';
+import {createShortId} from '@inkleaf/model/ids';
+import {LRUCache} from 'lru-cache';
+import {getTimestamp} from '../../core/clock';
+import type {ServerContext} from '../../core/context';
+import {createNoteNotFoundError} from '../../policy/authorization';
+import {includesFormatChange, type LogTail} from '../opLog';
+import {commitUnderLock, type NoteBatch} from './commitUnderLock';
+import {
+  planCommit,
+  type CommitPlan,
+  type Submission,
+  type SubmissionResult,
+  type WritableNote,
+} from './planCommit';
+import {writeCommits} from './writeCommits';
+
+/** The interval between group commits grows with the previous group's size, so an idle server commits at once. */
+const COMMIT_INTERVAL_MS_PER_SUBMISSION = 0.25;
+const MAX_COMMIT_INTERVAL_MS = 20;
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+const ESTIMATED_ENTRY_BYTES = 300;
+
+interface PendingSubmission extends Submission {
+  resolve(result: SubmissionResult): void;
+  reject(error: unknown): void;
+}
+
+type PendingBatch = NoteBatch<PendingSubmission>;
+
+function rejectBatches(batches: readonly PendingBatch[], error: unknown): void {
+  batches
+    .flatMap(batch => batch.submissions)
+    .forEach(submission => submission.reject(error));
+}
+
+/**
+ * Commits the ops of many notes in one statement, merged against cached states and guarded by a
+ * compare-and-set. A note that is not cached, whose cache is stale or that has a refused submission
+ * is committed under row locks instead, without delaying the others.
+ */
+export class OpWriter extends EventEmitter<{committed: [LogTail]}> {
+  readonly id = createShortId();
+  private readonly cache = new LRUCache<string, WritableNote>({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: ({state}) =>
+      state.size + (state.entries.length + 1) * ESTIMATED_ENTRY_BYTES,
+  });
+  private readonly queuesByNoteId = new Map<string, PendingSubmission[]>();
+  /** Notes with a locked commit in progress. Their later submissions wait, to stay in order. */
+  private readonly lockedNoteIds = new Set<string>();
+  private isFlushing = false;
+
+  constructor(private readonly context: ServerContext) {
+    super();
+  }
+
+  /** Resolves once the ops are committed, after the `committed` event. */
+  commitOps(submission: Submission): Promise<SubmissionResult> {
+    return new Promise((resolve, reject) => {
+      const {noteId} = submission;
+      const queue = this.queuesByNoteId.get(noteId) ?? [];
+      queue.push({...submission, resolve, reject});
+      this.queuesByNoteId.set(noteId, queue);
+      void this.flushQueues();
+    });
+  }
+
+  private async flushQueues(): Promise<void> {
+    if (this.isFlushing) {
+      return;
+    }
+    this.isFlushing = true;
+    await setImmediate();
+    for (
+      let batches = this.takeBatches();
+      batches.length > 0;
+      batches = this.takeBatches()
+    ) {
+      const submissionCount = batches.reduce(
+        (count, batch) => count + batch.submissions.length,
+        0,
+      );
+      const intervalMs = Math.min(
+        submissionCount * COMMIT_INTERVAL_MS_PER_SUBMISSION,
+        MAX_COMMIT_INTERVAL_MS,
+      );
+      await Promise.all([setTimeout(intervalMs), this.commitGroup(batches)]);
+    }
+    this.isFlushing = false;
+  }
+
+  private takeBatches(): PendingBatch[] {
+    const batches: PendingBatch[] = [];
+    for (const [noteId, submissions] of this.queuesByNoteId) {
+      if (!this.lockedNoteIds.has(noteId)) {
+        this.queuesByNoteId.delete(noteId);
+        batches.push({noteId, submissions, cachedNote: this.cache.get(noteId)});
+      }
+    }
+    return batches;
+  }
+
+  private async commitGroup(batches: PendingBatch[]): Promise<void> {
+    try {
+      const createdAt = getTimestamp(this.context.clock);
+      // Only a write validates the cache, so a refusal that is based on it is not final.
+      const plans = batches
+        .flatMap(({cachedNote, submissions}) =>
+          cachedNote ? [planCommit(cachedNote, submissions, createdAt)] : [],
+        )
+        .filter(
+          plan => plan.refused.length === 0 && !includesFormatChange(plan.ops),
+        );
+      const writtenIds = await writeCommits(this.context.db, plans, {
+        writerId: this.id,
+        isLocked: false,
+      });
+      plans
+        .filter(plan => writtenIds.has(plan.note.noteId))
+        .forEach(plan => this.settlePlan(plan));
+      const missedBatches = batches.filter(
+        batch => !writtenIds.has(batch.noteId),
+      );
+      if (missedBatches.length > 0) {
+        void this.commitMissedBatches(missedBatches);
+      }
+    } catch (error) {
+      rejectBatches(batches, error);
+    }
+  }
+
+  private async commitMissedBatches(batches: PendingBatch[]): Promise<void> {
+    batches.forEach(batch => this.lockedNoteIds.add(batch.noteId));
+    try {
+      const plans = await this.context.db
+        .transaction()
+        .execute(transaction =>
+          commitUnderLock(this.context, transaction, batches, this.id),
+        );
+      plans.forEach(plan => this.settlePlan(plan));
+      const existingIds = new Set(plans.map(plan => plan.note.noteId));
+      rejectBatches(
+        batches.filter(batch => !existingIds.has(batch.noteId)),
+        createNoteNotFoundError(),
+      );
+    } catch (error) {
+      rejectBatches(batches, error);
+    }
+    batches.forEach(batch => this.lockedNoteIds.delete(batch.noteId));
+    void this.flushQueues();
+  }
+
+  private settlePlan({
+    note,
+    ops,
+    accepted,
+    refused,
+  }: CommitPlan<PendingSubmission>): void {
+    const {noteId, state, accessStamp} = note;
+    this.cache.set(noteId, note);
+    if (accepted.length > 0) {
+      this.emit('committed', {
+        noteId,
+        version: state.version,
+        accessStamp,
+        ops,
+      });
+    }
+    accepted.forEach(({submission, result}) => submission.resolve(result));
+    refused.forEach(({submission, error}) => submission.reject(error));
+  }
+}

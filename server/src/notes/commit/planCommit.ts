@@ -1,0 +1,134 @@
+import {applyOps} from '@inkleaf/model/merge/applyOps';
+import type {CommittedOp, NoteState, SubmittedOp} from '@inkleaf/model/ops';
+import {assertNoteAction, type NoteAccess} from '../../policy/authorization';
+import {
+  assertAcceptsOps,
+  assertShallowJson,
+  translateOpErrors,
+} from '../noteErrors';
+
+/** Ops of one client that are committed together or not at all. */
+export interface Submission {
+  noteId: string;
+  userId: string;
+  clientId: string;
+  epoch?: string;
+  ops: readonly SubmittedOp[];
+}
+
+/** Everything needed to authorize and merge ops without a query. Valid while `accessStamp` and the version match. */
+export interface WritableNote {
+  noteId: string;
+  state: NoteState;
+  encrypted: boolean;
+  deletedAt: string | null;
+  epoch: string;
+  accessStamp: string;
+  accessByUserId: Map<string, NoteAccess>;
+}
+
+export interface SubmissionResult {
+  /** The state directly after the submission's ops. */
+  state: NoteState;
+  /** The ops that were not duplicates. */
+  ops: CommittedOp[];
+  conflictCount: number;
+  deletedAt: string | null;
+  historyFloor: number;
+}
+
+export interface CommitPlan<Item extends Submission = Submission> {
+  /** The note after `ops`. */
+  note: WritableNote;
+  ops: CommittedOp[];
+  accepted: {submission: Item; result: SubmissionResult}[];
+  refused: {submission: Item; error: unknown}[];
+}
+
+/** Returns the ids of the ops that have no `sequence`, and so are de-duplicated by a receipt. */
+export function getReceiptIds(ops: readonly SubmittedOp[]): string[] {
+  return ops.filter(op => op.sequence === undefined).map(op => op.id);
+}
+
+function mergeSubmission(
+  note: WritableNote,
+  {userId, clientId, epoch, ops}: Submission,
+  receiptIds: ReadonlySet<string>,
+  createdAt: string,
+): SubmissionResult {
+  const access = note.accessByUserId.get(userId);
+  assertNoteAction(access, 'edit');
+  assertAcceptsOps(note, epoch);
+  assertShallowJson(ops);
+  const submittedIds = new Set<string>();
+  const clientOps: Omit<CommittedOp, 'version'>[] = [];
+  for (const {
+    id,
+    op,
+    sequence,
+    baseVersion,
+    baseFormat,
+    observedSequences,
+  } of ops) {
+    if (
+      sequence !== undefined ||
+      !(receiptIds.has(id) || submittedIds.has(id))
+    ) {
+      submittedIds.add(id);
+      clientOps.push({
+        id,
+        op,
+        sequence,
+        baseVersion,
+        baseFormat,
+        observedSequences,
+        clientId,
+        userId,
+        createdAt,
+      });
+    }
+  }
+  const {state, appliedOps, conflictCopies} = translateOpErrors(() =>
+    applyOps(note.state, clientOps),
+  );
+  return {
+    state,
+    ops: appliedOps,
+    conflictCount: conflictCopies.length,
+    deletedAt: note.deletedAt,
+    historyFloor: access.historyFloor,
+  };
+}
+
+/** Merges `submissions` into `baseNote` in order, without I/O. A refused submission does not affect the others. */
+export function planCommit<Item extends Submission>(
+  baseNote: WritableNote,
+  submissions: readonly Item[],
+  createdAt: string,
+  committedReceiptIds: readonly string[] = [],
+): CommitPlan<Item> {
+  const plan: CommitPlan<Item> = {
+    note: {...baseNote},
+    ops: [],
+    accepted: [],
+    refused: [],
+  };
+  const receiptIds = new Set(committedReceiptIds);
+  for (const submission of submissions) {
+    try {
+      const result = mergeSubmission(
+        plan.note,
+        submission,
+        receiptIds,
+        createdAt,
+      );
+      getReceiptIds(result.ops).forEach(opId => receiptIds.add(opId));
+      plan.note.state = result.state;
+      result.ops.forEach(op => plan.ops.push(op));
+      plan.accepted.push({submission, result});
+    } catch (error) {
+      plan.refused.push({submission, error});
+    }
+  }
+  return plan;
+}

@@ -1,0 +1,88 @@
+import {Counter, Gauge} from 'prom-client';
+import {DAY_MS, getTimestamp} from '../core/clock';
+import type {ServerContext} from '../core/context';
+import type {HttpServer, ServerFeature} from '../core/feature';
+import {OpWriter} from './commit/OpWriter';
+import {compactIdleLogs} from './opLog';
+import {registerNoteRoutes} from './routes';
+import {projectTodos} from './snapshot/projectTodos';
+import {SnapshotScheduler} from './snapshot/SnapshotScheduler';
+import {notesMigration} from './tables';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    opWriter: OpWriter;
+  }
+}
+
+declare module '../core/jobs' {
+  interface JobPayloads {
+    resumeSnapshots: object;
+    compactIdleLogs: object;
+  }
+}
+
+function registerSnapshots(server: HttpServer, context: ServerContext): void {
+  const scheduler = new SnapshotScheduler(context);
+  server.opWriter.on('committed', ({noteId}) =>
+    scheduler.scheduleSnapshot(noteId),
+  );
+  server.addHook('onListen', () => scheduler.resumeSnapshots());
+  server.addHook('onClose', () => scheduler.flushSnapshots());
+  context.jobs.registerJob(
+    'resumeSnapshots',
+    () => scheduler.resumeSnapshots(),
+    {cron: '* * * * *'},
+  );
+  context.hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
+    projectTodos(
+      transaction,
+      loadedNotes.map(({note}) => note),
+    ),
+  );
+}
+
+function registerMetrics(
+  {opWriter}: HttpServer,
+  {db, metrics}: ServerContext,
+): void {
+  const opCounter = new Counter({
+    name: 'inkleaf_ops_committed_total',
+    help: 'Client ops committed by this process',
+    registers: [metrics],
+  });
+  opWriter.on('committed', ({ops}) => opCounter.inc(ops.length));
+  new Gauge({
+    name: 'inkleaf_snapshot_lag_ops',
+    help: 'Committed ops that no snapshot includes yet, across all processes',
+    registers: [metrics],
+    async collect() {
+      const {opCount} = await db
+        .selectFrom('noteHeads')
+        .select(({fn, eb, ref}) =>
+          fn
+            .sum<number | null>(eb('version', '-', ref('snapshotVersion')))
+            .as('opCount'),
+        )
+        .where('needsSnapshot', '=', true)
+        .executeTakeFirstOrThrow();
+      this.set(opCount ?? 0);
+    },
+  });
+}
+
+export const notesFeature: ServerFeature = {
+  migrations: {'013_notes': notesMigration},
+  registerFeature(server, context) {
+    const {db, clock, jobs} = context;
+    server.decorate('opWriter', new OpWriter(context));
+    registerSnapshots(server, context);
+    registerMetrics(server, context);
+    registerNoteRoutes(server, context);
+    jobs.registerJob(
+      'compactIdleLogs',
+      () => compactIdleLogs(db, getTimestamp(clock, -DAY_MS)),
+      {cron: '23 3 * * *'},
+    );
+  },
+};

@@ -1,0 +1,46 @@
+import type {Note} from '@inkleaf/model/entities';
+import {createShortId} from '@inkleaf/model/ids';
+import type {Op} from '@inkleaf/model/ops';
+import type {ServerContext} from '../core/context';
+import type {DatabaseTransaction} from '../core/database';
+import {sanitizeValue} from '../core/json';
+import {commitUnderLock} from './commit/commitUnderLock';
+import {getNote} from './loadNotes';
+import {lockNote} from './lockNotes';
+import {writeSnapshots} from './snapshot/writeSnapshots';
+
+/** The `clientId` of the server's own ops. The request schemas do not allow it. */
+export const SERVER_CLIENT_ID = '(server)';
+
+/**
+ * Edits a note as `userId` within the caller's transaction and returns the result. `createOps`
+ * receives the locked, current note, so its ops conflict with nothing. Open editors receive them on
+ * commit. Throws the same errors as `POST /notes/:id/ops`.
+ */
+export async function submitOps(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  {noteId, userId}: {noteId: string; userId: string},
+  createOps: (note: Note) => readonly Op[],
+): Promise<Note> {
+  await lockNote(transaction, noteId);
+  const note = await getNote(transaction, noteId);
+  const ops = sanitizeValue(createOps(note)).map((op, opIndex) => ({
+    id: createShortId(),
+    op,
+    baseVersion: note.version,
+    sequence: note.version + opIndex,
+  }));
+  const submission = {noteId, userId, clientId: SERVER_CLIENT_ID, ops};
+  const [plan] = await commitUnderLock(
+    context,
+    transaction,
+    [{noteId, submissions: [submission]}],
+    null,
+  );
+  if (plan?.refused[0]) {
+    throw plan.refused[0].error;
+  }
+  await writeSnapshots(context, transaction, [noteId]);
+  return getNote(transaction, noteId);
+}

@@ -1,0 +1,43 @@
+import type {UpdateNoteRequest} from '@inkleaf/model/protocol';
+import type {DatabaseTransaction} from '../core/database';
+import {lockTargetFolders} from '../folders/targetFolders';
+import {
+  assertNoteAction,
+  authorizeNote,
+  authorizeSpace,
+} from '../policy/authorization';
+import {moveNoteToSpace} from '../spaces/moveNote';
+import {lockNote} from './lockNotes';
+
+/** Moves, pins or marks a note as `userId`. A `folderId` that is not in the space means its root. */
+export async function updateNote(
+  transaction: DatabaseTransaction,
+  userId: string,
+  noteId: string,
+  request: UpdateNoteRequest,
+): Promise<void> {
+  const {folderId, pinned, isTemplate} = request;
+  const resolveFolderId = await lockTargetFolders(transaction, [
+    folderId ?? null,
+  ]);
+  const note = await lockNote(transaction, noteId);
+  const access = await authorizeNote(transaction, userId, noteId, 'move');
+  const spaceId = request.spaceId ?? note.spaceId;
+  if (spaceId !== note.spaceId) {
+    assertNoteAction(access, 'moveOut');
+    await authorizeSpace(transaction, userId, spaceId, 'createNote');
+    await moveNoteToSpace(transaction, note, spaceId);
+  }
+  const changes = {
+    folderId: folderId && resolveFolderId({spaceId, folderId}),
+    pinned,
+    isTemplate,
+  };
+  if (Object.values(changes).some(value => value !== undefined)) {
+    await transaction
+      .updateTable('notes')
+      .set(changes)
+      .where('id', '=', noteId)
+      .execute();
+  }
+}
