@@ -1,0 +1,116 @@
+import {sql, type SqlBool} from 'kysely';
+import Type from 'typebox';
+import type {ServerContext} from '../core/context';
+import {HttpError} from '../core/errors';
+import type {HttpServer} from '../core/feature';
+import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
+import {isAnyOf} from '../utils/sqlConditions';
+import {getNote} from '../notes/loadNotes';
+import {lockNotes} from '../notes/lockNotes';
+import {NoteSchema} from '../notes/schemas';
+import {authorizeNote, authorizeSpace} from '../policy/authorization';
+import {purgeNoteBatch, purgeNotes} from './purge';
+import {trashNotes} from './trashNotes';
+
+const DELETION_SCHEMA = {
+  params: IdParamsSchema,
+  response: {200: EmptyResponseSchema},
+};
+
+const EmptyTrashSchema = Type.Object({
+  noteIds: Type.Optional(
+    Type.Array(UuidSchema, {
+      description:
+        'Limits the deletion to the notes that the user saw in Trash',
+    }),
+  ),
+});
+
+export function registerTrashRoutes(
+  server: HttpServer,
+  context: ServerContext,
+): void {
+  const {db} = context;
+
+  server.delete(
+    '/notes/:id',
+    {schema: {summary: 'Move a note to Trash', ...DELETION_SCHEMA}},
+    ({session, params: {id}}) =>
+      db.transaction().execute(async transaction => {
+        const [note] = await lockNotes(transaction, [id]);
+        if (note) {
+          await authorizeNote(transaction, session.userId, id, 'trash');
+          await trashNotes(context, transaction, isAnyOf('id', [id]));
+        }
+        return {};
+      }),
+  );
+
+  server.post(
+    '/notes/:id/restore',
+    {
+      schema: {
+        summary: 'Restore a note from Trash',
+        params: IdParamsSchema,
+        response: {200: NoteSchema},
+      },
+    },
+    ({session, params: {id}}) =>
+      db.transaction().execute(async transaction => {
+        await lockNotes(transaction, [id]);
+        await authorizeNote(transaction, session.userId, id, 'restore');
+        await transaction
+          .updateTable('notes')
+          .set({deletedAt: null})
+          .where('id', '=', id)
+          .execute();
+        return getNote(transaction, id);
+      }),
+  );
+
+  server.delete(
+    '/trash/:id',
+    {
+      schema: {
+        summary: 'Delete a note in Trash permanently',
+        ...DELETION_SCHEMA,
+      },
+    },
+    ({session, params: {id}}) =>
+      db.transaction().execute(async transaction => {
+        const [note] = await lockNotes(transaction, [id]);
+        if (note) {
+          await authorizeNote(transaction, session.userId, id, 'purge');
+          if (note.deletedAt === null) {
+            throw new HttpError(
+              409,
+              'note_not_trashed',
+              'This note is not in Trash.',
+            );
+          }
+          await purgeNoteBatch(context, transaction, isAnyOf('id', [id]));
+        }
+        return {};
+      }),
+  );
+
+  server.delete(
+    '/spaces/:id/trash',
+    {
+      schema: {
+        summary: 'Empty the Trash of a space',
+        body: EmptyTrashSchema,
+        ...DELETION_SCHEMA,
+      },
+    },
+    async ({session, params, body}) => {
+      await authorizeSpace(db, session.userId, params.id, 'emptyTrash');
+      const isListed = body.noteIds ? isAnyOf('id', body.noteIds) : true;
+      await purgeNotes(
+        context,
+        sql<SqlBool>`space_id = ${params.id} AND deleted_at IS NOT NULL AND ${isListed}`,
+      );
+      return {};
+    },
+  );
+}
