@@ -1,0 +1,128 @@
+import {SOCKET_CLOSE_CODE_OFFSET} from '@inkleaf/model/protocol';
+import type {Logger} from 'pino';
+import type {WebSocket} from 'ws';
+import {toHttpError, type HttpError} from '../core/errors';
+
+const TRY_AGAIN_CLOSE_CODE = 1013;
+const HEARTBEAT_INTERVAL_MS = 60_000;
+/** How far a reader may fall behind, on top of the largest message that it was sent. */
+const MAX_BACKLOG_BYTES = 4 * 1024 * 1024;
+/** Reading stops while more than this is received but not yet handled. */
+const MAX_PENDING_BYTES = 256 * 1024;
+
+type MessageHandler = (text: string) => void | Promise<void>;
+
+/** Serializes a message once, for any number of sockets. */
+export function encodeMessage(message: object): Buffer {
+  return Buffer.from(JSON.stringify(message));
+}
+
+/** A WebSocket that carries JSON, with a heartbeat and backpressure in both directions. */
+export class ClientSocket<ServerMessage extends object> {
+  private largestFrameBytes = 0;
+  private pendingBytes = 0;
+
+  constructor(
+    private readonly webSocket: WebSocket,
+    private readonly logger: Logger,
+  ) {
+    let isResponsive = true;
+    webSocket.on('pong', () => (isResponsive = true));
+    const heartbeatTimer = setInterval(() => {
+      if (isResponsive) {
+        isResponsive = false;
+        webSocket.ping();
+      } else {
+        webSocket.terminate();
+      }
+    }, HEARTBEAT_INTERVAL_MS);
+    this.onClose(() => clearInterval(heartbeatTimer));
+  }
+
+  get isOpen(): boolean {
+    return this.webSocket.readyState === this.webSocket.OPEN;
+  }
+
+  /** An error thrown by `handleMessage` closes the socket. */
+  onMessage(handleMessage: MessageHandler): void {
+    this.webSocket.on(
+      'message',
+      (frame: Buffer) => void this.receiveFrame(frame, handleMessage),
+    );
+  }
+
+  /** Calls `listener` at once when the socket is already closed. */
+  onClose(listener: () => void): void {
+    if (this.isOpen) {
+      this.webSocket.once('close', listener);
+    } else {
+      listener();
+    }
+  }
+
+  sendMessage(message: ServerMessage): void {
+    this.sendFrame(encodeMessage(message));
+  }
+
+  /** Drops a reader that is too slow. It catches up from its `knownVersion` when it reconnects. */
+  sendFrame(frame: Buffer): void {
+    if (!this.isOpen) {
+      return;
+    }
+    if (
+      this.webSocket.bufferedAmount >
+      MAX_BACKLOG_BYTES + this.largestFrameBytes
+    ) {
+      this.webSocket.terminate();
+      return;
+    }
+    this.largestFrameBytes = Math.max(this.largestFrameBytes, frame.length);
+    this.webSocket.send(frame, {binary: false});
+  }
+
+  sendError(error: unknown, requestId?: string): HttpError {
+    const httpError = toHttpError(error);
+    const {status} = httpError;
+    if (status >= 500 && this.isOpen) {
+      this.logger.error({err: error}, 'socket request failed');
+    }
+    this.sendFrame(
+      encodeMessage({type: 'error', requestId, status, ...httpError.toBody()}),
+    );
+    return httpError;
+  }
+
+  closeWithError(error: unknown): void {
+    const {status, code} = this.sendError(error);
+    this.webSocket.close(SOCKET_CLOSE_CODE_OFFSET + status, code);
+  }
+
+  requestReconnect(): void {
+    this.webSocket.close(TRY_AGAIN_CLOSE_CODE);
+  }
+
+  private async receiveFrame(
+    frame: Buffer,
+    handleMessage: MessageHandler,
+  ): Promise<void> {
+    if (!this.isOpen) {
+      return;
+    }
+    this.addPendingBytes(frame.length);
+    try {
+      await handleMessage(frame.toString());
+    } catch (error) {
+      this.closeWithError(error);
+    }
+    this.addPendingBytes(-frame.length);
+  }
+
+  private addPendingBytes(byteCount: number): void {
+    this.pendingBytes += byteCount;
+    if (this.pendingBytes > MAX_PENDING_BYTES) {
+      this.webSocket.pause();
+    } else if (this.webSocket.isPaused) {
+      this.webSocket.resume();
+    }
+  }
+}
