@@ -39,7 +39,7 @@ export interface HistoryResponse {
   nextBefore: number | null;
 }
 
-/** `GET /notes/:id/history/:version`, for a `version` that the history lists. */
+/** `GET /notes/:id/history/:version`. If that session has continued since it was listed, this is its new end. */
 export interface VersionContent {
   version: number;
   title: string;
