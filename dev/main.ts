@@ -5,10 +5,15 @@ import {
 import {createDevServer} from './server/createDevServer';
 
 await runEntryPoint(async environment => {
-  const server = await createDevServer(environment, ({to, subject, text}) =>
-    console.log(`Mail to ${to}: ${subject}\n  ${text.split('\n')[0]}`),
-  );
-  const url = await server.start();
+  const server = await createDevServer(environment);
+  await server.start();
+  server.mailCatcher.onMail = ({to, subject, text}) =>
+    console.log(`Mail to ${to}: ${subject}\n  ${text.split('\n')[0]}`);
   registerShutdownHandler(server.close);
-  console.log(`Inkleaf is running at ${url}/app/`);
+  const url = await server.listen();
+  console.log(`
+Inkleaf is running at ${url}/app/
+  Test logins:    dev/README.md
+  Outgoing mail:  this terminal and ${url}/dev/outbox
+`);
 });
