@@ -1,6 +1,7 @@
 import {defineConfig} from 'vitest/config';
 
 const CORPUS_TESTS = '**/*.corpus.test.ts';
+const S3_TESTS = '**/*.s3.test.ts';
 
 export default defineConfig({
   test: {
@@ -13,10 +14,16 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{packages,server,src,dev,scripts,web}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', '**/*.native.test.ts', CORPUS_TESTS],
+          exclude: [
+            '**/node_modules/**',
+            '**/*.native.test.ts',
+            CORPUS_TESTS,
+            S3_TESTS,
+          ],
         },
       },
       {extends: true, test: {name: 'corpus', include: [CORPUS_TESTS]}},
+      {extends: true, test: {name: 's3', include: [S3_TESTS]}},
     ],
   },
 });
