@@ -27,30 +27,34 @@ export type TableAction =
   | 'deleteColumn'
   | 'deleteTable';
 
-/** Toolbar commands. Each works in both formats, except `editTable`. */
-export type EditorCommand =
+/** Toolbar commands that edit the note. Each works in both formats, except `editTable`. */
+export type EditingCommand =
   | {name: 'toggleMark'; mark: MarkName}
   | {name: 'toggleBlockType'; blockType: TextBlockType; level?: number}
   | {name: 'setLink'; url: string | null; text?: string}
   | {name: 'editTable'; action: TableAction}
   | {name: 'insertBlocks'; blocks: Block[]}
-  | {name: 'completeNoteLink'; noteId: string; title: string}
-  | {name: 'scrollToBlock'; blockId: string}
-  | {name: 'find'; query: string}
-  | {name: 'replaceMatch' | 'replaceAllMatches'; replacement: string}
   | {
       name:
-        | 'findNext'
-        | 'findPrevious'
         | 'insertTable'
         | 'insertDivider'
         | 'indent'
         | 'outdent'
         | 'undo'
-        | 'redo'
-        | 'focus'
-        | 'blur';
+        | 'redo';
     };
+
+export type EditorCommand =
+  | EditingCommand
+  | {name: 'completeNoteLink'; noteId: string; title: string}
+  | {name: 'scrollToBlock'; blockId: string}
+  /** An empty `query` ends the search. */
+  | {name: 'find'; query: string}
+  | {name: 'findNext'}
+  | {name: 'findPrevious'}
+  | {name: 'replaceMatch' | 'replaceAllMatches'; replacement: string}
+  | {name: 'focus'}
+  | {name: 'blur'};
 
 export interface RemoteCursor {
   clientId: string;
@@ -145,5 +149,6 @@ export type EditorEvent =
   | {type: 'noteLinkQuery'; query: string | null}
   /** A key pressed while a note link query is open. */
   | {type: 'noteLinkKey'; key: 'ArrowUp' | 'ArrowDown' | 'Enter'}
+  /** `matchIndex` is zero-based, and 0 when there is no match. */
   | {type: 'findResult'; matchCount: number; matchIndex: number}
   | {type: 'shortcut'; name: 'link' | 'find'};

@@ -1,0 +1,129 @@
+import {getStringField, type Block} from '@inkleaf/model/blocks';
+import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
+import {dequal} from 'dequal/lite';
+import type {BlockAnnotation, EmbedPresentation} from '../protocol';
+import type {ActionHandler} from './annotationElements';
+import {createButton, createElement, createIcon} from './dom';
+
+export function getEmbedTitle(
+  block: Block,
+  {title}: EmbedPresentation,
+): string {
+  return (
+    title || getEmbedLabel(block) || (block.type === 'image' ? 'Image' : 'File')
+  );
+}
+
+function createBadge({
+  label,
+  color,
+}: NonNullable<EmbedPresentation['badge']>): HTMLElement {
+  const badge = createElement('span', {class: 'ink-badge'}, label);
+  badge.style.backgroundColor = color;
+  return badge;
+}
+
+function createCaption(
+  block: Block,
+  presentation: EmbedPresentation,
+): HTMLElement {
+  const {badge, subtitle = getStringField(block, 'url')} = presentation;
+  return createElement(
+    'span',
+    {class: 'ink-embed-caption'},
+    badge && createBadge(badge),
+    createElement(
+      'span',
+      {class: 'ink-embed-text'},
+      createElement(
+        'span',
+        {class: 'ink-embed-title'},
+        getEmbedTitle(block, presentation),
+      ),
+      subtitle &&
+        createElement('span', {class: 'ink-embed-subtitle'}, subtitle),
+    ),
+    createIcon('open'),
+  );
+}
+
+/** Returns the progress, warning and actions of an embed. CSS hides the element when it is empty. */
+export function createEmbedStatus(
+  {progress, warning, actions = []}: EmbedPresentation,
+  onAction: ActionHandler,
+): HTMLElement {
+  return createElement(
+    'span',
+    {class: 'ink-embed-status'},
+    progress !== undefined &&
+      createElement('progress', {
+        value: progress,
+        'aria-label': 'Upload progress',
+      }),
+    warning &&
+      createElement('span', {class: 'ink-warning', role: 'status'}, warning),
+    ...actions.map(({action, label}) =>
+      createButton({class: 'ink-action'}, () => onAction(action), label),
+    ),
+  );
+}
+
+/** A picture without a `title` is drawn alone; any other embed has a caption. */
+export function createEmbedElement(
+  block: Block,
+  presentation: EmbedPresentation,
+  onAction: ActionHandler,
+  onRemove: () => void,
+): HTMLElement {
+  const {imageUrl, imageWidth, imageHeight} = presentation;
+  const title = getEmbedTitle(block, presentation);
+  const hasCaption = !imageUrl || Boolean(presentation.title);
+  return createElement(
+    'div',
+    {
+      class: hasCaption ? 'ink-embed' : 'ink-embed ink-picture',
+      'data-embed-type': block.type,
+    },
+    createButton(
+      {class: 'ink-embed-open', 'aria-label': `Open ${title}`},
+      () => onAction('open'),
+      imageUrl &&
+        createElement('img', {
+          src: imageUrl,
+          alt: title,
+          width: imageWidth,
+          height: imageHeight,
+          draggable: 'false',
+        }),
+      hasCaption && createCaption(block, presentation),
+    ),
+    createEmbedStatus(presentation, onAction),
+    createButton(
+      {class: 'ink-embed-remove', 'aria-label': `Remove ${title}`},
+      onRemove,
+      createIcon('remove'),
+    ),
+  );
+}
+
+function omitProgressValue({embed, ...annotation}: BlockAnnotation): object {
+  return {...annotation, ...embed, progress: embed?.progress !== undefined};
+}
+
+/**
+ * Updates `element` in place and returns true when at most the progress differs. Rebuilding it on
+ * each step of an upload would replace its Cancel button between press and release.
+ */
+export function tryUpdateProgress(
+  element: HTMLElement,
+  before: BlockAnnotation,
+  after: BlockAnnotation,
+): boolean {
+  if (!dequal(omitProgressValue(before), omitProgressValue(after))) {
+    return false;
+  }
+  element
+    .querySelector('progress')
+    ?.setAttribute('value', String(after.embed?.progress));
+  return true;
+}
