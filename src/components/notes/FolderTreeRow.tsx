@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../IconButton';
+import {NavigationRow} from '../NavigationRow';
+import {Text} from '../Text';
+import type {PressHandler} from '../Touchable';
+import type {FolderRow} from './folderRows';
+
+interface FolderTreeRowProps {
+  row: FolderRow;
+  isSelected: boolean;
+  noteCount?: number;
+  trailing?: ReactNode;
+  onPress(): void;
+  onToggle(): void;
+  onContextMenu?: PressHandler;
+}
+
+const TOGGLE_WIDTH = 32;
+const FULLY_INDENTED_LEVEL_COUNT = 3;
+
+/** Deep levels are indented less, so that a name at level 10 still has room. */
+function getIndent(level: number): number {
+  return level * 6 + Math.min(level, FULLY_INDENTED_LEVEL_COUNT) * 8;
+}
+
+export function FolderTreeRow({
+  row,
+  isSelected,
+  noteCount,
+  trailing,
+  onPress,
+  onToggle,
+  onContextMenu,
+}: FolderTreeRowProps) {
+  const {folder, level, hasChildren, isExpanded} = row;
+  const toggle = hasChildren ? (
+    <IconButton
+      icon={isExpanded ? 'chevron-down' : 'chevron-right'}
+      label={`${isExpanded ? 'Collapse' : 'Expand'} ${folder.name}`}
+      aria-expanded={isExpanded}
+      size={20}
+      color={isSelected ? 'primary' : 'text'}
+      hitSlop={{left: 6, right: 6}}
+      onPress={onToggle}
+      style={styles.toggle}
+    />
+  ) : (
+    <View style={styles.toggle} />
+  );
+  return (
+    <View
+      role="listitem"
+      aria-level={level + 1}
+      style={{marginStart: getIndent(level)}}>
+      <NavigationRow
+        label={folder.name}
+        icon={isSelected ? 'folder-open-outline' : 'folder-outline'}
+        isSelected={isSelected}
+        leading={toggle}
+        trailing={trailing}
+        onPress={onPress}
+        onContextMenu={onContextMenu}>
+        {noteCount ? (
+          <Text variant="caption" color="textSecondary">
+            {noteCount}
+          </Text>
+        ) : null}
+      </NavigationRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({toggle: {width: TOGGLE_WIDTH}});

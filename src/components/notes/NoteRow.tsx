@@ -1,0 +1,148 @@
+import type {NoteSource, NoteSummary} from '@inkleaf/model/entities';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../core/theme';
+import {useEntity} from '../../hooks/useEntity';
+import {useSyncValue} from '../../hooks/useSyncValue';
+import {formatRelativeTime} from '../../utils/dateFormats';
+import {radii, spacing} from '../../utils/metrics';
+import {Chip} from '../Chip';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Touchable, type PressHandler} from '../Touchable';
+import {formatDaysLeft, getNoteTitle} from './noteLabels';
+
+interface NoteRowProps {
+  note: NoteSummary;
+  /** Marks the note that is open beside the list. */
+  isOpen?: boolean;
+  /** When defined, the row is a checkbox. */
+  isChecked?: boolean;
+  isFolderShown?: boolean;
+  /** Icons after the title. */
+  badges?: ReactNode;
+  onPress: PressHandler;
+  onContextMenu?: PressHandler;
+}
+
+const MAX_SHOWN_TAG_COUNT = 2;
+
+const SOURCE_LABELS: Record<NoteSource, string | undefined> = {
+  manual: undefined,
+  web: 'Web clip',
+  email: 'By e-mail',
+  account: 'Official account',
+};
+
+function useByline(note: NoteSummary): string {
+  const isOwnEdit = useSyncValue(
+    'user',
+    client => client.getUser().id === note.updatedBy,
+  );
+  const editorName = useEntity('profiles', note.updatedBy)?.displayName;
+  const isPersonal = useEntity('spaces', note.spaceId)?.type === 'personal';
+  if (note.deletedAt) {
+    return formatDaysLeft(note.deletedAt);
+  }
+  const ownName = isPersonal ? undefined : 'You';
+  const origin =
+    SOURCE_LABELS[note.source] ?? (isOwnEdit ? ownName : editorName);
+  const time = formatRelativeTime(note.updatedAt);
+  return origin ? `${time} · ${origin}` : time;
+}
+
+export function NoteRow({
+  note,
+  isOpen,
+  isChecked,
+  isFolderShown,
+  badges,
+  onPress,
+  onContextMenu,
+}: NoteRowProps) {
+  const styles = useStyles();
+  const byline = useByline(note);
+  const folder = useEntity('folders', isFolderShown ? note.folderId : null);
+  const title = getNoteTitle(note);
+  const excerpt = note.encrypted ? 'Encrypted' : note.excerpt;
+  const shownTags = note.tags.slice(0, MAX_SHOWN_TAG_COUNT - (folder ? 1 : 0));
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      label={title}
+      accessibilityHint={`${byline}. ${excerpt}`}
+      aria-checked={isChecked}
+      aria-current={isOpen}
+      onPress={onPress}
+      onContextMenu={onContextMenu}
+      style={[styles.row, (isChecked ?? isOpen) && styles.highlighted]}>
+      {isChecked !== undefined && (
+        <Icon
+          name={isChecked ? 'check-circle' : 'checkbox-blank-circle-outline'}
+          color={isChecked ? 'primary' : 'textSecondary'}
+        />
+      )}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="title" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {badges}
+          {note.encrypted && (
+            <Icon
+              name="lock-outline"
+              label="Encrypted"
+              size={16}
+              color="primary"
+            />
+          )}
+          {note.pinned && (
+            <Icon name="pin" label="Pinned" size={16} color="primary" />
+          )}
+        </View>
+        {excerpt ? (
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {excerpt}
+          </Text>
+        ) : null}
+        <View style={[styles.line, styles.metadata]}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.byline}>
+            {byline}
+          </Text>
+          {folder && (
+            <Chip tone="neutral" icon="folder-outline" label={folder.name} />
+          )}
+          {shownTags.map(tag => (
+            <Chip key={tag} label={tag} />
+          ))}
+          {note.tags.length > shownTags.length && (
+            <Text variant="caption" color="textSecondary">
+              +{note.tags.length - shownTags.length}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter,
+    padding: spacing.gutter,
+    borderRadius: radii.inset,
+    outlineOffset: -2,
+  },
+  highlighted: {backgroundColor: colors.tint},
+  lines: {flex: 1},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  title: {flex: 1},
+  metadata: {minHeight: 22, marginTop: 2},
+  byline: {maxWidth: '70%'},
+}));

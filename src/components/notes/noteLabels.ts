@@ -1,0 +1,17 @@
+import type {NoteSummary} from '@inkleaf/model/entities';
+import {TRASH_RETENTION_DAYS} from '@inkleaf/model/limits';
+import {differenceInDays} from 'date-fns';
+
+/** Orders folder names and tags as people expect: "Week 2" before "Week 10". */
+export const compareNames = new Intl.Collator(undefined, {numeric: true})
+  .compare;
+
+export function getNoteTitle({title}: Pick<NoteSummary, 'title'>): string {
+  return title.trim() || 'Untitled';
+}
+
+export function formatDaysLeft(deletedAt: string, now = new Date()): string {
+  const elapsedDayCount = Math.max(differenceInDays(now, deletedAt), 0);
+  const dayCount = TRASH_RETENTION_DAYS - elapsedDayCount;
+  return dayCount > 1 ? `${dayCount} days left` : 'Last day';
+}
