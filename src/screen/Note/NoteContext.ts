@@ -1,0 +1,70 @@
+import type {
+  BlockAnnotation,
+  EditorEvent,
+  ToolbarState,
+} from '@inkleaf/editor/protocol';
+import type {NoteSummary} from '@inkleaf/model/entities';
+import type {NoteSession, NoteView} from '@inkleaf/sync/types';
+import {useEffect, useEffectEvent, useId, useSyncExternalStore} from 'react';
+import {createRequiredContext} from '../../core/createRequiredContext';
+import type {EditorConnection} from './editor/EditorConnection';
+import type {NoteExtension} from './extensions';
+import type {NoteRoute} from './noteRoute';
+import {useSessionValue} from './useSessionValue';
+
+export interface OpenNote {
+  note: NoteSummary;
+  session: NoteSession;
+  /** True for a reader, after a 403 and in Trash. */
+  isReadOnly: boolean;
+  editor: EditorConnection;
+  /** `route.setParams({panel})` opens a panel. */
+  route: NoteRoute;
+  extensions: readonly NoteExtension[];
+}
+
+export const [NoteContext, useNote] =
+  createRequiredContext<OpenNote>('NoteContext');
+
+/** Returns one property of the note's view, and renders again only when that property changes. */
+export function useNoteView<Key extends keyof NoteView>(
+  key: Key,
+): NoteView[Key] {
+  const {session} = useNote();
+  return useSessionValue(session, 'view', () => session.getView()[key]);
+}
+
+export function useEditorEvent<Type extends EditorEvent['type']>(
+  type: Type,
+  listener: (event: Extract<EditorEvent, {type: Type}>) => void,
+): void {
+  const {editor} = useNote();
+  const handleEvent = useEffectEvent((event: EditorEvent) => {
+    if (event.type === type) {
+      listener(event as Extract<EditorEvent, {type: Type}>);
+    }
+  });
+  useEffect(() => editor.subscribe(event => handleEvent(event)), [editor]);
+}
+
+/** Returns the marks and the block at the cursor. */
+export function useToolbarState(): ToolbarState {
+  const {editor} = useNote();
+  return useSyncExternalStore(editor.subscribe, () => editor.toolbarState);
+}
+
+/** Shows `annotations`, by block id, merged with those of other callers. Memoize the argument. */
+export function useBlockAnnotations(
+  annotations: Record<string, BlockAnnotation>,
+): void {
+  const {editor} = useNote();
+  const sourceId = useId();
+  useEffect(
+    () => editor.blockAnnotations.setSource(sourceId, annotations),
+    [editor, sourceId, annotations],
+  );
+  useEffect(
+    () => () => editor.blockAnnotations.setSource(sourceId, {}),
+    [editor, sourceId],
+  );
+}

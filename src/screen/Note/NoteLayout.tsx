@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
+import {spacing} from '../../utils/metrics';
+import {NoteBody} from './editor/NoteBody';
+import {ExtensionSlot} from './ExtensionSlot';
+import {NoteBanners} from './header/NoteBanners';
+import {NoteHeaderActions} from './header/NoteHeaderActions';
+import {NoteHeading} from './header/NoteHeading';
+import {SyncStatusLabel} from './header/SyncStatusLabel';
+import {useEditorEvent, useNote} from './NoteContext';
+import {NoteFrame} from './NoteFrame';
+import {useIsPreviewShown} from './preview/useIsPreviewShown';
+import {FindBar} from './toolbar/FindBar';
+import {FormatBar} from './toolbar/FormatBar';
+import {MainToolbar} from './toolbar/MainToolbar';
+import {TableBar} from './toolbar/TableBar';
+
+/** From this card width, the header has room for the toolbar and the preview fits beside the source. */
+const WIDE_CARD_WIDTH = 620;
+/** Below this card height, as under an open keyboard, the heading yields its room to the body. */
+const SHORT_CARD_HEIGHT = 460;
+
+export function NoteLayout() {
+  const {editor, isReadOnly} = useNote();
+  const {isDesktop} = useLayout();
+  const [isWide, setIsWide] = useState(isDesktop);
+  const [isShort, setIsShort] = useState(false);
+  const [isBodyFocused, setIsBodyFocused] = useState(false);
+  const [isFormatBarOpen, setIsFormatBarOpen] = useState(false);
+  useEditorEvent('focusChange', ({focused}) => setIsBodyFocused(focused));
+
+  const isPreviewShown = useIsPreviewShown();
+  const isSourceShown = isWide
+    ? !(isPreviewShown && isReadOnly)
+    : !isPreviewShown;
+  const isEditing = isSourceShown && !isReadOnly;
+  const isToolbarInHeader = isDesktop && isWide;
+  const toolbar = isEditing && (
+    <MainToolbar
+      isWide={isWide}
+      isFormatBarOpen={isFormatBarOpen}
+      onToggleFormatBar={() => setIsFormatBarOpen(!isFormatBarOpen)}
+    />
+  );
+  const formatBar = isEditing && isFormatBarOpen && (
+    <FormatBar isWide={isWide} />
+  );
+
+  return (
+    <NoteFrame
+      toolbar={isToolbarInHeader && toolbar}
+      status={<SyncStatusLabel />}
+      actions={<NoteHeaderActions />}
+      onBeforeClose={() => editor.flush()}
+      onLayout={({nativeEvent: {layout}}) => {
+        setIsWide(layout.width >= WIDE_CARD_WIDTH);
+        setIsShort(layout.height < SHORT_CARD_HEIGHT);
+      }}>
+      {isToolbarInHeader && formatBar && (
+        <View style={styles.topBars}>{formatBar}</View>
+      )}
+      <View style={isShort && isBodyFocused && isEditing && styles.hidden}>
+        <NoteHeading />
+      </View>
+      <NoteBanners />
+      <FindBar />
+      <NoteBody isSourceShown={isSourceShown} isPreviewShown={isPreviewShown} />
+      <ExtensionSlot name="Footer" />
+      <View style={styles.bottomBars}>
+        {isEditing && <TableBar />}
+        {!isToolbarInHeader && formatBar}
+        {!isToolbarInHeader && toolbar}
+      </View>
+    </NoteFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+  topBars: {
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+  },
+  bottomBars: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.gutter,
+  },
+});

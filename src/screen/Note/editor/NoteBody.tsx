@@ -1,0 +1,44 @@
+import {lazy, Suspense} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../../core/theme';
+import {usePlatform} from '../../../hooks/usePlatform';
+import {useNote} from '../NoteContext';
+import {useEditorSettings} from './useEditorSettings';
+import {useNoteNavigation} from './useNoteNavigation';
+
+interface NoteBodyProps {
+  isSourceShown: boolean;
+  isPreviewShown: boolean;
+}
+
+const MarkdownPreview = lazy(() => import('../preview/MarkdownPreview'));
+
+export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
+  const styles = useStyles();
+  const {EditorView} = usePlatform();
+  const {attachView, dispatchEvent} = useNote().editor;
+  useEditorSettings();
+  useNoteNavigation();
+  return (
+    <View style={styles.columns}>
+      {/* A hidden editor stays mounted, to keep its selection and undo history. */}
+      <View style={isSourceShown ? styles.column : styles.hidden}>
+        <EditorView ref={attachView} onEvent={dispatchEvent} />
+      </View>
+      {isPreviewShown && (
+        <View style={[styles.column, isSourceShown && styles.sidePreview]}>
+          <Suspense>
+            <MarkdownPreview />
+          </Suspense>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  columns: {flex: 1, flexDirection: 'row'},
+  column: {flex: 1},
+  hidden: {display: 'none'},
+  sidePreview: {borderStartWidth: 1, borderColor: colors.track},
+}));

@@ -1,0 +1,94 @@
+import type {NoteFormat} from '@inkleaf/model/blocks';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../../components/Chip';
+import {Breadcrumbs} from '../../../components/notes/Breadcrumbs';
+import {SegmentedControl} from '../../../components/SegmentedControl';
+import {Text} from '../../../components/Text';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useSpaceRole} from '../../../hooks/useSpaceRole';
+import {sizes, spacing} from '../../../utils/metrics';
+import {showLocation} from '../../Library/libraryRoute';
+import {useNote, useNoteView} from '../NoteContext';
+import {NOTE_PADDING} from '../NoteFrame';
+import {useIsPreviewShown} from '../preview/useIsPreviewShown';
+import {NoteTags} from './NoteTags';
+import {TitleInput} from './TitleInput';
+
+const FORMAT_OPTIONS = [
+  {value: 'rich', label: 'Rich'},
+  {value: 'markdown', label: 'Markdown'},
+] as const;
+
+/** The note's location, format, title and tags. */
+export function NoteHeading() {
+  const {note, session, editor, route, isReadOnly} = useNote();
+  const navigation = useAppNavigation();
+  const format = useNoteView('format');
+  const isMember = useSpaceRole(note.spaceId) !== undefined;
+  const isPreviewShown = useIsPreviewShown();
+
+  async function setFormat(nextFormat: NoteFormat) {
+    await editor.flush();
+    if (nextFormat !== session.getView().format) {
+      session.submitOps([{type: 'setFormat', format: nextFormat}]);
+    }
+  }
+
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.row, styles.locationRow]}>
+        {isMember ? (
+          <Breadcrumbs
+            location={note}
+            onSelect={location =>
+              editor.flush().then(() => showLocation(navigation, location))
+            }
+          />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            Shared with me
+          </Text>
+        )}
+        <View>
+          {isReadOnly ? (
+            <Chip tone="neutral" icon="pencil-off-outline" label="Read-only" />
+          ) : (
+            <SegmentedControl
+              label="Format"
+              options={FORMAT_OPTIONS}
+              value={format}
+              onChange={setFormat}
+            />
+          )}
+        </View>
+      </View>
+      <TitleInput />
+      <View style={styles.row}>
+        <NoteTags />
+        {format === 'markdown' && (
+          <View>
+            <Chip
+              tone={isPreviewShown ? 'primary' : 'neutral'}
+              icon={isPreviewShown ? 'eye-off-outline' : 'eye-outline'}
+              label={isPreviewShown ? 'Close preview' : 'Preview'}
+              onPress={() =>
+                route.setParams({preview: isPreviewShown ? 'off' : 'on'})
+              }
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingStart: NOTE_PADDING, paddingEnd: spacing.lg},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  locationRow: {minHeight: sizes.touchTarget},
+});

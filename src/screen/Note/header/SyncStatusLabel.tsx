@@ -1,0 +1,75 @@
+import type {SyncStatus} from '@inkleaf/sync/types';
+import {useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from '../../../components/Icon';
+import {IconColorContext} from '../../../components/IconButton';
+import {Text} from '../../../components/Text';
+import {useSyncStatus} from '../../../hooks/useSyncStatus';
+import type {ColorName} from '../../../utils/colors';
+import {spacing} from '../../../utils/metrics';
+import {useNote} from '../NoteContext';
+
+interface StatusAppearance {
+  label: string;
+  icon: IconName;
+  cardColor: ColorName;
+  headerColor: ColorName;
+}
+
+const STATUS_APPEARANCES: Record<SyncStatus, StatusAppearance> = {
+  saved: {
+    label: 'Saved',
+    icon: 'cloud-check-outline',
+    cardColor: 'success',
+    headerColor: 'onHeaderSuccess',
+  },
+  syncing: {
+    label: 'Syncing',
+    icon: 'cloud-sync-outline',
+    cardColor: 'textSecondary',
+    headerColor: 'onHeaderSecondary',
+  },
+  offline: {
+    label: 'Offline',
+    icon: 'cloud-off-outline',
+    cardColor: 'warning',
+    headerColor: 'star',
+  },
+};
+
+export function SyncStatusLabel() {
+  const {label, icon, cardColor, headerColor} =
+    STATUS_APPEARANCES[useSyncStatus(useNote().note.id)];
+  const isOnHeader = useContext(IconColorContext) === 'onHeader';
+  return (
+    // "Syncing" and "Saved" alternate with every keystroke, so only "Offline" is announced.
+    <View
+      role="status"
+      aria-label="Sync status"
+      aria-live={label === 'Offline' ? 'polite' : 'off'}
+      style={styles.status}>
+      <Icon
+        name={icon}
+        size={18}
+        color={isOnHeader ? headerColor : cardColor}
+      />
+      <Text
+        variant="smallLabel"
+        color={isOnHeader ? 'onHeader' : 'textSecondary'}
+        maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum width fits every label, so that the header stays still when the status changes.
+  status: {
+    minWidth: 88,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingStart: spacing.sm,
+  },
+});

@@ -1,0 +1,81 @@
+import {
+  defaultSystemFonts,
+  HTMLContentModel,
+  HTMLElementModel,
+  RenderHTML,
+  type CustomBlockRenderer,
+  type RenderHTMLProps,
+} from '@native-html/render';
+import {memo, useMemo, useState, type ComponentType} from 'react';
+import {View} from 'react-native';
+import {useTheme} from '../../../core/theme';
+import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
+import {HTML_RENDERERS} from './htmlRenderers';
+import {createHtmlStyles} from './htmlStyles';
+
+interface NoteHtmlProps {
+  /** Sanitized HTML. */
+  html: string;
+  /** Draws each element that `createEmbedElement` wrote. */
+  Embed: ComponentType<{blockId: string}>;
+  onOpenLink(url: string): void;
+}
+
+const EMBED_TAG_NAME = 'note-embed';
+
+const ELEMENT_MODELS = {
+  [EMBED_TAG_NAME]: HTMLElementModel.fromCustomModel({
+    tagName: EMBED_TAG_NAME,
+    contentModel: HTMLContentModel.block,
+  }),
+  input: HTMLElementModel.fromCustomModel({
+    tagName: 'input' as string,
+    contentModel: HTMLContentModel.textual,
+    isVoid: true,
+  }),
+};
+
+const SYSTEM_FONTS = [...defaultSystemFonts, MONOSPACE_FONT_FAMILY];
+const TEXT_PROPS = {selectable: true};
+
+export function createEmbedElement(blockId: string): string {
+  return `<${EMBED_TAG_NAME} data-block-id="${encodeURIComponent(blockId)}"></${EMBED_TAG_NAME}>`;
+}
+
+/** Draws a note's HTML with native views. */
+export const NoteHtml = memo(function NoteHtml({
+  html,
+  Embed,
+  onOpenLink,
+}: NoteHtmlProps) {
+  const {colors} = useTheme();
+  const [contentWidth, setContentWidth] = useState(0);
+  const source = useMemo(() => ({html}), [html]);
+  const styles = useMemo(() => createHtmlStyles(colors), [colors]);
+  const rendering = useMemo((): Partial<RenderHTMLProps> => {
+    const EmbedRenderer: CustomBlockRenderer = ({tnode}) => (
+      <Embed
+        blockId={decodeURIComponent(tnode.attributes['data-block-id'] ?? '')}
+      />
+    );
+    return {
+      renderers: {...HTML_RENDERERS, [EMBED_TAG_NAME]: EmbedRenderer},
+      renderersProps: {
+        a: {onPress: (_event, _url, {href = ''}) => onOpenLink(href)},
+      },
+    };
+  }, [Embed, onOpenLink]);
+  return (
+    <View onLayout={event => setContentWidth(event.nativeEvent.layout.width)}>
+      <RenderHTML
+        {...styles}
+        {...rendering}
+        source={source}
+        contentWidth={contentWidth}
+        customHTMLElementModels={ELEMENT_MODELS}
+        systemFonts={SYSTEM_FONTS}
+        defaultTextProps={TEXT_PROPS}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,106 @@
+import {
+  TNodeChildrenRenderer,
+  useContentWidth,
+  type CustomBlockRenderer,
+  type TNode,
+} from '@native-html/render';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import {BODY_LINE_HEIGHT} from './htmlStyles';
+
+const MIN_COLUMN_WIDTH = 120;
+
+/** Returns the first `tagName` element on the path through each node's first child. */
+function findLeadingNode(
+  node: TNode | undefined,
+  tagName: string,
+): TNode | undefined {
+  return !node || node.tagName === tagName
+    ? node
+    : findLeadingNode(node.children[0], tagName);
+}
+
+function ListMarker({item, label}: {item: TNode; label: string}) {
+  const checkbox = item.hasClass('task-list-item')
+    ? findLeadingNode(item, 'input')
+    : undefined;
+  if (!checkbox) {
+    return (
+      <Text aria-hidden style={styles.markerText}>
+        {label}
+      </Text>
+    );
+  }
+  return 'checked' in checkbox.attributes ? (
+    <Icon name="check-circle" label="Done" size={20} color="primary" />
+  ) : (
+    <Icon
+      name="checkbox-blank-circle-outline"
+      label="Not done"
+      size={20}
+      color="textSecondary"
+    />
+  );
+}
+
+/** The library's own lists have neither list roles nor checkboxes. */
+const ListRenderer: CustomBlockRenderer = ({tnode}) => {
+  const firstNumber = Number(tnode.attributes.start ?? 1);
+  return (
+    <View role="list">
+      {tnode.children.map((item, index) => (
+        <View key={index} role="listitem" style={styles.listItem}>
+          <View style={styles.marker}>
+            <ListMarker
+              item={item}
+              label={tnode.tagName === 'ol' ? `${firstNumber + index}.` : '•'}
+            />
+          </View>
+          <View style={styles.listItemContent}>
+            <TNodeChildrenRenderer tnode={item} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const TableRenderer: CustomBlockRenderer = ({TDefaultRenderer, ...props}) => {
+  const columnCount = findLeadingNode(props.tnode, 'tr')?.children.length ?? 1;
+  const width = Math.max(useContentWidth(), columnCount * MIN_COLUMN_WIDTH);
+  return (
+    <ScrollView horizontal tabIndex={0}>
+      <TDefaultRenderer {...props} style={[props.style, {width}]} />
+    </ScrollView>
+  );
+};
+
+const CodeBlockRenderer: CustomBlockRenderer = ({
+  TDefaultRenderer,
+  ...props
+}) => (
+  <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.codeBlock}>
+    <TDefaultRenderer {...props} />
+  </ScrollView>
+);
+
+export const HTML_RENDERERS = {
+  ul: ListRenderer,
+  ol: ListRenderer,
+  table: TableRenderer,
+  pre: CodeBlockRenderer,
+};
+
+const styles = StyleSheet.create({
+  listItem: {flexDirection: 'row', gap: 6, marginVertical: 1},
+  marker: {
+    minWidth: 20,
+    height: BODY_LINE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  markerText: {fontSize: 15},
+  listItemContent: {flex: 1},
+  codeBlock: {flexGrow: 1},
+});

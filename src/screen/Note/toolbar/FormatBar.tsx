@@ -1,0 +1,18 @@
+import {useLayout} from '../../../hooks/useLayout';
+import {getFormatBarTools} from './formatTools';
+import {ToolbarPill} from './ToolbarPill';
+import {ToolButtons} from './ToolButtons';
+
+interface FormatBarProps {
+  isWide: boolean;
+}
+
+/** The tools that the main toolbar lacks. A bar, unlike a menu, leaves the keyboard open. */
+export function FormatBar({isWide}: FormatBarProps) {
+  const {isDesktop} = useLayout();
+  return (
+    <ToolbarPill label="Formatting" isWrapping={isDesktop}>
+      <ToolButtons tools={getFormatBarTools(isWide)} />
+    </ToolbarPill>
+  );
+}
