@@ -1,0 +1,122 @@
+import {useIsFocused} from '@react-navigation/native';
+import {lazy, Suspense, useCallback, useEffect, useMemo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import type {ScreenProps} from '../../core/AppFeature';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {useLayout} from '../../hooks/useLayout';
+import {sizes, spacing} from '../../utils/metrics';
+import type {NoteRoute} from '../Note/noteRoute';
+import {FolderCard} from './folders/FolderCard';
+import {NoteListCard} from './list/NoteListCard';
+import {useLibraryScope} from './useLibraryScope';
+
+const NotePane = lazy(() => import('../Note/NotePane'));
+
+/** Below this window width, a note's side panel takes the room of the list. */
+const FOUR_PANE_WIDTH = 1600;
+
+const CLOSED_NOTE_PARAMS = {
+  noteId: undefined,
+  blockId: undefined,
+  query: undefined,
+  panel: undefined,
+  itemId: undefined,
+};
+
+export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
+  const {
+    navigation,
+    route: {params},
+  } = screenProps;
+  const scope = useLibraryScope(screenProps);
+  const {navigate} = useAppNavigation();
+  const {isWide, isDesktop} = useLayout();
+  const {width} = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const bottomInset = useBottomInset();
+  const noteId = params?.noteId;
+
+  const closeNote = useCallback(
+    () => navigation.setParams(CLOSED_NOTE_PARAMS),
+    [navigation],
+  );
+  const openNote = useCallback(
+    (nextNoteId: string) =>
+      isWide
+        ? navigation.setParams({...CLOSED_NOTE_PARAMS, noteId: nextNoteId})
+        : navigate('Note', {noteId: nextNoteId}),
+    [isWide, navigate, navigation],
+  );
+  const noteRoute = useMemo(
+    (): NoteRoute | undefined =>
+      noteId
+        ? {
+            params: {...params, noteId},
+            isStandalone: false,
+            setParams: navigation.setParams,
+            openNote: noteParams =>
+              navigation.setParams({...CLOSED_NOTE_PARAMS, ...noteParams}),
+            closeNote,
+          }
+        : undefined,
+    [closeNote, navigation, noteId, params],
+  );
+
+  // The open note moves to its own screen when the window becomes too narrow for two panes.
+  useEffect(() => {
+    if (noteId && !isWide && isFocused) {
+      closeNote();
+      openNote(noteId);
+    }
+  }, [closeNote, isFocused, isWide, noteId, openNote]);
+
+  const isListHidden =
+    isDesktop && Boolean(noteId && params?.panel) && width < FOUR_PANE_WIDTH;
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      contentStyle={[
+        styles.panes,
+        {paddingBottom: isWide ? bottomInset + spacing.gutter : 0},
+      ]}>
+      <View
+        style={[
+          styles.listPane,
+          isWide ? styles.sideListPane : styles.fill,
+          isListHidden && styles.hidden,
+        ]}>
+        {!isDesktop && (scope.type === 'space' || scope.type === 'folder') && (
+          <FolderCard />
+        )}
+        <NoteListCard
+          scope={scope}
+          openNoteId={noteId}
+          onOpenNote={openNote}
+          onCloseNote={closeNote}
+        />
+      </View>
+      {isWide &&
+        (noteRoute ? (
+          <Suspense fallback={<Card style={styles.fill} />}>
+            <NotePane route={noteRoute} />
+          </Suspense>
+        ) : (
+          <Card style={styles.fill}>
+            <EmptyState message="Open a note to read or write it here." />
+          </Card>
+        ))}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flexDirection: 'row'},
+  fill: {flex: 1},
+  listPane: {gap: spacing.gutter},
+  sideListPane: {width: '40%', maxWidth: sizes.listPane},
+  hidden: {display: 'none'},
+});

@@ -1,0 +1,117 @@
+import type {NoteSummary, Space} from '@inkleaf/model/entities';
+import {MAX_TITLE_LENGTH} from '@inkleaf/model/limits';
+import {truncateText} from '@inkleaf/model/names';
+import type {SyncClient} from '@inkleaf/sync/types';
+import {FolderPickerSheet} from '../../../components/notes/FolderPickerSheet';
+import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
+import {getNoteTitle} from '../../../components/notes/noteLabels';
+import type {NoteLocation} from '../../../components/notes/noteLocation';
+import {TagDialog} from '../../../components/notes/TagDialog';
+import {createAddTagOps} from '../../../components/notes/tags';
+import {presentOverlay} from '../../../components/overlay/OverlayHost';
+import {showToast} from '../../../components/overlay/toast';
+import {getSpaceLabel} from '../../../utils/spaces';
+import {formatCount} from '../../../utils/textFormats';
+
+/** One or more notes of the same space. */
+export type NoteBatch = readonly [NoteSummary, ...NoteSummary[]];
+
+const COPY_SUFFIX = ' (copy)';
+
+function getAccessNotice(space: Space): string {
+  return space.type === 'group'
+    ? `Everyone in ${space.name} will have access.`
+    : 'The members of this group will lose access.';
+}
+
+async function moveNotes(
+  client: SyncClient,
+  notes: NoteBatch,
+  {spaceId, folderId}: NoteLocation,
+) {
+  await Promise.all(
+    notes.map(note =>
+      client.updateNote(
+        note.id,
+        note.spaceId === spaceId ? {folderId} : {spaceId, folderId},
+      ),
+    ),
+  );
+  const destinationName = folderId
+    ? client.getEntity('folders', folderId)?.name
+    : getSpaceLabel(client.getEntity('spaces', spaceId));
+  showToast({
+    type: 'success',
+    message: `${formatCount(notes.length, 'note')} moved to ${destinationName}`,
+  });
+}
+
+export function promptMoveNotes(
+  client: SyncClient,
+  notes: NoteBatch,
+  onMove?: () => void,
+): void {
+  const [{spaceId, folderId}] = notes;
+  const canLeaveSpace = notes.every(note =>
+    isNoteActionAllowed(client, note, 'moveOut'),
+  );
+  presentOverlay(close => (
+    <FolderPickerSheet
+      title={`Move ${formatCount(notes.length, 'note')}`}
+      confirmLabel="Move here"
+      initialLocation={{spaceId, folderId}}
+      isSpaceListed={space => canLeaveSpace || space.id === spaceId}
+      getNotice={space =>
+        space.id === spaceId ? undefined : getAccessNotice(space)
+      }
+      onConfirm={location => moveNotes(client, notes, location).then(onMove)}
+      onClose={close}
+    />
+  ));
+}
+
+export function promptTagNotes(
+  client: SyncClient,
+  notes: NoteBatch,
+  onTag?: () => void,
+): void {
+  const addTags = (tags: string[]) =>
+    Promise.all(
+      notes.map(note =>
+        client.submitOps(note.id, createAddTagOps(note.tags, tags)),
+      ),
+    );
+  presentOverlay(close => (
+    <TagDialog
+      spaceId={notes[0].spaceId}
+      onSubmit={tags => addTags(tags).then(onTag)}
+      onClose={close}
+    />
+  ));
+}
+
+export async function duplicateNote(
+  client: SyncClient,
+  note: NoteSummary,
+  openNote: (noteId: string) => void,
+): Promise<void> {
+  const view = await client.readNote(note.id);
+  if (!view) {
+    throw new Error(`note ${note.id} is not in the replica`);
+  }
+  const copy = await client.createNote({
+    spaceId: note.spaceId,
+    folderId: note.folderId,
+    title:
+      truncateText(getNoteTitle(view), MAX_TITLE_LENGTH - COPY_SUFFIX.length) +
+      COPY_SUFFIX,
+    format: view.format,
+    blocks: view.blocks,
+    tags: view.tags,
+  });
+  showToast({
+    type: 'success',
+    message: 'Note duplicated',
+    action: {label: 'Open', onPress: () => openNote(copy.id)},
+  });
+}

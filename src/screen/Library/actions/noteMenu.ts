@@ -1,0 +1,133 @@
+import type {NoteSummary} from '@inkleaf/model/entities';
+import type {NoteAction} from '@inkleaf/model/permissions';
+import type {SyncClient} from '@inkleaf/sync/types';
+import type {IconName} from '../../../components/Icon';
+import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
+import type {MenuAction} from '../../../components/overlay/openActionMenu';
+import type {ActionContext} from '../extensions';
+import {
+  duplicateNote,
+  promptMoveNotes,
+  promptTagNotes,
+  type NoteBatch,
+} from './noteActions';
+import {purgeNotes, restoreNotes, trashNotes} from './trashActions';
+
+interface BatchAction extends MenuAction {
+  icon: IconName;
+  permission: NoteAction;
+}
+
+interface BatchCallbacks {
+  /** Called once the notes are moved, tagged or restored. */
+  onChange?: () => void;
+  /** Called once the notes are in Trash or purged. */
+  onDelete(): void;
+}
+
+interface NoteMenuOptions extends BatchCallbacks {
+  openNote(noteId: string): void;
+  /** Items that follow the built-in ones. */
+  extraActions?: readonly MenuAction[];
+}
+
+/** Returns the actions that apply to any number of notes and that the user may take on all `notes`. */
+export function getBatchActions(
+  client: SyncClient,
+  notes: NoteBatch,
+  {onChange, onDelete}: BatchCallbacks,
+): BatchAction[] {
+  const actions: BatchAction[] = notes[0].deletedAt
+    ? [
+        {
+          permission: 'restore',
+          label: 'Restore',
+          icon: 'restore',
+          onPress: () => restoreNotes(client, notes).then(onChange),
+        },
+        {
+          permission: 'purge',
+          label: 'Delete forever',
+          icon: 'delete-forever-outline',
+          isDestructive: true,
+          onPress: async () => (await purgeNotes(client, notes)) && onDelete(),
+        },
+      ]
+    : [
+        {
+          permission: 'move',
+          label: 'Move',
+          icon: 'folder-move-outline',
+          onPress: () => promptMoveNotes(client, notes, onChange),
+        },
+        {
+          permission: 'edit',
+          label: 'Add tag',
+          icon: 'tag-plus-outline',
+          onPress: () => promptTagNotes(client, notes, onChange),
+        },
+        {
+          permission: 'trash',
+          label: 'Delete',
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: () => trashNotes(client, notes).then(onDelete),
+        },
+      ];
+  return actions.filter(({permission}) =>
+    notes.every(note => isNoteActionAllowed(client, note, permission)),
+  );
+}
+
+function getSingleNoteActions(
+  context: ActionContext,
+  note: NoteSummary,
+  {openNote}: NoteMenuOptions,
+): MenuAction[] {
+  const {client} = context;
+  if (!isNoteActionAllowed(client, note, 'move')) {
+    return [];
+  }
+  const pinAction: MenuAction = {
+    label: note.pinned ? 'Unpin' : 'Pin',
+    icon: note.pinned ? 'pin-off-outline' : 'pin-outline',
+    onPress: () => client.updateNote(note.id, {pinned: !note.pinned}),
+  };
+  // The replica has no readable body to copy for an encrypted note.
+  return note.encrypted
+    ? [pinAction]
+    : [
+        pinAction,
+        {
+          label: 'Duplicate',
+          icon: 'content-duplicate',
+          onPress: () => duplicateNote(client, note, openNote),
+        },
+      ];
+}
+
+/** Returns the menu of one note, with the destructive items last. */
+export function getNoteMenuActions(
+  context: ActionContext,
+  note: NoteSummary,
+  options: NoteMenuOptions,
+): MenuAction[] {
+  const {client, libraryExtensions} = context;
+  const commonActions = [
+    ...getBatchActions(client, [note], options),
+    ...(options.extraActions ?? []),
+  ];
+  const actions = note.deletedAt
+    ? commonActions
+    : [
+        ...getSingleNoteActions(context, note, options),
+        ...commonActions,
+        ...libraryExtensions.flatMap(
+          extension => extension.getNoteActions?.(note, context) ?? [],
+        ),
+      ];
+  return [
+    ...actions.filter(action => !action.isDestructive),
+    ...actions.filter(action => action.isDestructive),
+  ];
+}

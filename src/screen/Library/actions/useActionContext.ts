@@ -1,0 +1,28 @@
+import {useMemo} from 'react';
+import {useStore} from 'react-redux';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useFeatures} from '../../../hooks/useFeatures';
+import {usePlatform} from '../../../hooks/usePlatform';
+import {useSyncClient} from '../../../hooks/useSyncClient';
+import {useTransport} from '../../../hooks/useTransport';
+import type {ActionContext} from '../extensions';
+
+export function useActionContext(): ActionContext {
+  const client = useSyncClient();
+  const transport = useTransport();
+  const platform = usePlatform();
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const features = useFeatures();
+  return useMemo(
+    () => ({
+      client,
+      transport,
+      platform,
+      store,
+      navigation,
+      libraryExtensions: features.flatMap(feature => feature.library ?? []),
+    }),
+    [client, transport, platform, store, navigation, features],
+  );
+}

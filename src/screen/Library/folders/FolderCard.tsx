@@ -1,0 +1,69 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconButton} from '../../../components/IconButton';
+import {useSpaceFolders} from '../../../components/notes/useSpaceFolders';
+import {Text} from '../../../components/Text';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {sizes, spacing} from '../../../utils/metrics';
+import {selectIsFolderCardCollapsed, toggleFolderCard} from '../library.slice';
+import {useLibraryParams} from '../libraryRoute';
+import {FolderTree} from './FolderTree';
+import {NewFolderButton} from './NewFolderButton';
+
+/** The folder tree above the list, for widths without a permanent drawer. */
+export function FolderCard() {
+  const dispatch = useDispatch();
+  const {navigate} = useAppNavigation();
+  const {spaceId} = useCurrentSpace();
+  const folders = useSpaceFolders(spaceId);
+  const isCollapsed = useSelector(selectIsFolderCardCollapsed);
+  const selectedFolderId = useLibraryParams()?.folderId;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.title}>
+          Folders
+        </Text>
+        {folders.some(folder => folder.id === selectedFolderId) && (
+          <Button
+            variant="text"
+            label="All notes"
+            onPress={() => navigate('Library', {spaceId})}
+          />
+        )}
+        <NewFolderButton />
+        {folders.length > 0 && (
+          <IconButton
+            icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
+            label={isCollapsed ? 'Show folders' : 'Hide folders'}
+            aria-expanded={!isCollapsed}
+            onPress={() => dispatch(toggleFolderCard())}
+          />
+        )}
+      </View>
+      {folders.length > 0 && !isCollapsed && (
+        <ScrollView style={styles.tree}>
+          <FolderTree folders={folders} />
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {maxHeight: '36%', paddingVertical: 6, paddingHorizontal: spacing.sm},
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: {flex: 1, paddingStart: spacing.gutter},
+  tree: {flexGrow: 0, marginBottom: spacing.xs},
+});

@@ -1,0 +1,132 @@
+import type {NoteSummary} from '@inkleaf/model/entities';
+import {FlashList} from '@shopify/flash-list';
+import {memo, useEffect, useState} from 'react';
+import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {Divider} from '../../../components/Divider';
+import {NoteRow} from '../../../components/notes/NoteRow';
+import {useFeatures} from '../../../hooks/useFeatures';
+import {useSyncClient} from '../../../hooks/useSyncClient';
+import {spacing} from '../../../utils/metrics';
+
+/** These props must keep their identity, or every row renders again. */
+interface SharedRowProps {
+  isFolderShown: boolean;
+  onPressNote(noteId: string): void;
+  onOpenMenu?(
+    note: NoteSummary,
+    isOpen: boolean,
+    event: GestureResponderEvent,
+  ): void;
+}
+
+interface NoteListProps extends SharedRowProps {
+  notes: readonly NoteSummary[];
+  openNoteId: string | undefined;
+  selectedIds: ReadonlySet<string> | undefined;
+  bottomInset: number;
+}
+
+interface NoteItemProps extends SharedRowProps {
+  note: NoteSummary;
+  isOpen: boolean;
+  isChecked: boolean | undefined;
+  /** Changes every minute, to refresh the relative time. */
+  minuteCount: number;
+}
+
+const MINUTE_MS = 60_000;
+
+// An edited note moves to the top; the list must not follow the rows that it pushes down.
+const SCROLL_ANCHORING = {disabled: true};
+
+function useMinuteCount(): number {
+  const [minuteCount, setMinuteCount] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(
+      () => setMinuteCount(count => count + 1),
+      MINUTE_MS,
+    );
+    return () => clearInterval(timer);
+  }, []);
+  return minuteCount;
+}
+
+const NoteItem = memo(function NoteItem({
+  note,
+  isOpen,
+  isChecked,
+  isFolderShown,
+  onPressNote,
+  onOpenMenu,
+}: NoteItemProps) {
+  const badges = useFeatures()
+    .flatMap(feature => feature.library?.RowBadge ?? [])
+    .map((RowBadge, index) => <RowBadge key={index} note={note} />);
+  return (
+    <View role="listitem" style={styles.item}>
+      <NoteRow
+        note={note}
+        isOpen={isOpen}
+        isChecked={isChecked}
+        isFolderShown={isFolderShown}
+        badges={badges}
+        onPress={() => onPressNote(note.id)}
+        onContextMenu={onOpenMenu && (event => onOpenMenu(note, isOpen, event))}
+      />
+    </View>
+  );
+});
+
+function RowSeparator() {
+  return (
+    <View style={styles.separator}>
+      <Divider />
+    </View>
+  );
+}
+
+export const NoteList = memo(function NoteList({
+  notes,
+  openNoteId,
+  selectedIds,
+  bottomInset,
+  ...rowProps
+}: NoteListProps) {
+  const client = useSyncClient();
+  const minuteCount = useMinuteCount();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshNotes() {
+    setIsRefreshing(true);
+    await client.syncNow();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      role="list"
+      data={notes}
+      keyExtractor={note => note.id}
+      renderItem={({item}) => (
+        <NoteItem
+          note={item}
+          isOpen={item.id === openNoteId}
+          isChecked={selectedIds?.has(item.id)}
+          minuteCount={minuteCount}
+          {...rowProps}
+        />
+      )}
+      ItemSeparatorComponent={RowSeparator}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing}
+      onRefresh={refreshNotes}
+      contentContainerStyle={{paddingBottom: bottomInset + spacing.gutter}}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  item: {paddingHorizontal: spacing.sm},
+  separator: {paddingHorizontal: spacing.sm + spacing.gutter},
+});

@@ -1,0 +1,165 @@
+import type {NoteSummary} from '@inkleaf/model/entities';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useMemo} from 'react';
+import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {getNoteTitle} from '../../../components/notes/noteLabels';
+import {openActionMenu} from '../../../components/overlay/openActionMenu';
+import {Skeleton} from '../../../components/Skeleton';
+import {useBottomInset} from '../../../hooks/useBottomInset';
+import {useLayout} from '../../../hooks/useLayout';
+import {useShortcut} from '../../../hooks/useShortcut';
+import {useSyncValue} from '../../../hooks/useSyncValue';
+import {spacing} from '../../../utils/metrics';
+import {getNoteMenuActions} from '../actions/noteMenu';
+import {useActionContext} from '../actions/useActionContext';
+import {listScopeNotes, type LibraryScope} from '../libraryScope';
+import {useLibraryNotes} from '../useLibraryNotes';
+import {NoteList} from './NoteList';
+import {NoteListHeader} from './NoteListHeader';
+import {SelectionBar} from './SelectionBar';
+import {useNoteSelection} from './useNoteSelection';
+import {useScopeActions} from './useScopeActions';
+
+interface NoteListCardProps {
+  scope: LibraryScope;
+  openNoteId: string | undefined;
+  onOpenNote(noteId: string): void;
+  onCloseNote(): void;
+}
+
+const EMPTY_MESSAGES: Record<LibraryScope['type'], string> = {
+  space: 'No notes yet',
+  folder: 'No notes yet',
+  tag: 'No notes have this tag',
+  trash: 'Trash is empty',
+  shared: 'Nothing is shared with you',
+};
+
+function ScopeNotes({
+  scope,
+  openNoteId,
+  onOpenNote,
+  onCloseNote,
+}: NoteListCardProps) {
+  const context = useActionContext();
+  const isFocused = useIsFocused();
+  const allNotes = useLibraryNotes();
+  const notes = useMemo(
+    () => listScopeNotes(allNotes, scope),
+    [allNotes, scope],
+  );
+  const {selectedIds, selectNotes, toggleNote, endSelection} =
+    useNoteSelection();
+  const {newNoteButton, getMenuActions} = useScopeActions(scope, onOpenNote);
+  const firstSyncStatus = useSyncValue('status', client =>
+    client.hasSynced() ? undefined : client.getStatus(),
+  );
+  const tabBarInset = useBottomInset();
+  const bottomInset = useLayout().isWide ? 0 : tabBarInset;
+
+  const openRowMenu = useCallback(
+    (note: NoteSummary, isOpen: boolean, event: GestureResponderEvent) => {
+      const actions = getNoteMenuActions(context, note, {
+        openNote: onOpenNote,
+        onDelete: () => isOpen && onCloseNote(),
+        extraActions: [
+          {
+            label: 'Select',
+            icon: 'checkbox-multiple-marked-circle-outline',
+            onPress: () => selectNotes([note.id]),
+          },
+        ],
+      });
+      openActionMenu({title: getNoteTitle(note), actions}, event);
+    },
+    [context, onCloseNote, onOpenNote, selectNotes],
+  );
+
+  function openAdjacentNote(step: number) {
+    const note = notes[notes.findIndex(({id}) => id === openNoteId) + step];
+    if (note) {
+      onOpenNote(note.id);
+    }
+  }
+  useShortcut('Mod+Alt+ArrowDown', () => openAdjacentNote(1), isFocused);
+  useShortcut('Mod+Alt+ArrowUp', () => openAdjacentNote(-1), isFocused);
+
+  function renderEmptyState() {
+    if (firstSyncStatus === undefined) {
+      return (
+        <EmptyState
+          message={EMPTY_MESSAGES[scope.type]}
+          action={newNoteButton}
+        />
+      );
+    }
+    return firstSyncStatus === 'offline' ? (
+      <EmptyState
+        message="Your notes will appear when you’re back online"
+        action={newNoteButton}
+      />
+    ) : (
+      <Skeleton />
+    );
+  }
+
+  return (
+    <>
+      {selectedIds ? (
+        <SelectionBar
+          notes={notes}
+          selectedIds={selectedIds}
+          onSelect={selectNotes}
+          onDelete={() =>
+            openNoteId && selectedIds.has(openNoteId) && onCloseNote()
+          }
+          onClose={endSelection}
+        />
+      ) : (
+        <NoteListHeader
+          scope={scope}
+          noteCount={notes.length}
+          newNoteButton={newNoteButton}
+          getMenuActions={getMenuActions}
+          onStartSelection={() => selectNotes([])}
+        />
+      )}
+      {notes.length > 0 ? (
+        <NoteList
+          notes={notes}
+          openNoteId={openNoteId}
+          selectedIds={selectedIds}
+          isFolderShown={scope.type === 'space' || scope.type === 'tag'}
+          bottomInset={bottomInset}
+          onPressNote={selectedIds ? toggleNote : onOpenNote}
+          onOpenMenu={selectedIds ? undefined : openRowMenu}
+        />
+      ) : (
+        <View style={[styles.emptyState, {paddingBottom: bottomInset}]}>
+          {renderEmptyState()}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function NoteListCard(props: NoteListCardProps) {
+  const {isWide} = useLayout();
+  return (
+    <Card
+      role="region"
+      aria-label="Notes"
+      style={[styles.card, !isWide && styles.behindTabBar]}>
+      {/* The key resets the selection and the scroll position when the scope changes. */}
+      <ScopeNotes key={JSON.stringify(props.scope)} {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flex: 1, overflow: 'hidden', padding: 0},
+  behindTabBar: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
+  emptyState: {flex: 1, paddingHorizontal: spacing.lg},
+});
