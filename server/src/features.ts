@@ -1,10 +1,24 @@
 import {accountFeature} from './account/feature';
 import {authFeature} from './auth/feature';
 import type {ServerFeature} from './core/feature';
+import {feedFeature} from './feed/feature';
+import {foldersFeature} from './folders/feature';
+import {historyFeature} from './history/feature';
+import {liveFeature} from './live/feature';
+import {notesFeature} from './notes/feature';
+import {spacesFeature} from './spaces/feature';
+import {trashFeature} from './trash/feature';
 
 /** Hook handlers run in this order. */
 export const FEATURES: readonly ServerFeature[] = [
   // First, so that its bearer token check precedes the other features' request hooks.
   authFeature,
   accountFeature,
+  spacesFeature,
+  foldersFeature,
+  notesFeature,
+  historyFeature,
+  feedFeature,
+  liveFeature,
+  trashFeature,
 ];
