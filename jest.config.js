@@ -32,6 +32,11 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
     clearMocks: true,
     transform: {
+      // Jest's CommonJS runtime cannot evaluate the `import()` of a lazy screen.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {plugins: ['@babel/plugin-transform-dynamic-import']},
+      ],
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [

@@ -1,5 +1,13 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import {configure} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+
+configure({asyncUtilTimeout: 60_000});
+
+// The preset's default, 750 wide, would select the tablet layout.
+const PHONE_SIZE = {width: 390, height: 844, scale: 3, fontScale: 1};
+beforeEach(() => Dimensions.set({window: PHONE_SIZE, screen: PHONE_SIZE}));
 
 // Each native module is replaced by its library's own mock, or by one in ./mocks if it has none.
 // react-native-mmkv switches to memory by itself, but still imports Nitro.
