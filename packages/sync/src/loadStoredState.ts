@@ -20,7 +20,6 @@ function rebaseDocuments(
         recoverQueuedOps(context, document, 'removed');
       }
     }
-    documents.projectSummaries();
   });
 }
 
@@ -33,6 +32,7 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
   ]);
   recoveredEdits.loadEdits(edits);
   await rebaseDocuments(context, queue.loadEntries(entries));
+  context.documents.projectSummaries();
 }
 
 /** Loads the current values of `keys`, which another tab has written. */

@@ -12,6 +12,7 @@ import {createNoteView, NoteDocument} from './NoteDocument';
 
 const PROJECTION_DELAY_MS = 300;
 const CHECKPOINT_DELAY_MS = 2_000;
+const MAX_EXTRA_DELAY_MS = 10_000;
 /** Sorts after the queue's keys, so that the layer applies to a note whose creation is queued. */
 const LAYER_KEY_PREFIX = 'summary/';
 
@@ -106,8 +107,13 @@ export class DocumentCache {
   scheduleUpdates(document: NoteDocument): void {
     if (!this.isClosed) {
       this.unprojectedDocuments.add(document);
-      this.projectionTimer.schedule(PROJECTION_DELAY_MS);
-      this.checkpointTimer.schedule(CHECKPOINT_DELAY_MS);
+      // One more millisecond per block keeps the share of time that this work takes constant.
+      const extraDelayMs = Math.min(
+        document.localState.blockCount,
+        MAX_EXTRA_DELAY_MS,
+      );
+      this.projectionTimer.schedule(PROJECTION_DELAY_MS + extraDelayMs);
+      this.checkpointTimer.schedule(CHECKPOINT_DELAY_MS + extraDelayMs);
     }
   }
 
@@ -181,18 +187,13 @@ export class DocumentCache {
   }
 
   /** Stores committed bodies, deletes the ops that they include and evicts idle documents. */
-  private async writeCheckpoint(): Promise<void> {
-    const {replica, store} = this.context;
-    try {
-      await replica.runTransaction(() => {
-        for (const document of this.documents.values()) {
-          this.storeDocument(document);
-          this.evictIdleDocument(document);
-        }
-      });
-    } catch {
-      store.reportFailure();
-    }
+  private writeCheckpoint(): Promise<void> {
+    return this.context.replica.runTransaction(() => {
+      for (const document of this.documents.values()) {
+        this.storeDocument(document);
+        this.evictIdleDocument(document);
+      }
+    });
   }
 
   private storeDocument(document: NoteDocument): void {

@@ -155,9 +155,18 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
     committedEntries.forEach(entry => this.committedEntries.push(entry));
 
     const ops = this.isEncrypted() ? [] : this.queue.getOps(this.noteId);
-    this.localState = applyValidOps(state, ops);
+    // After a restart, or in another tab, the body can be older than the one that an op was written for.
+    this.localState = applyValidOps(
+      state,
+      ops.map(op =>
+        op.baseVersion > state.version
+          ? {...op, baseVersion: state.version}
+          : op,
+      ),
+    );
+    const {sequences} = this.localState;
     this.queuedSequences = Object.fromEntries(
-      ops.map(op => [op.clientId, op.sequence]),
+      ops.map(({clientId}) => [clientId, sequences[clientId] ?? 0]),
     );
     this.emitChange();
   }

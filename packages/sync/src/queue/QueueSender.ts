@@ -43,7 +43,7 @@ export class QueueSender {
     while (this.callbacks.isConnected()) {
       const entry = this.findNextMutation();
       await this.sendOpsBefore(entry);
-      if (!entry) {
+      if (!entry || !this.callbacks.isConnected()) {
         break;
       }
       await this.deferOnFailure(entry.mutation.noteId, () =>

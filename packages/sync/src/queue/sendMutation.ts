@@ -87,7 +87,9 @@ export function sendMutation(
 ): Promise<void> {
   const {store, queue, transport} = context;
   return store.runExclusive('mutations', async () => {
-    const storedEntry = await store.readValue<MutationEntry>(entry.key);
+    const storedEntry = await store
+      .readValue<MutationEntry>(entry.key)
+      .catch(() => entry);
     if (!storedEntry || storedEntry.isAcknowledged) {
       queue.loadEntries(new Map([[entry.key, storedEntry]]));
       return;

@@ -61,15 +61,17 @@ export class Replica extends Emitter<{
 
   /** Loads the shards that other tabs have changed. */
   reloadEntities(): Promise<void> {
-    return this.store.runExclusive('replica', () => this.loadChangedShards());
+    return this.runTransaction(() => {});
   }
 
   /** Runs `task`, the only context in which the replica may change, and stores its changes. */
   runTransaction(task: () => void | Promise<void>): Promise<void> {
     return this.store.runExclusive('replica', async () => {
-      await this.loadChangedShards();
+      // With an unreadable store, syncing continues from memory.
+      await this.loadChangedShards().catch(() => this.store.reportFailure());
       const {feedState, shardRevisions} = this;
       await task();
+      await this.store.flushWrites();
       this.writeDirtyShards();
       // Written last: after a crash the cursor is never ahead of the entities.
       if (
