@@ -4,6 +4,7 @@ import {
   history,
   historyKeymap,
   indentWithTab,
+  insertNewline,
   moveLineDown,
   moveLineUp,
   standardKeymap,
@@ -79,6 +80,27 @@ const HIGHLIGHT_STYLE = HighlightStyle.define([
   },
 ]);
 
+const continueMarkup = insertNewlineContinueMarkupCommand({
+  nonTightLists: false,
+});
+
+/** Leaving a list adds a blank line, without which the next line would continue the last item. */
+const continueList: Command = view => {
+  if (!continueMarkup(view)) {
+    return false;
+  }
+  const {doc, selection} = view.state;
+  const line = doc.lineAt(selection.main.head);
+  if (
+    line.length === 0 &&
+    line.number > 1 &&
+    doc.line(line.number - 1).length > 0
+  ) {
+    insertNewline(view);
+  }
+  return true;
+};
+
 const toggleTodoDone: Command = view => {
   const line = view.state.doc.lineAt(view.state.selection.main.head);
   if (parseLinePrefix(line.text).blockType !== 'todo') {
@@ -102,10 +124,7 @@ function createKeyBindings(model: LineModel): KeyBinding[] {
     preventDefault: true,
   });
   return [
-    {
-      key: 'Enter',
-      run: insertNewlineContinueMarkupCommand({nonTightLists: false}),
-    },
+    {key: 'Enter', run: continueList},
     {key: 'Backspace', run: deleteMarkupBackward},
     {key: 'Mod-Enter', run: toggleTodoDone},
     {key: 'Alt-ArrowUp', run: moveLineUp},

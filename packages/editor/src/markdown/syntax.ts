@@ -116,7 +116,9 @@ export function findLink(
   const node =
     findSyntaxNode(state, 'Link', 'Autolink') ?? findSyntaxNode(state, 'URL');
   const urlNode = node?.name === 'URL' ? node : node?.getChild('URL');
-  if (!node || !urlNode) {
+  const isAfterLink =
+    node?.name === 'Link' && state.selection.main.from === node.to;
+  if (!node || !urlNode || isAfterLink) {
     return undefined;
   }
   const [open, close] = node.getChildren('LinkMark');

@@ -63,7 +63,15 @@ export class BlockView implements NodeView {
         createElement('table', {}, this.body),
       );
     } else if (name === 'todo') {
-      this.checkbox = this.dom.appendChild(this.createCheckbox());
+      this.checkbox = this.createCheckbox();
+      // Without the wrapper, Chromium's cursor stops at the button and cannot pass it.
+      this.dom.append(
+        createElement(
+          'span',
+          {class: 'ink-checkbox-wrapper', contenteditable: 'false'},
+          this.checkbox,
+        ),
+      );
     }
     this.dom.appendChild(this.body);
     this.renderLayout();
@@ -174,7 +182,6 @@ export class BlockView implements NodeView {
       {
         class: 'ink-checkbox',
         role: 'checkbox',
-        contenteditable: 'false',
         tabindex: -1,
       },
       () =>

@@ -23,7 +23,9 @@ export const MARKDOWN_STYLES = `
   gap: 8px;
   margin-inline-start: 8px;
   font-family: var(--textFont);
-  vertical-align: top;
+  vertical-align: middle;
   white-space: normal;
 }
+.ink-line-controls > .ink-embed-status { display: contents; }
+.ink-line-controls .ink-warning { flex: initial; }
 `;

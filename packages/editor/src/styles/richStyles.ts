@@ -41,7 +41,7 @@ const TEXT_STYLES = `
 .ink-block > :is(p, h1, h2, h3, h4, h5, h6, blockquote, pre) { flex: 1; min-width: 0; margin: 0; }
 .ink-block[data-aside] { display: flex; align-items: flex-start; }
 .ink-block:is([data-indent], [data-quoted]) {
-  padding-inline-start: calc(min(var(--indent) * 1.9em, var(--indent) * 6%) + var(--quoteDepth, 0) * 1em);
+  padding-inline-start: calc(min(var(--indent) * 1.9em, 20% + var(--indent) * 4%) + var(--quoteDepth, 0) * 1em);
 }
 .ink-block[data-quoted] {
   margin-block: -0.5em 0.5em;
@@ -70,7 +70,8 @@ const TEXT_STYLES = `
   text-align: center;
 }
 .ink-todo-block { margin: 0.4em 0; }
-.ink-checkbox { position: relative; flex: none; width: 1.9em; height: 1.6em; }
+.ink-checkbox-wrapper { flex: none; -webkit-user-select: none; user-select: none; }
+.ink-checkbox { position: relative; display: block; width: 1.9em; height: 1.6em; }
 .ink-checkbox::before {
   content: '';
   display: block;
