@@ -2,11 +2,15 @@ import {
   registerShutdownHandler,
   runEntryPoint,
 } from '@inkleaf/server/core/process';
+import {seedEmptyDatabase} from './seed/seedEmptyDatabase';
 import {createDevServer} from './server/createDevServer';
 
 await runEntryPoint(async environment => {
   const server = await createDevServer(environment);
   await server.start();
+  if (!process.argv.includes('--no-seed')) {
+    await seedEmptyDatabase(server);
+  }
   server.mailCatcher.onMail = ({to, subject, text}) =>
     console.log(`Mail to ${to}: ${subject}\n  ${text.split('\n')[0]}`);
   registerShutdownHandler(server.close);
