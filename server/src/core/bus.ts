@@ -10,6 +10,7 @@ export interface BusMessages {
   sessionsRevoked: {userId: string; sessionIds: string[]};
 }
 
+/** SQL triggers also publish here, with the same `[channel, payload]` JSON. */
 const POSTGRES_CHANNEL = 'inkleaf';
 const RECONNECT_EVENT = Symbol('reconnect');
 const RECONNECT_DELAY_MS = 500;

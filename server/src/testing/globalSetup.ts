@@ -1,9 +1,9 @@
 import {randomBytes} from 'node:crypto';
+import pg from 'pg';
 import type {TestProject} from 'vitest/node';
 import {
   getDefaultDatabaseUrl,
   replaceDatabaseName,
-  runStatement,
 } from '../../../dev/server/databases';
 
 declare module 'vitest' {
@@ -21,19 +21,22 @@ export const MAINTENANCE_DATABASE_URL = replaceDatabaseName(
 );
 
 async function dropDatabases(databasePrefix: string) {
+  const pool = new pg.Pool({
+    connectionString: MAINTENANCE_DATABASE_URL,
+    max: 4,
+  });
   // Tests that need no database also pass without PostgreSQL.
-  const {rows} = await runStatement(
-    MAINTENANCE_DATABASE_URL,
-    `SELECT datname FROM pg_database WHERE starts_with(datname, '${databasePrefix}')`,
-  ).catch(() => ({rows: []}));
+  const {rows} = await pool
+    .query('SELECT datname FROM pg_database WHERE starts_with(datname, $1)', [
+      databasePrefix,
+    ])
+    .catch(() => ({rows: []}));
   await Promise.all(
     rows.map(({datname}) =>
-      runStatement(
-        MAINTENANCE_DATABASE_URL,
-        `DROP DATABASE ${datname} WITH (FORCE)`,
-      ),
+      pool.query(`DROP DATABASE ${datname} WITH (FORCE)`),
     ),
   );
+  await pool.end();
 }
 
 /** Names the databases of this run, and drops them when it ends. */

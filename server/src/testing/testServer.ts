@@ -38,7 +38,7 @@ interface RequestOptions {
   headers?: Record<string, string>;
 }
 
-async function sendRequest(
+export async function sendRequest(
   url: string,
   method: string,
   {token, body, headers}: RequestOptions = {},

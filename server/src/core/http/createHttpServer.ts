@@ -16,6 +16,10 @@ import {registerMonitoring} from './monitoring';
 import {registerOpenApi} from './openApi';
 import {registerSecurityHeaders} from './securityHeaders';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+/** The default `closeTimeout` would let one unresponsive socket outlast the shutdown timeout. */
+const SOCKET_OPTIONS = {maxPayload: MAX_REQUEST_BYTES, closeTimeout: 10_000};
+
 function sendError(
   error: unknown,
   request: FastifyRequest,
@@ -30,6 +34,17 @@ function sendError(
     .headers(httpError.headers)
     .type('application/json')
     .send(httpError.toBody());
+}
+
+/** Node keeps a connection that was busy when shutdown began open until its keep-alive timeout. */
+function closeIdleConnectionsOnShutdown(server: HttpServer): void {
+  server.addHook('preClose', async () => {
+    const timer = setInterval(
+      () => server.server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    ).unref();
+    server.server.once('close', () => clearInterval(timer));
+  });
 }
 
 /** Creates the Fastify instance with the behaviour that every route shares. */
@@ -54,9 +69,10 @@ export async function createHttpServer(
     // A route that may be cached sets its own value.
     reply.header('cache-control', 'no-store');
   });
+  closeIdleConnectionsOnShutdown(server);
   registerInputHandling(server);
   await registerSecurityHeaders(server, config);
-  await server.register(websocket, {options: {maxPayload: MAX_REQUEST_BYTES}});
+  await server.register(websocket, {options: SOCKET_OPTIONS});
   await server.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
