@@ -28,7 +28,10 @@ function registerSnapshots(server: HttpServer, context: ServerContext): void {
     scheduler.scheduleSnapshot(noteId),
   );
   server.addHook('onListen', () => scheduler.resumeSnapshots());
-  server.addHook('onClose', () => scheduler.flushSnapshots());
+  server.addHook('onClose', async () => {
+    await server.opWriter.waitUntilIdle();
+    await scheduler.flushSnapshots();
+  });
   context.jobs.registerJob(
     'resumeSnapshots',
     () => scheduler.resumeSnapshots(),

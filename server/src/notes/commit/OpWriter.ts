@@ -1,4 +1,4 @@
-import {EventEmitter} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import {createShortId} from '@inkleaf/model/ids';
 import {LRUCache} from 'lru-cache';
@@ -40,7 +40,10 @@ function rejectBatches(batches: readonly PendingBatch[], error: unknown): void {
  * compare-and-set. A note that is not cached, whose cache is stale or that has a refused submission
  * is committed under row locks instead, without delaying the others.
  */
-export class OpWriter extends EventEmitter<{committed: [LogTail]}> {
+export class OpWriter extends EventEmitter<{
+  committed: [LogTail];
+  flushed: [];
+}> {
   readonly id = createShortId();
   private readonly cache = new LRUCache<string, WritableNote>({
     maxSize: MAX_CACHE_BYTES,
@@ -67,6 +70,12 @@ export class OpWriter extends EventEmitter<{committed: [LogTail]}> {
     });
   }
 
+  async waitUntilIdle(): Promise<void> {
+    while (this.isFlushing || this.lockedNoteIds.size > 0) {
+      await once(this, 'flushed');
+    }
+  }
+
   private async flushQueues(): Promise<void> {
     if (this.isFlushing) {
       return;
@@ -89,6 +98,7 @@ export class OpWriter extends EventEmitter<{committed: [LogTail]}> {
       await Promise.all([setTimeout(intervalMs), this.commitGroup(batches)]);
     }
     this.isFlushing = false;
+    this.emit('flushed');
   }
 
   private takeBatches(): PendingBatch[] {

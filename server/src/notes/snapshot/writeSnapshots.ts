@@ -39,21 +39,22 @@ export async function writeSnapshots(
       })),
     )
     .onConflict(conflict =>
-      conflict
-        .column('noteId')
-        .doUpdateSet(({ref}) => ({
-          title: ref('excluded.title'),
-          state: ref('excluded.state'),
-        })),
+      conflict.column('noteId').doUpdateSet(({ref}) => ({
+        title: ref('excluded.title'),
+        state: ref('excluded.state'),
+      })),
     )
     .execute();
 
   const snapshots = sql`unnest(
-    ${notes.map(note => note.id)}::uuid[], ${notes.map(note => note.version)}::integer[]
-  ) AS snapshot (id, version)`;
+    ${notes.map(note => note.id)}::uuid[], ${notes.map(note => note.version)}::integer[],
+    ${loadedNotes.map(({snapshotState}) => snapshotState.version)}::integer[]
+  ) AS snapshot (id, version, previous_version)`;
   await sql`
     DELETE FROM note_ops USING ${snapshots}
-    WHERE note_id = snapshot.id AND note_ops.version <= snapshot.version - ${RETAINED_OP_COUNT}`.execute(
+    WHERE note_id = snapshot.id
+      AND note_ops.version > snapshot.previous_version - ${RETAINED_OP_COUNT}
+      AND note_ops.version <= snapshot.version - ${RETAINED_OP_COUNT}`.execute(
     transaction,
   );
   await hooks.runHandlers(transaction, 'snapshotsWritten', {loadedNotes});
