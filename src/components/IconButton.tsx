@@ -1,4 +1,5 @@
 import {createContext, useContext} from 'react';
+import {Platform, type PointerEvent} from 'react-native';
 import {createThemedStyles} from '../core/theme';
 import type {ColorName} from '../utils/colors';
 import {radii, sizes} from '../utils/metrics';
@@ -26,8 +27,15 @@ export function IconButton({
 }: IconButtonProps) {
   const styles = useStyles();
   const defaultColor = useContext(IconColorContext);
+
+  // react-native-web does not forward `title`, which gives the browser's tooltip.
+  function setTooltip({currentTarget}: PointerEvent) {
+    Object.assign(currentTarget, {title: touchableProps.label});
+  }
+
   return (
     <Touchable
+      onPointerEnter={Platform.select({web: setTooltip})}
       aria-pressed={isActive}
       accessibilityState={{selected: isActive}}
       style={[styles.button, isActive && styles.active, style]}

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderWidth: 2,
     borderColor: colors.divider,
     borderRadius: radii.tile,

@@ -25,7 +25,7 @@ function getNoticeToast(
           'An edit couldn’t be saved. Your text is kept under Recovered edits.',
         action: {
           label: 'View',
-          onPress: () => navigate('Library', {view: 'recovered'}),
+          onPress: () => navigate('RecoveredEdits'),
         },
       };
     case 'editedNoteInTrash':

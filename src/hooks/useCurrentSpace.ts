@@ -21,8 +21,7 @@ export function useCurrentSpace(): CurrentSpace {
   const selectedSpace = useEntity('spaces', useSelector(selectCurrentSpaceId));
   const spaceId = selectedSpace?.id ?? personalSpaceId;
   const space = useEntity('spaces', spaceId);
-  const role =
-    useSpaceRole(spaceId) ?? (spaceId === personalSpaceId ? 'owner' : 'reader');
+  const role = useSpaceRole(spaceId) ?? 'reader';
   const selectSpace = useCallback(
     (nextSpaceId: string) => {
       dispatch(setCurrentSpaceId(nextSpaceId));

@@ -1,15 +1,10 @@
 import type {Role} from '@inkleaf/model/entities';
+import {getSpaceRole} from '../components/notes/noteAccess';
 import {useSyncValue} from './useSyncValue';
 
 /** Returns the user's role in the space, or undefined when the user is not a member. */
 export function useSpaceRole(spaceId: string | undefined): Role | undefined {
-  return useSyncValue('memberships', client => {
-    const userId = client.getUser().id;
-    return client
-      .getEntities('memberships')
-      .find(
-        membership =>
-          membership.spaceId === spaceId && membership.userId === userId,
-      )?.role;
-  });
+  return useSyncValue('memberships', client =>
+    spaceId ? getSpaceRole(client, spaceId) : undefined,
+  );
 }

@@ -22,6 +22,7 @@ function formatDocumentTitle(options: {title?: string} | undefined): string {
 /** The themed navigation container. It hides the splash screen once its navigator is ready. */
 export function NavigationRoot({
   onReady,
+  children,
   ...containerProps
 }: NavigationRootProps) {
   const platform = usePlatform();
@@ -50,7 +51,7 @@ export function NavigationRoot({
         onReady?.();
       }}
       {...containerProps}>
-      {containerProps.children}
+      {children}
     </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import {ToastHost} from './toast';
+import {ToastHost, type ToastHostProps} from './toast';
 
 interface Overlay {
   key: number;
@@ -56,7 +56,7 @@ export function presentOverlay(
  * Draws toasts and presented overlays. iOS presents a modal only from the topmost one, so each
  * modal mounts a host and the newest host receives the next overlay.
  */
-export function OverlayHost({toastOffset}: {toastOffset?: number}) {
+export function OverlayHost(toastHostProps: ToastHostProps) {
   const hostId = useId();
   const allOverlays = useSyncExternalStore(subscribe, () => overlays);
   useEffect(() => {
@@ -70,7 +70,7 @@ export function OverlayHost({toastOffset}: {toastOffset?: number}) {
         .map(({key, element}) => (
           <Fragment key={key}>{element}</Fragment>
         ))}
-      <ToastHost offset={toastOffset} />
+      <ToastHost {...toastHostProps} />
     </>
   );
 }

@@ -44,6 +44,7 @@ function BottomSheet(props: OverlayProps) {
       customModalProps={{
         'aria-label': props.title,
         statusBarTranslucent: true,
+        supportedOrientations: ['portrait', 'landscape'],
         navigationBarTranslucent: true,
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
@@ -58,7 +59,7 @@ function BottomSheet(props: OverlayProps) {
       <IconColorContext value="text">
         <OverlayContent {...props} />
       </IconColorContext>
-      <OverlayHost toastOffset={0} />
+      <OverlayHost isAtTopEdge />
     </RawBottomSheet>
   );
 }

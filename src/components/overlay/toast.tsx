@@ -1,5 +1,5 @@
 import {memo, useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {createThemedStyles, useTheme} from '../../core/theme';
@@ -32,6 +32,7 @@ function renderVisibleToast(): void {
   if (visibleToast && visibleToast.expiresAt > Date.now()) {
     Toast.show({
       props: visibleToast.options,
+      position: Keyboard.isVisible() ? 'top' : undefined,
       autoHide: !visibleToast.options.isPersistent,
       visibilityTime: visibleToast.expiresAt - Date.now(),
       onHide: () => {
@@ -95,19 +96,25 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({isVisible, props}) => isVisible && <ToastCard {...props} />,
 };
 
-/**
- * Draws toasts at `offset` from the top of its parent; by default, below the header. Memoized
- * because the library sends each toast to the host that rendered last.
- */
-export const ToastHost = memo(function ToastHost({offset}: {offset?: number}) {
-  const {top} = useSafeAreaInsets();
+export interface ToastHostProps {
+  /** Where in its parent the host draws toasts; by default, above the tab bar. */
+  isAtTopEdge?: boolean;
+}
+
+/** Memoized because the library sends each toast to the host that rendered last. */
+export const ToastHost = memo(function ToastHost({
+  isAtTopEdge,
+}: ToastHostProps) {
+  const {top, bottom} = useSafeAreaInsets();
   // Hand a visible toast to the host below when a modal closes.
   useEffect(() => renderVisibleToast, []);
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
-      topOffset={(offset ?? top + sizes.header) + spacing.sm}
+      position={isAtTopEdge ? 'top' : 'bottom'}
+      topOffset={(isAtTopEdge ? 0 : top + sizes.header) + spacing.sm}
+      bottomOffset={bottom + sizes.tabBar + spacing.md}
     />
   );
 });

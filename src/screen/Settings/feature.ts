@@ -10,7 +10,7 @@ export const settingsFeature: AppFeature = {
     {
       order: 100,
       label: 'Appearance',
-      icon: 'theme-light-dark',
+      icon: 'palette-outline',
       route: ['Appearance'],
     },
     {order: 110, label: 'E-mail', icon: 'at', route: ['EmailAddress']},
