@@ -25,7 +25,7 @@ function isRequestFailure(error: unknown): boolean {
  * note whose request fails is deferred with backoff while the others continue.
  */
 export class QueueSender {
-  /** `undefined` stands for a mutation without a note, on which any later mutation may depend. */
+  /** `undefined` stands for the mutations without a note. */
   private readonly deferredNoteIds = new Set<string | undefined>();
   private failureCount = 0;
   private readonly retryTimer = new Timer(() => {
@@ -61,15 +61,20 @@ export class QueueSender {
     this.deferredNoteIds.clear();
   }
 
+  /** Only mutations of different notes may overtake each other. */
   private findNextMutation(): MutationEntry | undefined {
-    const {deferredNoteIds} = this;
-    const entry = this.context.queue.mutations.find(
-      ({isAcknowledged, mutation: {noteId}}) =>
-        !isAcknowledged && !(noteId && deferredNoteIds.has(noteId)),
-    );
-    return entry?.mutation.noteId || !deferredNoteIds.has(undefined)
-      ? entry
-      : undefined;
+    const entries = this.context.queue.getUnsentMutations();
+    for (const [index, entry] of entries.entries()) {
+      const {noteId} = entry.mutation;
+      const isDeferred = this.deferredNoteIds.has(noteId);
+      if (noteId === undefined) {
+        return index === 0 && !isDeferred ? entry : undefined;
+      }
+      if (!isDeferred) {
+        return entry;
+      }
+    }
+    return undefined;
   }
 
   private async sendOpsBefore(mutationEntry?: MutationEntry): Promise<void> {

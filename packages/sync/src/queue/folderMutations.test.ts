@@ -109,3 +109,19 @@ it('empties only the notes that were in Trash on the device', async () => {
   ]);
   expect(first.getStoredText()).not.toContain('purged');
 });
+
+it('does not delete a folder before a retried move out of it', async () => {
+  const {server, first} = await startDevicePair([]);
+  const folderId = await first.createFolder('Old');
+  const noteId = await first.createNote(['text'], {folderId});
+  server.interceptRequest = ({method}) => {
+    if (method === 'PATCH') {
+      server.interceptRequest = undefined;
+      throw createApiError(503, 'injected_fault');
+    }
+  };
+  await first.client.updateNote(noteId, {folderId: null});
+  await first.client.deleteFolder(folderId);
+  await first.syncFully();
+  expect(server.database.getEntity('notes', noteId).deletedAt).toBeNull();
+});
