@@ -17,6 +17,7 @@ import {getSourceLine} from './sourceBlocks';
 /** The fields that Markdown expresses. A block's first line carries all others. */
 const SYNTAX_FIELD_NAME =
   /^(?:(?:text|level|start|done|language|indent|quoteDepth|url|alt)$|cell:|align:)/;
+const TABLE_FIELD_NAME = /^(?:row|column|cell|align):/;
 const LINE_ONLY_FIELD_NAME = /^(?:text$|row:|column:)/;
 
 function omitFields(
@@ -116,7 +117,7 @@ function restoreTableIds(
   ) {
     return block.fields;
   }
-  return createTableFields({
+  const tableFields = createTableFields({
     columns: former.columns.map((column, index) => ({
       ...column,
       alignment: columns[index]?.alignment,
@@ -126,6 +127,7 @@ function restoreTableIds(
       cells: rows[index]?.cells ?? [],
     })),
   });
+  return {...omitFields(block.fields, TABLE_FIELD_NAME), ...tableFields};
 }
 
 function restoreCarriedFields(block: Block, firstLine: Block): Block {

@@ -1,6 +1,5 @@
 import type {Block} from '../blocks';
 import {MAX_INDENT} from '../limits';
-import {isSafeLink} from '../links';
 import {
   assignBlockIds,
   clampInteger,
@@ -8,125 +7,33 @@ import {
   createImageContent,
   type BlockContent,
 } from './blockContent';
-import {BlockBuilder, type TextContext} from './html/BlockBuilder';
-import {getCodeLanguage, isCodeBlock, readCodeBlock} from './html/code';
+import {BlockBuilder} from './html/BlockBuilder';
+import {isCodeBlock, readCodeBlock} from './html/code';
+import {
+  createChildContext,
+  resolveUrl,
+  type Context,
+  type HtmlConversionOptions,
+} from './html/context';
 import {BLOCK_ELEMENTS, DISCARDED_ELEMENTS} from './html/elements';
 import {getEmojiText, getImageSource, isInvisibleImage} from './html/images';
 import {
-  createListState,
   getCheckboxState,
   isWordMarker,
   takeListMarker,
   takeWordListMarker,
   type ListMarker,
-  type ListState,
 } from './html/lists';
-import {getMarks} from './html/marks';
 import {
-  getIntegerAttribute,
+  getClassNames,
   parseHtml,
   type HtmlElement,
   type HtmlNode,
 } from './html/parseHtml';
-import {
-  getStyle,
-  isHidden,
-  readStyleSheet,
-  type Style,
-  type StyleSheet,
-} from './html/styles';
+import {getStyle, isHidden, readStyleSheet, type Style} from './html/styles';
 import {findDataTable, readGrid} from './html/tables';
 import {removeByteOrderMark} from './markdown/syntax';
 import type {ContainerKind} from './nesting';
-
-/** Blocks that replace an element, or a checkbox that makes the text after it a to-do. */
-export type ElementConversion = BlockContent[] | {checked: boolean};
-
-export interface HtmlConversionOptions {
-  /** Resolves relative URLs, before `resolveImage` and `resolveLink` receive them. */
-  baseUrl?: string;
-  /** Converts hidden elements too, such as an article body that a script would reveal. */
-  includeHidden?: boolean;
-  /** Returns the block for an image, or undefined to omit it. By default, http(s) images are kept. */
-  resolveImage?(source: string, alt: string): BlockContent | undefined;
-  /** Returns a replacement for a link's URL. A link whose final URL is unsafe keeps only its text. */
-  resolveLink?(url: string): string | undefined;
-  /** Converts a custom element. Returns undefined for the default conversion. */
-  convertElement?(element: HtmlElement): ElementConversion | undefined;
-}
-
-interface Context extends TextContext {
-  options: HtmlConversionOptions;
-  styleSheet: StyleSheet;
-  builder: BlockBuilder;
-  wordListCounters: Map<string, number>;
-  list?: ListState;
-  codeLanguage?: string;
-}
-
-function resolveUrl(url: string, {baseUrl}: HtmlConversionOptions): string {
-  if (baseUrl === undefined || /^[a-z][a-z\d+.-]*:/i.test(url)) {
-    return url.replace(/^\/\//, 'https://');
-  }
-  try {
-    return new URL(url, baseUrl).href;
-  } catch {
-    return url;
-  }
-}
-
-function getLink(
-  {name, attributes}: HtmlElement,
-  options: HtmlConversionOptions,
-): string | undefined {
-  if (name !== 'a' || !attributes.href) {
-    return undefined;
-  }
-  const url = resolveUrl(attributes.href.trim(), options);
-  const link = options.resolveLink?.(url) ?? url;
-  return isSafeLink(link) ? link : undefined;
-}
-
-function getHeadingLevel(element: HtmlElement): number | undefined {
-  if (/^h[1-6]$/.test(element.name)) {
-    return Number(element.name.slice(1));
-  }
-  return element.attributes.role === 'heading'
-    ? clampInteger(getIntegerAttribute(element, 'aria-level') ?? 2, 1, 6)
-    : undefined;
-}
-
-function createChildContext(
-  element: HtmlElement,
-  style: Style,
-  parent: Context,
-): Context {
-  const link = getLink(element, parent.options);
-  const whiteSpace = style['white-space'];
-  const isList = element.name === 'ul' || element.name === 'ol';
-  return {
-    ...parent,
-    ancestors:
-      element.name === 'blockquote'
-        ? [...parent.ancestors, 'quote']
-        : parent.ancestors,
-    marks: getMarks(
-      element,
-      style,
-      link ? {...parent.marks, link} : parent.marks,
-    ),
-    headingLevel: getHeadingLevel(element) ?? parent.headingLevel,
-    preservesWhitespace: whiteSpace
-      ? /^(?:pre|break-spaces)/.test(whiteSpace)
-      : parent.preservesWhitespace,
-    codeLanguage: getCodeLanguage(element) ?? parent.codeLanguage,
-    ...(isList && {
-      list: createListState(element, style),
-      // Google Docs and Apple Notes nest a list directly in a list, not in its item.
-      ancestors: parent.list ? [...parent.ancestors, 'item'] : parent.ancestors,
-    }),
-  };
-}
 
 function readImage(element: HtmlElement, style: Style, context: Context): void {
   const {builder, options} = context;
@@ -235,6 +142,8 @@ function isOmitted(
   return (
     DISCARDED_ELEMENTS.has(element.name) ||
     (!context.options.includeHidden && isHidden(element, style)) ||
+    // Word for the web ends each paragraph with a space in an `EOP` element.
+    getClassNames(element).includes('EOP') ||
     // A numbered heading keeps its number as text.
     (isWordMarker(style) && !context.headingLevel)
   );

@@ -1,7 +1,7 @@
 import {Marked} from 'marked';
 import {getStringField, isEmbedBlockType, type Block} from '../blocks';
 import {convertBlocksToHtml} from './blocksToHtml';
-import {isKnownElement} from './html/elements';
+import {isLiteralTag} from './html/elements';
 import {
   escapeHtml,
   TASK_ITEM_START_TAG,
@@ -32,15 +32,7 @@ const marked = new Marked({
         task && `${TASK_ITEM_START_TAG}${this.parser.parse(tokens)}</li>\n`
       );
     },
-    html({text, block}) {
-      const name = /^<\/?([a-z][a-z\d-]*)/i.exec(text)?.[1]?.toLowerCase();
-      return (
-        !block &&
-        name !== undefined &&
-        !isKnownElement(name) &&
-        escapeHtml(text)
-      );
-    },
+    html: ({text, block}) => !block && isLiteralTag(text) && escapeHtml(text),
   },
 });
 

@@ -1,4 +1,4 @@
-import {getNumberField, type Block, type BlockType} from '../blocks';
+import type {BlockType} from '../blocks';
 import {MAX_INDENT} from '../limits';
 import {getPlainText} from '../richText';
 import {clampInteger, createContent, type BlockContent} from './blockContent';
@@ -9,9 +9,11 @@ const MAX_ITEM_NUMBER = 999_999_999;
 export interface ItemContainer {
   kind: 'item';
   /** Absent on a placeholder, which stands in for the missing parent of an indented item. */
-  block?: Block;
+  block?: BlockContent;
   /** Present on an ordered item. */
   number?: number;
+  /** The number that the item would have without its `start`. */
+  impliedNumber?: number;
   /** How often the numbering has restarted in this run of ordered siblings. */
   restartCount?: number;
 }
@@ -19,8 +21,8 @@ export interface ItemContainer {
 export type Container = ItemContainer | {kind: 'quote'};
 export type ContainerKind = Container['kind'];
 
-export interface NestedBlock {
-  block: Block;
+export interface NestedBlock<Content = BlockContent> {
+  block: Content;
   /** Outermost first. The last container of a list item or a quote is its own. */
   containers: readonly Container[];
   /** How many of `containers` also enclose the previous block. */
@@ -32,42 +34,45 @@ export function isListItemType(type: BlockType): boolean {
 }
 
 /** Returns the list marker, with its space, of a `rawMarkdown` block that holds a list item. */
-export function getRawItemMarker(block: Block): string | undefined {
+export function getRawItemMarker(block: BlockContent): string | undefined {
   return block.type === 'rawMarkdown'
     ? /^(?:[-+*]|\d{1,9}[.)]) /.exec(getPlainText(block.fields.text))?.[0]
     : undefined;
 }
 
-export function isListItem(block: Block): boolean {
+export function isListItem(block: BlockContent): boolean {
   return isListItemType(block.type) || getRawItemMarker(block) !== undefined;
 }
 
-function getDepth(block: Block, fieldName: string): number {
-  return clampInteger(getNumberField(block, fieldName) ?? 0, 0, MAX_INDENT);
+function getDepth(value: unknown): number {
+  return typeof value === 'number' ? clampInteger(value, 0, MAX_INDENT) : 0;
 }
 
-function createItem(block: Block, sibling?: Container): ItemContainer {
+function createItem(block: BlockContent, sibling?: Container): ItemContainer {
   if (block.type !== 'orderedItem') {
     return {kind: 'item', block};
   }
-  const start = getNumberField(block, 'start');
+  const start =
+    typeof block.fields.start === 'number' ? block.fields.start : undefined;
   const {number, restartCount = 0} = sibling?.kind === 'item' ? sibling : {};
+  const impliedNumber = (number ?? 0) + 1;
   const isRestart = start !== undefined && number !== undefined;
   return {
     kind: 'item',
     block,
-    number: clampInteger(start ?? (number ?? 0) + 1, 0, MAX_ITEM_NUMBER),
+    number: clampInteger(start ?? impliedNumber, 0, MAX_ITEM_NUMBER),
+    impliedNumber,
     restartCount: restartCount + Number(isRestart),
   };
 }
 
-function nestBlock(
-  block: Block,
+function nestBlock<Content extends BlockContent>(
+  block: Content,
   openContainers: readonly Container[],
-): NestedBlock {
+): NestedBlock<Content> {
   const missingCounts = {
-    item: getDepth(block, 'indent'),
-    quote: getDepth(block, 'quoteDepth') + Number(block.type === 'quote'),
+    item: getDepth(block.fields.indent),
+    quote: getDepth(block.fields.quoteDepth) + Number(block.type === 'quote'),
   };
   const containers: Container[] = [];
   for (const container of openContainers) {
@@ -95,8 +100,10 @@ function nestBlock(
 }
 
 /** Derives the tree of quotes and list items that `indent` and `quoteDepth` describe. */
-export function resolveNesting(blocks: readonly Block[]): NestedBlock[] {
-  const nestedBlocks: NestedBlock[] = [];
+export function resolveNesting<Content extends BlockContent>(
+  blocks: readonly Content[],
+): NestedBlock<Content>[] {
+  const nestedBlocks: NestedBlock<Content>[] = [];
   for (const block of blocks) {
     nestedBlocks.push(nestBlock(block, nestedBlocks.at(-1)?.containers ?? []));
   }

@@ -1,8 +1,7 @@
 import {createRichText, type Span} from '../../richText';
 import {createContent, type BlockContent} from '../blockContent';
-import {TASK_MARKER} from '../markdown/syntax';
 import {applyNesting, type ContainerKind} from '../nesting';
-import type {ListMarker} from './lists';
+import {createListItem, removeImpliedStarts, type ListMarker} from './lists';
 import type {Marks} from './marks';
 
 /** What the enclosing elements say about a piece of text. */
@@ -29,35 +28,9 @@ function isEmptyParagraph(content: BlockContent | undefined): boolean {
   );
 }
 
-/** Returns undefined for an item with neither a checkbox nor the `[x]` that Notion writes for one. */
-function createTodo(
-  spans: Span[],
-  checkboxState: boolean | undefined,
-): BlockContent | undefined {
-  const [firstSpan] = spans;
-  const [taskMarker, taskState] = TASK_MARKER.exec(firstSpan?.text ?? '') ?? [];
-  let done = checkboxState;
-  if (done === undefined && firstSpan && taskMarker) {
-    firstSpan.text = firstSpan.text.slice(taskMarker.length);
-    done = taskState !== ' ';
-  }
-  // Google Docs strikes through the text of a ticked item.
-  if (done && spans.every(span => span.strike)) {
-    spans.forEach(span => delete span.strike);
-  }
-  return done === undefined
-    ? undefined
-    : createContent('todo', {
-        text: createRichText(spans),
-        done: done || undefined,
-      });
-}
-
 /** Collects runs of inline text into blocks, collapsing whitespace as a browser does. */
 export class BlockBuilder {
   private readonly contents: BlockContent[] = [];
-  /** By nesting depth: the number of the last block, if it is an ordered item. */
-  private readonly itemNumbers: (number | undefined)[] = [];
   private spans: Span[] = [];
   private textContext: TextContext | undefined;
   private pendingSpace: Span | undefined;
@@ -150,7 +123,7 @@ export class BlockBuilder {
     if (isEmptyParagraph(this.contents.at(-1))) {
       this.contents.pop();
     }
-    return this.contents;
+    return removeImpliedStarts(this.contents);
   }
 
   private hasVisibleText(): boolean {
@@ -208,33 +181,15 @@ export class BlockBuilder {
     }
   }
 
-  private pushItem(
-    {ancestors, number, done}: PendingItem,
-    spans: Span[],
-  ): void {
+  private pushItem(item: PendingItem, spans: Span[]): void {
     this.pendingItem = undefined;
-    const todo = createTodo(spans, done);
-    if (todo || number === undefined) {
-      this.pushContent(
-        todo ?? createContent('bulletItem', {text: createRichText(spans)}),
-        ancestors,
-      );
-      return;
-    }
-    const impliedNumber = (this.itemNumbers[ancestors.length] ?? 0) + 1;
-    const start = number === impliedNumber ? undefined : number;
-    this.pushContent(
-      createContent('orderedItem', {text: createRichText(spans), start}),
-      ancestors,
-    );
-    this.itemNumbers[ancestors.length] = number;
+    this.pushContent(createListItem(item, spans), item.ancestors);
   }
 
   private pushContent(
     content: BlockContent,
     ancestors: readonly ContainerKind[],
   ): void {
-    this.itemNumbers.length = ancestors.length;
     this.contents.push(applyNesting(content, ancestors));
   }
 }

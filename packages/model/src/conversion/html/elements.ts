@@ -47,17 +47,17 @@ export const INLINE_ELEMENTS = createNameSet(`
   a abbr bdi big br cite dfn font img input kbd q rp rt ruby samp small span sub sup time var wbr
 `);
 
-/** Standard elements that contribute only their content. */
-const TRANSPARENT_ELEMENTS = createNameSet(`
-  base body button col colgroup form head html label link math meta noscript picture source textarea
-`);
+/** True for the elements that sanitized HTML keeps. */
+export function isAllowedElement(name: string): boolean {
+  return BLOCK_ELEMENTS.has(name) || INLINE_ELEMENTS.has(name);
+}
 
-/** False for a name such as `String` in `List<String>`, which is text and not markup. */
-export function isKnownElement(name: string): boolean {
-  return [
-    BLOCK_ELEMENTS,
-    INLINE_ELEMENTS,
-    DISCARDED_ELEMENTS,
-    TRANSPARENT_ELEMENTS,
-  ].some(names => names.has(name));
+export function isListTag(name: string | undefined): boolean {
+  return name === 'ul' || name === 'ol';
+}
+
+/** In a sentence, `List<String>` and `the <title> tag` are text; as markup they would hide it. */
+export function isLiteralTag(tag: string): boolean {
+  const name = /^<\/?([a-z][a-z\d-]*)/i.exec(tag)?.[1]?.toLowerCase();
+  return name !== undefined && !isAllowedElement(name);
 }

@@ -1,3 +1,8 @@
+import {createRichText, type Span} from '../../richText';
+import {createContent, type BlockContent} from '../blockContent';
+import {TASK_MARKER} from '../markdown/syntax';
+import {resolveNesting} from '../nesting';
+import {isListTag} from './elements';
 import {
   findDescendant,
   getClassNames,
@@ -33,6 +38,17 @@ export function createListState(element: HtmlElement, style: Style): ListState {
   };
 }
 
+/** True for an `li` that holds only a nested list, as Evernote writes them. */
+function isListWrapper({children}: HtmlElement): boolean {
+  const nodes = children.filter(
+    child => typeof child !== 'string' || child.trim() !== '',
+  );
+  return (
+    nodes.length > 0 &&
+    nodes.every(node => typeof node !== 'string' && isListTag(node.name))
+  );
+}
+
 /** Returns the marker of an `li`, and advances the numbering of `list`. */
 export function takeListMarker(
   element: HtmlElement,
@@ -53,7 +69,7 @@ export function takeListMarker(
     marker.done =
       checkedValue === 'true' || getClassNames(element).includes('checked');
   }
-  if (list?.nextNumber !== undefined) {
+  if (list?.nextNumber !== undefined && !isListWrapper(element)) {
     marker.number = getIntegerAttribute(element, 'value') ?? list.nextNumber;
     list.nextNumber = marker.number + 1;
   }
@@ -110,4 +126,55 @@ export function takeWordListMarker(
   const number = digits ? Number(digits) : countedNumber;
   counters.set(listKey, number);
   return {level, number};
+}
+
+/** Returns undefined for an item with neither a checkbox nor the `[x]` that Notion writes for one. */
+function createTodo(
+  spans: Span[],
+  checkboxState: boolean | undefined,
+): BlockContent | undefined {
+  const [firstSpan] = spans;
+  const [taskMarker, taskState] = TASK_MARKER.exec(firstSpan?.text ?? '') ?? [];
+  let done = checkboxState;
+  if (done === undefined && firstSpan && taskMarker) {
+    firstSpan.text = firstSpan.text.slice(taskMarker.length);
+    done = taskState !== ' ';
+  }
+  // Google Docs strikes through the text of a ticked item.
+  if (done && spans.every(span => span.strike)) {
+    spans.forEach(span => delete span.strike);
+  }
+  return done === undefined
+    ? undefined
+    : createContent('todo', {
+        text: createRichText(spans),
+        done: done || undefined,
+      });
+}
+
+export function createListItem(
+  {number, done}: ListMarker,
+  spans: Span[],
+): BlockContent {
+  return (
+    createTodo(spans, done) ??
+    createContent(number === undefined ? 'bulletItem' : 'orderedItem', {
+      text: createRichText(spans),
+      start: number,
+    })
+  );
+}
+
+/** `createListItem` gives every ordered item a `start`; only an item that restarts the numbering keeps it. */
+export function removeImpliedStarts(
+  contents: readonly BlockContent[],
+): BlockContent[] {
+  return resolveNesting(contents).map(({block, containers}) => {
+    const container = containers.at(-1);
+    return block.type === 'orderedItem' &&
+      container?.kind === 'item' &&
+      container.number === container.impliedNumber
+      ? createContent(block.type, {...block.fields, start: undefined})
+      : block;
+  });
 }

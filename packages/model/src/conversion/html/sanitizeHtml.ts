@@ -1,10 +1,5 @@
 import type {Block} from '../../blocks';
-import {
-  BLOCK_ELEMENTS,
-  createNameSet,
-  DISCARDED_ELEMENTS,
-  INLINE_ELEMENTS,
-} from './elements';
+import {createNameSet, DISCARDED_ELEMENTS, isAllowedElement} from './elements';
 import {
   getIntegerAttribute,
   parseHtml,
@@ -67,7 +62,7 @@ function renderElement(
       if (VOID_ELEMENTS.has(name)) {
         return renderStartTag(element);
       }
-      return BLOCK_ELEMENTS.has(name) || INLINE_ELEMENTS.has(name)
+      return isAllowedElement(name)
         ? `${renderStartTag(element)}${innerHtml}</${name}>`
         : innerHtml;
   }

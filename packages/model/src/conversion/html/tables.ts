@@ -163,9 +163,7 @@ function getItemPrefix({block, containers}: NestedBlock): string {
 
 /** A cell holds only text, so each of its blocks becomes a line. */
 function joinCellText(contents: readonly BlockContent[]): RichText {
-  const textBlocks = contents
-    .filter(({type}) => isTextBlockType(type))
-    .map(content => ({id: '', ...content}));
+  const textBlocks = contents.filter(({type}) => isTextBlockType(type));
   return createRichText(
     resolveNesting(textBlocks).flatMap((nestedBlock, index) => [
       {text: (index > 0 ? '\n' : '') + getItemPrefix(nestedBlock)},

@@ -35,8 +35,12 @@ export function escapeInlineSyntax(text: string): string {
     .replace(/\]:/g, ']\\:');
 }
 
+/** A tag needs a `>`, except at the start of a line, where it can open an HTML block without one. */
 export function escapeHtmlTags(text: string): string {
-  return text.replace(/<(?=[A-Za-z/!?])/g, '\\<');
+  return text.replace(
+    text.includes('>') ? /<(?=[a-z/!?])/gi : /^<(?=[a-z/!?])/gim,
+    '\\<',
+  );
 }
 
 export function escapeBlockSyntax(source: string): string {

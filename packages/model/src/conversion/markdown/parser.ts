@@ -6,6 +6,7 @@ import MarkdownIt, {
 } from 'markdown-it';
 import type {Block} from '../../blocks';
 import {getPlainText} from '../../richText';
+import {isLiteralTag} from '../html/elements';
 import {countFrontMatterLines, FOOTNOTE_DEFINITION_START} from './syntax';
 
 /** Below markdown-it's `maxNesting` of 100, at which it discards the remaining input. */
@@ -45,6 +46,7 @@ function tokenizeEmbed(
   return (
     embedLineIndexes instanceof Set &&
     embedLineIndexes.has(startLine) &&
+    !getLineText(state, startLine).startsWith('>') &&
     (isLookahead || consumeLines(state, 'embed', startLine, startLine + 1))
   );
 }
@@ -144,6 +146,10 @@ function createParser() {
     `<pre>${parser.utils.escapeHtml(tokens[index]?.content ?? '')}</pre>`;
   parser.renderer.rules.footnote = (tokens, index, _options, env) =>
     `<p>${parser.renderInline(tokens[index]?.content ?? '', env)}</p>`;
+  parser.renderer.rules.html_inline = (tokens, index) => {
+    const tag = tokens[index]?.content ?? '';
+    return isLiteralTag(tag) ? parser.utils.escapeHtml(tag) : tag;
+  };
   return parser;
 }
 

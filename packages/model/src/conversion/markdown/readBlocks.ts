@@ -1,5 +1,6 @@
 import type {Env, Token} from 'markdown-it';
 import {createContent, type BlockContent} from '../blockContent';
+import {isListTag} from '../html/elements';
 import {applyNesting, type ContainerKind} from '../nesting';
 import {parseBlockTokens} from './parser';
 import {
@@ -43,8 +44,8 @@ class BlockReader {
 
   readDocument(): PositionedContent[] {
     for (let token = this.peekToken(0); token; token = this.peekToken(0)) {
-      const isList = token.tag === 'ul' || token.tag === 'ol';
-      if (token.map && !isList && this.ancestors.length === 0) {
+      const startsBlock = token.type !== 'inline' && !isListTag(token.tag);
+      if (token.map && startsBlock && this.ancestors.length === 0) {
         this.addEmptyParagraphs(token.map[0]);
       }
       this.readToken(token);
@@ -67,6 +68,12 @@ class BlockReader {
     });
   }
 
+  /** Opens a container that has no block of its own. */
+  private openContainer(kind: ContainerKind): void {
+    this.orderedRuns.length = this.ancestors.length;
+    this.ancestors.push(kind);
+  }
+
   /** In the blank lines before `nextLine`, empty paragraphs alternate with separator lines. */
   private addEmptyParagraphs(nextLine: number): void {
     let firstBlankLine = nextLine;
@@ -86,7 +93,7 @@ class BlockReader {
     const [startLine] = getLineRange(token);
     switch (token.type) {
       case 'blockquote_open':
-        this.ancestors.push('quote');
+        this.openContainer('quote');
         if (this.peekToken(1)?.type === 'blockquote_close') {
           this.addParagraph('', startLine);
         }
@@ -198,10 +205,9 @@ class BlockReader {
     const nextToken = this.peekToken(1);
     const childTag =
       getLineRange(nextToken)[0] === startLine ? nextToken?.tag : undefined;
-    if (itemToken.markup === '*' && (childTag === 'ul' || childTag === 'ol')) {
+    if (itemToken.markup === '*' && isListTag(childTag)) {
       // A placeholder for the missing parent of an indented item.
-      this.orderedRuns.length = this.ancestors.length;
-      this.ancestors.push('item');
+      this.openContainer('item');
       return;
     }
     const start = this.getItemStart(itemToken);

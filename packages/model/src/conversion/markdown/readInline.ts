@@ -6,7 +6,7 @@ import {
   type RichText,
   type Span,
 } from '../../richText';
-import {ELEMENT_MARKS, isKnownElement} from '../html/elements';
+import {ELEMENT_MARKS, isLiteralTag} from '../html/elements';
 import {parseInlineTokens} from './parser';
 
 class SpanReader {
@@ -57,18 +57,14 @@ class SpanReader {
   }
 
   private readHtmlTag(tag: string): boolean {
-    const [, slash, name, remainder = ''] =
-      /^<(\/?)([a-z][a-z\d-]*)([^]*)>$/.exec(tag.toLowerCase()) ?? [];
-    if (name === undefined) {
-      return false;
-    }
-    if (name === 'br') {
-      return this.addSpan({text: '\n'});
-    }
-    if (!isKnownElement(name)) {
+    if (isLiteralTag(tag)) {
       return this.addSpan({text: tag});
     }
-    return remainder === '' && this.changeMarkDepth(name, slash ? -1 : 1);
+    const [, slash, name = ''] =
+      /^<(\/?)(\w+) ?\/?>$/.exec(tag.toLowerCase()) ?? [];
+    return name === 'br'
+      ? this.addSpan({text: '\n'})
+      : this.changeMarkDepth(name, slash ? -1 : 1);
   }
 
   private changeMarkDepth(elementName: string, change: number): boolean {

@@ -15,7 +15,7 @@ import {collectLinkDefinitions} from './parser';
 import {EMPTY_PARAGRAPH_SOURCE, splitLines} from './syntax';
 import {writeInline} from './writeInline';
 
-export interface WrittenBlock extends NestedBlock {
+export interface WrittenBlock extends NestedBlock<Block> {
   /** The blank line that precedes the block, if one is needed. */
   separatorLine: string | undefined;
   /** The quote markers and indentation that continue the block's containers. */
@@ -53,7 +53,10 @@ function writeTable(block: Block, env: Env): string {
 }
 
 /** Writes a block without the markers of its containers. */
-function writeContent({block, containers}: NestedBlock, env: Env): string {
+function writeContent(
+  {block, containers}: NestedBlock<Block>,
+  env: Env,
+): string {
   const {text, done} = block.fields;
   switch (block.type) {
     case 'heading':
@@ -111,8 +114,8 @@ function isBareMarker({type, fields}: Block): boolean {
 }
 
 function needsSeparator(
-  previous: NestedBlock,
-  {block, containers, sharedCount}: NestedBlock,
+  previous: NestedBlock<Block>,
+  {block, containers, sharedCount}: NestedBlock<Block>,
 ): boolean {
   const isFirstChild = sharedCount === previous.containers.length;
   if (isFirstChild && isBareMarker(previous.block)) {
@@ -131,7 +134,7 @@ function needsSeparator(
 
 function addContainerMarkers(
   content: string,
-  {block, containers, sharedCount}: NestedBlock,
+  {block, containers, sharedCount}: NestedBlock<Block>,
 ): string[] {
   // The source of a raw list item includes its own marker and indentation.
   const ancestors = getRawItemMarker(block)
