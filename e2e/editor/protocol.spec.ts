@@ -104,6 +104,40 @@ for (const format of ['rich', 'markdown'] as const) {
       expect(await editor.getTexts()).toEqual(['milk, tea', 'milk']);
     });
 
+    test('hands the host an image that is embedded in pasted HTML', async ({
+      editor,
+    }) => {
+      const url = 'data:image/png;base64,cG5nIQ==';
+      await editor.load(format, createBlocks('after'));
+      await editor.pasteData({
+        'text/html': `<p>before</p><img alt="chart" src="${url}">`,
+      });
+      const image = (await editor.getBlocks()).find(
+        block => block.type === 'image',
+      );
+      expect(image.fields).toEqual({alt: 'chart'});
+      expect((await editor.getTexts()).filter(Boolean)).toEqual([
+        'before',
+        'after',
+      ]);
+      expect((await editor.getLastEvent('filesAdded')).files).toMatchObject([
+        {blockId: image.id, sizeBytes: 4, url},
+      ]);
+    });
+
+    test('keeps the cursor in view when the keyboard shrinks the editor', async ({
+      editor,
+      page,
+    }) => {
+      await editor.load(
+        format,
+        createBlocks(...Array(16).fill('line'), 'last'),
+      );
+      await page.getByText('last').click();
+      await page.setViewportSize({width: 360, height: 200});
+      await expect(page.getByText('last')).toBeInViewport();
+    });
+
     test('completes a note link', async ({editor}) => {
       await editor.load(format);
       await editor.typeText('see [[pl');

@@ -66,6 +66,7 @@ export class EditorController {
 
   private loadNote(format: NoteFormat, blocks: readonly Block[]): void {
     const hadFocus = this.editor?.hasFocus();
+    const findQuery = this.editor?.find.getQuery();
     this.editor?.destroy();
     this.editor = new NoteEditor(format, blocks, {
       parent: this.root,
@@ -80,6 +81,9 @@ export class EditorController {
     });
     this.editor.setReadOnly(this.readOnly);
     this.renderCursors();
+    if (findQuery) {
+      this.editor.find.setQuery(findQuery);
+    }
     if (hadFocus) {
       this.editor.surface.focus();
     }

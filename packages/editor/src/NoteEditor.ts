@@ -32,7 +32,7 @@ export class NoteEditor {
   private showsPlaceholderBlock = false;
   private readOnly = false;
   private readonly lastStateEvents = new Map<string, string>();
-  private readonly find: FindController;
+  readonly find: FindController;
   private readonly noteLinks: NoteLinkController;
   private readonly keyboard: KeyboardController;
   private readonly listeners = new AbortController();
@@ -96,7 +96,12 @@ export class NoteEditor {
       ops.flatMap(op => (op.type === 'moveBlock' ? op.blockId : [])),
     );
     this.surface.applyPatch(this.ensureOneBlock(blocks), movedIds);
-    if (movedIds.has(selection.head.blockId)) {
+    // A block that is moved or rebuilt loses the cursor.
+    const {blockId} = selection.head;
+    if (
+      movedIds.has(blockId) ||
+      this.surface.getSelection().head.blockId !== blockId
+    ) {
       this.surface.setSelection(selection);
     }
   }
@@ -139,6 +144,7 @@ export class NoteEditor {
   }
 
   destroy(): void {
+    this.noteLinks.dismissQuery();
     this.listeners.abort();
     this.resizeObserver.disconnect();
     this.surface.destroy();

@@ -93,6 +93,11 @@ export interface EditorFile {
   mime: string;
   sizeBytes: number;
   url: string;
+  /**
+   * Set for an image that was embedded in pasted HTML, whose `url` is always a `data:` URL. The editor
+   * has inserted this `image` block, and the host sets its `attachmentId` instead of inserting one.
+   */
+  blockId?: string;
 }
 
 export interface ToolbarState {

@@ -4,9 +4,11 @@ import type {EditorState, Extension} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {
   createClipboardHtml,
+  emitEmbeddedFiles,
   readClipboardContent,
   readClipboardText,
   readClipboardUrl,
+  type ClipboardContent,
 } from '../shared/clipboard';
 import type {SurfaceContext} from '../Surface';
 import {dispatchEdit} from './commands';
@@ -53,21 +55,59 @@ function handleCopy(
   return true;
 }
 
-function readMarkdownSource(data: DataTransfer, model: LineModel): string {
-  const content = readClipboardContent(data);
-  const text = readClipboardText(data);
-  // HTML without formatting often wraps Markdown source, which a conversion would escape.
-  const isFormatted = content?.blocks.some(
+/** HTML without formatting often wraps Markdown source, which a conversion would escape. */
+function isFormatted({blocks}: ClipboardContent): boolean {
+  return blocks.some(
     ({type, fields}) => type !== 'paragraph' || typeof fields.text !== 'string',
   );
-  if (!content || (!isFormatted && text !== '')) {
-    return text;
-  }
-  return model.reserveBlocks(
-    content.format === 'rich'
-      ? convertBlocks(content.blocks, 'markdown')
-      : content.blocks,
+}
+
+/** Returns the source of `content`. Anything but running text starts and ends a line. */
+function createPastedSource(
+  {doc, selection}: EditorState,
+  model: LineModel,
+  {format, blocks}: ClipboardContent,
+): string {
+  const {from, to} = selection.main;
+  const getSeparator = (block: Block | undefined, touchesText: boolean) =>
+    touchesText && block?.type !== 'paragraph' && block?.type !== 'sourceLine'
+      ? '\n\n'
+      : '';
+  return (
+    getSeparator(blocks[0], doc.lineAt(from).from < from) +
+    model.reserveBlocks(
+      format === 'rich' ? convertBlocks(blocks, 'markdown') : blocks,
+    ) +
+    getSeparator(blocks.at(-1), doc.lineAt(to).to > to)
   );
+}
+
+function handlePaste(
+  data: DataTransfer,
+  view: EditorView,
+  model: LineModel,
+  context: SurfaceContext,
+): true {
+  const {state} = view;
+  const isPlain =
+    context.isPlainTextPaste() ||
+    findSyntaxNode(state, 'FencedCode', 'InlineCode') ||
+    findLink(state);
+  const url = readClipboardUrl(data);
+  const text = readClipboardText(data);
+  const content = isPlain || url ? undefined : readClipboardContent(data);
+  if (url && !isPlain && !state.selection.main.empty) {
+    dispatchEdit(view, setLink(state, url));
+  } else if (content && (isFormatted(content) || text === '')) {
+    dispatchEdit(
+      view,
+      state.replaceSelection(createPastedSource(state, model, content)),
+    );
+    emitEmbeddedFiles(content, context.emitEvent);
+  } else if (text !== '') {
+    dispatchEdit(view, state.replaceSelection(text));
+  }
+  return true;
 }
 
 export function createClipboardHandlers(
@@ -79,26 +119,10 @@ export function createClipboardHandlers(
     EditorView.domEventHandlers({
       copy: (event, view) => handleCopy(event, view, model),
       cut: (event, view) => handleCopy(event, view, model),
-      paste({clipboardData}, view) {
-        const {state} = view;
-        if (!clipboardData || state.readOnly) {
-          return false;
-        }
-        const isPlain =
-          context.isPlainTextPaste() ||
-          findSyntaxNode(state, 'FencedCode', 'InlineCode') ||
-          findLink(state);
-        const url = readClipboardUrl(clipboardData);
-        if (url && !isPlain && !state.selection.main.empty) {
-          return dispatchEdit(view, setLink(state, url));
-        }
-        const source = isPlain
-          ? readClipboardText(clipboardData)
-          : readMarkdownSource(clipboardData, model);
-        return (
-          source === '' || dispatchEdit(view, state.replaceSelection(source))
-        );
-      },
+      paste: ({clipboardData}, view) =>
+        clipboardData !== null &&
+        !view.state.readOnly &&
+        handlePaste(clipboardData, view, model, context),
     }),
   ];
 }

@@ -196,18 +196,25 @@ export class BlockView implements NodeView {
   }
 
   private renderCheckbox(): void {
-    this.checkbox?.setAttribute(
-      'aria-checked',
-      String(Boolean(this.node.attrs.done)),
-    );
-    this.checkbox?.setAttribute('aria-label', this.node.textContent || 'To-do');
+    if (this.checkbox) {
+      const isDone = Boolean(this.node.attrs.done);
+      this.dom.toggleAttribute('data-done', isDone);
+      this.checkbox.setAttribute('aria-checked', String(isDone));
+      this.checkbox.setAttribute(
+        'aria-label',
+        this.node.textContent || 'To-do',
+      );
+    }
   }
 
   private renderLayout(): void {
     const {attrs} = this.node;
     const {dataset, style} = this.dom;
-    if (attrs.indent) {
-      dataset.indent = String(clampInteger(attrs.indent, 0, MAX_INDENT));
+    if (attrs.indent || attrs.quoteDepth) {
+      this.dom.classList.add(
+        'ink-nested',
+        `ink-indent-${clampInteger(attrs.indent, 0, MAX_INDENT)}`,
+      );
     }
     if (attrs.quoteDepth) {
       dataset.quoted = '';

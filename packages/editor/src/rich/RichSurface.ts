@@ -1,7 +1,6 @@
 import type {Block} from '@inkleaf/model/blocks';
 import type {TextSelection as BlockSelection} from '@inkleaf/model/protocol';
 import type {Editor} from '@tiptap/core';
-import {closeHistory} from '@tiptap/pm/history';
 import {NodeSelection, TextSelection, type Transaction} from '@tiptap/pm/state';
 import {Decoration, type EditorView} from '@tiptap/pm/view';
 import type {EditingCommand, RemoteCursor, ToolbarState} from '../protocol';
@@ -21,6 +20,7 @@ import {
 import {diffDocuments} from './documentDiff';
 import {createPatchTransaction, isPatch} from './patch';
 import {findChildById, getTextPosition, resolveTextPosition} from './positions';
+import {createReplaceTransaction} from './replace';
 import {getToolbarState} from './toolbarState';
 
 export class RichSurface implements Surface {
@@ -137,16 +137,9 @@ export class RichSurface implements Surface {
   }
 
   replaceRanges(ranges: TextRange[], replacement: string): void {
-    const transaction = closeHistory(this.view.state.tr);
-    for (const {from, to} of [...ranges].reverse()) {
-      const marks = transaction.doc.nodeAt(from)?.marks;
-      transaction.replaceWith(
-        from,
-        to,
-        replacement === '' ? [] : this.editor.schema.text(replacement, marks),
-      );
-    }
-    this.view.dispatch(transaction.setMeta('preventAutolink', true));
+    this.view.dispatch(
+      createReplaceTransaction(this.view.state, ranges, replacement),
+    );
   }
 
   scrollToBlock(blockId: string): void {

@@ -1,8 +1,8 @@
 import type {TextBlockType} from '@inkleaf/model/blocks';
 import {MAX_INDENT} from '@inkleaf/model/limits';
 import type {Node} from '@tiptap/pm/model';
-import type {Command, Transaction} from '@tiptap/pm/state';
-import {getBlockType} from './blockMapping';
+import {TextSelection, type Command} from '@tiptap/pm/state';
+import {getBlockType, readPlainText} from './blockMapping';
 import {
   getSelectedBlocks,
   isListItem,
@@ -10,18 +10,37 @@ import {
   setBlockType,
 } from './transforms';
 
-function joinSelectedCodeBlocks(transaction: Transaction): void {
-  for (const {node, position} of getSelectedBlocks(transaction.selection)
-    .slice(1)
-    .reverse()) {
-    if (
-      node.isTextblock &&
-      transaction.doc.resolve(position).nodeBefore?.type === node.type
-    ) {
-      transaction.join(position).insertText('\n', position - 1);
-    }
+/** Replaces several adjacent text blocks with one code block, which keeps the id of the first. */
+const joinIntoCodeBlock: Command = (state, dispatch) => {
+  const blocks = getSelectedBlocks(state.selection);
+  const [first] = blocks;
+  const last = blocks.at(-1);
+  if (
+    !first ||
+    !last ||
+    first === last ||
+    blocks.some(({node}) => !node.isTextblock)
+  ) {
+    return false;
   }
-}
+  const text = blocks.map(({node}) => readPlainText(node)).join('\n');
+  const codeBlock = state.schema.node(
+    'codeBlock',
+    first.node.attrs,
+    state.schema.text(text),
+  );
+  const transaction = state.tr.replaceWith(
+    first.position,
+    last.position + last.node.nodeSize,
+    codeBlock,
+  );
+  const cursor = TextSelection.create(
+    transaction.doc,
+    first.position + 1 + text.length,
+  );
+  dispatch?.(transaction.setSelection(cursor).scrollIntoView());
+  return true;
+};
 
 /** Converts the selected blocks to `blockType`, or to paragraphs when all of them have that type. */
 export function toggleBlockType(blockType: TextBlockType, level = 1): Command {
@@ -29,6 +48,9 @@ export function toggleBlockType(blockType: TextBlockType, level = 1): Command {
     getBlockType(node) === blockType &&
     (blockType !== 'heading' || (node.attrs.level ?? 1) === level);
   return (state, dispatch) => {
+    if (blockType === 'code' && joinIntoCodeBlock(state, dispatch)) {
+      return true;
+    }
     const blocks = getSelectedBlocks(state.selection).filter(
       ({node}) => node.isTextblock,
     );
@@ -43,9 +65,6 @@ export function toggleBlockType(blockType: TextBlockType, level = 1): Command {
         targetType,
         targetType === 'paragraph' ? {indent: null} : {level},
       );
-    }
-    if (targetType === 'code') {
-      joinSelectedCodeBlocks(transaction);
     }
     dispatch?.(transaction.scrollIntoView());
     return true;

@@ -66,11 +66,7 @@ export function createClipboardPlugin(context: SurfaceContext): Plugin {
         paste(view, event) {
           event.preventDefault();
           if (view.editable && event.clipboardData) {
-            insertTransferredData(
-              view,
-              event.clipboardData,
-              context.isPlainTextPaste(),
-            );
+            insertTransferredData(view, event.clipboardData, context);
           }
           return true;
         },
@@ -81,7 +77,7 @@ export function createClipboardPlugin(context: SurfaceContext): Plugin {
           return false;
         }
         moveCursorToPoint(view, event.clientX, event.clientY);
-        insertTransferredData(view, event.dataTransfer, false);
+        insertTransferredData(view, event.dataTransfer, context);
         view.focus();
         return true;
       },

@@ -7,10 +7,12 @@ import {NodeSelection, TextSelection, type Transaction} from '@tiptap/pm/state';
 import {handlePaste as pasteTableCells} from '@tiptap/pm/tables';
 import type {EditorView} from '@tiptap/pm/view';
 import {
+  emitEmbeddedFiles,
   readClipboardContent,
   readClipboardText,
   readClipboardUrl,
 } from '../shared/clipboard';
+import type {SurfaceContext} from '../Surface';
 import {createBlockNode} from './blockMapping';
 import {getNestingAttributes, insertBlockNodes, isListItem} from './transforms';
 
@@ -84,8 +86,9 @@ function insertPastedNodes(
 export function insertTransferredData(
   view: EditorView,
   data: DataTransfer,
-  isPlain: boolean,
+  {isPlainTextPaste, emitEvent}: SurfaceContext,
 ): void {
+  const isPlain = isPlainTextPaste();
   const {schema, selection} = view.state;
   const transaction = closeHistory(view.state.tr).scrollIntoView();
   const isInCode = Boolean(selection.$from.parent.type.spec.code);
@@ -138,4 +141,5 @@ export function insertTransferredData(
   view.dispatch(
     content ? transaction : transaction.setMeta('uiEvent', 'paste'),
   );
+  emitEmbeddedFiles(content, emitEvent);
 }

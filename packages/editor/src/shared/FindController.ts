@@ -19,6 +19,10 @@ export class FindController {
     private readonly emitEvent: (event: EditorEvent) => void,
   ) {}
 
+  getQuery(): string {
+    return this.query;
+  }
+
   setQuery(query: string): void {
     this.query = query;
     this.searchFrom(this.surface.getCursorPosition());

@@ -25,6 +25,11 @@ export class NoteLinkController {
     }
   }
 
+  dismissQuery(): void {
+    this.isDismissed = true;
+    this.updateQuery();
+  }
+
   /** Returns true when the suggestions consume `key`. */
   handleKey(key: string): boolean {
     if (this.query === null) {
@@ -32,8 +37,7 @@ export class NoteLinkController {
     }
     switch (key) {
       case 'Escape':
-        this.isDismissed = true;
-        this.updateQuery();
+        this.dismissQuery();
         return true;
       case 'ArrowUp':
       case 'ArrowDown':

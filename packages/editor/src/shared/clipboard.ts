@@ -5,16 +5,21 @@ import {
   type Block,
   type NoteFormat,
 } from '@inkleaf/model/blocks';
+import {createImageContent} from '@inkleaf/model/conversion/blockContent';
 import {convertBlocksToHtml} from '@inkleaf/model/conversion/blocksToHtml';
 import {convertHtmlToBlocks} from '@inkleaf/model/conversion/htmlToBlocks';
 import {isSafeLink} from '@inkleaf/model/links';
 import {assertValidBlock} from '@inkleaf/model/merge/validation';
+import type {EditorEvent, EditorFile} from '../protocol';
 
 const CONTENT_ATTRIBUTE = 'data-inkleaf-content';
+const EMBEDDED_IMAGE_PATTERN = /^data:image\/(png|jpeg|gif|webp);base64,/;
 
 export interface ClipboardContent {
   format: NoteFormat;
   blocks: Block[];
+  /** The data of the image blocks that were embedded in the HTML. */
+  files?: EditorFile[];
 }
 
 /** Parses into an inert document, which runs no script and loads no image. */
@@ -54,6 +59,43 @@ function readInternalContent(html: string): ClipboardContent | undefined {
   }
 }
 
+function convertHtml(html: string): ClipboardContent {
+  const files: EditorFile[] = [];
+  const blocks = convertHtmlToBlocks(html, {
+    resolveImage: (url, alt) =>
+      isSafeLink(url) || EMBEDDED_IMAGE_PATTERN.test(url)
+        ? createImageContent(url, alt)
+        : undefined,
+  }).map(block => {
+    const {url, ...fields} = block.fields;
+    const match = typeof url === 'string' && EMBEDDED_IMAGE_PATTERN.exec(url);
+    if (!match) {
+      return block;
+    }
+    const [prefix, subtype] = match;
+    const base64Length = url.replace(/={1,2}$/, '').length - prefix.length;
+    files.push({
+      blockId: block.id,
+      fileName: `image.${subtype}`,
+      mime: `image/${subtype}`,
+      sizeBytes: Math.floor((base64Length * 3) / 4),
+      url,
+    });
+    return {...block, fields};
+  });
+  return {format: 'rich', blocks, files};
+}
+
+/** Call this once the blocks of `content` are in the note. */
+export function emitEmbeddedFiles(
+  content: ClipboardContent | undefined,
+  emitEvent: (event: EditorEvent) => void,
+): void {
+  if (content?.files?.length) {
+    emitEvent({type: 'filesAdded', files: content.files});
+  }
+}
+
 /** Returns the blocks of the transferred HTML, with new ids, or undefined when it has none. */
 export function readClipboardContent(
   data: DataTransfer,
@@ -63,10 +105,7 @@ export function readClipboardContent(
   if (html === '' || data.types.includes('vscode-editor-data')) {
     return undefined;
   }
-  const content = readInternalContent(html) ?? {
-    format: 'rich',
-    blocks: convertHtmlToBlocks(html),
-  };
+  const content = readInternalContent(html) ?? convertHtml(html);
   return content.blocks.length > 0 ? content : undefined;
 }
 

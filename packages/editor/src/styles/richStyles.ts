@@ -13,15 +13,15 @@ const COUNTER_NAMES = Array.from(
  * indents, and that of its own indent unless it is a numbered item.
  */
 function createIndentStyles(counterName: string, indent: number): string {
-  const selector = indent === 0 ? '' : `[data-indent='${indent}']`;
+  const selector = indent === 0 ? '' : `.ink-indent-${indent}`;
   // Most blocks follow no list and need no counter.
   const resetSelector =
     indent === 0
-      ? ':where(.ink-orderedItem-block, [data-indent]) + .ink-block'
-      : `.ink-block${selector}`;
+      ? ':where(.ink-orderedItem-block, .ink-nested) + .ink-block'
+      : `.ink-nested${selector}`;
   const deeperCounters = COUNTER_NAMES.slice(indent + 1).join(' ');
   return `
-.ink-block${selector} { --indent: ${indent}; }
+.ink-indent-${indent} { --indent: ${indent}; }
 ${resetSelector} { counter-reset: ${counterName} ${deeperCounters}; }
 .ink-orderedItem-block${selector} { counter-increment: ${counterName}; counter-reset: ${deeperCounters || 'none'}; }
 .ink-orderedItem-block${selector}:where([data-restart]) { counter-reset: ${counterName} calc(var(--start) - 1) ${deeperCounters}; }
@@ -40,7 +40,7 @@ const TEXT_STYLES = `
 .ink-block { position: relative; margin: 0.5em 0; }
 .ink-block > :is(p, h1, h2, h3, h4, h5, h6, blockquote, pre) { flex: 1; min-width: 0; margin: 0; }
 .ink-block[data-aside] { display: flex; align-items: flex-start; }
-.ink-block:is([data-indent], [data-quoted]) {
+.ink-nested {
   padding-inline-start: calc(min(var(--indent) * 1.9em, 20% + var(--indent) * 4%) + var(--quoteDepth, 0) * 1em);
 }
 .ink-block[data-quoted] {
@@ -89,7 +89,7 @@ const TEXT_STYLES = `
   -webkit-mask: var(--check);
   mask: var(--check);
 }
-.ink-checkbox[aria-checked='true'] + p { color: var(--secondaryText); text-decoration: line-through; }
+.ink-todo-block[data-done] > p { color: var(--secondaryText); text-decoration: line-through; }
 .inkleaf-editor[data-read-only] .ink-checkbox { cursor: default; }
 .ink-todo-block:not(:hover, .ink-current) .ink-todo-prompt { visibility: hidden; }
 @media (pointer: coarse) {
