@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../utils/metrics';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {useRestoreFocus} from './useRestoreFocus';
 
 /** The props of `Dialog` and `Sheet`, which are shown for as long as they are mounted. */
 export interface OverlayProps {
@@ -22,6 +23,7 @@ export function OverlayContent({
   footer,
   children,
 }: OverlayProps) {
+  useRestoreFocus();
   return (
     <>
       <View style={styles.titleRow}>
