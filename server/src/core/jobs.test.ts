@@ -1,9 +1,16 @@
 import {expect, it, onTestFinished, vi} from 'vitest';
-import {createTestEmail, useTestServer} from '../testing/testServer';
+import {runStatement} from '../../../dev/server/databases';
+import {MAINTENANCE_DATABASE_URL} from '../testing/globalSetup';
+import {
+  createTestEmail,
+  startTestServer,
+  useTestServer,
+} from '../testing/testServer';
 import {getTimestamp, HOUR_MS} from './clock';
-import {sendHeartbeat} from './jobRecovery';
+import {releaseAbandonedJobs} from './jobRunner';
 import {JobQueue} from './jobs';
 
+const POLL_OPTIONS = {timeout: 30_000};
 const server = useTestServer();
 const createMail = () => ({
   to: createTestEmail(),
@@ -52,14 +59,65 @@ it('reruns a locked job only after the heartbeat of its process has expired', as
     return stalledQueue.stop();
   });
 
-  await sendHeartbeat(pool, []);
+  await releaseAbandonedJobs(pool);
   await server.runJobs();
   expect(server.outbox.listMails(mail.to)).toEqual([]);
 
   await pool.query(
     "UPDATE job_pools SET heartbeat_at = now() - interval '2 minutes'",
   );
-  await sendHeartbeat(pool, []);
+  await releaseAbandonedJobs(pool);
   await server.runJobs();
   expect(server.outbox.listMails(mail.to)).toEqual([mail]);
+});
+
+it('runs jobs again after one ended during a database outage', async () => {
+  let finishJob;
+  const outageServer = await startTestServer({
+    environment: {JOB_CONCURRENCY: '1', LOG_LEVEL: 'silent'},
+    extendServer: ({context}) =>
+      context.jobs.registerJob(
+        'stall',
+        () => new Promise(resolve => (finishJob = resolve)),
+      ),
+  });
+  const consoleError = vi.spyOn(console, 'error').mockImplementation(() => {});
+  onTestFinished(() => {
+    consoleError.mockRestore();
+    return outageServer.close();
+  });
+  const {db, jobs} = outageServer.context;
+  await jobs.enqueueJob(db, 'stall', {});
+  await expect.poll(() => finishJob, POLL_OPTIONS).toBeDefined();
+
+  const databaseName = new URL(outageServer.databaseUrl).pathname.slice(1);
+  await runStatement(
+    MAINTENANCE_DATABASE_URL,
+    `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`,
+  );
+  await runStatement(
+    MAINTENANCE_DATABASE_URL,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${databaseName}' AND usename = current_user`,
+  );
+  await expect
+    .poll(
+      async () => (await outageServer.request('GET', '/health')).status,
+      POLL_OPTIONS,
+    )
+    .toBeGreaterThanOrEqual(500);
+  finishJob();
+  await expect
+    .poll(() => consoleError.mock.calls.join(), POLL_OPTIONS)
+    .toContain('completeJobs');
+  await runStatement(
+    MAINTENANCE_DATABASE_URL,
+    `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`,
+  );
+
+  const mail = createMail();
+  await jobs.enqueueJob(db, 'sendMail', mail);
+  await expect
+    .poll(() => outageServer.outbox.listMails(), POLL_OPTIONS)
+    .toEqual([mail]);
 });

@@ -1,18 +1,14 @@
-import {EventEmitter} from 'node:events';
 import {
   parseCronItems,
-  run,
   runOnce,
-  type Runner,
   type RunnerOptions,
   type Task,
-  type WorkerEvents,
 } from 'graphile-worker';
 import {sql} from 'kysely';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Queryable} from './database';
-import {HEARTBEAT_INTERVAL_MS, sendHeartbeat} from './jobRecovery';
+import {JobRunner} from './jobRunner';
 import {createJobLogger} from './logger';
 
 /** Payloads by job name. Features add theirs with `declare module '../core/jobs'`. */
@@ -49,8 +45,7 @@ interface RegisteredJob extends JobOptions {
 /** A durable queue. A job that throws is retried with exponential backoff, so handlers are idempotent. */
 export class JobQueue {
   private readonly jobs: RegisteredJob[] = [];
-  private readonly runners: Runner[] = [];
-  private heartbeatTimer?: NodeJS.Timeout;
+  private readonly runners: JobRunner[] = [];
 
   constructor(
     private readonly pool: pg.Pool,
@@ -92,9 +87,6 @@ export class JobQueue {
   }
 
   async start(concurrency: number): Promise<void> {
-    const poolIds: string[] = [];
-    const events: WorkerEvents = new EventEmitter();
-    events.on('pool:create', ({workerPool}) => poolIds.push(workerPool.id));
     const jobGroups = [
       this.jobs.filter(job => !job.isLongRunning),
       this.jobs.filter(job => job.isLongRunning),
@@ -105,21 +97,14 @@ export class JobQueue {
           cron ? [{task: name, match: cron}] : [],
         ),
       );
-      this.runners.push(
-        await run({
-          ...this.getRunnerOptions(jobs),
-          concurrency,
-          parsedCronItems,
-          events,
-        }),
+      const runner = new JobRunner(
+        {...this.getRunnerOptions(jobs), concurrency, parsedCronItems},
+        this.pool,
+        this.logger,
       );
+      this.runners.push(runner);
+      await runner.start();
     }
-    await sendHeartbeat(this.pool, poolIds);
-    this.heartbeatTimer = setInterval(() => {
-      sendHeartbeat(this.pool, poolIds).catch((error: unknown) =>
-        this.logger.warn({err: error}, 'job heartbeat failed'),
-      );
-    }, HEARTBEAT_INTERVAL_MS);
   }
 
   /** Runs jobs one at a time until none is due. */
@@ -130,7 +115,6 @@ export class JobQueue {
   /** Waits for the running jobs to end. */
   async stop(): Promise<void> {
     await Promise.all(this.runners.splice(0).map(runner => runner.stop()));
-    clearInterval(this.heartbeatTimer);
   }
 
   private getRunnerOptions(jobs: RegisteredJob[]): RunnerOptions {
@@ -138,6 +122,8 @@ export class JobQueue {
       pgPool: this.pool,
       logger: createJobLogger(this.logger),
       noHandleSignals: true,
+      // Only batched results are retried; otherwise a database error is an unhandled rejection.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       taskList: Object.fromEntries(jobs.map(job => [job.name, job.task])),
     };
   }
