@@ -36,6 +36,11 @@ export function getCellFieldName(rowId: string, columnId: string): string {
   return `cell:${rowId}:${columnId}`;
 }
 
+/** Returns rows × columns, without allocating the cells. */
+export function countTableCells(block: Block): number {
+  return readAxis(block, 'row:').length * readAxis(block, 'column:').length;
+}
+
 export function readTable(block: Block): Table {
   const columns = readAxis(block, 'column:').map(column => {
     const alignment = getStringField(block, `align:${column.id}`);

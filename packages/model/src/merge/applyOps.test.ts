@@ -200,6 +200,18 @@ describe('setFormat', () => {
     expect(note.getTexts()).toEqual(['- [x] oat milk']);
   });
 
+  it('overwrites no other line with the further lines of a converted op', () => {
+    const note = createNote('a', 'b');
+    note.commitOp('A', 0, {type: 'setFormat', format: 'markdown'});
+    note.commitOp(
+      'A',
+      1,
+      createUpdateOp(note.getBlocks()[1].id, {text: 'typed'}),
+    );
+    note.commitOp('B', 0, createUpdateOp('a', {text: 'one\ntwo'}));
+    expect(note.getTexts().slice(1)).toEqual(['typed', 'two', 'b']);
+  });
+
   it('saves a table cell that was written for the previous format', () => {
     const note = new TestNote([TABLE]);
     note.commitOp('A', 0, {type: 'setFormat', format: 'markdown'});
@@ -245,4 +257,14 @@ it.each([
   expect(() => note.commitOp('A', baseVersion, op)).toThrow(
     expect.objectContaining({code}),
   );
+});
+
+it('refuses a table whose rows and columns multiply beyond the cell limit', () => {
+  const note = new TestNote([TABLE]);
+  const axisEntries = Array.from({length: 500}, (_, index) => [
+    [`row:x${index}`, index],
+    [`column:x${index}`, index],
+  ]);
+  const op = createUpdateOp('t', Object.fromEntries(axisEntries.flat()));
+  expect(() => note.commitOp('A', 0, op)).toThrow(/table cell count/);
 });

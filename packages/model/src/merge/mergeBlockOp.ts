@@ -2,7 +2,7 @@ import {applyFieldChanges, diffFields} from '../blockDiff';
 import {isTextBlockType, isTextField, type Block} from '../blocks';
 import type {BlockEntry, BlockOp} from '../ops';
 import {mergeFields, preserveUnseenText} from './mergeFields';
-import {convertSingleBlock, getBlockInOpFormat} from './mergeFormat';
+import {convertToDraftFormat, getBlockInOpFormat} from './mergeFormat';
 import {isConcurrent, saveConflictCopy, type OpContext} from './NoteDraft';
 import {createTombstone} from './tombstone';
 import {isBlockTypeOfFormat} from './validation';
@@ -104,7 +104,11 @@ function tryUpdateBlock(context: OpContext, op: UpdateOp): boolean {
     type,
     fields: applyFieldChanges(baseBlock.fields, op.fields),
   };
-  const [firstBlock, ...otherBlocks] = convertSingleBlock(updatedBlock, format);
+  const [firstBlock, ...otherBlocks] = convertToDraftFormat(
+    draft,
+    updatedBlock,
+  );
+  draft.entries.seekItem(op.blockId);
   if (entry.deleteStamp) {
     draft.replaceEntry({block: firstBlock, insertStamp: stamp});
   } else {
@@ -128,7 +132,7 @@ export function mergeBlockOp(context: OpContext, op: BlockOp): void {
     insertBlocks(
       context,
       op.afterBlockId,
-      convertSingleBlock(op.block, draft.properties.format),
+      convertToDraftFormat(draft, op.block),
     );
     return;
   }

@@ -3,7 +3,7 @@ import {diffFields} from '../blockDiff';
 import type {Block, NoteFormat} from '../blocks';
 import {convertBlocks} from '../conversion/convertBlocks';
 import type {BlockEntry, WriteStamp} from '../ops';
-import {isConcurrent, type OpContext} from './NoteDraft';
+import {isConcurrent, type NoteDraft, type OpContext} from './NoteDraft';
 import {getBlocks} from './noteState';
 import {createTombstone} from './tombstone';
 import {isBlockTypeOfFormat} from './validation';
@@ -12,7 +12,7 @@ import {isBlockTypeOfFormat} from './validation';
 const NO_CLIENT_ID = '';
 
 /** Converts one block on its own. The first result keeps the block's id. */
-export function convertSingleBlock(
+function convertSingleBlock(
   block: Block,
   format: NoteFormat,
 ): [Block, ...Block[]] {
@@ -29,6 +29,29 @@ export function convertSingleBlock(
     format,
   );
   return [{...firstBlock, id: block.id}, ...otherBlocks];
+}
+
+/** Converts one block; its further blocks get ids that the draft does not use. Moves the cursor. */
+export function convertToDraftFormat(
+  draft: NoteDraft,
+  block: Block,
+): [Block, ...Block[]] {
+  const [firstBlock, ...otherBlocks] = convertSingleBlock(
+    block,
+    draft.properties.format,
+  );
+  let suffix = 0;
+  function createUnusedId(): string {
+    let id: string;
+    do {
+      id = `${block.id}.${++suffix}`;
+    } while (draft.entries.seekItem(id));
+    return id;
+  }
+  return [
+    firstBlock,
+    ...otherBlocks.map(other => ({...other, id: createUnusedId()})),
+  ];
 }
 
 /** Returns `block` as the op's author saw it, or undefined when it has no one-to-one counterpart. */

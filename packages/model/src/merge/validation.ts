@@ -5,8 +5,14 @@ import {
   type BlockType,
   type NoteFormat,
 } from '../blocks';
-import {MAX_BLOCK_COUNT, MAX_BLOCK_SIZE, MAX_NOTE_SIZE} from '../limits';
+import {
+  MAX_BLOCK_COUNT,
+  MAX_BLOCK_SIZE,
+  MAX_NOTE_SIZE,
+  MAX_TABLE_CELL_COUNT,
+} from '../limits';
 import {isRichText} from '../richText';
+import {countTableCells} from '../table';
 
 const FIELD_NAME_PATTERN = /^[A-Za-z][\w:.-]{0,199}$/;
 
@@ -56,10 +62,8 @@ export function isBlockTypeOfFormat(
   );
 }
 
-export function assertValidBlock(
-  {id, type, fields}: Block,
-  format: NoteFormat,
-): void {
+export function assertValidBlock(block: Block, format: NoteFormat): void {
+  const {id, type, fields} = block;
   if (!isBlockTypeOfFormat(type, format)) {
     throw new OpError(
       'invalid_op',
@@ -79,6 +83,13 @@ export function assertValidBlock(
         `field ${fieldName} of block ${id} must be a string or an array of spans`,
       );
     }
+  }
+  if (type === 'table') {
+    assertWithinLimit(
+      'table cell count',
+      countTableCells(block),
+      MAX_TABLE_CELL_COUNT,
+    );
   }
   const {text = ''} = fields;
   if (
