@@ -22,7 +22,7 @@ export async function releaseAbandonedJobs(pool: pg.Pool): Promise<void> {
   );
 }
 
-/** Restarts graphile-worker's runner, which stops itself during a long database outage. */
+/** Restarts graphile-worker's runner, which stops itself when it cannot record a job's result. */
 export class JobRunner {
   private runner?: Runner;
   private workerPoolId?: string;

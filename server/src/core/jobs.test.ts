@@ -71,14 +71,14 @@ it('reruns a locked job only after the heartbeat of its process has expired', as
   expect(server.outbox.listMails(mail.to)).toEqual([mail]);
 });
 
-it('runs jobs again after one ended during a database outage', async () => {
-  let finishJob;
+it('runs jobs again after others ended during a database outage', async () => {
+  const jobResolvers = [];
   const outageServer = await startTestServer({
-    environment: {JOB_CONCURRENCY: '1', LOG_LEVEL: 'silent'},
+    environment: {JOB_CONCURRENCY: '2', LOG_LEVEL: 'error'},
     extendServer: ({context}) =>
       context.jobs.registerJob(
         'stall',
-        () => new Promise(resolve => (finishJob = resolve)),
+        () => new Promise(resolve => jobResolvers.push(resolve)),
       ),
   });
   const consoleError = vi.spyOn(console, 'error').mockImplementation(() => {});
@@ -88,7 +88,8 @@ it('runs jobs again after one ended during a database outage', async () => {
   });
   const {db, jobs} = outageServer.context;
   await jobs.enqueueJob(db, 'stall', {});
-  await expect.poll(() => finishJob, POLL_OPTIONS).toBeDefined();
+  await jobs.enqueueJob(db, 'stall', {});
+  await expect.poll(() => jobResolvers, POLL_OPTIONS).toHaveLength(2);
 
   const databaseName = new URL(outageServer.databaseUrl).pathname.slice(1);
   await runStatement(
@@ -106,10 +107,11 @@ it('runs jobs again after one ended during a database outage', async () => {
       POLL_OPTIONS,
     )
     .toBeGreaterThanOrEqual(500);
-  finishJob();
+  jobResolvers[0]();
   await expect
-    .poll(() => consoleError.mock.calls.join(), POLL_OPTIONS)
-    .toContain('completeJobs');
+    .poll(() => outageServer.logLines.join(''), POLL_OPTIONS)
+    .toContain('Failed to complete jobs');
+  jobResolvers[1]();
   await runStatement(
     MAINTENANCE_DATABASE_URL,
     `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`,

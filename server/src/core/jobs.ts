@@ -122,7 +122,7 @@ export class JobQueue {
       pgPool: this.pool,
       logger: createJobLogger(this.logger),
       noHandleSignals: true,
-      // Only batched results are retried; otherwise a database error is an unhandled rejection.
+      // Without batching, a failure to record a job's result is an unhandled rejection.
       preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       taskList: Object.fromEntries(jobs.map(job => [job.name, job.task])),
     };
