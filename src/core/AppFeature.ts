@@ -58,6 +58,8 @@ export interface SettingsTile {
 /** What a feature adds to the app. `src/features.ts` lists every feature. */
 export interface AppFeature {
   tab?: TabDefinition;
+  /** Screens added to the stack of another feature's tab, such as Settings. */
+  tabScreens?: Partial<Record<TabName, readonly ScreenDefinition[]>>;
   /** Screens that cover the tab bar. The permanent drawer stays beside them. */
   screens?: readonly ScreenDefinition[];
   settingsTiles?: readonly SettingsTile[];

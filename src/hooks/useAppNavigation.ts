@@ -13,11 +13,16 @@ import {
   createNavigateAction,
   TABS_ROUTE,
 } from '../navigation/navigationActions';
+import {createPushParamsAction} from '../navigation/paramsHistory';
+import {isTabRoot} from '../navigation/tabs';
 import type {RouteArguments} from '../utils/routes';
 import {useFeatures} from './useFeatures';
 
 export interface AppNavigation {
-  /** Opens any registered screen, whichever navigator holds it, and closes the drawer. */
+  /**
+   * Opens any registered screen, whichever navigator holds it, and closes the drawer. When a tab's
+   * root screen is already open, Back returns to its previous params.
+   */
   navigate(...route: RouteArguments): void;
   /** Adds a screen to an enclosing stack, also when the current screen has the same name. */
   push(...route: RouteArguments): void;
@@ -44,7 +49,10 @@ export function useAppNavigation(): AppNavigation {
     () => ({
       navigate(name: string, params?: object) {
         const openScreen = () =>
-          navigation.dispatch(createNavigateAction(features, name, params));
+          container?.getCurrentRoute()?.name === name &&
+          isTabRoot(features, name)
+            ? container.dispatch(createPushParamsAction(params))
+            : navigation.dispatch(createNavigateAction(features, name, params));
         const drawerKey = getOpenDrawerKey(container?.getRootState());
         if (drawerKey) {
           navigation.dispatch({

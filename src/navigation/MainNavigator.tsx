@@ -16,6 +16,7 @@ import {DrawerContent} from './DrawerContent';
 import {MAIN_ROUTE, TABS_ROUTE, WORKSPACE_ROUTE} from './navigationActions';
 import {ScreenStack} from './ScreenStack';
 import {TabNavigator} from './TabNavigator';
+import {isTabRoot} from './tabs';
 import {VisibilityView} from './VisibilityView';
 
 const RootStack = createNativeStackNavigator();
@@ -49,9 +50,7 @@ function DrawerNavigator() {
   const {isDesktop} = useLayout();
   const routeName = useCurrentRoute()?.name;
   // Elsewhere, a swipe from the edge is the Back gesture.
-  const isAtTabRoot = useFeatures().some(
-    ({tab}) => tab && tab.stack[0]?.name === routeName,
-  );
+  const isAtTabRoot = isTabRoot(useFeatures(), routeName);
   return (
     <GradientBackground>
       {isDesktop && <MainHeader />}

@@ -7,6 +7,7 @@ import {ScreenLayout} from '../components/layout/ScreenLayout';
 import type {ScreenDefinition} from '../core/AppFeature';
 import {useLayout} from '../hooks/useLayout';
 import {useReducedMotion} from '../hooks/useReducedMotion';
+import {addParamsHistory} from './paramsHistory';
 
 interface ScreenStackProps {
   screens: readonly (Pick<ScreenDefinition, 'component'> & {
@@ -49,6 +50,7 @@ export function ScreenStack({screens}: ScreenStackProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      UNSTABLE_router={addParamsHistory}
       screenLayout={renderScreenBoundary}
       screenOptions={{
         headerShown: false,

@@ -31,8 +31,20 @@ export function getRegisteredTabs(
     const definition = features.find(
       feature => feature.tab?.name === tab.name,
     )?.tab;
-    return definition
-      ? [{...tab, ...definition, routeName: `${tab.name}Tab`}]
-      : [];
+    if (!definition) {
+      return [];
+    }
+    const stack = [
+      ...definition.stack,
+      ...features.flatMap(feature => feature.tabScreens?.[tab.name] ?? []),
+    ];
+    return {...tab, ...definition, stack, routeName: `${tab.name}Tab`};
   });
+}
+
+export function isTabRoot(
+  features: readonly AppFeature[],
+  routeName: string | undefined,
+): boolean {
+  return features.some(({tab}) => tab && tab.stack[0]?.name === routeName);
 }
