@@ -41,8 +41,11 @@ export function Touchable({
     onContextMenu:
       onContextMenu &&
       ((event: GestureResponderEvent) => {
-        event.preventDefault();
-        onContextMenu(event);
+        // Pressable prevents the event of a touch, which it reports as a long press.
+        if (!event.defaultPrevented) {
+          event.preventDefault();
+          onContextMenu(event);
+        }
       }),
     // react-native-web activates only the button role with Space.
     onKeyDown(event: GestureResponderEvent & {key?: string}) {

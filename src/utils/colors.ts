@@ -28,7 +28,7 @@ const SCHEME_COLORS = {
     hover: 'rgba(0, 0, 0, 0.05)',
     headerEdge: 'rgba(255, 255, 255, 0.8)',
     text: '#212121',
-    textSecondary: '#666666',
+    textSecondary: '#6B6B6B',
     inputBorder: '#8A8A8A',
     onPrimary: '#FFFFFF',
     success: '#00796B',

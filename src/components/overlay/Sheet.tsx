@@ -16,7 +16,7 @@ const OPEN_DURATION_MS = 280;
 function BottomSheet(props: OverlayProps) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  const height = useWindowDimensions().height - top - sizes.touchTarget;
   const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   // The library animates to a fixed height; animating the maximum lets the sheet fit its content.
@@ -49,7 +49,7 @@ function BottomSheet(props: OverlayProps) {
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
-        wrapper: [styles.backdrop, {paddingTop: top + sizes.touchTarget}],
+        wrapper: [styles.backdrop, {paddingTop: top}],
         container: [
           styles.sheet,
           {height: 'auto', maxHeight, paddingBottom: bottom},

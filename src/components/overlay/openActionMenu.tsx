@@ -49,9 +49,10 @@ function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
 
   // React Native's types omit the DOM event that react-native-web passes here.
   const domHandlers: object = {
-    onKeyDown({key}: {key: string}) {
-      const step = ARROW_KEY_STEPS[key];
+    onKeyDown(event: {key: string; preventDefault(): void}) {
+      const step = ARROW_KEY_STEPS[event.key];
       if (step) {
+        event.preventDefault();
         itemsRef.current
           .at((focusedIndexRef.current + step) % actions.length)
           ?.focus();
@@ -61,7 +62,11 @@ function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
 
   return (
     <Popover title={title} anchor={anchor} onClose={onClose}>
-      <View role="menu" aria-label={title} {...domHandlers}>
+      <View
+        role="menu"
+        aria-label={title}
+        onLayout={() => itemsRef.current[focusedIndexRef.current]?.focus()}
+        {...domHandlers}>
         {actions.map((action, index) => (
           <NavigationRow
             key={index}
