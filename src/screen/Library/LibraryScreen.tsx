@@ -10,6 +10,7 @@ import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../utils/metrics';
 import type {NoteRoute} from '../Note/noteRoute';
+import {NoteThemeProvider} from '../Note/NoteThemeProvider';
 import {FolderCard} from './folders/FolderCard';
 import {NoteListCard} from './list/NoteListCard';
 import {useLibraryScope} from './useLibraryScope';
@@ -102,7 +103,9 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
       {isWide &&
         (noteRoute ? (
           <Suspense fallback={<Card style={styles.fill} />}>
-            <NotePane route={noteRoute} />
+            <NoteThemeProvider noteId={noteRoute.params.noteId}>
+              <NotePane route={noteRoute} />
+            </NoteThemeProvider>
           </Suspense>
         ) : (
           <Card style={styles.fill}>

@@ -2,6 +2,7 @@ import type {NoteSummary, Space} from '@inkleaf/model/entities';
 import {MAX_TITLE_LENGTH} from '@inkleaf/model/limits';
 import {truncateText} from '@inkleaf/model/names';
 import type {SyncClient} from '@inkleaf/sync/types';
+import {string} from 'yup';
 import {FolderPickerSheet} from '../../../components/notes/FolderPickerSheet';
 import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
@@ -9,11 +10,12 @@ import type {NoteLocation} from '../../../components/notes/noteLocation';
 import {TagDialog} from '../../../components/notes/TagDialog';
 import {createAddTagOps} from '../../../components/notes/tags';
 import {presentOverlay} from '../../../components/overlay/OverlayHost';
+import {promptText} from '../../../components/overlay/promptText';
 import {showToast} from '../../../components/overlay/toast';
 import {getSpaceLabel} from '../../../utils/spaces';
 import {formatCount} from '../../../utils/textFormats';
+import {getMaxLengthMessage} from '../../../utils/validation';
 
-/** One or more notes of the same space. */
 export type NoteBatch = readonly [NoteSummary, ...NoteSummary[]];
 
 const COPY_SUFFIX = ' (copy)';
@@ -62,12 +64,25 @@ export function promptMoveNotes(
       initialLocation={{spaceId, folderId}}
       isSpaceListed={space => canLeaveSpace || space.id === spaceId}
       getNotice={space =>
-        space.id === spaceId ? undefined : getAccessNotice(space)
+        notes.every(note => note.spaceId === space.id)
+          ? undefined
+          : getAccessNotice(space)
       }
       onConfirm={location => moveNotes(client, notes, location).then(onMove)}
       onClose={close}
     />
   ));
+}
+
+export function promptRenameNote(client: SyncClient, note: NoteSummary): void {
+  promptText({
+    title: 'Rename note',
+    label: 'New title',
+    confirmLabel: 'Rename',
+    initialValue: note.title,
+    schema: string().trim().max(MAX_TITLE_LENGTH, getMaxLengthMessage),
+    onSubmit: title => client.submitOps(note.id, [{type: 'setTitle', title}]),
+  });
 }
 
 export function promptTagNotes(

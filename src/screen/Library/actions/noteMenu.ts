@@ -8,12 +8,13 @@ import type {ActionContext} from '../extensions';
 import {
   duplicateNote,
   promptMoveNotes,
+  promptRenameNote,
   promptTagNotes,
   type NoteBatch,
 } from './noteActions';
 import {purgeNotes, restoreNotes, trashNotes} from './trashActions';
 
-interface BatchAction extends MenuAction {
+interface GuardedAction extends MenuAction {
   icon: IconName;
   permission: NoteAction;
 }
@@ -31,13 +32,23 @@ interface NoteMenuOptions extends BatchCallbacks {
   extraActions?: readonly MenuAction[];
 }
 
+function filterAllowedActions(
+  client: SyncClient,
+  notes: NoteBatch,
+  actions: GuardedAction[],
+): GuardedAction[] {
+  return actions.filter(({permission}) =>
+    notes.every(note => isNoteActionAllowed(client, note, permission)),
+  );
+}
+
 /** Returns the actions that apply to any number of notes and that the user may take on all `notes`. */
 export function getBatchActions(
   client: SyncClient,
   notes: NoteBatch,
   {onChange, onDelete}: BatchCallbacks,
-): BatchAction[] {
-  const actions: BatchAction[] = notes[0].deletedAt
+): GuardedAction[] {
+  const actions: GuardedAction[] = notes[0].deletedAt
     ? [
         {
           permission: 'restore',
@@ -74,36 +85,38 @@ export function getBatchActions(
           onPress: () => trashNotes(client, notes).then(onDelete),
         },
       ];
-  return actions.filter(({permission}) =>
-    notes.every(note => isNoteActionAllowed(client, note, permission)),
-  );
+  return filterAllowedActions(client, notes, actions);
 }
 
 function getSingleNoteActions(
-  context: ActionContext,
+  client: SyncClient,
   note: NoteSummary,
   {openNote}: NoteMenuOptions,
 ): MenuAction[] {
-  const {client} = context;
-  if (!isNoteActionAllowed(client, note, 'move')) {
-    return [];
-  }
-  const pinAction: MenuAction = {
-    label: note.pinned ? 'Unpin' : 'Pin',
-    icon: note.pinned ? 'pin-off-outline' : 'pin-outline',
-    onPress: () => client.updateNote(note.id, {pinned: !note.pinned}),
-  };
+  const actions: GuardedAction[] = [
+    {
+      permission: 'move',
+      label: note.pinned ? 'Unpin' : 'Pin',
+      icon: note.pinned ? 'pin-off-outline' : 'pin-outline',
+      onPress: () => client.updateNote(note.id, {pinned: !note.pinned}),
+    },
+    {
+      permission: 'edit',
+      label: 'Rename',
+      icon: 'pencil-outline',
+      onPress: () => promptRenameNote(client, note),
+    },
+  ];
   // The replica has no readable body to copy for an encrypted note.
-  return note.encrypted
-    ? [pinAction]
-    : [
-        pinAction,
-        {
-          label: 'Duplicate',
-          icon: 'content-duplicate',
-          onPress: () => duplicateNote(client, note, openNote),
-        },
-      ];
+  if (!note.encrypted) {
+    actions.push({
+      permission: 'move',
+      label: 'Duplicate',
+      icon: 'content-duplicate',
+      onPress: () => duplicateNote(client, note, openNote),
+    });
+  }
+  return filterAllowedActions(client, [note], actions);
 }
 
 /** Returns the menu of one note, with the destructive items last. */
@@ -120,7 +133,7 @@ export function getNoteMenuActions(
   const actions = note.deletedAt
     ? commonActions
     : [
-        ...getSingleNoteActions(context, note, options),
+        ...getSingleNoteActions(client, note, options),
         ...commonActions,
         ...libraryExtensions.flatMap(
           extension => extension.getNoteActions?.(note, context) ?? [],

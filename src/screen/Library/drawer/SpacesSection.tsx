@@ -7,6 +7,7 @@ import {useEntities} from '../../../hooks/useEntities';
 import {getSpaceIcon, getSpaceLabel, sortSpaces} from '../../../utils/spaces';
 import {useLibraryParams} from '../libraryRoute';
 import {useSharedNoteIds} from '../useLibraryNotes';
+import {SectionHint} from './SectionHint';
 
 export function SpacesSection() {
   const {navigate} = useAppNavigation();
@@ -48,7 +49,11 @@ export function SpacesSection() {
         />
       )}
       <SectionLabel>Groups</SectionLabel>
-      {renderSpaces('group')}
+      {spaces.some(space => space.type === 'group') ? (
+        renderSpaces('group')
+      ) : (
+        <SectionHint>No groups yet</SectionHint>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import {canActOnSpace} from '@inkleaf/model/permissions';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../../components/Button';
@@ -17,10 +18,13 @@ import {NewFolderButton} from './NewFolderButton';
 export function FolderCard() {
   const dispatch = useDispatch();
   const {navigate} = useAppNavigation();
-  const {spaceId} = useCurrentSpace();
+  const {spaceId, role} = useCurrentSpace();
   const folders = useSpaceFolders(spaceId);
   const isCollapsed = useSelector(selectIsFolderCardCollapsed);
   const selectedFolderId = useLibraryParams()?.folderId;
+  if (folders.length === 0 && !canActOnSpace(role, 'createFolder')) {
+    return null;
+  }
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>

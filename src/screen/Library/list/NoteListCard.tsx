@@ -1,21 +1,20 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';
-import {Skeleton} from '../../../components/Skeleton';
 import {useBottomInset} from '../../../hooks/useBottomInset';
 import {useLayout} from '../../../hooks/useLayout';
-import {useShortcut} from '../../../hooks/useShortcut';
-import {useSyncValue} from '../../../hooks/useSyncValue';
 import {spacing} from '../../../utils/metrics';
 import {getNoteMenuActions} from '../actions/noteMenu';
 import {useActionContext} from '../actions/useActionContext';
+import {showLocation} from '../libraryRoute';
 import {listScopeNotes, type LibraryScope} from '../libraryScope';
+import {useAndroidBack} from '../useAndroidBack';
+import {useLetterShortcut} from '../useLetterShortcut';
 import {useLibraryNotes} from '../useLibraryNotes';
+import {EmptyList} from './EmptyList';
 import {NoteList} from './NoteList';
 import {NoteListHeader} from './NoteListHeader';
 import {SelectionBar} from './SelectionBar';
@@ -29,14 +28,6 @@ interface NoteListCardProps {
   onCloseNote(): void;
 }
 
-const EMPTY_MESSAGES: Record<LibraryScope['type'], string> = {
-  space: 'No notes yet',
-  folder: 'No notes yet',
-  tag: 'No notes have this tag',
-  trash: 'Trash is empty',
-  shared: 'Nothing is shared with you',
-};
-
 function ScopeNotes({
   scope,
   openNoteId,
@@ -44,7 +35,6 @@ function ScopeNotes({
   onCloseNote,
 }: NoteListCardProps) {
   const context = useActionContext();
-  const isFocused = useIsFocused();
   const allNotes = useLibraryNotes();
   const notes = useMemo(
     () => listScopeNotes(allNotes, scope),
@@ -53,9 +43,6 @@ function ScopeNotes({
   const {selectedIds, selectNotes, toggleNote, endSelection} =
     useNoteSelection();
   const {newNoteButton, getMenuActions} = useScopeActions(scope, onOpenNote);
-  const firstSyncStatus = useSyncValue('status', client =>
-    client.hasSynced() ? undefined : client.getStatus(),
-  );
   const tabBarInset = useBottomInset();
   const bottomInset = useLayout().isWide ? 0 : tabBarInset;
 
@@ -83,27 +70,23 @@ function ScopeNotes({
       onOpenNote(note.id);
     }
   }
-  useShortcut('Mod+Alt+ArrowDown', () => openAdjacentNote(1), isFocused);
-  useShortcut('Mod+Alt+ArrowUp', () => openAdjacentNote(-1), isFocused);
+  useLetterShortcut('j', () => openAdjacentNote(1));
+  useLetterShortcut('k', () => openAdjacentNote(-1));
 
-  function renderEmptyState() {
-    if (firstSyncStatus === undefined) {
-      return (
-        <EmptyState
-          message={EMPTY_MESSAGES[scope.type]}
-          action={newNoteButton}
-        />
-      );
-    }
-    return firstSyncStatus === 'offline' ? (
-      <EmptyState
-        message="Your notes will appear when you’re back online"
-        action={newNoteButton}
-      />
-    ) : (
-      <Skeleton />
-    );
+  function showParentScope() {
+    const folder =
+      scope.type === 'folder'
+        ? context.client.getEntity('folders', scope.folderId)
+        : undefined;
+    showLocation(context.navigation, {
+      spaceId: scope.spaceId,
+      folderId: folder?.parentId ?? null,
+    });
   }
+  useAndroidBack(
+    selectedIds ? endSelection : showParentScope,
+    selectedIds !== undefined || scope.type !== 'space',
+  );
 
   return (
     <>
@@ -138,7 +121,7 @@ function ScopeNotes({
         />
       ) : (
         <View style={[styles.emptyState, {paddingBottom: bottomInset}]}>
-          {renderEmptyState()}
+          <EmptyList scopeType={scope.type} newNoteButton={newNoteButton} />
         </View>
       )}
     </>

@@ -1,10 +1,8 @@
 import {canActOnSpace} from '@inkleaf/model/permissions';
-import {useIsFocused} from '@react-navigation/native';
 import type {ButtonProps} from '../../../components/Button';
 import type {MenuAction} from '../../../components/overlay/openActionMenu';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {useEntity} from '../../../hooks/useEntity';
-import {useShortcut} from '../../../hooks/useShortcut';
 import {
   getFolderMenuActions,
   getSpaceMenuActions,
@@ -12,6 +10,7 @@ import {
 import {useActionContext} from '../actions/useActionContext';
 import {useCreateNote} from '../actions/useCreateNote';
 import type {LibraryScope} from '../libraryScope';
+import {useLetterShortcut} from '../useLetterShortcut';
 
 export interface ScopeActions {
   /** Undefined where the user cannot create a note. */
@@ -25,7 +24,6 @@ export function useScopeActions(
   openNote: (noteId: string) => void,
 ): ScopeActions {
   const context = useActionContext();
-  const isFocused = useIsFocused();
   const {role} = useCurrentSpace();
   const folder = useEntity(
     'folders',
@@ -44,11 +42,7 @@ export function useScopeActions(
     scope.type !== 'shared' &&
     canActOnSpace(role, 'createNote');
 
-  useShortcut(
-    'Mod+Alt+KeyN',
-    () => createNote('rich'),
-    isFocused && canCreateNote,
-  );
+  useLetterShortcut('n', () => createNote('rich'), canCreateNote);
 
   function getNewNoteActions(): MenuAction[] {
     return [

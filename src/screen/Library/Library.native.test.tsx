@@ -1,0 +1,73 @@
+import {createId} from '@inkleaf/model/ids';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
+import {renderApp} from '../../testing/renderApp';
+
+async function renderGroupLibrary(role: string) {
+  const server = new InMemoryServer();
+  const {database} = server;
+  const spaceId = createId();
+  database.putEntity('spaces', {
+    ...database.listEntities('spaces')[0],
+    id: spaceId,
+    type: 'group',
+    name: 'Team',
+  });
+  database.putEntity('memberships', {
+    ...database.listEntities('memberships')[0],
+    id: createId(),
+    spaceId,
+    role,
+  });
+  const postEntity = (path: string, fields: object) =>
+    server.handleRequest({
+      method: 'POST',
+      path,
+      body: {id: createId(), spaceId, ...fields},
+    });
+  postEntity('/folders', {parentId: null, name: 'Wiki'});
+  postEntity('/notes', {
+    folderId: null,
+    title: 'Plan',
+    format: 'rich',
+    blocks: [],
+  });
+  await renderApp({
+    server,
+    deepLink: `inkleaf://app/library?spaceId=${spaceId}`,
+  });
+  await screen.findByRole('button', {name: 'Plan'});
+}
+
+/** Long-presses the row `name`, and returns those of `labels` that its menu has. */
+function getOfferedLabels(name: string, labels: string[]) {
+  fireEvent(screen.getByRole('button', {name}), 'longPress');
+  return labels.filter(label => screen.queryByRole('menuitem', {name: label}));
+}
+
+const NOTE_LABELS = ['Pin', 'Rename', 'Duplicate', 'Move', 'Add tag', 'Delete'];
+const FOLDER_LABELS = [
+  'New subfolder',
+  'Rename folder',
+  'Move folder',
+  'Delete folder',
+];
+
+it.each([
+  ['reader', []],
+  ['editor', NOTE_LABELS],
+])('offers the role %s the note actions %j', async (role, expectedLabels) => {
+  await renderGroupLibrary(role);
+  expect(screen.queryByRole('button', {name: 'New Note'}) !== null).toBe(
+    role === 'editor',
+  );
+  expect(getOfferedLabels('Plan', NOTE_LABELS)).toEqual(expectedLabels);
+});
+
+it.each([
+  ['editor', ['New subfolder']],
+  ['owner', FOLDER_LABELS],
+])('offers the role %s the folder actions %j', async (role, expectedLabels) => {
+  await renderGroupLibrary(role);
+  expect(getOfferedLabels('Wiki', FOLDER_LABELS)).toEqual(expectedLabels);
+});
