@@ -2,15 +2,13 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GradientBackground} from '../../components/layout/GradientBackground';
 import type {ScreenProps} from '../../core/AppFeature';
-import {ThemeProvider} from '../../core/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
-import {useEntity} from '../../hooks/useEntity';
 import {useLayout} from '../../hooks/useLayout';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useSyncValue} from '../../hooks/useSyncValue';
 import {spacing} from '../../utils/metrics';
 import NotePane from './NotePane';
 import type {NoteRoute} from './noteRoute';
+import {NoteThemeProvider} from './NoteThemeProvider';
 
 export default function NoteScreen({
   route: {params},
@@ -19,11 +17,6 @@ export default function NoteScreen({
   const {KeyboardAvoidingView} = usePlatform();
   const {push, goBack} = useAppNavigation();
   const {isDesktop} = useLayout();
-  const spaceId = useSyncValue(
-    'notes',
-    client => client.getEntity('notes', params.noteId)?.spaceId,
-  );
-  const space = useEntity('spaces', spaceId);
   const noteRoute = useMemo(
     (): NoteRoute => ({
       params,
@@ -35,7 +28,7 @@ export default function NoteScreen({
     [goBack, params, push, setParams],
   );
   return (
-    <ThemeProvider themeName={space?.theme}>
+    <NoteThemeProvider noteId={params.noteId}>
       <GradientBackground>
         <KeyboardAvoidingView style={styles.fill}>
           <View role="main" style={[styles.fill, isDesktop && styles.desktop]}>
@@ -43,7 +36,7 @@ export default function NoteScreen({
           </View>
         </KeyboardAvoidingView>
       </GradientBackground>
-    </ThemeProvider>
+    </NoteThemeProvider>
   );
 }
 

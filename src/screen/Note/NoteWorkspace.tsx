@@ -1,8 +1,8 @@
-import {useEffect, useLayoutEffect, useMemo} from 'react';
-import {AppState, StyleSheet, View} from 'react-native';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useNotePermission} from '../../components/notes/noteAccess';
 import {spacing} from '../../utils/metrics';
-import {EditorConnection} from './editor/EditorConnection';
+import {useEditorConnection} from './editor/useEditorConnection';
 import {ExtensionSlot} from './ExtensionSlot';
 import {NoteContext, type OpenNote} from './NoteContext';
 import {NoteLayout} from './NoteLayout';
@@ -15,25 +15,12 @@ type NoteWorkspaceProps = Pick<OpenNote, 'note' | 'session' | 'extensions'>;
 /** Provides `useNote()` to the note's card, its panel and its extensions. */
 export function NoteWorkspace({note, session, extensions}: NoteWorkspaceProps) {
   const route = useNoteRoute();
-  const editor = useMemo(() => new EditorConnection(session), [session]);
+  const editor = useEditorConnection(session);
   const canEdit = useNotePermission(note, 'edit');
   const isSessionReadOnly = useSessionValue(session, 'access', () =>
     session.isReadOnly(),
   );
   const isReadOnly = !canEdit || isSessionReadOnly || note.deletedAt !== null;
-
-  // A layout effect's cleanup runs while the editor view is still attached.
-  useLayoutEffect(() => () => void editor.flush(), [editor]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'background' && editor.flush(),
-    );
-    return () => {
-      subscription.remove();
-      editor.host.destroy();
-    };
-  }, [editor]);
 
   const openNote = useMemo(
     () => ({note, session, isReadOnly, editor, route, extensions}),

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: sizes.content + 2 * NOTE_PADDING,
     paddingHorizontal: NOTE_PADDING,
+    paddingTop: spacing.md,
     paddingBottom: spacing.xl,
   },
 });

@@ -1,17 +1,19 @@
 import {
-  defaultSystemFonts,
+  defaultHTMLElementModels,
   HTMLContentModel,
   HTMLElementModel,
   RenderHTML,
   type CustomBlockRenderer,
+  type MixedStyleDeclaration,
   type RenderHTMLProps,
+  type TNodeDescriptor,
 } from '@native-html/render';
 import {memo, useMemo, useState, type ComponentType} from 'react';
-import {View} from 'react-native';
+import {View, type Role} from 'react-native';
 import {useTheme} from '../../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
 import {HTML_RENDERERS} from './htmlRenderers';
-import {createHtmlStyles} from './htmlStyles';
+import {BODY_FONT_FAMILY, createHtmlStyles} from './htmlStyles';
 
 interface NoteHtmlProps {
   /** Sanitized HTML. */
@@ -23,7 +25,29 @@ interface NoteHtmlProps {
 
 const EMBED_TAG_NAME = 'note-embed';
 
+function getCellStyle({
+  attributes: {align},
+}: TNodeDescriptor): MixedStyleDeclaration {
+  return {textAlign: align === 'center' || align === 'right' ? align : 'left'};
+}
+
+function getRoleProps(role: Role) {
+  return {view: {role}};
+}
+
+const {table, tr, th, td} = defaultHTMLElementModels;
+
 const ELEMENT_MODELS = {
+  table: table.extend({reactNativeProps: getRoleProps('table')}),
+  tr: tr.extend({reactNativeProps: getRoleProps('row')}),
+  th: th.extend({
+    reactNativeProps: getRoleProps('columnheader'),
+    getMixedUAStyles: getCellStyle,
+  }),
+  td: td.extend({
+    reactNativeProps: getRoleProps('cell'),
+    getMixedUAStyles: getCellStyle,
+  }),
   [EMBED_TAG_NAME]: HTMLElementModel.fromCustomModel({
     tagName: EMBED_TAG_NAME,
     contentModel: HTMLContentModel.block,
@@ -35,7 +59,7 @@ const ELEMENT_MODELS = {
   }),
 };
 
-const SYSTEM_FONTS = [...defaultSystemFonts, MONOSPACE_FONT_FAMILY];
+const SYSTEM_FONTS = [BODY_FONT_FAMILY, MONOSPACE_FONT_FAMILY];
 const TEXT_PROPS = {selectable: true};
 
 export function createEmbedElement(blockId: string): string {

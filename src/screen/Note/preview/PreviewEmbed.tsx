@@ -56,7 +56,7 @@ function AnnotatedEmbed({block}: {block: Block}) {
       .find(Boolean) ??
     'Embedded item';
   const detail = embed.warning ?? embed.subtitle;
-  const isBareImage = block.type === 'image' && embed.imageUrl !== undefined;
+  const isBareImage = embed.imageUrl !== undefined && embed.title === undefined;
   return (
     <Touchable
       label={`Open ${title}`}

@@ -9,7 +9,7 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {BODY_LINE_HEIGHT} from './htmlStyles';
 
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 104;
 
 /** Returns the first `tagName` element on the path through each node's first child. */
 function findLeadingNode(
@@ -68,7 +68,8 @@ const ListRenderer: CustomBlockRenderer = ({tnode}) => {
 
 const TableRenderer: CustomBlockRenderer = ({TDefaultRenderer, ...props}) => {
   const columnCount = findLeadingNode(props.tnode, 'tr')?.children.length ?? 1;
-  const width = Math.max(useContentWidth(), columnCount * MIN_COLUMN_WIDTH);
+  // A measured width is rounded, and must not cut off the last border.
+  const width = Math.max(useContentWidth() - 1, columnCount * MIN_COLUMN_WIDTH);
   return (
     <ScrollView horizontal tabIndex={0}>
       <TDefaultRenderer {...props} style={[props.style, {width}]} />

@@ -1,9 +1,15 @@
 import type {MixedStyleDeclaration, RenderHTMLProps} from '@native-html/render';
+import {Platform} from 'react-native';
 import type {Palette} from '../../../utils/colors';
 import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
 import {radii, spacing} from '../../../utils/metrics';
 
 export const BODY_LINE_HEIGHT = 26;
+
+export const BODY_FONT_FAMILY = Platform.select({
+  web: 'system-ui',
+  default: 'System',
+});
 
 function createHeadingStyle(fontSize: number): MixedStyleDeclaration {
   return {
@@ -32,7 +38,12 @@ export function createHtmlStyles(
     borderColor: colors.track,
   };
   return {
-    baseStyle: {color: colors.text, fontSize: 16, lineHeight: BODY_LINE_HEIGHT},
+    baseStyle: {
+      color: colors.text,
+      fontFamily: BODY_FONT_FAMILY,
+      fontSize: 16,
+      lineHeight: BODY_LINE_HEIGHT,
+    },
     tagsStyles: {
       h1: createHeadingStyle(24),
       h2: createHeadingStyle(20),
@@ -40,7 +51,7 @@ export function createHtmlStyles(
       h4: createHeadingStyle(16),
       h5: createHeadingStyle(15),
       h6: createHeadingStyle(14),
-      p: {marginTop: 0, marginBottom: spacing.sm},
+      p: blockMargins,
       a: {color: colors.primary, textDecorationColor: colors.primary},
       mark: {color: colors.text, backgroundColor: colors.highlight},
       code,
