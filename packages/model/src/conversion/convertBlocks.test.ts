@@ -55,6 +55,11 @@ describe('rich blocks and their Markdown', () => {
       [['paragraph', '2 * 3 a_b C:\\dir ~5 [1] R&D a<b']],
       '2 * 3 a_b C:\\dir ~5 [1] R&D a<b',
     ],
+    [
+      'a leading line break in underlined text',
+      [['paragraph', [{text: '\na', underline: true}]]],
+      '<u><br>a</u>',
+    ],
     ['leading and trailing spaces', [['paragraph', '  a ']], '&#32; a '],
     [
       'a linked URL',
@@ -229,6 +234,7 @@ describe('reading Markdown', () => {
     ['footnotes', 'Claim[^1]\n\n[^1]: Source\n\n    Second paragraph'],
     ['an HTML block', '<details>\n<summary>More</summary>\n</details>'],
     ['inline HTML in a list', '1. Press <kbd>F2</kbd>\n   - twice\n2. Type'],
+    ['TeX', '$$\na \\\\ \\{x\\}\n$$'],
     ['a link title', '[a](https://a.test "Title")'],
     [
       'a linked image',

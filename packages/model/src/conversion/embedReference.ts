@@ -21,7 +21,7 @@ type FindBlock = (blockId: string) => Block | undefined;
 const BLOCK_LINK_PREFIX = 'inkleaf://block/';
 
 const REFERENCE_LINE =
-  /^([ >]*)!?\[((?:[^\\\]]|\\.)*)\]\((?:<(.*)>|([^ ]+))(?: "(\w+)")?\)$/;
+  /^([ >]*)!?\[((?:[^\\\]]|\\.){0,10000})\]\((?:<(.*)>|([^ ]+))(?: "(\w+)")?\)$/;
 
 const COMPONENT_LABELS: Partial<Record<BlockType, string>> = {
   flowchart: 'Flowchart',

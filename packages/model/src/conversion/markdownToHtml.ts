@@ -4,6 +4,7 @@ import {convertBlocksToHtml} from './blocksToHtml';
 import {isLiteralTag} from './html/elements';
 import {
   escapeHtml,
+  renderCheckbox,
   TASK_ITEM_START_TAG,
   type HtmlRenderOptions,
 } from './html/renderElements';
@@ -27,7 +28,12 @@ const marked = new Marked({
     def: source => (FOOTNOTE_DEFINITION_START.test(source) ? undefined : false),
   },
   renderer: {
-    listitem({task, tokens}) {
+    listitem({task, text, tokens}) {
+      // `marked` does not recognise a to-do that has no text yet.
+      const taskState = task ? undefined : /^\[([ xX])\]\s*$/.exec(text)?.[1];
+      if (taskState) {
+        return `${TASK_ITEM_START_TAG}${renderCheckbox(taskState !== ' ')}</li>\n`;
+      }
       return (
         task && `${TASK_ITEM_START_TAG}${this.parser.parse(tokens)}</li>\n`
       );

@@ -14,6 +14,7 @@ List<String>
 3. first
    - [x] done
    - [ ] open
+   - [ ]
 
    ![Map](inkleaf://attachment/a1)
 4. second

@@ -9,7 +9,7 @@ import {createTableTuple, createTestBlocks} from './testing/contents';
 const RUN_OPTIONS = {seed: 20270107, numRuns: 500};
 
 const WORDS = [
-  ...'a word 1 é 笔记 。 😀 * ** _ __ ` ``` ~ ~~ # > - + = | : ! \\ & ( ) [ ] < " .'.split(
+  ...'a word 1 é 笔记 。 😀 * ** _ __ ` ``` ~ ~~ # > - + = $ | : ! \\ & ( ) [ ] < " .'.split(
     ' ',
   ),
   ...'1. 2) --- === [x] [^1] [a]: ](b) <b> </u> <br> <div> <!-- &amp; &nbsp; https://a.test/x_y'.split(

@@ -1,5 +1,5 @@
 const ENTITY_START = /&(?=#?\w{1,32};)/g;
-const INLINE_SYNTAX = /[\\`*~[\]]|<(?! )|!$|:(?=\/\/)|_+/g;
+const INLINE_SYNTAX = /[\\`*~$[\]]|<(?! )|!$|:(?=\/\/)|_+/g;
 const WORD_CHARACTER = /[A-Za-z0-9]/;
 
 /** The start of a line that would open a block, or underline or tabulate the line above. */
@@ -56,7 +56,7 @@ export function formatLabel(text: string): string {
 
 export function formatDestination(url: string): string {
   const destination = url
-    .replace(/[\\()<>]/g, '\\$&')
+    .replace(/[\\()<>$]/g, '\\$&')
     .replace(ENTITY_START, '\\&')
     .replace(/[\r\n]/g, encodeCharacter);
   return /^[!-~\u00a1-\uffff]+$/.test(url) ? destination : `<${destination}>`;

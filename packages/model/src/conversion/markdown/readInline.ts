@@ -8,6 +8,7 @@ import {
 } from '../../richText';
 import {ELEMENT_MARKS, isLiteralTag} from '../html/elements';
 import {parseInlineTokens} from './parser';
+import {hasEscapesInMath} from './syntax';
 
 class SpanReader {
   private readonly spans: Span[] = [];
@@ -102,7 +103,9 @@ export function readInlineTokens(
 }
 
 export function readInline(source: string, env: Env): RichText | undefined {
-  return readInlineTokens(parseInlineTokens(source, env));
+  return hasEscapesInMath(source)
+    ? undefined
+    : readInlineTokens(parseInlineTokens(source, env));
 }
 
 export function isLineBreak(token: Token): boolean {

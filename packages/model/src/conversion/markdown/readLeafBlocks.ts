@@ -19,7 +19,7 @@ import {
   readInline,
   readInlineTokens,
 } from './readInline';
-import {EMPTY_PARAGRAPH_SOURCE, TASK_MARKER} from './syntax';
+import {EMPTY_PARAGRAPH_SOURCE, hasEscapesInMath, TASK_MARKER} from './syntax';
 
 interface ParagraphPart {
   content: BlockContent;
@@ -97,6 +97,9 @@ export function readParagraph(
   source: string,
   env: Env,
 ): ParagraphPart[] | undefined {
+  if (hasEscapesInMath(source)) {
+    return undefined;
+  }
   const inlineTokens =
     source === EMPTY_PARAGRAPH_SOURCE ? [] : parseInlineTokens(source, env);
   const parts: ParagraphPart[] = [];

@@ -44,3 +44,11 @@ export function getTrailingSpaces(line: string): string {
   }
   return line.slice(startIndex);
 }
+
+/** True for TeX such as `$\{x\}$`, whose backslashes Markdown would consume as escapes. */
+export function hasEscapesInMath(source: string): boolean {
+  const formulas: string[] = source.match(/\$[^$]+\$/g) ?? [];
+  return formulas.some(
+    formula => !formula.endsWith('\\$') && /\\[\\{},;!|_%#&]/.test(formula),
+  );
+}

@@ -174,12 +174,13 @@ function writeSpans(
   return source;
 }
 
+/** The first line is never a lone tag, such as `<br>` or `<u>`, which would open an HTML block. */
 function writeParagraphLines(source: string): string {
   if (source.trim() === '') {
-    // A `<br>` alone on its line would open an HTML block.
     return source.replace(/[^\S\v]/g, encodeCharacter);
   }
   const lines = source
+    .replace(/^(<\w+>)\n/, '$1<br>')
     .replace(/^\n+|\n{2,}|\n(?=[ \t]*$)/g, breaks =>
       '<br>'.repeat(breaks.length),
     )
