@@ -1,3 +1,4 @@
+import type {Socket} from 'node:net';
 import {SOCKET_CLOSE_CODE_OFFSET} from '@inkleaf/model/protocol';
 import type {Logger} from 'pino';
 import type {WebSocket} from 'ws';
@@ -24,6 +25,7 @@ export class ClientSocket<ServerMessage extends object> {
 
   constructor(
     private readonly webSocket: WebSocket,
+    private readonly tcpSocket: Socket,
     private readonly logger: Logger,
   ) {
     let isResponsive = true;
@@ -77,6 +79,11 @@ export class ClientSocket<ServerMessage extends object> {
       return;
     }
     this.largestFrameBytes = Math.max(this.largestFrameBytes, frame.length);
+    // Frames of one tick, such as a delta and its ack, share a system call.
+    if (this.tcpSocket.writableCorked === 0) {
+      this.tcpSocket.cork();
+      process.nextTick(() => this.tcpSocket.uncork());
+    }
     this.webSocket.send(frame, {binary: false});
   }
 

@@ -89,8 +89,12 @@ export function registerSocketRoute<ServerMessage extends object>(
   server.get(
     url,
     {websocket: true, config: {isPublic: true}, schema: {summary}},
-    (webSocket, {params}) => {
-      const socket = new ClientSocket<ServerMessage>(webSocket, context.logger);
+    (webSocket, {params, raw}) => {
+      const socket = new ClientSocket<ServerMessage>(
+        webSocket,
+        raw.socket,
+        context.logger,
+      );
       const joinTimer = setTimeout(
         () => socket.requestReconnect(),
         JOIN_TIMEOUT_MS,

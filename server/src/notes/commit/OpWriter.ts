@@ -62,9 +62,9 @@ export class OpWriter extends EventEmitter<{
   /** Resolves once the ops are committed, after the `committed` event. */
   commitOps(submission: Submission): Promise<SubmissionResult> {
     return new Promise((resolve, reject) => {
-      const {noteId} = submission;
+      const {noteId, userId, clientId, epoch, ops} = submission;
       const queue = this.queuesByNoteId.get(noteId) ?? [];
-      queue.push({...submission, resolve, reject});
+      queue.push({noteId, userId, clientId, epoch, ops, resolve, reject});
       this.queuesByNoteId.set(noteId, queue);
       void this.flushQueues();
     });
