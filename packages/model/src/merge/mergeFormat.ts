@@ -12,7 +12,7 @@ import {isBlockTypeOfFormat} from './validation';
 const NO_CLIENT_ID = '';
 
 /** Converts one block on its own. The first result keeps the block's id. */
-function convertSingleBlock(
+export function convertSingleBlock(
   block: Block,
   format: NoteFormat,
 ): [Block, ...Block[]] {
