@@ -13,6 +13,14 @@ interface SecretSchema extends DBSchema {
 }
 
 /**
+ * Exempts the origin's storage, the replica included, from eviction. Firefox prompts for this, so
+ * it is requested only once there is a session; Chromium may refuse at first and grant it later.
+ */
+function requestPersistentStorage(): void {
+  void navigator.storage.persist();
+}
+
+/**
  * Browsers have no keychain, so each secret is encrypted under a non-extractable WebCrypto key.
  * That keeps it out of storage dumps, but not from a script on this origin or from someone who
  * can read the browser profile.
@@ -28,6 +36,7 @@ export function openSecureStore(): SecureStore {
       if (!secret) {
         return null;
       }
+      requestPersistentStorage();
       const {key, iv, ciphertext} = secret;
       return new TextDecoder().decode(
         await crypto.subtle.decrypt({name: 'AES-GCM', iv}, key, ciphertext),
@@ -47,9 +56,7 @@ export function openSecureStore(): SecureStore {
         new TextEncoder().encode(value),
       );
       await (await connection).put('secrets', {key, iv, ciphertext}, name);
-      // Exempts the origin's storage, the replica included, from eviction. Firefox prompts for
-      // this, so it is requested when sign-in stores its token rather than on the first visit.
-      void navigator.storage.persist();
+      requestPersistentStorage();
     },
 
     async deleteSecret(name) {
