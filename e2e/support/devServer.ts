@@ -72,9 +72,10 @@ export async function startDevServer(webDirectory: string) {
   }
 
   while (!(await checkHealth(info.url))) {
-    if (serverProcess.exitCode !== null) {
+    const exitStatus = serverProcess.exitCode ?? serverProcess.signalCode;
+    if (exitStatus !== null) {
       await stopServer();
-      throw new Error(`dev/main.ts exited with code ${serverProcess.exitCode}`);
+      throw new Error(`dev/main.ts exited with status ${exitStatus}`);
     }
     await setTimeout(100);
   }
