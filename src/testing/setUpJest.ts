@@ -5,6 +5,9 @@ import {Dimensions} from 'react-native';
 
 configure({asyncUtilTimeout: 60_000});
 
+// React Native defines WebSocket; Node 20 does not.
+globalThis.WebSocket = jest.fn();
+
 // The preset's default, 750 wide, would select the tablet layout.
 const PHONE_SIZE = {width: 390, height: 844, scale: 3, fontScale: 1};
 beforeEach(() => Dimensions.set({window: PHONE_SIZE, screen: PHONE_SIZE}));

@@ -5,8 +5,6 @@ import {Text} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {createNativePlatform} from './createNativePlatform';
 
-globalThis.WebSocket = jest.fn();
-
 const platform = createNativePlatform('https://notes.example.com');
 
 describe('createNativePlatform', () => {
