@@ -62,9 +62,12 @@ export class BlockView implements NodeView {
         {class: 'ink-table-scroller'},
         createElement('table', {}, this.body),
       );
-    } else if (name === 'todo') {
+    }
+    this.dom.appendChild(this.body);
+    if (name === 'todo') {
       this.checkbox = this.createCheckbox();
-      // Without the wrapper, Chromium's cursor stops at the button and cannot pass it.
+      // In Chromium, a button without a wrapper blocks the cursor, and one that precedes the text
+      // breaks a composition in the first block. CSS draws it first.
       this.dom.append(
         createElement(
           'span',
@@ -73,7 +76,6 @@ export class BlockView implements NodeView {
         ),
       );
     }
-    this.dom.appendChild(this.body);
     this.renderLayout();
     this.renderCheckbox();
     this.renderAnnotation();

@@ -70,7 +70,7 @@ const TEXT_STYLES = `
   text-align: center;
 }
 .ink-todo-block { margin: 0.4em 0; }
-.ink-checkbox-wrapper { flex: none; -webkit-user-select: none; user-select: none; }
+.ink-checkbox-wrapper { flex: none; order: -1; -webkit-user-select: none; user-select: none; }
 .ink-checkbox { position: relative; display: block; width: 1.9em; height: 1.6em; }
 .ink-checkbox::before {
   content: '';
