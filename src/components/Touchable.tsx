@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useRef, useState, type ReactNode, type Ref} from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -34,6 +34,7 @@ export function Touchable({
 }: TouchableProps) {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
+  const isLongPressRef = useRef(false);
   const {disabled, onPress} = pressableProps;
 
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
@@ -60,7 +61,20 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      onLongPress={onContextMenu}
+      onLongPress={
+        onContextMenu &&
+        (event => {
+          isLongPressRef.current = true;
+          onContextMenu(event);
+        })
+      }
+      onTouchEnd={event => {
+        // A browser's click after the long press would land on the menu that it opened.
+        if (isLongPressRef.current) {
+          event.preventDefault();
+        }
+        isLongPressRef.current = false;
+      }}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({pressed}) => [

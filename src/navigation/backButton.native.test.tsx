@@ -19,7 +19,10 @@ it('steps back through a screen, a tab and a Library view before it leaves the a
   const pressBack = mockBackButton();
   await renderApp();
   fireEvent.press(await screen.findByRole('button', {name: 'Open menu'}));
-  fireEvent.press(await screen.findByRole('button', {name: 'Trash'}));
+  // The drawer unhides itself through animated props, which Jest does not apply.
+  fireEvent.press(
+    screen.getByLabelText('Trash', {includeHiddenElements: true}),
+  );
   await screen.findByRole('heading', {name: 'Trash'});
   fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
   fireEvent.press(await screen.findByRole('button', {name: 'Appearance'}));
