@@ -179,7 +179,16 @@ export class RichSurface implements Surface {
   }
 
   focus(): void {
+    if (this.view.hasFocus()) {
+      return;
+    }
     this.view.focus();
+    // Chromium reports the first text position but holds the position before the first block,
+    // so a block inserted there would take the cursor. Writing the selection aligns the two.
+    const selection = getSelection();
+    if (selection?.isCollapsed && this.view.hasFocus()) {
+      selection.collapse(selection.focusNode, selection.focusOffset);
+    }
   }
 
   destroy(): void {

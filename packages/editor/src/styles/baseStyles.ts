@@ -139,7 +139,8 @@ export const BASE_STYLES = `
   text-align: center;
 }
 .ink-todo-prompt { color: var(--secondaryText); }
-.inkleaf-editor[data-read-only] :is(.ink-todo-prompt, .ink-embed-remove) { display: none; }
+.inkleaf-editor[data-read-only] :is(.ink-todo-prompt, .ink-embed-remove, .cm-placeholder),
+.inkleaf-editor[data-read-only] .ink-empty::before { display: none; }
 
 .ink-embed-status { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .ink-embed-status:empty { display: none; }
