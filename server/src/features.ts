@@ -1,4 +1,5 @@
 import {accountFeature} from './account/feature';
+import {attachmentsFeature} from './attachments/feature';
 import {authFeature} from './auth/feature';
 import type {ServerFeature} from './core/feature';
 import {feedFeature} from './feed/feature';
@@ -21,4 +22,5 @@ export const FEATURES: readonly ServerFeature[] = [
   feedFeature,
   liveFeature,
   trashFeature,
+  attachmentsFeature,
 ];

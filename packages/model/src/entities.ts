@@ -130,6 +130,8 @@ export interface Attachment {
   cipher: string | null;
   uploadedBy: string;
   updatedAt: string;
+  /** When the last block that referred to it was removed. Null also if it never had a block. */
+  removedAt: string | null;
 }
 
 export interface Component {

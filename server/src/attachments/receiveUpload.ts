@@ -1,0 +1,120 @@
+import type {UploadFields} from '@inkleaf/model/attachmentProtocol';
+import type {Attachment} from '@inkleaf/model/entities';
+import type {FastifyRequest} from 'fastify';
+import Value from 'typebox/value';
+import {getUser} from '../auth/users';
+import type {ServerContext} from '../core/context';
+import type {DatabaseTransaction} from '../core/database';
+import {HttpError} from '../core/errors';
+import {assertWithinQuota} from './quota';
+import {MAX_CIPHER_LENGTH, UploadFieldsSchema} from './schemas';
+import {
+  commitStagedFiles,
+  spoolContent,
+  stageSpooledFile,
+  type FileDescription,
+  type StagedFile,
+} from './stageFile';
+import {withTemporaryFile} from './temporaryFiles';
+
+interface UploadHandler {
+  /** Sees the fields that precede the file. Throws to refuse it, or returns the result of a repeated call. */
+  checkFields(fields: UploadFields): Promise<Attachment | undefined>;
+  commitFile(
+    transaction: DatabaseTransaction,
+    fields: UploadFields,
+    file: StagedFile,
+  ): Promise<Attachment>;
+}
+
+/** An upper bound of the bytes in a request that are not the file's. */
+const FORM_OVERHEAD_BYTES = 32 * 1024;
+/** `spoolContent` enforces the file size. A truncated field still exceeds its schema's length. */
+const FORM_LIMITS = {
+  fileSize: Infinity,
+  files: 1,
+  fields: 16,
+  fieldSize: 4 * MAX_CIPHER_LENGTH + 4,
+};
+
+export function createFormError(problem: string): HttpError {
+  return new HttpError(
+    400,
+    'invalid_request',
+    `The upload is not valid: ${problem}.`,
+  );
+}
+
+/** The parser reports malformed and aborted forms as errors without a status. */
+async function* translateFormErrors<Item>(items: AsyncIterable<Item>) {
+  try {
+    yield* items;
+  } catch {
+    throw createFormError('send a complete multipart form with one file');
+  }
+}
+
+function parseFields(fields: Record<string, unknown>): UploadFields {
+  if (!Value.Check(UploadFieldsSchema, fields)) {
+    throw createFormError(
+      `noteId and id must be lower-case UUIDs, and cipher at most ${MAX_CIPHER_LENGTH} characters`,
+    );
+  }
+  return fields;
+}
+
+async function processForm(
+  context: ServerContext,
+  request: FastifyRequest,
+  handler: UploadHandler,
+  filePath: string,
+): Promise<Attachment> {
+  const rawFields: Record<string, unknown> = {};
+  let description: FileDescription | undefined;
+  for await (const part of translateFormErrors(
+    request.parts({limits: FORM_LIMITS}),
+  )) {
+    if (part.type === 'field') {
+      rawFields[part.fieldname] = part.value;
+      continue;
+    }
+    const existing = await handler.checkFields(parseFields(rawFields));
+    if (existing) {
+      return existing;
+    }
+    const quota = await getUser(context, context.db, request.session.userId);
+    const requestBytes = Number(request.headers['content-length'] ?? 0);
+    assertWithinQuota(quota, Math.max(0, requestBytes - FORM_OVERHEAD_BYTES));
+    await spoolContent(filePath, translateFormErrors(part.file), quota);
+    description = {fileName: part.filename ?? '', mime: part.mimetype};
+  }
+  if (!description) {
+    throw createFormError('the file is missing');
+  }
+  const fields = parseFields(rawFields);
+  // Fields can follow the file, and a refused file must not reach the blob store.
+  await handler.checkFields(fields);
+  const file = await stageSpooledFile(context, filePath, {
+    ...description,
+    cipher: fields.cipher,
+  });
+  return commitStagedFiles(context, [file], transaction =>
+    handler.commitFile(transaction, fields, file),
+  );
+}
+
+/** Streams the file of a multipart request to the blob store, and commits it with `handler`. */
+export async function receiveUpload(
+  context: ServerContext,
+  request: FastifyRequest,
+  handler: UploadHandler,
+): Promise<Attachment> {
+  try {
+    return await withTemporaryFile(filePath =>
+      processForm(context, request, handler, filePath),
+    );
+  } finally {
+    // Browsers read an early response only after they have sent the whole request, so discard the rest.
+    request.raw.unpipe().resume();
+  }
+}
