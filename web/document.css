@@ -28,3 +28,8 @@ body {
   scrollbar-color: #8a8a8a80 transparent;
   scrollbar-width: thin;
 }
+
+/* The page list zooms its own content on a pinch. */
+#page-list {
+  touch-action: pan-x pan-y;
+}

@@ -2,12 +2,18 @@
 import {clientsClaim} from 'workbox-core';
 import {createHandlerBoundToURL, precacheAndRoute} from 'workbox-precaching';
 import {NavigationRoute, registerRoute} from 'workbox-routing';
+import {receiveShare} from './shareTarget';
 
 declare const self: ServiceWorkerGlobalScope;
 
 // Only the app's own files are cached. Notes are in the replica, and API requests bypass the cache.
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+registerRoute(
+  '/app/share-target',
+  ({request}) => receiveShare(request),
+  'POST',
+);
 
 // Control the first visit too, so that its lazy chunks load if the network drops.
 clientsClaim();

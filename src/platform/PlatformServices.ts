@@ -1,4 +1,5 @@
 import type {EditorEvent, HostMessage} from '@inkleaf/editor/protocol';
+import type {FileSystem, LocalFile} from '@inkleaf/sync/files/ports';
 import type {
   KeyValueStore,
   NetworkMonitor,
@@ -8,6 +9,12 @@ import type {
 } from '@inkleaf/sync/ports';
 import type {ComponentType, PropsWithChildren, Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {
+  DevicePermissions,
+  FilePickers,
+  PdfViewProps,
+  ShareInbox,
+} from './filePorts';
 
 /** Small secrets: the keychain on phones. */
 export interface SecureStore {
@@ -46,6 +53,18 @@ export interface PlatformServices {
     copyText(text: string): Promise<void>;
     readText(): Promise<string>;
   };
+  fileSystem: FileSystem;
+  pickers: FilePickers;
+  permissions: DevicePermissions;
+  shareInbox: ShareInbox;
+  /** Hands the file to another app. A browser downloads it. */
+  openFileExternally(file: LocalFile): Promise<void>;
+  /** Saves a copy where the user chooses. A browser downloads it. */
+  saveFile(file: LocalFile): Promise<void>;
+  /** Returns a URL under which `EditorView` can show the raster image at `uri`. */
+  getEditorImageUrl(uri: string): Promise<string>;
+  /** Renders a local PDF on the device and fills its parent. It may suspend. */
+  PdfView: ComponentType<PdfViewProps>;
   /** Registers a hardware keyboard shortcut such as `Mod+k`. */
   registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
   /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */

@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
+import {resetBlobUtil} from './mocks/blobUtil';
 
 configure({asyncUtilTimeout: 60_000});
 
@@ -11,6 +12,7 @@ globalThis.WebSocket = jest.fn();
 // The preset's default, 750 wide, would select the tablet layout.
 const PHONE_SIZE = {width: 390, height: 844, scale: 3, fontScale: 1};
 beforeEach(() => Dimensions.set({window: PHONE_SIZE, screen: PHONE_SIZE}));
+beforeEach(resetBlobUtil);
 
 // Each native module is replaced by its library's own mock, or by one in ./mocks if it has none.
 // react-native-mmkv switches to memory by itself, but still imports Nitro.
@@ -21,6 +23,27 @@ jest.mock('@react-native-clipboard/clipboard', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  isErrorWithCode: error => 'code' in error,
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+  saveDocuments: jest.fn(async () => [{error: null}]),
+}));
+jest.mock('react-native-blob-util', () => require('./mocks/blobUtil'));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock('react-native-quick-base64', () => ({
+  toByteArray: base64 => Buffer.from(base64, 'base64'),
+  fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
+}));
+jest.mock('react-native-share', () => ({open: jest.fn(async () => ({}))}));
 jest.mock('react-native-bootsplash', () => ({hide: jest.fn(async () => {})}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

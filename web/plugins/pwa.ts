@@ -12,7 +12,7 @@ export function createPwaPlugin(sourceDirectory: string): Plugin[] {
     includeManifestIcons: false,
     injectManifest: {
       rollupFormat: 'iife',
-      globPatterns: ['**/*.{html,js,css,svg,woff2}', 'assets/*.png'],
+      globPatterns: ['**/*.{html,js,mjs,css,svg,woff2}', 'assets/*.png'],
     },
     manifest: {
       id: '/app/',
@@ -23,6 +23,17 @@ export function createPwaPlugin(sourceDirectory: string): Plugin[] {
       display: 'standalone',
       theme_color: '#212121',
       background_color: '#212121',
+      share_target: {
+        action: '/app/share-target',
+        method: 'POST',
+        enctype: 'multipart/form-data',
+        params: {
+          title: 'title',
+          text: 'text',
+          url: 'url',
+          files: [{name: 'files', accept: ['*/*']}],
+        },
+      },
       icons: [
         {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
         {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},

@@ -17,6 +17,18 @@ function isErrorBody(body: unknown): body is ErrorBody {
   );
 }
 
+/** Returns the body of a successful response, and throws for any other. */
+export function getResponseBody<Response>(
+  path: string,
+  {status, body}: {status: number; body: unknown},
+): Response {
+  if (status < 400) {
+    return body as Response;
+  }
+  // Any other error body comes from a proxy or a captive portal, and is not the server's refusal.
+  throw isErrorBody(body) ? new ApiError(status, body) : new NetworkError(path);
+}
+
 async function fetchJson(
   serverUrl: string,
   token: string | null,
@@ -60,14 +72,8 @@ export function createHttpTransport(
     getToken,
 
     async sendRequest<Response>(request: ApiRequest) {
-      const {status, body} = await fetchJson(serverUrl, getToken(), request);
-      if (status < 400) {
-        return body as Response;
-      }
-      // Any other error body comes from a proxy or a captive portal, and is not the server's refusal.
-      throw isErrorBody(body)
-        ? new ApiError(status, body)
-        : new NetworkError(request.path);
+      const response = await fetchJson(serverUrl, getToken(), request);
+      return getResponseBody<Response>(request.path, response);
     },
 
     openSocket(path, handlers) {

@@ -4,11 +4,17 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import type {PlatformServices} from '../PlatformServices';
 import {EditorView} from './EditorView';
+import {openFileExternally, saveFile} from './fileSharing';
+import {createFileSystem, getEditorImageUrl} from './fileSystem';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {openKeychainStore} from './keychainStore';
 import {openMmkvStore} from './mmkvStore';
 import {createNetworkMonitor} from './networkMonitor';
+import {PdfView} from './PdfView';
+import {permissions} from './permissions';
+import {pickers} from './pickers';
 import {RootProvider} from './RootProvider';
+import {shareInbox} from './shareInbox';
 
 export function createNativePlatform(
   defaultServerUrl: string,
@@ -31,6 +37,14 @@ export function createNativePlatform(
       copyText: async text => Clipboard.setString(text),
       readText: () => Clipboard.getString(),
     },
+    fileSystem: createFileSystem(),
+    pickers,
+    permissions,
+    shareInbox,
+    openFileExternally,
+    saveFile,
+    getEditorImageUrl,
+    PdfView,
     // React Native has no global key events, and the app stores deliver updates.
     registerShortcut: () => () => {},
     subscribeToUpdates: () => () => {},

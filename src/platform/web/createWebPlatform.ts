@@ -1,11 +1,15 @@
 import {createHttpTransport} from '@inkleaf/sync/httpTransport';
-import {Fragment} from 'react';
+import {Fragment, lazy} from 'react';
 import type {PlatformServices} from '../PlatformServices';
 import {EditorView} from './EditorView';
+import {createFileSystem, saveFile} from './fileSystem';
 import {openIndexedDbStore} from './indexedDbStore';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {networkMonitor} from './networkMonitor';
+import {permissions} from './permissions';
+import {pickers} from './pickers';
 import {openSecureStore} from './secureStore';
+import {openShareInbox} from './shareInbox';
 import {registerShortcut} from './shortcuts';
 import {openTabCoordinator} from './tabCoordinator';
 import {createUpdateSubscriber} from './updates';
@@ -25,6 +29,14 @@ export function createWebPlatform(): PlatformServices {
       copyText: text => navigator.clipboard.writeText(text),
       readText: () => navigator.clipboard.readText(),
     },
+    fileSystem: createFileSystem(),
+    pickers,
+    permissions,
+    shareInbox: openShareInbox(),
+    openFileExternally: saveFile,
+    saveFile,
+    getEditorImageUrl: async uri => uri,
+    PdfView: lazy(() => import('./PdfView')),
     registerShortcut,
     subscribeToUpdates: createUpdateSubscriber(),
     hideSplashScreen: () => document.getElementById('splash')?.remove(),

@@ -1,0 +1,68 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface PageLayout {
+  pageCount: number;
+  pageSize: Size;
+  firstPageTop: number;
+  /** The distance between the tops of two consecutive pages. */
+  pageStride: number;
+  contentWidth: number;
+  contentHeight: number;
+}
+
+const PAGE_GAP = 10;
+const MAX_FITTED_WIDTH = 860;
+const OVERSCAN_PAGE_COUNT = 2;
+
+export function getPageLayout(
+  viewport: Size,
+  pageCount: number,
+  aspectRatio: number | undefined,
+  zoom: number,
+): PageLayout {
+  const gap = aspectRatio ? PAGE_GAP : 0;
+  const width =
+    zoom *
+    (aspectRatio
+      ? Math.min(viewport.width - 2 * gap, MAX_FITTED_WIDTH)
+      : viewport.width);
+  const height = aspectRatio ? width / aspectRatio : zoom * viewport.height;
+  const columnHeight = pageCount * (height + gap) + gap;
+  return {
+    pageCount,
+    pageSize: {width, height},
+    firstPageTop: gap + Math.max(0, viewport.height - columnHeight) / 2,
+    pageStride: height + gap,
+    contentWidth: Math.max(width + 2 * gap, viewport.width),
+    contentHeight: Math.max(columnHeight, viewport.height),
+  };
+}
+
+export function getVisiblePages(
+  {pageCount, pageStride, contentHeight}: PageLayout,
+  viewport: Size,
+  offsetY: number,
+) {
+  const getPageNumber = (y: number) =>
+    Math.min(Math.max(Math.floor(y / pageStride) + 1, 1), pageCount);
+  const overscanHeight = OVERSCAN_PAGE_COUNT * pageStride;
+  const firstPageNumber = getPageNumber(offsetY - overscanHeight);
+  const lastPageNumber = getPageNumber(
+    offsetY + viewport.height + overscanHeight,
+  );
+  // The reference line moves from the top of the view to its bottom, so both the first and the last page become current.
+  const scrolledFraction =
+    offsetY / Math.max(contentHeight - viewport.height, 1);
+  return {
+    currentPageNumber: getPageNumber(
+      offsetY + scrolledFraction * viewport.height,
+    ),
+    mountedPageNumbers: Array.from(
+      {length: lastPageNumber - firstPageNumber + 1},
+      (_, index) => firstPageNumber + index,
+    ),
+  };
+}

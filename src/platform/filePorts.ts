@@ -1,0 +1,46 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+
+/** Each method resolves with no files when the user cancels. Release the files after use. */
+export interface FilePickers {
+  /** Needs the camera permission. */
+  takePhoto(): Promise<LocalFile[]>;
+  pickFromGallery(mediaType: 'photo' | 'video'): Promise<LocalFile[]>;
+  pickDocuments(options: {isMultiple: boolean}): Promise<LocalFile[]>;
+}
+
+export type PermissionName = 'camera' | 'microphone';
+
+export interface DevicePermissions {
+  /** Shows the system's prompt on first use. `unavailable` means that the device lacks the hardware. */
+  requestPermission(
+    name: PermissionName,
+  ): Promise<'granted' | 'denied' | 'unavailable'>;
+  /** Absent in browsers, which let no page open their settings. */
+  openSettings?(): Promise<void>;
+}
+
+export interface PdfViewProps {
+  uri: string;
+  /** 1 fits a page to the view's width. */
+  zoom: number;
+  onZoomChange(zoom: number): void;
+  onPageChange(pageNumber: number, pageCount: number): void;
+  onError(reason: 'passwordProtected' | 'corrupt'): void;
+}
+
+/** What another app sent through the system's share sheet. */
+export interface IncomingShare {
+  id: string;
+  title: string;
+  /** The shared text, URL or both; may be empty. */
+  text: string;
+  files: LocalFile[];
+}
+
+/** Shares are stored before the app starts, so they survive a restart and having to sign in. */
+export interface ShareInbox {
+  /** Returns the newest share. Its files are valid until it is removed. */
+  getLatestShare(): Promise<IncomingShare | null>;
+  removeShare(shareId: string): Promise<void>;
+  clearShares(): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+import type {FilePickers} from '../filePorts';
+import {createLocalFile} from './fileSystem';
+
+function openFileChooser(
+  accept: string,
+  multiple: boolean,
+): Promise<LocalFile[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    hidden: true,
+    accept,
+    multiple,
+  });
+  // Safari fires no event on a detached input.
+  document.body.append(input);
+  return new Promise(resolve => {
+    input.onchange = input.oncancel = () => {
+      input.remove();
+      resolve(Array.from(input.files ?? [], createLocalFile));
+    };
+    input.click();
+  });
+}
+
+export const pickers: FilePickers = {
+  takePhoto: async () => (await import('./CameraDialog')).openCameraDialog(),
+  pickFromGallery: mediaType =>
+    openFileChooser(
+      mediaType === 'photo' ? 'image/*,.heic,.heif' : 'video/*',
+      true,
+    ),
+  pickDocuments: ({isMultiple}) => openFileChooser('', isMultiple),
+};
