@@ -4,9 +4,12 @@ import {authFeature} from './auth/feature';
 import type {ServerFeature} from './core/feature';
 import {feedFeature} from './feed/feature';
 import {foldersFeature} from './folders/feature';
+import {groupsFeature} from './groups/feature';
 import {historyFeature} from './history/feature';
+import {invitationsFeature} from './invitations/feature';
 import {liveFeature} from './live/feature';
 import {notesFeature} from './notes/feature';
+import {sharingFeature} from './sharing/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
 
@@ -22,5 +25,8 @@ export const FEATURES: readonly ServerFeature[] = [
   feedFeature,
   liveFeature,
   trashFeature,
+  groupsFeature,
+  sharingFeature,
+  invitationsFeature,
   attachmentsFeature,
 ];
