@@ -1,9 +1,13 @@
 import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
 import {seedLibrary} from './library';
+import {seedTeams} from './teams';
 
 /** One step for each feature, run in order. */
-const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [seedLibrary];
+const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
+  seedLibrary,
+  seedTeams,
+];
 
 /** Does nothing if the database has an account. */
 export async function seedEmptyDatabase(server: DevServer): Promise<void> {
