@@ -1,6 +1,7 @@
 import {accountFeature} from './account/feature';
 import {attachmentsFeature} from './attachments/feature';
 import {authFeature} from './auth/feature';
+import {commentsFeature} from './comments/feature';
 import type {ServerFeature} from './core/feature';
 import {feedFeature} from './feed/feature';
 import {foldersFeature} from './folders/feature';
@@ -9,6 +10,7 @@ import {historyFeature} from './history/feature';
 import {invitationsFeature} from './invitations/feature';
 import {liveFeature} from './live/feature';
 import {notesFeature} from './notes/feature';
+import {notificationsFeature} from './notifications/feature';
 import {sharingFeature} from './sharing/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
@@ -29,4 +31,6 @@ export const FEATURES: readonly ServerFeature[] = [
   sharingFeature,
   invitationsFeature,
   attachmentsFeature,
+  commentsFeature,
+  notificationsFeature,
 ];
