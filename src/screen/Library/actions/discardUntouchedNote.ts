@@ -1,10 +1,9 @@
 import {isTextBlockType} from '@inkleaf/model/blocks';
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {canActOnSpace} from '@inkleaf/model/permissions';
 import {getPlainText} from '@inkleaf/model/richText';
 import type {SyncClient} from '@inkleaf/sync/types';
 import {dequal} from 'dequal';
-import {getSpaceRole} from '../../../components/notes/noteAccess';
+import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
 
 const USER_SET_PROPERTIES = [
   'title',
@@ -15,7 +14,6 @@ const USER_SET_PROPERTIES = [
   'isTemplate',
   'encrypted',
   'publicLink',
-  'deletedAt',
   'updatedBy',
 ] as const;
 
@@ -25,15 +23,14 @@ const DEPENDENT_COLLECTIONS = [
   'noteShares',
 ] as const;
 
-/** Deletes the note if it still is as empty as `createdNote` was. */
-export async function discardUntouchedNote(
+async function isNoteUntouched(
   client: SyncClient,
   createdNote: NoteSummary,
-): Promise<void> {
-  const {id, spaceId} = createdNote;
+): Promise<boolean> {
+  const {id} = createdNote;
   const view = await client.readNote(id);
   const note = client.getEntity('notes', id);
-  const isUntouched =
+  return (
     view !== undefined &&
     view.blocks.every(
       block =>
@@ -44,17 +41,54 @@ export async function discardUntouchedNote(
     ) &&
     DEPENDENT_COLLECTIONS.every(collection =>
       client.getEntities(collection).every(({noteId}) => noteId !== id),
-    );
-  if (!isUntouched) {
+    )
+  );
+}
+
+/** Resolves once the note's changes are committed and the feed has been pulled. */
+async function waitUntilSynced(
+  client: SyncClient,
+  noteId: string,
+): Promise<void> {
+  const isSaved = () => client.getStatus(noteId) === 'saved';
+  await client.syncNow();
+  while (!isSaved()) {
+    await new Promise<void>(resolve => {
+      const unsubscribe = client.subscribe('status', () => {
+        if (isSaved()) {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
+    await client.syncNow();
+  }
+}
+
+/** Deletes the note if it still is as empty as `createdNote` was. */
+export async function discardUntouchedNote(
+  client: SyncClient,
+  createdNote: NoteSummary,
+): Promise<void> {
+  const {id} = createdNote;
+  if (
+    !(await isNoteUntouched(client, createdNote)) ||
+    client.getEntity('notes', id)?.deletedAt
+  ) {
     return;
   }
   await client.trashNote(id);
-  // Text that was typed and removed is in the note's history, so such a note stays in Trash.
-  const hasHistory = view.blocks.length > 0 || note?.version !== 0;
-  if (
-    !hasHistory &&
-    canActOnSpace(getSpaceRole(client, spaceId), 'emptyTrash')
-  ) {
+  // Another device may have written in the note, so only a current replica can justify a purge.
+  await waitUntilSynced(client, id);
+  const isStillUntouched = await isNoteUntouched(client, createdNote);
+  const note = client.getEntity('notes', id);
+  if (!note?.deletedAt) {
+    return;
+  }
+  if (!isStillUntouched) {
+    await client.restoreNote(id);
+  } else if (note.version === 0 && isNoteActionAllowed(client, note, 'purge')) {
+    // A later version stays in Trash, since its history may hold text that was typed and removed.
     await client.purgeNote(id);
   }
 }
