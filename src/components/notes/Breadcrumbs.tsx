@@ -13,10 +13,10 @@ interface BreadcrumbsProps {
 const MAX_SEGMENT_COUNT = 3;
 
 export function Breadcrumbs({location, onSelect}: BreadcrumbsProps) {
-  const segments = useLocationPath(location).slice(-MAX_SEGMENT_COUNT - 1);
+  const segments = useLocationPath(location);
   return (
     <View style={styles.row}>
-      {segments.map(({label, folderId}, index) => (
+      {segments.slice(-MAX_SEGMENT_COUNT).map(({label, folderId}, index) => (
         <Fragment key={folderId}>
           {index > 0 && (
             <Text aria-hidden variant="caption" color="textSecondary">

@@ -21,7 +21,7 @@ const FULLY_INDENTED_LEVEL_COUNT = 3;
 
 /** Deep levels are indented less, so that a name at level 10 still has room. */
 function getIndent(level: number): number {
-  return level * 6 + Math.min(level, FULLY_INDENTED_LEVEL_COUNT) * 8;
+  return level * 4 + Math.min(level, FULLY_INDENTED_LEVEL_COUNT) * 9;
 }
 
 export function FolderTreeRow({

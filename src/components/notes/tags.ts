@@ -14,11 +14,12 @@ export function listSpaceTags(
   notes: readonly NoteSummary[],
   spaceId: string,
 ): string[] {
-  const spellings = new Set(
-    notes.flatMap(note =>
-      note.spaceId === spaceId && note.deletedAt === null ? note.tags : [],
-    ),
-  );
+  const spellings = new Set<string>();
+  for (const note of notes) {
+    if (note.spaceId === spaceId && note.deletedAt === null) {
+      note.tags.forEach(tag => spellings.add(tag));
+    }
+  }
   return [...indexTagsByKey(spellings).values()].sort(compareNames);
 }
 

@@ -9,10 +9,11 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../utils/metrics';
-import type {NoteRoute} from '../Note/noteRoute';
+import type {NoteParams, NoteRoute} from '../Note/noteRoute';
 import {NoteThemeProvider} from '../Note/NoteThemeProvider';
 import {FolderCard} from './folders/FolderCard';
 import {NoteListCard} from './list/NoteListCard';
+import {useIsSplit} from './useIsSplit';
 import {useLibraryScope} from './useLibraryScope';
 
 const NotePane = lazy(() => import('../Note/NotePane'));
@@ -35,7 +36,8 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
   } = screenProps;
   const scope = useLibraryScope(screenProps);
   const {navigate} = useAppNavigation();
-  const {isWide, isDesktop} = useLayout();
+  const {isDesktop} = useLayout();
+  const isSplit = useIsSplit();
   const {width} = useWindowDimensions();
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
@@ -45,12 +47,17 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
     () => navigation.setParams(CLOSED_NOTE_PARAMS),
     [navigation],
   );
+  const showNotePane = useCallback(
+    (noteParams: NoteParams) =>
+      navigate('Library', {...params, ...CLOSED_NOTE_PARAMS, ...noteParams}),
+    [navigate, params],
+  );
   const openNote = useCallback(
     (nextNoteId: string) =>
-      isWide
-        ? navigation.setParams({...CLOSED_NOTE_PARAMS, noteId: nextNoteId})
+      isSplit
+        ? showNotePane({noteId: nextNoteId})
         : navigate('Note', {noteId: nextNoteId}),
-    [isWide, navigate, navigation],
+    [isSplit, navigate, showNotePane],
   );
   const noteRoute = useMemo(
     (): NoteRoute | undefined =>
@@ -59,21 +66,20 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
             params: {...params, noteId},
             isStandalone: false,
             setParams: navigation.setParams,
-            openNote: noteParams =>
-              navigation.setParams({...CLOSED_NOTE_PARAMS, ...noteParams}),
+            openNote: showNotePane,
             closeNote,
           }
         : undefined,
-    [closeNote, navigation, noteId, params],
+    [closeNote, navigation, noteId, params, showNotePane],
   );
 
   // The open note moves to its own screen when the window becomes too narrow for two panes.
   useEffect(() => {
-    if (noteId && !isWide && isFocused) {
+    if (noteId && !isSplit && isFocused) {
       closeNote();
       openNote(noteId);
     }
-  }, [closeNote, isFocused, isWide, noteId, openNote]);
+  }, [closeNote, isFocused, isSplit, noteId, openNote]);
 
   const isListHidden =
     isDesktop && Boolean(noteId && params?.panel) && width < FOUR_PANE_WIDTH;
@@ -82,12 +88,12 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
       isScrollable={false}
       contentStyle={[
         styles.panes,
-        {paddingBottom: isWide ? bottomInset + spacing.gutter : 0},
+        {paddingBottom: isSplit ? bottomInset + spacing.gutter : 0},
       ]}>
       <View
         style={[
           styles.listPane,
-          isWide ? styles.sideListPane : styles.fill,
+          isSplit ? styles.sideListPane : styles.fill,
           isListHidden && styles.hidden,
         ]}>
         {!isDesktop && (scope.type === 'space' || scope.type === 'folder') && (
@@ -100,7 +106,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
           onCloseNote={closeNote}
         />
       </View>
-      {isWide &&
+      {isSplit &&
         (noteRoute ? (
           <Suspense fallback={<Card style={styles.fill} />}>
             <NoteThemeProvider noteId={noteRoute.params.noteId}>

@@ -1,4 +1,5 @@
 import {canActOnSpace} from '@inkleaf/model/permissions';
+import {useCallback, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../../components/Button';
@@ -22,6 +23,16 @@ export function FolderCard() {
   const folders = useSpaceFolders(spaceId);
   const isCollapsed = useSelector(selectIsFolderCardCollapsed);
   const selectedFolderId = useLibraryParams()?.folderId;
+  const scrollViewRef = useRef<ScrollView>(null);
+  // Keeps one row above the selected one in view. Newly expanded rows are laid out a frame later.
+  const revealRow = useCallback((rowIndex: number) => {
+    requestAnimationFrame(() =>
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(rowIndex - 1, 0) * sizes.touchTarget,
+      }),
+    );
+  }, []);
+
   if (folders.length === 0 && !canActOnSpace(role, 'createFolder')) {
     return null;
   }
@@ -53,8 +64,8 @@ export function FolderCard() {
         )}
       </View>
       {folders.length > 0 && !isCollapsed && (
-        <ScrollView style={styles.tree}>
-          <FolderTree folders={folders} />
+        <ScrollView ref={scrollViewRef} style={styles.tree}>
+          <FolderTree folders={folders} onRevealRow={revealRow} />
         </ScrollView>
       )}
     </Card>

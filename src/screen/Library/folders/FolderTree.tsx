@@ -26,6 +26,8 @@ import {useLibraryNotes} from '../useLibraryNotes';
 interface FolderTreeProps {
   /** The folders of one space. */
   folders: readonly Folder[];
+  /** Called with the row index of the selected folder whenever it changes. */
+  onRevealRow?(rowIndex: number): void;
 }
 
 interface FolderItemProps {
@@ -83,7 +85,7 @@ const FolderItem = memo(function FolderItem({
   );
 });
 
-export function FolderTree({folders}: FolderTreeProps) {
+export function FolderTree({folders, onRevealRow}: FolderTreeProps) {
   const dispatch = useDispatch();
   const selectedFolderId = useLibraryParams()?.folderId ?? null;
   const expansionByFolderId = useSelector(selectFolderExpansion);
@@ -108,6 +110,15 @@ export function FolderTree({folders}: FolderTreeProps) {
       ),
     );
   }, [dispatch, folders, selectedFolderId]);
+
+  const selectedRowIndex = rows.findIndex(
+    row => row.folder.id === selectedFolderId,
+  );
+  useEffect(() => {
+    if (selectedRowIndex >= 0) {
+      onRevealRow?.(selectedRowIndex);
+    }
+  }, [onRevealRow, selectedRowIndex]);
 
   return (
     <View role="list" aria-label="Folders">

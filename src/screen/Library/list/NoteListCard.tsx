@@ -5,13 +5,11 @@ import {Card} from '../../../components/Card';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';
 import {useBottomInset} from '../../../hooks/useBottomInset';
-import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../utils/metrics';
 import {getNoteMenuActions} from '../actions/noteMenu';
 import {useActionContext} from '../actions/useActionContext';
-import {showLocation} from '../libraryRoute';
 import {listScopeNotes, type LibraryScope} from '../libraryScope';
-import {useAndroidBack} from '../useAndroidBack';
+import {useIsSplit} from '../useIsSplit';
 import {useLetterShortcut} from '../useLetterShortcut';
 import {useLibraryNotes} from '../useLibraryNotes';
 import {EmptyList} from './EmptyList';
@@ -44,7 +42,7 @@ function ScopeNotes({
     useNoteSelection();
   const {newNoteButton, getMenuActions} = useScopeActions(scope, onOpenNote);
   const tabBarInset = useBottomInset();
-  const bottomInset = useLayout().isWide ? 0 : tabBarInset;
+  const bottomInset = useIsSplit() ? 0 : tabBarInset;
 
   const openRowMenu = useCallback(
     (note: NoteSummary, isOpen: boolean, event: GestureResponderEvent) => {
@@ -72,21 +70,6 @@ function ScopeNotes({
   }
   useLetterShortcut('j', () => openAdjacentNote(1));
   useLetterShortcut('k', () => openAdjacentNote(-1));
-
-  function showParentScope() {
-    const folder =
-      scope.type === 'folder'
-        ? context.client.getEntity('folders', scope.folderId)
-        : undefined;
-    showLocation(context.navigation, {
-      spaceId: scope.spaceId,
-      folderId: folder?.parentId ?? null,
-    });
-  }
-  useAndroidBack(
-    selectedIds ? endSelection : showParentScope,
-    selectedIds !== undefined || scope.type !== 'space',
-  );
 
   return (
     <>
@@ -129,12 +112,12 @@ function ScopeNotes({
 }
 
 export function NoteListCard(props: NoteListCardProps) {
-  const {isWide} = useLayout();
+  const isSplit = useIsSplit();
   return (
     <Card
       role="region"
       aria-label="Notes"
-      style={[styles.card, !isWide && styles.behindTabBar]}>
+      style={[styles.card, !isSplit && styles.behindTabBar]}>
       {/* The key resets the selection and the scroll position when the scope changes. */}
       <ScopeNotes key={JSON.stringify(props.scope)} {...props} />
     </Card>

@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import {useAndroidBack} from '../useAndroidBack';
 
 /** `selectedIds` is undefined outside selection mode. The functions keep their identity. */
 export function useNoteSelection() {
@@ -16,5 +17,6 @@ export function useNoteSelection() {
     }),
     [],
   );
+  useAndroidBack(setters.endSelection, selectedIds !== undefined);
   return {selectedIds, ...setters};
 }

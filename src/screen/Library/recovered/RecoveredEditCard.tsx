@@ -97,7 +97,7 @@ export function RecoveredEditCard({edit}: RecoveredEditCardProps) {
       </ScrollView>
       {shownText !== text && (
         <Text variant="caption" color="textSecondary">
-          Only the beginning is shown. Copy gives you all of it.
+          This is only the start. Copy takes it all.
         </Text>
       )}
       <ButtonRow>
@@ -118,7 +118,7 @@ export function RecoveredEditCard({edit}: RecoveredEditCardProps) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   textBox: {
-    maxHeight: 240,
+    maxHeight: 200,
     marginVertical: spacing.sm,
     borderRadius: radii.inset,
     backgroundColor: colors.inset,
