@@ -17,19 +17,25 @@ import {MainToolbar} from './toolbar/MainToolbar';
 import {TableBar} from './toolbar/TableBar';
 
 /** From this card width, the header has room for the toolbar and the preview fits beside the source. */
-const WIDE_CARD_WIDTH = 620;
+const WIDE_CARD_WIDTH = 600;
+/** From this card width, the main toolbar has room for more tools. */
+const FULL_TOOLBAR_CARD_WIDTH = 700;
 /** Below this card height, as under an open keyboard, the heading yields its room to the body. */
 const SHORT_CARD_HEIGHT = 460;
 
 export function NoteLayout() {
   const {editor, isReadOnly} = useNote();
   const {isDesktop} = useLayout();
-  const [isWide, setIsWide] = useState(isDesktop);
+  const [cardWidth, setCardWidth] = useState(
+    isDesktop ? FULL_TOOLBAR_CARD_WIDTH : 0,
+  );
   const [isShort, setIsShort] = useState(false);
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const [isFormatBarOpen, setIsFormatBarOpen] = useState(false);
   useEditorEvent('focusChange', ({focused}) => setIsBodyFocused(focused));
 
+  const isWide = cardWidth >= WIDE_CARD_WIDTH;
+  const isToolbarWide = cardWidth >= FULL_TOOLBAR_CARD_WIDTH;
   const isPreviewShown = useIsPreviewShown();
   const isSourceShown = isWide
     ? !(isPreviewShown && isReadOnly)
@@ -38,13 +44,13 @@ export function NoteLayout() {
   const isToolbarInHeader = isDesktop && isWide;
   const toolbar = isEditing && (
     <MainToolbar
-      isWide={isWide}
+      isWide={isToolbarWide}
       isFormatBarOpen={isFormatBarOpen}
       onToggleFormatBar={() => setIsFormatBarOpen(!isFormatBarOpen)}
     />
   );
   const formatBar = isEditing && isFormatBarOpen && (
-    <FormatBar isWide={isWide} />
+    <FormatBar isWide={isToolbarWide} />
   );
 
   return (
@@ -54,7 +60,7 @@ export function NoteLayout() {
       actions={<NoteHeaderActions />}
       onBeforeClose={() => editor.flush()}
       onLayout={({nativeEvent: {layout}}) => {
-        setIsWide(layout.width >= WIDE_CARD_WIDTH);
+        setCardWidth(layout.width);
         setIsShort(layout.height < SHORT_CARD_HEIGHT);
       }}>
       {isToolbarInHeader && formatBar && (

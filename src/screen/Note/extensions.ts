@@ -30,7 +30,7 @@ export interface NoteExtension {
   HeaderActions?: ComponentType;
   /** Items of the open note's menu. `LibraryExtension.getNoteActions` adds them to rows as well. */
   getMenuActions?(openNote: OpenNote, context: ActionContext): MenuAction[];
-  /** `IconButton`s at the end of the toolbar, which a read-only note lacks. */
+  /** `IconButton`s of size 22 at the end of the toolbar, which a read-only note lacks. */
   ToolbarButtons?: ComponentType;
   /** Drawn between the title and the body. */
   Banner?: ComponentType;

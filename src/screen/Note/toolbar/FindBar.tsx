@@ -11,7 +11,7 @@ import {TextField} from '../../../components/form/TextField';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useShortcut} from '../../../hooks/useShortcut';
-import {spacing} from '../../../utils/metrics';
+import {sizes, spacing} from '../../../utils/metrics';
 import {useEditorEvent, useNote} from '../NoteContext';
 import {useIsPreviewShown} from '../preview/useIsPreviewShown';
 
@@ -151,6 +151,7 @@ export function FindBar() {
 
 const styles = StyleSheet.create({
   bar: {
+    maxWidth: sizes.form,
     gap: 6,
     paddingStart: spacing.lg,
     paddingEnd: spacing.sm,

@@ -9,9 +9,9 @@ interface FormatBarProps {
 
 /** The tools that the main toolbar lacks. A bar, unlike a menu, leaves the keyboard open. */
 export function FormatBar({isWide}: FormatBarProps) {
-  const {isDesktop} = useLayout();
+  const overflow = useLayout().isWide ? 'wrap' : 'scroll';
   return (
-    <ToolbarPill label="Formatting" isWrapping={isDesktop}>
+    <ToolbarPill label="Formatting" overflow={overflow}>
       <ToolButtons tools={getFormatBarTools(isWide)} />
     </ToolbarPill>
   );

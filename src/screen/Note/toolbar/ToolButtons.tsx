@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {useNote, useToolbarState} from '../NoteContext';
 import {isToolActive, isToolDisabled, type FormatTool} from './formatTools';
@@ -27,6 +28,10 @@ export function ToolButtons({tools}: ToolButtonsProps) {
       isActive={isToolActive(tool, state)}
       disabled={isToolDisabled(tool, state)}
       onPress={() => runTool(tool)}
+      style={styles.button}
     />
   ));
 }
+
+// The pill clips its content, so the focus ring is drawn inside the button.
+const styles = StyleSheet.create({button: {flexShrink: 1, outlineOffset: -2}});

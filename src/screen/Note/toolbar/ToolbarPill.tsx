@@ -5,8 +5,8 @@ import {sizes} from '../../../utils/metrics';
 
 interface ToolbarPillProps extends PropsWithChildren {
   label: string;
-  /** Wraps the buttons onto further rows; by default they scroll sideways. */
-  isWrapping?: boolean;
+  /** What the buttons do when they lack room. */
+  overflow?: 'shrink' | 'wrap' | 'scroll';
 }
 
 // In a browser, a press would take the focus from the editor and so close the keyboard.
@@ -15,17 +15,19 @@ const FOCUS_RETAINING_HANDLERS: object = {
   onMouseDown: (event: GestureResponderEvent) => event.preventDefault(),
 };
 
-export function ToolbarPill({label, isWrapping, children}: ToolbarPillProps) {
+export function ToolbarPill({
+  label,
+  overflow = 'shrink',
+  children,
+}: ToolbarPillProps) {
   const styles = useStyles();
   return (
     <View
       role="toolbar"
       aria-label={label}
-      style={[styles.pill, isWrapping && styles.wrapping]}
+      style={styles.pill}
       {...FOCUS_RETAINING_HANDLERS}>
-      {isWrapping ? (
-        children
-      ) : (
+      {overflow === 'scroll' ? (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="always"
@@ -33,6 +35,10 @@ export function ToolbarPill({label, isWrapping, children}: ToolbarPillProps) {
           contentContainerStyle={styles.row}>
           {children}
         </ScrollView>
+      ) : (
+        <View style={[styles.row, overflow === 'wrap' && styles.wrapping]}>
+          {children}
+        </View>
       )}
     </View>
   );
@@ -46,6 +52,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.inset,
   },
-  wrapping: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
-  row: {flexGrow: 1, justifyContent: 'space-around'},
+  row: {flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around'},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-start'},
 }));
