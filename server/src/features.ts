@@ -11,6 +11,7 @@ import {invitationsFeature} from './invitations/feature';
 import {liveFeature} from './live/feature';
 import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
+import {publicPageFeature} from './publicPage/feature';
 import {sharingFeature} from './sharing/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
@@ -30,6 +31,7 @@ export const FEATURES: readonly ServerFeature[] = [
   groupsFeature,
   sharingFeature,
   invitationsFeature,
+  publicPageFeature,
   attachmentsFeature,
   commentsFeature,
   notificationsFeature,
