@@ -1,4 +1,5 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
+import type {PageControls} from '../components/pages/PageList';
 
 /** Each method resolves with no files when the user cancels. Release the files after use. */
 export interface FilePickers {
@@ -19,13 +20,9 @@ export interface DevicePermissions {
   openSettings?(): Promise<void>;
 }
 
-export interface PdfViewProps {
+export interface PdfViewProps extends PageControls {
   uri: string;
-  /** 1 fits a page to the view's width. */
-  zoom: number;
-  onZoomChange(zoom: number): void;
-  onPageChange(pageNumber: number, pageCount: number): void;
-  onError(reason: 'passwordProtected' | 'corrupt'): void;
+  onError(failure: 'password_protected' | 'corrupt'): void;
 }
 
 /** What another app sent through the system's share sheet. */

@@ -12,16 +12,27 @@ import {
   View,
   type NativeScrollEvent,
 } from 'react-native';
-import {getPageLayout, getVisiblePages, type Size} from './pageLayout';
+import {
+  getPageLayout,
+  getPageOffset,
+  getVisiblePages,
+  type Size,
+} from './pageLayout';
 import {usePinchZoom} from './zoom';
 
-interface PageListProps {
+export interface PageControls {
+  /** 1 fits a page to the view's width. */
+  zoom: number;
+  /** Each new object scrolls to its page. */
+  requestedPage?: {pageNumber: number};
+  onZoomChange(zoom: number): void;
+  onPageChange?(pageNumber: number, pageCount: number): void;
+}
+
+interface PageListProps extends PageControls {
   pageCount: number;
   /** The width of each page's frame over its height. Without it, a frame has the size of the view. */
   aspectRatio?: number;
-  zoom: number;
-  onZoomChange(zoom: number): void;
-  onPageChange(pageNumber: number, pageCount: number): void;
   renderPage(pageNumber: number): ReactNode;
 }
 
@@ -30,6 +41,7 @@ function PageScroller({
   pageCount,
   aspectRatio,
   zoom,
+  requestedPage,
   onPageChange,
   renderPage,
 }: PageListProps & {viewport: Size}) {
@@ -45,11 +57,22 @@ function PageScroller({
     offsetY,
   );
 
-  const reportPage = useEffectEvent(onPageChange);
-  useEffect(
-    () => reportPage(currentPageNumber, pageCount),
-    [currentPageNumber, pageCount],
+  const reportPage = useEffectEvent(() =>
+    onPageChange?.(currentPageNumber, pageCount),
   );
+  useEffect(() => reportPage(), [currentPageNumber, pageCount]);
+
+  const scrollToPage = useEffectEvent((pageNumber: number) =>
+    verticalRef.current?.scrollTo({
+      y: getPageOffset(layout, viewport, pageNumber),
+      animated: false,
+    }),
+  );
+  useEffect(() => {
+    if (requestedPage) {
+      scrollToPage(requestedPage.pageNumber);
+    }
+  }, [requestedPage]);
 
   // Keeps the point at the centre of the view in position when the zoom changes.
   useLayoutEffect(() => {

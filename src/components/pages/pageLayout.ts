@@ -53,16 +53,27 @@ export function getVisiblePages(
   const lastPageNumber = getPageNumber(
     offsetY + viewport.height + overscanHeight,
   );
-  // The reference line moves from the top of the view to its bottom, so both the first and the last page become current.
-  const scrolledFraction =
-    offsetY / Math.max(contentHeight - viewport.height, 1);
+  // Several short pages fit the view, so the last ones never reach its top.
+  const isAtEnd = offsetY > 0 && offsetY >= contentHeight - viewport.height - 1;
   return {
-    currentPageNumber: getPageNumber(
-      offsetY + scrolledFraction * viewport.height,
-    ),
+    currentPageNumber: isAtEnd
+      ? pageCount
+      : getPageNumber(offsetY + Math.min(pageStride, viewport.height) / 2),
     mountedPageNumbers: Array.from(
       {length: lastPageNumber - firstPageNumber + 1},
       (_, index) => firstPageNumber + index,
     ),
   };
+}
+
+/** Returns the scroll offset that puts the page at the top of the view, or as near as possible. */
+export function getPageOffset(
+  {pageStride, contentHeight}: PageLayout,
+  viewport: Size,
+  pageNumber: number,
+): number {
+  return Math.min(
+    (pageNumber - 1) * pageStride,
+    contentHeight - viewport.height,
+  );
 }

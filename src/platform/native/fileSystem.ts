@@ -162,7 +162,10 @@ export function createFileSystem(): FileSystem {
   };
 }
 
-/** The WebView has no file access. It sniffs a raster image's format, whatever the declared subtype. */
+/** The WebView has no file or network access. It sniffs a raster image's format, whatever the declared subtype. */
 export async function getEditorImageUrl(uri: string): Promise<string> {
-  return `data:image/jpeg;base64,${await fs.readFile(convertUriToPath(uri), 'base64')}`;
+  const base64 = uri.startsWith('https:')
+    ? await (await BlobUtil.fetch('GET', uri)).base64()
+    : await fs.readFile(convertUriToPath(uri), 'base64');
+  return `data:image/jpeg;base64,${base64}`;
 }

@@ -74,7 +74,7 @@ export default function PdfView({uri, onError, ...listProps}: PdfViewProps) {
         if (!task.destroyed) {
           reportError(
             error.name === 'PasswordException'
-              ? 'passwordProtected'
+              ? 'password_protected'
               : 'corrupt',
           );
         }

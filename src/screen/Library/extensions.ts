@@ -1,4 +1,5 @@
 import type {Folder, NoteSummary} from '@inkleaf/model/entities';
+import type {AttachmentService} from '@inkleaf/sync/files/AttachmentService';
 import type {Transport} from '@inkleaf/sync/ports';
 import type {SyncClient} from '@inkleaf/sync/types';
 import type {Store} from '@reduxjs/toolkit';
@@ -11,6 +12,7 @@ import type {PlatformServices} from '../../platform/PlatformServices';
 /** What a menu action may use. One that needs hooks shows a component with `presentOverlay`. */
 export interface ActionContext {
   client: SyncClient;
+  attachmentService: AttachmentService;
   transport: Transport;
   platform: PlatformServices;
   store: Store;

@@ -15,6 +15,8 @@ import {showToast} from '../../../components/overlay/toast';
 import {getSpaceLabel} from '../../../utils/spaces';
 import {formatCount} from '../../../utils/textFormats';
 import {getMaxLengthMessage} from '../../../utils/validation';
+import {copyForeignAttachments} from '../../Attachment/attachmentBlocks';
+import type {ActionContext} from '../extensions';
 
 export type NoteBatch = readonly [NoteSummary, ...NoteSummary[]];
 
@@ -106,7 +108,7 @@ export function promptTagNotes(
 }
 
 export async function duplicateNote(
-  client: SyncClient,
+  {client, attachmentService}: ActionContext,
   note: NoteSummary,
   openNote: (noteId: string) => void,
 ): Promise<void> {
@@ -124,6 +126,14 @@ export async function duplicateNote(
     blocks: view.blocks,
     tags: view.tags,
   });
+  const copyOps = await copyForeignAttachments(
+    attachmentService,
+    copy.id,
+    view.blocks,
+  );
+  if (copyOps.length > 0) {
+    await client.submitOps(copy.id, copyOps);
+  }
   showToast({
     type: 'success',
     message: 'Note duplicated',

@@ -89,10 +89,11 @@ export function getBatchActions(
 }
 
 function getSingleNoteActions(
-  client: SyncClient,
+  context: ActionContext,
   note: NoteSummary,
   {openNote}: NoteMenuOptions,
 ): MenuAction[] {
+  const {client} = context;
   const actions: GuardedAction[] = [
     {
       permission: 'move',
@@ -113,7 +114,7 @@ function getSingleNoteActions(
       permission: 'move',
       label: 'Duplicate',
       icon: 'content-duplicate',
-      onPress: () => duplicateNote(client, note, openNote),
+      onPress: () => duplicateNote(context, note, openNote),
     });
   }
   return filterAllowedActions(client, [note], actions);
@@ -133,7 +134,7 @@ export function getNoteMenuActions(
   const actions = note.deletedAt
     ? commonActions
     : [
-        ...getSingleNoteActions(client, note, options),
+        ...getSingleNoteActions(context, note, options),
         ...commonActions,
         ...libraryExtensions.flatMap(
           extension => extension.getNoteActions?.(note, context) ?? [],

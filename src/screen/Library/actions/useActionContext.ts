@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'react-redux';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useAttachmentService} from '../../../hooks/useAttachments';
 import {useFeatures} from '../../../hooks/useFeatures';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useSyncClient} from '../../../hooks/useSyncClient';
@@ -9,6 +10,7 @@ import type {ActionContext} from '../extensions';
 
 export function useActionContext(): ActionContext {
   const client = useSyncClient();
+  const attachmentService = useAttachmentService();
   const transport = useTransport();
   const platform = usePlatform();
   const store = useStore();
@@ -17,12 +19,21 @@ export function useActionContext(): ActionContext {
   return useMemo(
     () => ({
       client,
+      attachmentService,
       transport,
       platform,
       store,
       navigation,
       libraryExtensions: features.flatMap(feature => feature.library ?? []),
     }),
-    [client, transport, platform, store, navigation, features],
+    [
+      client,
+      attachmentService,
+      transport,
+      platform,
+      store,
+      navigation,
+      features,
+    ],
   );
 }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../../../components/Icon';
 import {IconColorContext} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useUploads} from '../../../hooks/useAttachments';
 import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import type {ColorName} from '../../../utils/colors';
 import {spacing} from '../../../utils/metrics';
@@ -16,7 +17,9 @@ interface StatusAppearance {
   headerColor: ColorName;
 }
 
-const STATUS_APPEARANCES: Record<SyncStatus, StatusAppearance> = {
+type NoteStatus = SyncStatus | 'fileRefused';
+
+const STATUS_APPEARANCES: Record<NoteStatus, StatusAppearance> = {
   saved: {
     label: 'Saved',
     icon: 'cloud-check-outline',
@@ -35,11 +38,29 @@ const STATUS_APPEARANCES: Record<SyncStatus, StatusAppearance> = {
     cardColor: 'warning',
     headerColor: 'star',
   },
+  fileRefused: {
+    label: 'Not saved',
+    icon: 'cloud-alert-outline',
+    cardColor: 'warning',
+    headerColor: 'star',
+  },
 };
+
+/** A note with an unsent file is not saved. */
+function useNoteStatus(noteId: string): NoteStatus {
+  const status = useSyncStatus(noteId);
+  const uploads = useUploads().filter(upload => upload.noteId === noteId);
+  if (status === 'offline' || uploads.length === 0) {
+    return status;
+  }
+  return uploads.some(({refusal}) => refusal !== null)
+    ? 'fileRefused'
+    : 'syncing';
+}
 
 export function SyncStatusLabel() {
   const {label, icon, cardColor, headerColor} =
-    STATUS_APPEARANCES[useSyncStatus(useNote().note.id)];
+    STATUS_APPEARANCES[useNoteStatus(useNote().note.id)];
   const isOnHeader = useContext(IconColorContext) === 'onHeader';
   return (
     // "Syncing" and "Saved" alternate with every keystroke, so only "Offline" is announced.

@@ -1,0 +1,47 @@
+import type {EmbedPresentation} from '@inkleaf/editor/protocol';
+import type {DeviceAttachment} from '@inkleaf/sync/files/types';
+import {
+  FILE_BADGES,
+  getFileSummary,
+  getUploadStatus,
+} from '../attachmentLabels';
+
+function getUploadPresentation({upload}: DeviceAttachment): EmbedPresentation {
+  if (!upload) {
+    return {};
+  }
+  return {
+    progress: upload.progress,
+    warning:
+      upload.progress === undefined ? getUploadStatus(upload) : undefined,
+    actions:
+      upload.refusal === null
+        ? [{action: 'cancelUpload', label: 'Cancel'}]
+        : [
+            {action: 'retryUpload', label: 'Retry'},
+            {action: 'cancelUpload', label: 'Discard'},
+          ],
+  };
+}
+
+/** `imageUrl` is the image itself or a document's first page, once it has loaded. */
+export function getEmbedPresentation(
+  attachment: DeviceAttachment,
+  imageUrl: string | undefined,
+): EmbedPresentation {
+  const {kind, fileName, width, height, previewStatus} = attachment;
+  const isBareImage = kind === 'image' && imageUrl !== undefined;
+  return {
+    imageUrl,
+    imageWidth: width ?? undefined,
+    imageHeight: height ?? undefined,
+    ...(!isBareImage && {
+      title: fileName,
+      subtitle:
+        getFileSummary(attachment) +
+        (previewStatus === 'pending' ? ' · Preparing preview' : ''),
+      badge: FILE_BADGES[kind],
+    }),
+    ...getUploadPresentation(attachment),
+  };
+}

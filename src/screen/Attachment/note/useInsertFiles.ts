@@ -1,0 +1,45 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+import {useAttachmentService} from '../../../hooks/useAttachments';
+import {usePlatform} from '../../../hooks/usePlatform';
+import {useNote} from '../../Note/NoteContext';
+import {createAttachmentBlock, showFileError} from '../attachmentBlocks';
+
+/** With `blockId`, the file is the content of that existing block. */
+type InsertedFile = LocalFile & {blockId?: string};
+
+/** Returns a function that queues files, inserts their blocks at the cursor and releases them. It shows each refusal. */
+export function useInsertFiles(): (
+  files: readonly InsertedFile[],
+) => Promise<void> {
+  const {note, editor, session} = useNote();
+  const service = useAttachmentService();
+  const {fileSystem} = usePlatform();
+
+  async function insertFile({blockId, ...file}: InsertedFile) {
+    try {
+      const attachmentId = await service.addFile(note.id, file);
+      if (blockId) {
+        session.submitOps([
+          {type: 'updateBlock', blockId, fields: {attachmentId}},
+        ]);
+      } else {
+        editor.runCommand({
+          name: 'insertBlocks',
+          blocks: [createAttachmentBlock(attachmentId, file)],
+        });
+      }
+    } catch (error) {
+      showFileError(file.fileName, error);
+      if (blockId) {
+        session.submitOps([{type: 'deleteBlock', blockId}]);
+      }
+    }
+  }
+
+  return async files => {
+    for (const file of files) {
+      await insertFile(file);
+    }
+    await Promise.allSettled(files.map(({uri}) => fileSystem.releaseFile(uri)));
+  };
+}

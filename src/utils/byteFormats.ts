@@ -1,0 +1,16 @@
+import {formatCount} from './textFormats';
+
+const UNITS = ['KB', 'MB', 'GB'];
+
+/** Uses the units of the plan limits, multiples of 1024: "184 KB", "1.5 MB", "20 GB". */
+export function formatByteSize(sizeBytes: number): string {
+  const exponent = Math.min(
+    Math.floor(Math.log2(sizeBytes) / 10),
+    UNITS.length,
+  );
+  if (exponent < 1) {
+    return formatCount(sizeBytes, 'byte');
+  }
+  const size = sizeBytes / 1024 ** exponent;
+  return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${UNITS[exponent - 1]}`;
+}
