@@ -94,19 +94,10 @@ export class LibraryPage {
     return getButton(this.rows, title);
   }
 
-  /** Returns the titles from top to bottom. The list recycles rows, so the DOM order differs. */
   getTitles() {
     return this.rows
       .getByRole('button')
-      .evaluateAll(rows =>
-        rows
-          .sort(
-            (left, right) =>
-              left.getBoundingClientRect().top -
-              right.getBoundingClientRect().top,
-          )
-          .map(row => row.ariaLabel),
-      );
+      .evaluateAll(rows => rows.map(row => row.ariaLabel));
   }
 
   async createNote(title?: string) {

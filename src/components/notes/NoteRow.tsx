@@ -1,10 +1,11 @@
 import type {NoteSource, NoteSummary} from '@inkleaf/model/entities';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../core/theme';
 import {useEntity} from '../../hooks/useEntity';
 import {useSyncValue} from '../../hooks/useSyncValue';
 import {formatRelativeTime} from '../../utils/dateFormats';
+import {typography} from '../../utils/fonts';
 import {radii, spacing} from '../../utils/metrics';
 import {Chip} from '../Chip';
 import {Icon} from '../Icon';
@@ -34,6 +35,19 @@ const SOURCE_LABELS: Record<NoteSource, string | undefined> = {
   account: 'Official account',
 };
 
+const MAX_FONT_SCALE = 2;
+/** The room that a chip's padding and the gap above it add to the last line. */
+const METADATA_SPACING = 6;
+
+/** Every row has this height, so a list can place 10,000 rows without measuring them. */
+export function useNoteRowHeight(): number {
+  const {title, small, caption} = typography;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textHeight =
+    (title.lineHeight + small.lineHeight + caption.lineHeight) * fontScale;
+  return Math.ceil(textHeight) + METADATA_SPACING + 2 * spacing.gutter;
+}
+
 function useByline(note: NoteSummary): string {
   const isOwnEdit = useSyncValue(
     'user',
@@ -61,10 +75,11 @@ export function NoteRow({
   onContextMenu,
 }: NoteRowProps) {
   const styles = useStyles();
+  const height = useNoteRowHeight();
   const byline = useByline(note);
   const folder = useEntity('folders', isFolderShown ? note.folderId : null);
   const title = getNoteTitle(note);
-  const excerpt = note.encrypted ? 'Encrypted' : note.excerpt;
+  const excerpt = note.encrypted ? 'Encrypted' : note.excerpt || 'No text';
   const shownTags = note.tags.slice(0, MAX_SHOWN_TAG_COUNT - (folder ? 1 : 0));
   return (
     <Touchable
@@ -75,7 +90,11 @@ export function NoteRow({
       aria-current={isOpen}
       onPress={onPress}
       onContextMenu={onContextMenu}
-      style={[styles.row, (isChecked ?? isOpen) && styles.highlighted]}>
+      style={[
+        styles.row,
+        {height},
+        (isChecked ?? isOpen) && styles.highlighted,
+      ]}>
       {isChecked !== undefined && (
         <Icon
           name={isChecked ? 'check-circle' : 'checkbox-blank-circle-outline'}
@@ -100,11 +119,10 @@ export function NoteRow({
             <Icon name="pin" label="Pinned" size={16} color="primary" />
           )}
         </View>
-        {excerpt ? (
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {excerpt}
-          </Text>
-        ) : null}
+
+        <Text variant="small" color="textSecondary" numberOfLines={1}>
+          {excerpt}
+        </Text>
         <View style={[styles.line, styles.metadata]}>
           <Text
             variant="caption"

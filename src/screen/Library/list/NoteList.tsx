@@ -1,9 +1,13 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {FlashList} from '@shopify/flash-list';
 import {memo, useEffect, useState} from 'react';
-import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import {Divider} from '../../../components/Divider';
-import {NoteRow} from '../../../components/notes/NoteRow';
+import {NoteRow, useNoteRowHeight} from '../../../components/notes/NoteRow';
 import {useFeatures} from '../../../hooks/useFeatures';
 import {useSyncClient} from '../../../hooks/useSyncClient';
 import {spacing} from '../../../utils/metrics';
@@ -36,8 +40,7 @@ interface NoteItemProps extends SharedRowProps {
 
 const MINUTE_MS = 60_000;
 
-// An edited note moves to the top; the list must not follow the rows that it pushes down.
-const SCROLL_ANCHORING = {disabled: true};
+const SEPARATOR_HEIGHT = 1;
 
 function useMinuteCount(): number {
   const [minuteCount, setMinuteCount] = useState(0);
@@ -94,6 +97,7 @@ export const NoteList = memo(function NoteList({
 }: NoteListProps) {
   const client = useSyncClient();
   const minuteCount = useMinuteCount();
+  const itemHeight = useNoteRowHeight() + SEPARATOR_HEIGHT;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshNotes() {
@@ -102,8 +106,9 @@ export const NoteList = memo(function NoteList({
     setIsRefreshing(false);
   }
 
+  // FlashList 2.3 throws when its data shrinks: https://github.com/Shopify/flash-list/issues/2440
   return (
-    <FlashList
+    <FlatList
       role="list"
       data={notes}
       keyExtractor={note => note.id}
@@ -117,7 +122,12 @@ export const NoteList = memo(function NoteList({
         />
       )}
       ItemSeparatorComponent={RowSeparator}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      getItemLayout={(_notes, index) => ({
+        index,
+        length: itemHeight,
+        offset: index * itemHeight,
+      })}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={refreshNotes}
