@@ -3,7 +3,9 @@ import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
+import {registerHeadlessTask} from './src/platform/native/backgroundScheduler';
 import {createNativePlatform} from './src/platform/native/createNativePlatform';
+import {refreshAlertsHeadless} from './src/screen/Notifications/deviceAlerts';
 
 // Babel inlines INKLEAF_SERVER_URL when Metro bundles the app.
 const platform = createNativePlatform(
@@ -14,3 +16,4 @@ AppRegistry.registerComponent(
   appName,
   () => () => createElement(App, {platform}),
 );
+registerHeadlessTask(() => refreshAlertsHeadless(platform));

@@ -1,15 +1,21 @@
 import type {AppFeature} from './core/AppFeature';
 import {attachmentFeature} from './screen/Attachment/feature';
+import {commentsFeature} from './screen/Comments/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {libraryFeature} from './screen/Library/feature';
+import {notificationsFeature} from './screen/Notifications/feature';
 import {settingsFeature} from './screen/Settings/feature';
 import {shareIntakeFeature} from './screen/ShareIntake/feature';
+import {tasksFeature} from './screen/Tasks/feature';
 
 // prettier-ignore
 export const features: readonly AppFeature[] = [
+  attachmentFeature,
+  commentsFeature,
   insertComponentFeature,
   libraryFeature,
-  attachmentFeature,
-  shareIntakeFeature,
+  notificationsFeature,
   settingsFeature,
+  shareIntakeFeature,
+  tasksFeature,
 ];

@@ -24,3 +24,18 @@ self.addEventListener('message', event => {
     void self.skipWaiting();
   }
 });
+
+async function openNotification(id: string) {
+  const [client] = await self.clients.matchAll({type: 'window'});
+  if (client) {
+    client.postMessage({type: 'NOTIFICATION_CLICK', id});
+    await client.focus();
+  } else {
+    await self.clients.openWindow('/app/notifications');
+  }
+}
+
+self.addEventListener('notificationclick', event => {
+  event.notification.close();
+  event.waitUntil(openNotification(event.notification.tag));
+});

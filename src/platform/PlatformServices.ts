@@ -15,6 +15,7 @@ import type {
   PdfViewProps,
   ShareInbox,
 } from './filePorts';
+import type {BackgroundScheduler, SystemNotifier} from './notificationPorts';
 
 /** Small secrets: the keychain on phones. */
 export interface SecureStore {
@@ -69,6 +70,8 @@ export interface PlatformServices {
   registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
   /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */
   subscribeToUpdates(listener: (applyUpdate: () => void) => void): Unsubscribe;
+  systemNotifier: SystemNotifier;
+  backgroundScheduler: BackgroundScheduler;
   hideSplashScreen(): void;
   /** Wraps the app in the providers that this platform's adapters need. */
   RootProvider: ComponentType<PropsWithChildren>;

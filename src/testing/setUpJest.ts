@@ -44,11 +44,20 @@ jest.mock('react-native-quick-base64', () => ({
   fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
 }));
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({}))}));
+jest.mock('react-native-background-fetch', () =>
+  require('./mocks/backgroundFetch'),
+);
 jest.mock('react-native-bootsplash', () => ({hide: jest.fn(async () => {})}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-keychain', () => require('./mocks/keychain'));
+jest.mock('react-native-notify-kit', () => {
+  const notifyKit = require('react-native-notify-kit/jest-mock');
+  // By default the mock reports that a notification launched the app.
+  notifyKit.default.getInitialNotification.mockResolvedValue(null);
+  return notifyKit;
+});
 jest.mock('react-native-quick-crypto', () =>
   require('react-native-quick-crypto/jest'),
 );

@@ -37,3 +37,8 @@ export function formatRelativeTime(
       return formatShortDate(timestamp, now);
   }
 }
+
+/** Formats the local day of `date` as YYYY-MM-DD. */
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}

@@ -3,6 +3,7 @@ import {createSingleTabCoordinator} from '@inkleaf/sync/singleTabCoordinator';
 import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import type {PlatformServices} from '../PlatformServices';
+import {backgroundScheduler} from './backgroundScheduler';
 import {EditorView} from './EditorView';
 import {openFileExternally, saveFile} from './fileSharing';
 import {createFileSystem, getEditorImageUrl} from './fileSystem';
@@ -15,6 +16,7 @@ import {permissions} from './permissions';
 import {pickers} from './pickers';
 import {RootProvider} from './RootProvider';
 import {shareInbox} from './shareInbox';
+import {createSystemNotifier} from './systemNotifier';
 
 export function createNativePlatform(
   defaultServerUrl: string,
@@ -48,6 +50,8 @@ export function createNativePlatform(
     // React Native has no global key events, and the app stores deliver updates.
     registerShortcut: () => () => {},
     subscribeToUpdates: () => () => {},
+    systemNotifier: createSystemNotifier(),
+    backgroundScheduler,
     hideSplashScreen: () => void BootSplash.hide({fade: true}),
     RootProvider,
     KeyboardAvoidingView,

@@ -11,6 +11,7 @@ import {pickers} from './pickers';
 import {openSecureStore} from './secureStore';
 import {openShareInbox} from './shareInbox';
 import {registerShortcut} from './shortcuts';
+import {createSystemNotifier} from './systemNotifier';
 import {openTabCoordinator} from './tabCoordinator';
 import {createUpdateSubscriber} from './updates';
 
@@ -39,6 +40,9 @@ export function createWebPlatform(): PlatformServices {
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,
     subscribeToUpdates: createUpdateSubscriber(),
+    systemNotifier: createSystemNotifier(),
+    // A hidden tab keeps its socket open, so it needs no periodic task.
+    backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
     RootProvider: Fragment,
     KeyboardAvoidingView,

@@ -1,0 +1,40 @@
+import type {Comment} from '@inkleaf/model/entities';
+import {findMentions} from '@inkleaf/model/mentions';
+import {Linking, Text as NativeText} from 'react-native';
+import Hyperlink from 'react-native-hyperlink';
+import {showErrorToast} from '../../components/overlay/toast';
+import {Text} from '../../components/Text';
+import {createThemedStyles} from '../../core/theme';
+import {useEntities} from '../../hooks/useEntities';
+import {useCommentText} from './commentCodec';
+
+/** The text of a comment, with its mentions highlighted and its links tappable. */
+export function CommentText({comment}: {comment: Comment}) {
+  const styles = useStyles();
+  const text = useCommentText(comment);
+  const mentionedProfiles = useEntities('profiles').filter(({id}) =>
+    comment.mentions.includes(id),
+  );
+  const mentions = findMentions(text, mentionedProfiles);
+  return (
+    <Hyperlink
+      linkStyle={styles.link}
+      injectViewProps={() => ({role: 'link'})}
+      onPress={url => Linking.openURL(url).catch(showErrorToast)}>
+      <Text selectable>
+        {mentions.flatMap(({start, end}, index) => [
+          text.slice(mentions[index - 1]?.end, start),
+          <NativeText key={start} style={styles.mention}>
+            {text.slice(start, end)}
+          </NativeText>,
+        ])}
+        {text.slice(mentions.at(-1)?.end)}
+      </Text>
+    </Hyperlink>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  link: {color: colors.primary, textDecorationLine: 'underline'},
+  mention: {color: colors.primary, fontWeight: '600'},
+}));
