@@ -13,6 +13,7 @@ import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
 import {publicPageFeature} from './publicPage/feature';
 import {sharingFeature} from './sharing/feature';
+import {previewsFeature} from './previews/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
 
@@ -33,6 +34,7 @@ export const FEATURES: readonly ServerFeature[] = [
   invitationsFeature,
   publicPageFeature,
   attachmentsFeature,
+  previewsFeature,
   commentsFeature,
   notificationsFeature,
 ];

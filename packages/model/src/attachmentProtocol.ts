@@ -49,6 +49,9 @@ export interface VersionsResponse {
   versions: Attachment[];
 }
 
+/** Later pages of a document are neither previewed nor searched. */
+export const MAX_PREVIEW_PAGE_COUNT = 1000;
+
 export const PREVIEW_FAILURE_MESSAGES = {
   password_protected: 'This file is protected by a password.',
   corrupt: 'This file is damaged, or is not the type that its name says.',

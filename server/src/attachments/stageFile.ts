@@ -3,6 +3,7 @@ import {stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {Attachment} from '@inkleaf/model/entities';
 import {truncateText} from '@inkleaf/model/names';
+import type {Quota} from '@inkleaf/model/quota';
 import {getUser} from '../auth/users';
 import {DAY_MS, getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
@@ -11,7 +12,7 @@ import {sanitizeText} from '../core/json';
 import {deleteUnusedBlobs, scheduleBlobDeletion} from './blobDeletion';
 import {createStorageKey, getOriginalKey} from './blobKeys';
 import {inspectFile, OPAQUE_FILE, type FileProperties} from './inspectFile';
-import {assertWithinQuota, type Quota} from './quota';
+import {assertWithinQuota} from './quota';
 import {withTemporaryFile} from './temporaryFiles';
 
 export interface FileDescription {
