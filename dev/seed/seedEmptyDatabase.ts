@@ -1,5 +1,6 @@
 import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
+import {seedCollaboration} from './collaboration';
 import {seedLibrary} from './library';
 import {seedTeams} from './teams';
 
@@ -7,6 +8,7 @@ import {seedTeams} from './teams';
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedLibrary,
   seedTeams,
+  seedCollaboration,
 ];
 
 /** Does nothing if the database has an account. */

@@ -1,5 +1,5 @@
 import type {SyncedNote} from '@inkleaf/model/entities';
-import {chunk, uniq, uniqBy} from 'es-toolkit';
+import {chunk, uniqBy} from 'es-toolkit';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import type {LoadedNote} from '../notes/loadNotes';
@@ -8,8 +8,6 @@ import {groupSessions, isAfterPause} from './groupSessions';
 
 declare module '../core/hooks' {
   interface HookEvents {
-    /** Runs with each snapshot, so every few seconds while someone types. */
-    noteEdited: {note: SyncedNote; editorIds: string[]};
     /** Runs once for each burst of copies on a block. `blockId` is null for the title. */
     conflictCopySaved: {
       note: SyncedNote;
@@ -142,15 +140,8 @@ export async function recordHistory(
 ): Promise<void> {
   await recordSessions(transaction, loadedNotes);
   for (const loadedNote of loadedNotes) {
-    const {note, tailOps, conflictCopies} = loadedNote;
-    if (conflictCopies.length > 0) {
+    if (loadedNote.conflictCopies.length > 0) {
       await recordConflictCopies(context, transaction, loadedNote);
-    }
-    if (tailOps.length > 0) {
-      await context.hooks.runHandlers(transaction, 'noteEdited', {
-        note,
-        editorIds: uniq(tailOps.map(op => op.userId)),
-      });
     }
   }
 }

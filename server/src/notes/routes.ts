@@ -91,7 +91,7 @@ export function registerNoteRoutes(
     },
     ({session, params, body}) =>
       db.transaction().execute(async transaction => {
-        await updateNote(transaction, session.userId, params.id, body);
+        await updateNote(context, transaction, session.userId, params.id, body);
         return getNote(transaction, params.id);
       }),
   );

@@ -1,4 +1,5 @@
 import type {UpdateNoteRequest} from '@inkleaf/model/protocol';
+import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {lockTargetFolders} from '../folders/targetFolders';
 import {
@@ -9,8 +10,16 @@ import {
 import {moveNoteToSpace} from '../spaces/moveNote';
 import {lockNote} from './lockNotes';
 
+declare module '../core/hooks' {
+  interface HookEvents {
+    /** `actorId` moved the note to the space `spaceId`. */
+    noteMoved: {noteId: string; spaceId: string; actorId: string};
+  }
+}
+
 /** Moves, pins or marks a note as `userId`. A `folderId` that is not in the space means its root. */
 export async function updateNote(
+  {hooks}: ServerContext,
   transaction: DatabaseTransaction,
   userId: string,
   noteId: string,
@@ -27,6 +36,11 @@ export async function updateNote(
     assertNoteAction(access, 'moveOut');
     await authorizeSpace(transaction, userId, spaceId, 'createNote');
     await moveNoteToSpace(transaction, note, spaceId);
+    await hooks.runHandlers(transaction, 'noteMoved', {
+      noteId,
+      spaceId,
+      actorId: userId,
+    });
   }
   const changes = {
     folderId: folderId && resolveFolderId({spaceId, folderId}),

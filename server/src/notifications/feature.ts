@@ -2,6 +2,7 @@ import type {ServerContext} from '../core/context';
 import type {ServerFeature} from '../core/feature';
 import {registerFeedCollection} from '../feed/collections';
 import {recordRemovals} from '../feed/removals';
+import {selectActiveMemberships} from '../policy/grants';
 import {notifyOfComment, notifyOfMention} from './commentEvents';
 import {getConflictEvent, getEditEvents} from './editEvents';
 import {mailUnreadMentions} from './mentionMail';
@@ -21,7 +22,7 @@ declare module '../core/jobs' {
   }
 }
 
-function registerHookHandlers(context: ServerContext): void {
+function registerNoteHooks(context: ServerContext): void {
   const {hooks} = context;
   hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
     createNotifications(
@@ -38,6 +39,19 @@ function registerHookHandlers(context: ServerContext): void {
       {kind: 'share', noteId, actorId, userIds: [userId]},
     ]),
   );
+  hooks.addHandler('noteMoved', async (transaction, {spaceId, ...move}) => {
+    const members = await selectActiveMemberships(transaction)
+      .select('userId')
+      .where('spaceId', '=', spaceId)
+      .execute();
+    await createNotifications(context, transaction, [
+      {...move, kind: 'share', userIds: members.map(({userId}) => userId)},
+    ]);
+  });
+}
+
+function registerCommentHooks(context: ServerContext): void {
+  const {hooks} = context;
   hooks.addHandler('commentCreated', (transaction, {comment}) =>
     notifyOfComment(context, transaction, comment),
   );
@@ -82,7 +96,8 @@ export const notificationsFeature: ServerFeature = {
   migrations: {'046_notifications': notificationsMigration},
   registerFeature(server, context) {
     registerNotificationRoutes(server, context);
-    registerHookHandlers(context);
+    registerNoteHooks(context);
+    registerCommentHooks(context);
     registerJobs(context);
     registerFeedCollection(
       context,

@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {DAY_MS, MINUTE_MS} from '../core/clock';
 import {
   createTestGroup,
+  createTestNote,
   createTextOp,
   getIds,
   postOps,
@@ -68,6 +69,24 @@ it('notifies both authors of a conflict copy', async () => {
     ]);
   }
   expect(await listNotifications(reader, 'conflict')).toEqual([]);
+});
+
+it('notifies an invitee, and the members of a group that a note is shared to', async () => {
+  const {spaceId, owner, editor, reader} = await createTestGroup(server);
+  const {id: noteId} = await createTestNote(owner);
+  const expectedNotifications = [
+    {kind: 'share', noteId, actorId: owner.user.id},
+  ];
+  await requestBody(owner, 'POST', `/notes/${noteId}/shares`, {
+    email: reader.user.email,
+    role: 'reader',
+  });
+  expect(await listNotifications(reader)).toMatchObject(expectedNotifications);
+  expect(await listNotifications(editor)).toEqual([]);
+
+  await requestBody(owner, 'PATCH', `/notes/${noteId}`, {spaceId});
+  expect(await listNotifications(editor)).toMatchObject(expectedNotifications);
+  expect(await listNotifications(owner)).toEqual([]);
 });
 
 it('notifies of mentions, threads and replies, and withdraws on delete', async () => {

@@ -82,6 +82,21 @@ function applyNote(
   }
 }
 
+/** Erases the previous text of edited and deleted comments from the storage file. */
+function compactReplacedComments(
+  {replica, store}: SyncContext,
+  {comments}: SyncResponse,
+): void {
+  const storedComments = replica.getEntities('comments');
+  if (
+    comments.some(
+      ({id, text}) => (storedComments.get(id)?.text ?? text) !== text,
+    )
+  ) {
+    store.requestCompaction();
+  }
+}
+
 /** Applies `page` within a replica transaction. */
 export async function applyFeedPage(
   context: SyncContext,
@@ -100,6 +115,7 @@ export async function applyFeedPage(
     [...restoredNoteIds, ...queue.opsByNoteId.keys()],
     () => {
       applyRemovals(context, page);
+      compactReplacedComments(context, page);
       for (const name of PLAIN_COLLECTIONS) {
         page[name].forEach(entity => replica.putEntity(name, entity));
       }
