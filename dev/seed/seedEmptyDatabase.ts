@@ -1,6 +1,7 @@
 import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
 import {seedCollaboration} from './collaboration';
+import {seedFiles} from './files';
 import {seedLibrary} from './library';
 import {seedTeams} from './teams';
 
@@ -8,6 +9,7 @@ import {seedTeams} from './teams';
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedLibrary,
   seedTeams,
+  seedFiles,
   seedCollaboration,
 ];
 
