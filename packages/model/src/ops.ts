@@ -26,7 +26,9 @@ export type Op =
   | {type: 'setTitle'; title: string}
   | {type: 'addTag'; tag: string}
   | {type: 'removeTag'; tag: string}
-  | {type: 'setFormat'; format: NoteFormat};
+  | {type: 'setFormat'; format: NoteFormat}
+  /** Changes nothing, but keeps the content before it as a version in history. */
+  | {type: 'startVersion'};
 
 /** What the author's editor showed when an op was written. */
 export interface EditBase {

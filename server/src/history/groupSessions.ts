@@ -68,6 +68,7 @@ function shouldStartSession(session: EditSession, op: CommittedOp): boolean {
     Date.parse(op.createdAt) - Date.parse(session.startedAt) >
       MAX_SESSION_DURATION_MS ||
     startsServerEdit ||
+    op.op.type === 'startVersion' ||
     isBulkDelete(op)
   );
 }

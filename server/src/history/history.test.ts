@@ -27,6 +27,20 @@ function getVersionNumbers({versions}: any) {
 }
 
 describe('versions', () => {
+  it('keep the content before a startVersion op', async () => {
+    const {noteId, owner} = await createTestGroup(server);
+    await postOps(owner, noteId, [
+      createTextOp('draft'),
+      {type: 'startVersion'},
+      createTextOp('one'),
+    ]);
+    expect(getVersionNumbers(await getHistory(owner, noteId))).toEqual([
+      3, 1, 0,
+    ]);
+    const {blocks} = await getHistory(owner, noteId, '/1');
+    expect(blocks[0].fields.text).toBe('draft');
+  });
+
   it('start at a new author, a pause or a server-side edit', async () => {
     const {noteId, owner, editor, reader} = await createTestGroup(server);
     await postOps(owner, noteId, [createTextOp('a'), createTextOp('ab')]);

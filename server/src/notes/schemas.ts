@@ -67,6 +67,7 @@ const OpSchema = Type.Union([
   Type.Object({type: Type.Literal('setTitle'), title: Type.String()}),
   Type.Object({type: Type.Enum(['addTag', 'removeTag']), tag: Type.String()}),
   Type.Object({type: Type.Literal('setFormat'), format: FormatSchema}),
+  Type.Object({type: Type.Literal('startVersion')}),
 ]);
 
 export const SubmittedOpsSchema = Type.Array(

@@ -96,6 +96,8 @@ function mergeOp(context: OpContext): void {
       );
     case 'setFormat':
       return applySetFormat(context, op.format);
+    case 'startVersion':
+      return;
     default:
       return mergeBlockOp(context, op);
   }
