@@ -18,6 +18,7 @@ import {
   TEST_PASSWORD,
 } from '@inkleaf/server/testing/testServer';
 import {afterAll, beforeAll, expect, it} from 'vitest';
+import {createFakeBilling} from '../dev/billing.fake';
 
 const outputDirectory = path.resolve('dist', `test-${randomUUID()}`);
 const serverDirectory = path.join(outputDirectory, 'server');
@@ -74,6 +75,23 @@ it('serves the API and the web app, and runs admin commands', async () => {
     output: expect.stringContaining('Revoked'),
   });
   expect((await sendRequest(`${url}/sync`, 'GET', {token})).status).toBe(401);
+});
+
+it("refuses the fake billing service's receipt", async () => {
+  const url = await spawnServerProcess([mainFile], environment).waitForUrl();
+  const {token} = (
+    await sendRequest(`${url}/auth/signup`, 'POST', {
+      body: {email: createTestEmail(), password: TEST_PASSWORD},
+    })
+  ).body;
+  const billing = createFakeBilling({setSecret: async () => {}}, 'grant');
+  const {entitlement} = await billing.purchase('premium_monthly');
+  expect(
+    await sendRequest(`${url}/plan/verify`, 'POST', {token, body: entitlement}),
+  ).toMatchObject({status: 400, body: {code: 'invalid_receipt'}});
+  expect((await sendRequest(`${url}/plan`, 'GET', {token})).body).toMatchObject(
+    {plan: 'free', stores: []},
+  );
 });
 
 it('finishes a request in progress before it exits on SIGTERM', async () => {

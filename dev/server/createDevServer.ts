@@ -3,6 +3,7 @@ import {registerWebApp} from '@inkleaf/server/core/http/webApp';
 import {createDependencies} from '@inkleaf/server/createDependencies';
 import {createServer, type Server} from '@inkleaf/server/createServer';
 import {createDatabaseIfMissing, getDefaultDatabaseUrl} from './databases';
+import {createFakeReceiptVerifier} from './fakeReceiptVerifier';
 import {MailCatcher} from './MailCatcher';
 import {OffsetClock} from './OffsetClock';
 import {registerOutbox} from './outbox';
@@ -37,6 +38,7 @@ export async function createDevServer(
     ...(await createDependencies(config)),
     clock,
     mailTransport: mailCatcher,
+    receiptVerifier: createFakeReceiptVerifier(clock),
     workerRuntime: sourceWorkerRuntime,
   });
   registerOutbox(server, mailCatcher);

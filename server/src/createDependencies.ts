@@ -6,6 +6,7 @@ import {createPool} from './core/database';
 import {systemDnsResolver} from './core/dns';
 import {createLogger} from './core/logger';
 import {createSmtpTransport} from './core/mail';
+import {createReceiptVerifier} from './plans/createReceiptVerifier';
 
 /** Creates the production adapters. */
 export async function createDependencies(
@@ -19,7 +20,7 @@ export async function createDependencies(
     blobStore: await createBlobStore(config),
     mailTransport: createSmtpTransport(config),
     dnsResolver: systemDnsResolver,
-    receiptVerifier: null,
+    receiptVerifier: await createReceiptVerifier(config),
     clock: systemClock,
     workerRuntime: {
       // The build puts this module in dist/server, and each worker at its source path below it.

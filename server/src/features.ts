@@ -13,6 +13,7 @@ import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
 import {publicPageFeature} from './publicPage/feature';
 import {sharingFeature} from './sharing/feature';
+import {plansFeature} from './plans/feature';
 import {previewsFeature} from './previews/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
@@ -35,6 +36,7 @@ export const FEATURES: readonly ServerFeature[] = [
   publicPageFeature,
   attachmentsFeature,
   previewsFeature,
+  plansFeature,
   commentsFeature,
   notificationsFeature,
 ];

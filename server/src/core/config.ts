@@ -93,6 +93,7 @@ export function loadConfig(environment: Environment) {
   const publicUrl =
     readSetting('PUBLIC_URL', parseHttpUrl) ?? `http://localhost:${port}`;
   const publicHostname = new URL(publicUrl).hostname;
+  const appleKeyFile = readSetting('APPLE_KEY_FILE', path.resolve);
   const config = {
     databaseUrl: readRequiredSetting('DATABASE_URL', parseDatabaseUrl),
     databasePoolSize:
@@ -119,6 +120,33 @@ export function loadConfig(environment: Environment) {
     inboxSmtpPort: readSetting('INBOX_SMTP_PORT', parsePort) ?? 2525,
     inboxDomain: readSetting('INBOX_DOMAIN', parseDomain) ?? publicHostname,
     clipAllowedHosts: readSetting('CLIP_ALLOWED_HOSTS', parseList) ?? [],
+    storeBundleId: readSetting('STORE_BUNDLE_ID', String) ?? 'app.inkleaf',
+    appStore: appleKeyFile
+      ? {
+          keyFile: appleKeyFile,
+          keyId: readRequiredSetting('APPLE_KEY_ID', String),
+          issuerId: readRequiredSetting('APPLE_ISSUER_ID', String),
+          appId: Number(
+            readRequiredSetting(
+              'APPLE_APP_ID',
+              createPatternParser(/^\d+$/, 'a number'),
+            ),
+          ),
+          rootCertificateFile: readRequiredSetting(
+            'APPLE_ROOT_CERTIFICATE_FILE',
+            path.resolve,
+          ),
+          isSandbox:
+            readSetting(
+              'APPLE_ENVIRONMENT',
+              createPatternParser(
+                /^(production|sandbox)$/,
+                'production or sandbox',
+              ),
+            ) === 'sandbox',
+        }
+      : undefined,
+    googlePlayKeyFile: readSetting('GOOGLE_PLAY_KEY_FILE', path.resolve),
     jobConcurrency:
       readSetting('JOB_CONCURRENCY', createIntegerParser(0, 100)) ?? 4,
     metricsToken: readSetting(
