@@ -1,13 +1,9 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {useState} from 'react';
-import type {ViewStyle} from 'react-native';
+import {FlatList, type FlatListProps, type ViewStyle} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useLayout} from '../hooks/useLayout';
 import {useSyncClient} from '../hooks/useSyncClient';
 import {spacing} from '../utils/metrics';
-
-// A row that arrives at the top must show; the list must not follow the rows that it pushes down.
-const SCROLL_ANCHORING = {disabled: true};
 
 /** Returns the style of a card that a `SyncedList` fills. Under a tab bar it extends to the screen's edge. */
 export function useListCardStyle(): ViewStyle {
@@ -26,7 +22,7 @@ export function useListCardStyle(): ViewStyle {
 }
 
 /** A virtualized list of replica entities that syncs when pulled and scrolls clear of the tab bar. */
-export function SyncedList<Item>(listProps: FlashListProps<Item>) {
+export function SyncedList<Item>(listProps: FlatListProps<Item>) {
   const client = useSyncClient();
   const paddingBottom = useBottomInset() + spacing.gutter;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -37,10 +33,10 @@ export function SyncedList<Item>(listProps: FlashListProps<Item>) {
     setIsRefreshing(false);
   }
 
+  // FlashList 2.3 throws when its data shrinks: https://github.com/Shopify/flash-list/issues/2440
   return (
-    <FlashList
+    <FlatList
       role="list"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={refreshReplica}

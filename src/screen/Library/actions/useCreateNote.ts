@@ -1,4 +1,5 @@
 import type {NoteFormat} from '@inkleaf/model/blocks';
+import type {NewNote} from '@inkleaf/sync/types';
 import {
   NavigationContainerRefContext,
   type NavigationState,
@@ -24,14 +25,14 @@ function hasNoteRoute(
 /** Returns the function that creates and opens an empty note, which is discarded if it is left empty. */
 export function useCreateNote(
   {location, openNote}: NewNoteTarget,
-  tags: readonly string[],
+  fields: Partial<NewNote>,
 ) {
   const client = useSyncClient();
   const container = useContext(NavigationContainerRefContext);
   const isCreatingRef = useRef(false);
 
   async function createAndOpenNote(format: NoteFormat) {
-    const note = await client.createNote({...location, format, tags});
+    const note = await client.createNote({...location, format, ...fields});
     let hasOpened = false;
     const unsubscribe = container?.addListener('state', () => {
       if (hasNoteRoute(container.getRootState(), note.id)) {

@@ -1,15 +1,11 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {memo, useEffect, useState} from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {Divider} from '../../../components/Divider';
 import {NoteRow, useNoteRowHeight} from '../../../components/notes/NoteRow';
+import {SyncedList} from '../../../components/SyncedList';
 import {useFeatures} from '../../../hooks/useFeatures';
-import {useSyncClient} from '../../../hooks/useSyncClient';
+import {useMinuteCount} from '../../../hooks/useMinuteCount';
 import {spacing} from '../../../utils/metrics';
 
 /** These props must keep their identity, or every row renders again. */
@@ -38,21 +34,7 @@ interface NoteItemProps extends SharedRowProps {
   minuteCount: number;
 }
 
-const MINUTE_MS = 60_000;
-
 const SEPARATOR_HEIGHT = 1;
-
-function useMinuteCount(): number {
-  const [minuteCount, setMinuteCount] = useState(0);
-  useEffect(() => {
-    const timer = setInterval(
-      () => setMinuteCount(count => count + 1),
-      MINUTE_MS,
-    );
-    return () => clearInterval(timer);
-  }, []);
-  return minuteCount;
-}
 
 const NoteItem = memo(function NoteItem({
   note,
@@ -95,21 +77,11 @@ export const NoteList = memo(function NoteList({
   bottomInset,
   ...rowProps
 }: NoteListProps) {
-  const client = useSyncClient();
   const minuteCount = useMinuteCount();
   const itemHeight = useNoteRowHeight() + SEPARATOR_HEIGHT;
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refreshNotes() {
-    setIsRefreshing(true);
-    await client.syncNow();
-    setIsRefreshing(false);
-  }
-
-  // FlashList 2.3 throws when its data shrinks: https://github.com/Shopify/flash-list/issues/2440
   return (
-    <FlatList
-      role="list"
+    <SyncedList
       data={notes}
       keyExtractor={note => note.id}
       renderItem={({item}) => (
@@ -128,9 +100,7 @@ export const NoteList = memo(function NoteList({
         offset: index * itemHeight,
       })}
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      refreshing={isRefreshing}
-      onRefresh={refreshNotes}
+
       contentContainerStyle={{paddingBottom: bottomInset + spacing.gutter}}
     />
   );

@@ -35,7 +35,7 @@ export function useScopeActions(
   };
   const createNote = useCreateNote(
     target,
-    scope.type === 'tag' ? [scope.tag] : [],
+    scope.type === 'tag' ? {tags: [scope.tag]} : {},
   );
   const canCreateNote =
     scope.type !== 'trash' &&
