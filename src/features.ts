@@ -1,6 +1,7 @@
 import type {AppFeature} from './core/AppFeature';
 import {attachmentFeature} from './screen/Attachment/feature';
 import {commentsFeature} from './screen/Comments/feature';
+import {diagramFeature} from './screen/Diagram/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {libraryFeature} from './screen/Library/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
@@ -12,6 +13,7 @@ import {tasksFeature} from './screen/Tasks/feature';
 export const features: readonly AppFeature[] = [
   attachmentFeature,
   commentsFeature,
+  diagramFeature,
   insertComponentFeature,
   libraryFeature,
   notificationsFeature,

@@ -26,6 +26,13 @@ function getParamsEntries({history = []}: NavigationState): ParamsEntry[] {
   return (history as HistoryEntry[]).filter(entry => entry.type === 'params');
 }
 
+/** True when Back would restore earlier params of the focused screen. */
+export function hasPushedParams(state: NavigationState): boolean {
+  return getParamsEntries(state).some(
+    ({key}) => key === state.routes[state.index]?.key,
+  );
+}
+
 /** React Navigation derives the browser's history from the length of `history`, so routes count too. */
 function setParamsEntries<State extends NavigationState>(
   state: State,

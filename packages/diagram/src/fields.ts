@@ -31,6 +31,13 @@ export function isDiagramBlock(block: Block): block is DiagramBlock {
   return block.type === 'flowchart' || block.type === 'mindmap';
 }
 
+export function findDiagramBlock(
+  blocks: readonly Block[],
+  blockId: string,
+): DiagramBlock | undefined {
+  return blocks.filter(isDiagramBlock).find(({id}) => id === blockId);
+}
+
 function getElementIds(fields: DiagramFields, kind: ElementKind): string[] {
   const prefix = `${kind}:`;
   return Object.keys(fields)
@@ -93,4 +100,8 @@ export function findExceededLimit(
       getElementIds(after, kind).length >
       Math.max(COUNT_LIMITS[kind], getElementIds(before, kind).length),
   );
+}
+
+export function isEmptyDiagram({fields}: DiagramBlock): boolean {
+  return readElements(fields, 'node').length === 0;
 }

@@ -89,7 +89,7 @@ export function duplicateNodes(
     const from = copyIds.get(edge.from);
     const to = copyIds.get(edge.to);
     return from && to
-      ? {...writeEdge({id, from, to}), ...setLabel(id, edge.label)}
+      ? [{...writeEdge({id, from, to}), ...setLabel(id, edge.label)}]
       : [];
   });
   return {

@@ -95,6 +95,25 @@ export function computeGeometry(chart: Flowchart): FlowchartGeometry {
   return {...chart, nodes, edges: routeEdges(router, {...chart, nodes})};
 }
 
+function isIncident(
+  {from, to}: FlowEdge,
+  nodeIds: ReadonlySet<string>,
+): boolean {
+  return nodeIds.has(from) || nodeIds.has(to);
+}
+
+/** Returns the chart without `nodeIds` and their edges. */
+export function omitNodes(
+  {direction, nodes, edges}: FlowchartGeometry,
+  nodeIds: ReadonlySet<string>,
+): FlowchartGeometry {
+  return {
+    direction,
+    nodes: nodes.filter(node => !nodeIds.has(node.id)),
+    edges: edges.filter(edge => !isIncident(edge, nodeIds)),
+  };
+}
+
 /** Returns only what moving `nodeIds` by `offset` changes: those nodes and their edges. */
 export function computeMovedGeometry(
   geometry: FlowchartGeometry,
@@ -106,14 +125,10 @@ export function computeMovedGeometry(
     nodeIds.has(node.id) ? {...node, ...translatePoint(node, offset)} : node,
   );
   const router = new EdgeRouter(nodes, direction);
-  const edges: FlowEdge[] = [];
-  for (const edge of geometry.edges) {
-    if (nodeIds.has(edge.from) || nodeIds.has(edge.to)) {
-      edges.push(edge);
-    } else {
-      router.reserveRoute(edge, edge.route);
-    }
+  for (const edge of omitNodes(geometry, nodeIds).edges) {
+    router.reserveRoute(edge, edge.route);
   }
+  const edges = geometry.edges.filter(edge => isIncident(edge, nodeIds));
   return {
     direction,
     nodes: nodes.filter(node => nodeIds.has(node.id)),

@@ -1,8 +1,14 @@
 import {createShortId} from '@inkleaf/model/ids';
-import {combineChanges, removeElements, type FieldChanges} from '../fields';
+import {
+  combineChanges,
+  removeElements,
+  setLabel,
+  type FieldChanges,
+} from '../fields';
 import {
   getVisibleChildren,
   listTopics,
+  ROOT_ID,
   type MindMap,
   type Topic,
 } from './mindMap';
@@ -134,4 +140,12 @@ export function storeReattachedTopics({root}: MindMap): FieldChanges {
   return combineChanges(
     root.children.filter(topic => topic.isReattached).map(writeTopic),
   );
+}
+
+/** A label is only stored beside its node, and a block may lack the root's. */
+export function setTopicLabel(topicId: string, label: string): FieldChanges {
+  return {
+    ...(topicId === ROOT_ID && {[`node:${ROOT_ID}`]: {}}),
+    ...setLabel(topicId, label),
+  };
 }

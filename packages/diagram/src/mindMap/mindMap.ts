@@ -75,8 +75,14 @@ export function listTopics(
   return topics;
 }
 
-/** Reads any fields into one tree that holds every topic. Equal fields give an equal tree on every replica. */
-export function readMindMap(fields: DiagramFields): MindMap {
+/**
+ * Reads any fields into one tree that holds every topic. Equal fields give an equal tree on every
+ * replica. `toggledIds` are the topics that a reader has collapsed or expanded locally.
+ */
+export function readMindMap(
+  fields: DiagramFields,
+  toggledIds: readonly string[] = [],
+): MindMap {
   const elements = readElements(fields, 'node');
   const rootElement = elements.find(({id}) => id === ROOT_ID) ??
     elements.find(({properties}) => !properties.parentId) ?? {
@@ -95,6 +101,7 @@ export function readMindMap(fields: DiagramFields): MindMap {
   const topicsById = new Map([root, ...topics].map(topic => [topic.id, topic]));
 
   for (const {topic, parentId} of entries) {
+    topic.isCollapsed = topic.isCollapsed !== toggledIds.includes(topic.id);
     topic.parent =
       typeof parentId === 'string' ? topicsById.get(parentId) : undefined;
   }

@@ -1,0 +1,100 @@
+import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
+import {lazy, Suspense, useMemo, useSyncExternalStore} from 'react';
+import {Modal, Platform, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {GradientBackground} from '../../components/layout/GradientBackground';
+import {OverlayHost} from '../../components/overlay/OverlayHost';
+import {Skeleton} from '../../components/Skeleton';
+import {useLayout} from '../../hooks/useLayout';
+import {usePlatform} from '../../hooks/usePlatform';
+import {spacing} from '../../utils/metrics';
+import {useNote} from '../Note/NoteContext';
+import {DiagramHeader} from './DiagramHeader';
+import {DiagramStore} from './DiagramStore';
+import {useDiagramRoute} from './useDiagramRoute';
+
+interface DiagramScreenProps {
+  blockId: string;
+}
+
+const EDITORS = {
+  flowchart: lazy(() => import('./flowchart/FlowchartEditor')),
+  mindmap: lazy(() => import('./mindMap/MindMapEditor')),
+};
+
+export default function DiagramScreen({blockId}: DiagramScreenProps) {
+  const {session, isReadOnly} = useNote();
+  const {closeDiagram} = useDiagramRoute();
+  const {KeyboardAvoidingView} = usePlatform();
+  const {isWide} = useLayout();
+  const {bottom, left, right} = useSafeAreaInsets();
+  const store = useMemo(
+    () => new DiagramStore(session, blockId),
+    [session, blockId],
+  );
+  const block = useSyncExternalStore(store.subscribe, store.getBlock);
+  const title = block ? getEmbedLabel(block) : 'Diagram';
+  const Editor = block && EDITORS[block.type];
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      // A browser requests this on Escape, which here clears the selection or cancels a composition.
+      onRequestClose={Platform.OS === 'web' ? undefined : closeDiagram}>
+      <GestureHandlerRootView style={styles.fill}>
+        <GradientBackground>
+          <DiagramHeader
+            title={title}
+            block={block}
+            store={store}
+            onBack={closeDiagram}
+          />
+          <KeyboardAvoidingView style={styles.fill}>
+            <Card
+              style={[
+                styles.card,
+                isWide ? styles.wideCard : styles.narrowCard,
+                {
+                  paddingBottom: bottom + spacing.gutter,
+                  paddingLeft: left + spacing.gutter,
+                  paddingRight: right + spacing.gutter,
+                },
+              ]}>
+              {Editor ? (
+                <Suspense fallback={<Skeleton />}>
+                  <Editor
+                    fields={block.fields}
+                    store={store}
+                    isReadOnly={isReadOnly}
+                  />
+                </Suspense>
+              ) : (
+                <EmptyState
+                  message="This diagram is no longer in the note."
+                  action={{label: 'Back to the note', onPress: closeDiagram}}
+                />
+              )}
+            </Card>
+          </KeyboardAvoidingView>
+        </GradientBackground>
+        <OverlayHost />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  card: {flex: 1, gap: spacing.sm, paddingTop: spacing.gutter},
+  wideCard: {margin: spacing.gutter},
+  narrowCard: {
+    marginTop: 6,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+});

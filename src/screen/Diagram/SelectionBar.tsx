@@ -1,0 +1,69 @@
+import type {PropsWithChildren, Ref} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
+import {TextField} from '../../components/form/TextField';
+import {Text} from '../../components/Text';
+import {sizes, spacing} from '../../utils/metrics';
+import {runKeyBinding} from './keyBindings';
+import {getLabelInputProps} from './labelInput';
+
+interface SelectionBarProps extends PropsWithChildren {
+  /** The element whose label is edited. Without it, the bar shows `hint`. */
+  element: {id: string; label: string} | undefined;
+  hint: string;
+  inputRef: Ref<TextInput>;
+  onChangeLabel(elementId: string, label: string): void;
+  onFinishEditing(): void;
+}
+
+/** The label field and the actions of a canvas's selection. Its height is constant, so the canvas stays still. */
+export function SelectionBar({
+  element,
+  hint,
+  inputRef,
+  onChangeLabel,
+  onFinishEditing,
+  children,
+}: SelectionBarProps) {
+  const height =
+    sizes.touchTarget * Math.max(useWindowDimensions().fontScale * 0.75, 1);
+  return (
+    <View style={[styles.bar, {minHeight: height + spacing.xs}]}>
+      {element ? (
+        <TextField
+          {...getLabelInputProps(element.label, label =>
+            onChangeLabel(element.id, label),
+          )}
+          ref={inputRef}
+          label="Label"
+          isLabelHidden
+          placeholder="Add a label"
+          enterKeyHint="done"
+          selectTextOnFocus={element.label !== ''}
+          onSubmitEditing={onFinishEditing}
+          onKeyPress={event => runKeyBinding(event, {Escape: onFinishEditing})}
+          containerStyle={styles.fill}
+          style={{height}}
+        />
+      ) : (
+        <Text
+          variant="small"
+          color="textSecondary"
+          style={[styles.fill, styles.hint]}>
+          {hint}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  fill: {flex: 1},
+  hint: {paddingHorizontal: spacing.sm},
+});

@@ -1,0 +1,188 @@
+import type {Figure} from '@inkleaf/diagram/figure';
+import {getBounds, type Box} from '@inkleaf/diagram/geometry';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type RefObject,
+} from 'react';
+import {View, type GestureResponderEvent} from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, {G} from 'react-native-svg';
+import {Text} from '../../../components/Text';
+import {createThemedStyles} from '../../../core/theme';
+import {radii} from '../../../utils/metrics';
+import {
+  ARROW_KEY_VECTORS,
+  runKeyBinding,
+  type KeyBindings,
+  type KeyEvent,
+} from '../keyBindings';
+import {CanvasGestures, type GestureHandlers} from './CanvasGestures';
+import {useWheel} from './useWheel';
+import type {Viewport} from './Viewport';
+import {ZOOM_STEP, ZoomControls} from './ZoomControls';
+
+interface DiagramCanvasProps extends PropsWithChildren, GestureHandlers {
+  label: string;
+  /** Announced when it changes. */
+  selectionDescription: string;
+  canvasRef: RefObject<View | null>;
+  viewport: Viewport;
+  /** The content to fit; `children` draw it. */
+  figures: readonly Figure[];
+  /** Scrolled into view when it changes. */
+  selectedBox: Box | undefined;
+  keyBindings: KeyBindings;
+}
+
+const AnimatedGroup = Animated.createAnimatedComponent(G);
+
+const ANIMATION = {duration: 180};
+const KEY_PAN_DISTANCE = 60;
+
+function getViewportBindings(viewport: Viewport): KeyBindings {
+  const zoomIn = () => viewport.zoomBy(ZOOM_STEP);
+  return {
+    '+': zoomIn,
+    '=': zoomIn,
+    '-': () => viewport.zoomBy(1 / ZOOM_STEP),
+    '0': () => viewport.fitContent(),
+    ...Object.fromEntries(
+      ARROW_KEY_VECTORS.map(([key, {x, y}]) => [
+        key,
+        () =>
+          viewport.panBy(
+            {x: -x * KEY_PAN_DISTANCE, y: -y * KEY_PAN_DISTANCE},
+            true,
+          ),
+      ]),
+    ),
+  };
+}
+
+/** Pans and zooms its children without rendering them again. */
+function ViewportGroup({
+  viewport,
+  children,
+}: PropsWithChildren<{viewport: Viewport}>) {
+  // Reanimated animates an object in place, so it is given copies.
+  const transform = useSharedValue({...viewport.transform});
+  useEffect(() => {
+    transform.set({...viewport.transform});
+    return viewport.subscribe((value, isAnimated) =>
+      transform.set(
+        isAnimated ? withTiming({...value}, ANIMATION) : {...value},
+      ),
+    );
+  }, [viewport, transform]);
+  const animatedProps = useAnimatedProps(() => {
+    const {x, y, scale} = transform.get();
+    return {transform: [{translateX: x}, {translateY: y}, {scale}]};
+  });
+  return (
+    <AnimatedGroup animatedProps={animatedProps}>{children}</AnimatedGroup>
+  );
+}
+
+export function DiagramCanvas({
+  label,
+  selectionDescription,
+  canvasRef,
+  viewport,
+  figures,
+  selectedBox,
+  keyBindings,
+  onTap,
+  startDrag,
+  children,
+}: DiagramCanvasProps) {
+  const styles = useStyles();
+  const [isMeasured, setIsMeasured] = useState(false);
+  const gestures = useMemo(() => new CanvasGestures(viewport), [viewport]);
+  const gesture = useSimultaneousGestures(
+    usePanGesture(gestures.panConfig),
+    usePinchGesture(gestures.pinchConfig),
+    useTapGesture(gestures.tapConfig),
+  );
+  useLayoutEffect(() => gestures.setHandlers({onTap, startDrag}));
+  useLayoutEffect(
+    () =>
+      viewport.setContent(
+        getBounds(figures.map(figure => figure.bounds)),
+        selectedBox && getBounds([selectedBox]),
+      ),
+    [viewport, figures, selectedBox],
+  );
+  useWheel(canvasRef, viewport);
+
+  // React Native's types omit these handlers, which react-native-web forwards to the DOM.
+  const domHandlers: object = {
+    onKeyDown: (event: KeyEvent) =>
+      runKeyBinding(event, {...getViewportBindings(viewport), ...keyBindings}),
+    // The mouse event that follows a tap would take the focus from the label field.
+    onMouseDown: (event: GestureResponderEvent) => event.preventDefault(),
+  };
+
+  return (
+    <View style={styles.frame}>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={canvasRef}
+          accessible
+          role="application"
+          aria-label={label}
+          tabIndex={0}
+          onLayout={({nativeEvent}) => {
+            viewport.setSize(nativeEvent.layout);
+            setIsMeasured(true);
+          }}
+          style={styles.canvas}
+          {...domHandlers}>
+          {isMeasured && (
+            <Svg width="100%" height="100%" style={styles.drawing}>
+              <ViewportGroup viewport={viewport}>{children}</ViewportGroup>
+            </Svg>
+          )}
+        </View>
+      </GestureDetector>
+      <ZoomControls viewport={viewport} />
+      <Text aria-live="polite" style={styles.announcement}>
+        {selectionDescription}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  frame: {flex: 1},
+  canvas: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.inset,
+    backgroundColor: colors.inset,
+    outlineColor: colors.primary,
+  },
+  // Gestures hit-test the geometry. A browser would lose a touch whose target element is removed.
+  drawing: {position: 'absolute', pointerEvents: 'none'},
+  announcement: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+  },
+}));

@@ -1,0 +1,63 @@
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {Keyboard, Platform, type TextInput, type View} from 'react-native';
+
+export type FocusTarget = 'canvas' | 'label';
+
+export type SelectElements = (
+  ids: readonly string[],
+  focusTarget?: FocusTarget,
+) => void;
+
+/** What a text input's ref holds in a browser. */
+interface DomTextArea {
+  selectionStart: number;
+  value: string;
+}
+
+function focusLabel(input: TextInput | null): void {
+  if (!input || input.isFocused()) {
+    return;
+  }
+  input.focus();
+  if (Platform.OS === 'web') {
+    // Phones put the caret at the end by themselves.
+    const textArea = input as unknown as DomTextArea;
+    textArea.selectionStart = textArea.value.length;
+  }
+}
+
+function focusCanvas(canvas: View | null): void {
+  if (Platform.OS === 'web') {
+    canvas?.focus();
+  } else {
+    Keyboard.dismiss();
+  }
+}
+
+/** Holds the selected ids, and moves the focus once the selection's controls have rendered. */
+export function useSelection(
+  initialIds: readonly string[],
+  initialFocusTarget: FocusTarget,
+) {
+  const canvasRef = useRef<View>(null);
+  const labelRef = useRef<TextInput>(null);
+  const [selection, setSelection] = useState<{
+    ids: readonly string[];
+    focusTarget?: FocusTarget;
+  }>({
+    ids: initialIds,
+    focusTarget: initialFocusTarget,
+  });
+  const selectElements = useCallback<SelectElements>(
+    (ids, focusTarget) => setSelection({ids, focusTarget}),
+    [],
+  );
+  useLayoutEffect(() => {
+    if (selection.focusTarget === 'label') {
+      focusLabel(labelRef.current);
+    } else if (selection.focusTarget === 'canvas') {
+      focusCanvas(canvasRef.current);
+    }
+  }, [selection]);
+  return {selectedIds: selection.ids, selectElements, canvasRef, labelRef};
+}

@@ -1,0 +1,5 @@
+import type {AppFeature} from '../../core/AppFeature';
+
+export const diagramFeature: AppFeature = {
+  loadNoteExtension: () => import('./noteExtension'),
+};
