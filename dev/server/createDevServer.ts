@@ -1,9 +1,12 @@
-import {loadConfig, type Environment} from '@inkleaf/server/core/config';
+import type {Environment} from '@inkleaf/server/core/config';
+import {systemDnsResolver} from '@inkleaf/server/core/dns';
 import {registerWebApp} from '@inkleaf/server/core/http/webApp';
 import {createDependencies} from '@inkleaf/server/createDependencies';
 import {createServer, type Server} from '@inkleaf/server/createServer';
-import {createDatabaseIfMissing, getDefaultDatabaseUrl} from './databases';
+import {createDatabaseIfMissing} from './databases';
 import {createFakeReceiptVerifier} from './fakeReceiptVerifier';
+import {loadDevConfig} from './loadDevConfig';
+import {loopbackDnsResolver} from './loopbackDnsResolver';
 import {MailCatcher} from './MailCatcher';
 import {OffsetClock} from './OffsetClock';
 import {registerOutbox} from './outbox';
@@ -15,28 +18,22 @@ export interface DevServer extends Server {
   clock: OffsetClock;
 }
 
-const DEV_SETTINGS = {
-  LOG_LEVEL: 'warn',
-  INBOX_DOMAIN: 'inbox.inkleaf.test',
-  // Every client of a dev server shares the loopback address.
-  RATE_LIMIT_PER_ADDRESS: '1000000',
-};
-
 /** The production server with stand-ins. It serves WEB_DIRECTORY if that is set, or else the source. */
 export async function createDevServer(
   environment: Environment,
+  {canClipPublicPages = false} = {},
 ): Promise<DevServer> {
-  const config = loadConfig({
-    ...DEV_SETTINGS,
-    ...environment,
-    DATABASE_URL: environment.DATABASE_URL || getDefaultDatabaseUrl(),
-  });
+  const config = loadDevConfig(environment);
   await createDatabaseIfMissing(config.databaseUrl);
   const mailCatcher = new MailCatcher();
   const clock = new OffsetClock();
+  const {lookupAddresses} = canClipPublicPages
+    ? systemDnsResolver
+    : loopbackDnsResolver;
   const server = await createServer({
     ...(await createDependencies(config)),
     clock,
+    dnsResolver: {...loopbackDnsResolver, lookupAddresses},
     mailTransport: mailCatcher,
     receiptVerifier: createFakeReceiptVerifier(clock),
     workerRuntime: sourceWorkerRuntime,

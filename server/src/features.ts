@@ -1,16 +1,19 @@
 import {accountFeature} from './account/feature';
 import {attachmentsFeature} from './attachments/feature';
 import {authFeature} from './auth/feature';
+import {clipsFeature} from './clips/feature';
 import {commentsFeature} from './comments/feature';
 import type {ServerFeature} from './core/feature';
 import {feedFeature} from './feed/feature';
 import {foldersFeature} from './folders/feature';
 import {groupsFeature} from './groups/feature';
 import {historyFeature} from './history/feature';
+import {inboxFeature} from './inbox/feature';
 import {invitationsFeature} from './invitations/feature';
 import {liveFeature} from './live/feature';
 import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
+import {officialAccountFeature} from './officialAccount/feature';
 import {publicPageFeature} from './publicPage/feature';
 import {sharingFeature} from './sharing/feature';
 import {plansFeature} from './plans/feature';
@@ -39,4 +42,7 @@ export const FEATURES: readonly ServerFeature[] = [
   plansFeature,
   commentsFeature,
   notificationsFeature,
+  clipsFeature,
+  inboxFeature,
+  officialAccountFeature,
 ];

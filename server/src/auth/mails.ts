@@ -14,6 +14,10 @@ const CODE_MAIL_WORDING = {
     subject: 'Confirm your new Inkleaf address',
     action: 'move your account to this address',
   },
+  addSender: {
+    subject: 'Confirm this address for your Inkleaf inbox',
+    action: 'forward mail to your notes from this address',
+  },
 };
 
 export type CodePurpose = keyof typeof CODE_MAIL_WORDING;

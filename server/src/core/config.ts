@@ -61,6 +61,10 @@ const parseLogLevel = createPatternParser(
   /^(debug|info|warn|error|silent)$/,
   'debug, info, warn, error or silent',
 );
+const parseAesKeys = createPatternParser(
+  /^[a-z\d+/]{43}(,[a-z\d+/]{43})?$/i,
+  'a 43-character EncodingAESKey, or the current and the previous one separated by a comma',
+);
 
 /** Validates the settings of .env.example, and reports every invalid one in a single error. */
 export function loadConfig(environment: Environment) {
@@ -117,8 +121,21 @@ export function loadConfig(environment: Environment) {
     mailFrom:
       readSetting('MAIL_FROM', String) ??
       `Inkleaf <no-reply@${publicHostname}>`,
+    inboxSmtpHost: readSetting('INBOX_SMTP_HOST', String),
     inboxSmtpPort: readSetting('INBOX_SMTP_PORT', parsePort) ?? 2525,
     inboxDomain: readSetting('INBOX_DOMAIN', parseDomain) ?? publicHostname,
+    inboxTls: readSetting('INBOX_TLS_CERTIFICATE_FILE', certificateFile => ({
+      certificateFile,
+      keyFile: readRequiredSetting('INBOX_TLS_KEY_FILE', String),
+    })),
+    officialAccount: readSetting('OFFICIAL_ACCOUNT_TOKEN', token => ({
+      token,
+      name: readRequiredSetting('OFFICIAL_ACCOUNT_NAME', String),
+      safeMode: readSetting('OFFICIAL_ACCOUNT_AES_KEYS', keys => ({
+        encodingAesKeys: parseAesKeys(keys).split(','),
+        appId: readRequiredSetting('OFFICIAL_ACCOUNT_APP_ID', String),
+      })),
+    })),
     clipAllowedHosts: readSetting('CLIP_ALLOWED_HOSTS', parseList) ?? [],
     storeBundleId: readSetting('STORE_BUNDLE_ID', String) ?? 'app.inkleaf',
     appStore: appleKeyFile
