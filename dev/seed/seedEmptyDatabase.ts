@@ -2,12 +2,14 @@ import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
 import {seedCollaboration} from './collaboration';
 import {seedFiles} from './files';
+import {seedDiagrams} from './diagrams';
 import {seedLibrary} from './library';
 import {seedTeams} from './teams';
 
 /** One step for each feature, run in order. */
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedLibrary,
+  seedDiagrams,
   seedTeams,
   seedFiles,
   seedCollaboration,

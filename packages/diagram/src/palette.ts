@@ -62,3 +62,23 @@ export function getSwatch(
     ? palette.swatches[color]
     : {stroke: palette.accent, fill: palette.surface};
 }
+
+/** Returns a palette of CSS colours that follow the `color-scheme` of the page around the SVG. */
+export function createAdaptivePalette(): DiagramPalette {
+  const combineColors = (getColor: (palette: DiagramPalette) => string) =>
+    `light-dark(${getColor(PALETTES.light)}, ${getColor(PALETTES.dark)})`;
+  const swatches = {...PALETTES.light.swatches};
+  for (const color of COLOR_NAMES) {
+    swatches[color] = {
+      stroke: combineColors(palette => palette.swatches[color].stroke),
+      fill: combineColors(palette => palette.swatches[color].fill),
+    };
+  }
+  return {
+    accent: combineColors(palette => palette.accent),
+    surface: combineColors(palette => palette.surface),
+    text: combineColors(palette => palette.text),
+    line: combineColors(palette => palette.line),
+    swatches,
+  };
+}

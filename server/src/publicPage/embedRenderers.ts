@@ -1,3 +1,6 @@
+import {isDiagramBlock, isEmptyDiagram} from '@inkleaf/diagram/fields';
+import {createAdaptivePalette} from '@inkleaf/diagram/palette';
+import {renderDiagramSvg} from '@inkleaf/diagram/svg';
 import {
   getStringField,
   type Block,
@@ -88,9 +91,16 @@ const renderExternalLink: EmbedRenderer = block => {
   });
 };
 
+const renderDiagram: EmbedRenderer = block =>
+  isDiagramBlock(block) && !isEmptyDiagram(block)
+    ? `<figure aria-label="${escapeHtml(getEmbedLabel(block))}">${renderDiagramSvg(block, createAdaptivePalette(), {margin: 12}).svg}</figure>`
+    : '';
+
 export const EMBED_RENDERERS: Partial<Record<BlockType, EmbedRenderer>> = {
   image: renderImage,
   file: renderFile,
+  flowchart: renderDiagram,
+  mindmap: renderDiagram,
   audio: renderPlayer,
   video: renderPlayer,
   video_link: renderExternalLink,
