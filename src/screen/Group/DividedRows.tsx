@@ -1,0 +1,24 @@
+import {Fragment, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Divider} from '../../components/Divider';
+import {spacing} from '../../utils/metrics';
+
+interface DividedRowsProps {
+  children: ReactElement[];
+}
+
+/** The keyed rows that end a `FormCard`, each below a divider. */
+export function DividedRows({children}: DividedRowsProps) {
+  return (
+    <View style={styles.rows}>
+      {children.map(row => (
+        <Fragment key={row.key}>
+          <Divider />
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({rows: {marginBottom: -spacing.gutter}});

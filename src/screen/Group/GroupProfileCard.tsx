@@ -1,0 +1,73 @@
+import type {Space} from '@inkleaf/model/entities';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {promptText} from '../../components/overlay/promptText';
+import {showErrorToast} from '../../components/overlay/toast';
+import {Text} from '../../components/Text';
+import {updateGroup} from '../../services/groups.api';
+import {formatShortDate} from '../../utils/dateFormats';
+import {spacing} from '../../utils/metrics';
+import {OfflineBanner} from '../Share/OfflineBanner';
+import {useAccessMutation} from '../Share/useAccessMutation';
+import {GroupMark} from './GroupMark';
+import {groupNameSchema} from './groupNameSchema';
+import {ThemePicker} from './ThemePicker';
+
+interface GroupProfileCardProps {
+  group: Space;
+  canManage: boolean;
+}
+
+export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
+  const {id} = group;
+  const {mutateAsync, isPending, variables} = useAccessMutation(updateGroup);
+
+  function promptRename() {
+    promptText({
+      title: 'Rename group',
+      label: 'Group name',
+      confirmLabel: 'Rename',
+      initialValue: group.name,
+      schema: groupNameSchema,
+      onSubmit: name => mutateAsync({id, name}),
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <GroupMark theme={group.theme} size={52} />
+        <View style={styles.lines}>
+          <Text role="heading" variant="heading">
+            {group.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            Created {formatShortDate(group.createdAt)}
+          </Text>
+        </View>
+        {canManage && (
+          <IconButton
+            icon="pencil-outline"
+            label="Rename group"
+            size={22}
+            onPress={promptRename}
+          />
+        )}
+      </View>
+      <OfflineBanner />
+      {canManage && (
+        <ThemePicker
+          value={(isPending && variables.theme) || group.theme}
+          onChange={theme => mutateAsync({id, theme}).catch(showErrorToast)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md, padding: 20},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  lines: {flex: 1},
+});

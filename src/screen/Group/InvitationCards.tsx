@@ -1,0 +1,47 @@
+import type {InvitationTarget} from '@inkleaf/model/teamProtocol';
+import {FormCard} from '../../components/FormCard';
+import {QueryContent} from '../../components/QueryContent';
+import {InvitationRow} from '../Share/people/InvitationRow';
+import {InviteForm} from '../Share/people/InviteForm';
+import {useInvitations} from '../Share/people/useInvitations';
+import {DividedRows} from './DividedRows';
+
+interface InvitationCardsProps {
+  target: InvitationTarget;
+}
+
+export function InvitationCards({target}: InvitationCardsProps) {
+  const invitationsQuery = useInvitations(target);
+  return (
+    <>
+      <FormCard
+        title="Invite people"
+        description="They get an e-mail and can see all of the group’s notes.">
+        <InviteForm target={target} />
+      </FormCard>
+      <FormCard
+        title="Pending invitations"
+        description={
+          invitationsQuery.data?.length === 0
+            ? 'Nobody is waiting to join.'
+            : 'These people join once they sign up and confirm their address.'
+        }>
+        <QueryContent query={invitationsQuery}>
+          {invitations =>
+            invitations.length > 0 && (
+              <DividedRows>
+                {invitations.map(invitation => (
+                  <InvitationRow
+                    key={invitation.id}
+                    invitation={invitation}
+                    target={target}
+                  />
+                ))}
+              </DividedRows>
+            )
+          }
+        </QueryContent>
+      </FormCard>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type {NoteSummary, Space} from '@inkleaf/model/entities';
+import {canActOnSpace} from '@inkleaf/model/permissions';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {FolderPickerSheet} from '../../components/notes/FolderPickerSheet';
+import {getSpaceRole} from '../../components/notes/noteAccess';
+import type {NoteLocation} from '../../components/notes/noteLocation';
+import {presentOverlay} from '../../components/overlay/OverlayHost';
+import {showToast} from '../../components/overlay/toast';
+import {useEntities} from '../../hooks/useEntities';
+import {useSyncClient} from '../../hooks/useSyncClient';
+import {getSpaceLabel} from '../../utils/spaces';
+import {openNewGroupSheet} from '../Group/NewGroupSheet';
+import {IconCircle} from './people/IconCircle';
+
+interface ShareToGroupRowProps {
+  note: NoteSummary;
+  onMove(): void;
+}
+
+export function ShareToGroupRow({note, onMove}: ShareToGroupRowProps) {
+  const client = useSyncClient();
+  const groups = useEntities('spaces').filter(({type}) => type === 'group');
+  const currentGroup = groups.find(({id}) => id === note.spaceId);
+  const isDestination = ({id, type}: Space) =>
+    type === 'group' &&
+    id !== note.spaceId &&
+    canActOnSpace(getSpaceRole(client, id), 'createNote');
+  const hasDestination = groups.some(isDestination);
+
+  function getNotice({name}: Space) {
+    const notice = `The note moves to ${name} with its files and comments, and everyone there can see them.`;
+    return currentGroup ? `${notice} It leaves ${currentGroup.name}.` : notice;
+  }
+
+  async function moveNote(location: NoteLocation) {
+    await client.updateNote(note.id, location);
+    onMove();
+    const group = client.getEntity('spaces', location.spaceId);
+    showToast({type: 'success', message: `Shared to ${getSpaceLabel(group)}`});
+  }
+
+  function pickLocation() {
+    presentOverlay(close => (
+      <FolderPickerSheet
+        title="Share to group"
+        confirmLabel="Share here"
+        isSpaceListed={isDestination}
+        getNotice={getNotice}
+        onConfirm={moveNote}
+        onClose={close}
+      />
+    ));
+  }
+
+  return (
+    <ListRow
+      title="Share to group"
+      subtitle={
+        hasDestination
+          ? 'Moves the note with its files and comments'
+          : 'Create a group and move the note there'
+      }
+      leading={<IconCircle icon="account-group-outline" />}
+      trailing={<Icon name="chevron-right" color="textSecondary" />}
+      onPress={() =>
+        hasDestination ? pickLocation() : openNewGroupSheet(pickLocation)
+      }
+    />
+  );
+}

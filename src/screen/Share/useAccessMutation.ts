@@ -1,0 +1,33 @@
+import type {Transport} from '@inkleaf/sync/ports';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useSyncClient} from '../../hooks/useSyncClient';
+import {useTransport} from '../../hooks/useTransport';
+
+/** The first element of every query key that a change of access invalidates. */
+export const ACCESS_QUERY_SCOPE = 'access';
+
+/**
+ * A change to a group or to sharing. It is never queued, so the user knows that it has taken effect,
+ * and it stays pending until the replica shows the result.
+ */
+export function useAccessMutation<Variables, Result>(
+  sendRequest: (transport: Transport, variables: Variables) => Promise<Result>,
+) {
+  const client = useSyncClient();
+  const transport = useTransport();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(variables: Variables) {
+      // Queued edits go first: the request may end the user's access, or share a note whose deletions are unsent.
+      if (client.getUnsentChangeCount() > 0) {
+        await client.syncNow();
+      }
+      return sendRequest(transport, variables);
+    },
+    onSettled: () =>
+      Promise.all([
+        client.syncNow(),
+        queryClient.invalidateQueries({queryKey: [ACCESS_QUERY_SCOPE]}),
+      ]),
+  });
+}
