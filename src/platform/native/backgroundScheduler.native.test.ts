@@ -1,0 +1,27 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import {backgroundScheduler, registerHeadlessTask} from './backgroundScheduler';
+
+it('finishes a fetch whose task fails or times out', async () => {
+  await backgroundScheduler.startTask(() =>
+    Promise.reject(new Error('network unreachable')),
+  );
+  const [, handleFetch, handleTimeout] = jest.mocked(BackgroundFetch.configure)
+    .mock.lastCall;
+  await handleFetch('failed');
+  handleTimeout('timedOut');
+  expect(jest.mocked(BackgroundFetch.finish).mock.calls).toEqual([
+    ['failed'],
+    ['timedOut'],
+  ]);
+});
+
+it('runs the headless task, except for a timeout event', async () => {
+  const task = jest.fn(async () => {});
+  registerHeadlessTask(task);
+  const [handleEvent] = jest.mocked(BackgroundFetch.registerHeadlessTask).mock
+    .lastCall;
+  await handleEvent({taskId: 'fetch', timeout: false});
+  await handleEvent({taskId: 'fetch', timeout: true});
+  expect(task).toHaveBeenCalledTimes(1);
+  expect(BackgroundFetch.finish).toHaveBeenCalledTimes(2);
+});
