@@ -77,7 +77,7 @@ test('the Task board lists, ticks, assigns and filters to-dos @phone', async ({
   ).toHaveCount(0);
   await readerPage.goto('/app/notifications');
   await expect(
-    readerPage.getByRole('button', {name: 'Ana assigned you a to-do'}),
+    readerPage.getByRole('button', {name: 'Ana assigned you a task'}),
   ).toContainText('Invite press');
   await readerPage.context().setOffline(true);
   await getButton(readerPage, 'Mark all read').click();

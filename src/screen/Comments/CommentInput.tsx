@@ -107,7 +107,7 @@ export function CommentInput({
         isLabelHidden
         label={label}
         placeholder={
-          readers.length > 1 ? `${label}, or @mention someone` : label
+          readers.length > 1 ? `${label}\nType @ to mention someone` : label
         }
         autoFocus={autoFocus}
         error={

@@ -30,7 +30,10 @@ function CommentAnchors() {
   useBlockAnnotations(useMemo(() => getAnchorAnnotations(threads), [threads]));
   useEditorEvent('blockAction', ({action, blockId}) => {
     if (action === 'comments') {
-      route.setParams({panel: 'comments', itemId: blockId});
+      const thread = threads
+        .filter(isThreadOpen)
+        .find(({root}) => root.blockId === blockId);
+      route.setParams({panel: 'comments', itemId: thread?.root.id});
     }
   });
   return null;

@@ -20,7 +20,7 @@ it('keeps the replies of a deleted comment and omits empty threads', () => {
     [
       createComment('late', 3, {parentId: 'root'}),
       createComment('early', 2, {parentId: 'root'}),
-      createComment('root', 1, {text: '', blockId: 'block'}),
+      createComment('root', 1, {text: ''}),
       createComment('deleted', 4, {text: ''}),
       createComment('other', 5, {noteId: 'other'}),
     ],
@@ -29,8 +29,8 @@ it('keeps the replies of a deleted comment and omits empty threads', () => {
   expect(threads).toMatchObject([
     {root: {id: 'root'}, comments: [{id: 'early'}, {id: 'late'}]},
   ]);
-  for (const itemId of ['root', 'late', 'block']) {
-    expect(findThread(threads, itemId)).toBe(threads[0]);
+  for (const commentId of ['root', 'late']) {
+    expect(findThread(threads, commentId)).toBe(threads[0]);
   }
   expect(findThread(threads, undefined)).toBeUndefined();
 });

@@ -58,15 +58,12 @@ export function isThreadOpen({root}: Thread): boolean {
   return !root.resolved;
 }
 
-/** Returns the thread of the comment `itemId`, or the first open thread on the block `itemId`. */
 export function findThread(
   threads: readonly Thread[],
-  itemId: string | undefined,
+  commentId: string | undefined,
 ): Thread | undefined {
-  return threads.find(
-    ({root, comments}) =>
-      [root, ...comments].some(({id}) => id === itemId) ||
-      (root.blockId === itemId && !root.resolved),
+  return threads.find(({root, comments}) =>
+    [root, ...comments].some(({id}) => id === commentId),
   );
 }
 

@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingStart: spacing.lg,

@@ -7,9 +7,9 @@ const HEADLINES: Record<NotificationKind, (actorName: string) => string> = {
   mention: actorName => `${actorName} mentioned you`,
   comment: actorName => `${actorName} commented`,
   share: actorName => `${actorName} shared a note`,
-  assignment: actorName => `${actorName} assigned you a to-do`,
+  assignment: actorName => `${actorName} assigned you a task`,
   conflict: () => 'A conflict copy was saved',
-  reminder: () => 'A to-do is due',
+  reminder: () => 'A task is due',
 };
 
 export function getHeadline(

@@ -62,7 +62,6 @@ export function TaskList({todos}: {todos: readonly Todo[]}) {
         <SyncedList
           data={rows}
           keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-          getItemType={row => typeof row}
           renderItem={({item}) =>
             typeof item === 'string' ? (
               <SectionHeading title={item} />

@@ -32,12 +32,16 @@ export function TaskRow({todo, note, today, onEdit}: TaskRowProps) {
   const avatar = assignee && <Avatar user={assignee} size={26} />;
   return (
     <View style={styles.row}>
-      <Checkbox
-        label={title}
-        isChecked={todo.done}
-        disabled={!canEdit}
-        onChange={done => setTodoDone(client, todo, done).catch(showErrorToast)}
-      />
+      <View style={styles.checkbox}>
+        <Checkbox
+          label={title}
+          isChecked={todo.done}
+          disabled={!canEdit}
+          onChange={done =>
+            setTodoDone(client, todo, done).catch(showErrorToast)
+          }
+        />
+      </View>
       <View style={styles.lines}>
         <ListRow
           title={title}
@@ -76,8 +80,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -spacing.gutter,
   },
-  // Cancels the negative margin of ListRow, whose touch target would overlap its neighbours'.
-  lines: {flex: 1, paddingHorizontal: spacing.sm},
+  lines: {flex: 1, paddingEnd: spacing.sm},
+  // The checkbox keeps its whole touch target under the negative margin of ListRow.
+  checkbox: {zIndex: 1},
   assignee: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
