@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     [
       'transform-inline-environment-variables',
-      {include: ['INKLEAF_SERVER_URL']},
+      {include: ['INKLEAF_SERVER_URL', 'INKLEAF_BILLING']},
     ],
     // htmlparser2 uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

@@ -8,12 +8,16 @@ import {createNativePlatform} from './src/platform/native/createNativePlatform';
 import {refreshAlertsHeadless} from './src/screen/Notifications/deviceAlerts';
 
 // Babel inlines INKLEAF_SERVER_URL when Metro bundles the app.
-const platform = createNativePlatform(
+export const platform = createNativePlatform(
   process.env.INKLEAF_SERVER_URL || 'http://localhost:3000',
 );
 
-AppRegistry.registerComponent(
-  appName,
-  () => () => createElement(App, {platform}),
-);
+export function registerApp(platformServices) {
+  AppRegistry.registerComponent(
+    appName,
+    () => () => createElement(App, {platform: platformServices}),
+  );
+}
+
+registerApp(platform);
 registerHeadlessTask(() => refreshAlertsHeadless(platform));

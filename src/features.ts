@@ -5,6 +5,7 @@ import {diagramFeature} from './screen/Diagram/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {libraryFeature} from './screen/Library/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
+import {planFeature} from './screen/Plan/feature';
 import {settingsFeature} from './screen/Settings/feature';
 import {shareIntakeFeature} from './screen/ShareIntake/feature';
 import {tasksFeature} from './screen/Tasks/feature';
@@ -18,6 +19,7 @@ export const features: readonly AppFeature[] = [
   libraryFeature,
   notificationsFeature,
   settingsFeature,
+  planFeature,
   shareIntakeFeature,
   tasksFeature,
 ];

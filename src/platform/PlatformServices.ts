@@ -9,6 +9,7 @@ import type {
 } from '@inkleaf/sync/ports';
 import type {ComponentType, PropsWithChildren, Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {BillingService} from './BillingService';
 import type {
   DevicePermissions,
   FilePickers,
@@ -49,6 +50,7 @@ export interface PlatformServices {
   openStore(storeName: string): KeyValueStore;
   secureStore: SecureStore;
   network: NetworkMonitor;
+  billing: BillingService;
   openTabCoordinator(channelName: string): TabCoordinator;
   clipboard: {
     copyText(text: string): Promise<void>;

@@ -66,6 +66,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => require('./mocks/webView'));
+jest.mock('../platform/native/specs/NativeBilling', () => ({
+  getProducts: jest.fn(async () => []),
+  purchase: jest.fn(),
+  getReceipt: jest.fn(async () => null),
+}));
 
 // Chromium tests cover the editor bundle.
 jest.mock(

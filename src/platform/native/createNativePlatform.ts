@@ -4,6 +4,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import type {PlatformServices} from '../PlatformServices';
 import {backgroundScheduler} from './backgroundScheduler';
+import {billing} from './billing';
 import {EditorView} from './EditorView';
 import {openFileExternally, saveFile} from './fileSharing';
 import {createFileSystem, getEditorImageUrl} from './fileSystem';
@@ -35,6 +36,7 @@ export function createNativePlatform(
     secureStore: openKeychainStore(),
     network,
     openTabCoordinator: createSingleTabCoordinator,
+    billing,
     clipboard: {
       copyText: async text => Clipboard.setString(text),
       readText: () => Clipboard.getString(),

@@ -1,6 +1,7 @@
 import {createHttpTransport} from '@inkleaf/sync/httpTransport';
 import {Fragment, lazy} from 'react';
 import type {PlatformServices} from '../PlatformServices';
+import {billing} from './billing';
 import {EditorView} from './EditorView';
 import {createFileSystem, saveFile} from './fileSystem';
 import {openIndexedDbStore} from './indexedDbStore';
@@ -26,6 +27,7 @@ export function createWebPlatform(): PlatformServices {
     secureStore: openSecureStore(),
     network: networkMonitor,
     openTabCoordinator,
+    billing,
     clipboard: {
       copyText: text => navigator.clipboard.writeText(text),
       readText: () => navigator.clipboard.readText(),

@@ -1,0 +1,31 @@
+import {Fragment} from 'react';
+import {Card} from '../../components/Card';
+import {Divider} from '../../components/Divider';
+import {QueryContent} from '../../components/QueryContent';
+import {Text} from '../../components/Text';
+import {StoredFileRow} from './StoredFileRow';
+import {useLargestFiles} from './useLargestFiles';
+
+export function LargestFilesCard() {
+  return (
+    <Card title="Largest files">
+      <QueryContent query={useLargestFiles()}>
+        {({files}) =>
+          files.length === 0 ? (
+            <Text color="textSecondary">
+              No files yet. Photos and files that you add to notes count towards
+              your storage; text doesn’t.
+            </Text>
+          ) : (
+            files.map(file => (
+              <Fragment key={file.attachment.storageKey}>
+                <Divider />
+                <StoredFileRow file={file} />
+              </Fragment>
+            ))
+          )
+        }
+      </QueryContent>
+    </Card>
+  );
+}
