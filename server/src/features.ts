@@ -15,6 +15,7 @@ import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
 import {officialAccountFeature} from './officialAccount/feature';
 import {publicPageFeature} from './publicPage/feature';
+import {searchFeature} from './search/feature';
 import {sharingFeature} from './sharing/feature';
 import {plansFeature} from './plans/feature';
 import {previewsFeature} from './previews/feature';
@@ -45,4 +46,5 @@ export const FEATURES: readonly ServerFeature[] = [
   clipsFeature,
   inboxFeature,
   officialAccountFeature,
+  searchFeature,
 ];
