@@ -9,6 +9,7 @@ import {
 } from '../policy/authorization';
 import {moveNoteToSpace} from '../spaces/moveNote';
 import {lockNote} from './lockNotes';
+import {writeSnapshots} from './snapshot/writeSnapshots';
 
 declare module '../core/hooks' {
   interface HookEvents {
@@ -19,7 +20,7 @@ declare module '../core/hooks' {
 
 /** Moves, pins or marks a note as `userId`. A `folderId` that is not in the space means its root. */
 export async function updateNote(
-  {hooks}: ServerContext,
+  context: ServerContext,
   transaction: DatabaseTransaction,
   userId: string,
   noteId: string,
@@ -35,8 +36,10 @@ export async function updateNote(
   if (spaceId !== note.spaceId) {
     assertNoteAction(access, 'moveOut');
     await authorizeSpace(transaction, userId, spaceId, 'createNote');
+    // Records the removal of a file's block, so that new readers are not sent that file.
+    await writeSnapshots(context, transaction, [noteId]);
     await moveNoteToSpace(transaction, note, spaceId);
-    await hooks.runHandlers(transaction, 'noteMoved', {
+    await context.hooks.runHandlers(transaction, 'noteMoved', {
       noteId,
       spaceId,
       actorId: userId,

@@ -5,6 +5,7 @@ import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {recordRemovals} from '../feed/removals';
 import {lockNote} from '../notes/lockNotes';
+import {writeSnapshots} from '../notes/snapshot/writeSnapshots';
 
 export const NOTE_SHARE_COLUMNS = [
   'id',
@@ -18,11 +19,13 @@ type Invitee = Pick<NoteShare, 'noteId' | 'userId'>;
 
 /** Grants a share, with history from the current version on, or changes its role. The caller authorizes the change. */
 export async function setShareRole(
-  {clock}: ServerContext,
+  context: ServerContext,
   transaction: DatabaseTransaction,
   {noteId, userId, role}: Invitee & Pick<NoteShare, 'role'>,
 ): Promise<NoteShare> {
   const {spaceId, version} = await lockNote(transaction, noteId);
+  // Records the removal of a file's block, so that the new reader is not sent that file.
+  await writeSnapshots(context, transaction, [noteId]);
   return transaction
     .insertInto('noteShares')
     .values({
@@ -32,7 +35,7 @@ export async function setShareRole(
       userId,
       role,
       historyFloor: version,
-      createdAt: getTimestamp(clock),
+      createdAt: getTimestamp(context.clock),
     })
     .onConflict(conflict =>
       conflict.columns(['userId', 'noteId']).doUpdateSet({role}),
