@@ -3,12 +3,16 @@ import {attachmentFeature} from './screen/Attachment/feature';
 import {commentsFeature} from './screen/Comments/feature';
 import {diagramFeature} from './screen/Diagram/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
+import {journalFeature} from './screen/Journal/feature';
 import {libraryFeature} from './screen/Library/feature';
+import {noteLinksFeature} from './screen/NoteLinks/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
 import {planFeature} from './screen/Plan/feature';
+import {searchFeature} from './screen/Search/feature';
 import {settingsFeature} from './screen/Settings/feature';
 import {shareIntakeFeature} from './screen/ShareIntake/feature';
 import {tasksFeature} from './screen/Tasks/feature';
+import {templatesFeature} from './screen/Templates/feature';
 
 // prettier-ignore
 export const features: readonly AppFeature[] = [
@@ -16,10 +20,14 @@ export const features: readonly AppFeature[] = [
   commentsFeature,
   diagramFeature,
   insertComponentFeature,
+  journalFeature,
   libraryFeature,
+  noteLinksFeature,
   notificationsFeature,
+  searchFeature,
   settingsFeature,
   planFeature,
   shareIntakeFeature,
   tasksFeature,
+  templatesFeature,
 ];

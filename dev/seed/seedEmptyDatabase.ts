@@ -3,12 +3,14 @@ import {seedAccounts, type SeedAccounts} from './accounts';
 import {seedCollaboration} from './collaboration';
 import {seedFiles} from './files';
 import {seedDiagrams} from './diagrams';
+import {seedJournal} from './journal';
 import {seedLibrary} from './library';
 import {seedTeams} from './teams';
 
 /** One step for each feature, run in order. */
 const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
   seedLibrary,
+  seedJournal,
   seedDiagrams,
   seedTeams,
   seedFiles,

@@ -134,6 +134,8 @@ export class NoteEditor {
         return this.find.replaceMatch(command.replacement);
       case 'replaceAllMatches':
         return this.find.replaceAllMatches(command.replacement);
+      case 'dismissNoteLink':
+        return this.noteLinks.dismissQuery();
       case 'completeNoteLink':
         this.noteLinks.completeLink(command.noteId, command.title);
         return this.surface.focus();

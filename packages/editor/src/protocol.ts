@@ -47,6 +47,7 @@ export type EditingCommand =
 export type EditorCommand =
   | EditingCommand
   | {name: 'completeNoteLink'; noteId: string; title: string}
+  | {name: 'dismissNoteLink'}
   | {name: 'scrollToBlock'; blockId: string}
   /** An empty `query` ends the search. */
   | {name: 'find'; query: string}

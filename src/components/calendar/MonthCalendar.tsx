@@ -15,7 +15,11 @@ import {Touchable} from '../Touchable';
 interface MonthCalendarProps {
   selectedDate: string | undefined;
   tintedDates: readonly string[];
+  /** Follows the date in the accessible name of a tinted day. */
+  tintedLabel?: string;
   onSelectDate(date: string): void;
+  /** Receives a date in the month that is now shown. */
+  onChangeMonth?(date: string): void;
 }
 
 interface MonthHeaderProps {
@@ -74,12 +78,17 @@ function MonthHeader({month, addMonth}: MonthHeaderProps) {
 
 function DayCell({date, marking, onPress}: DayCellProps) {
   const styles = useStyles();
-  const {selected = false, marked = false} = marking ?? {};
+  const {selected = false, marked = false, accessibilityLabel} = marking ?? {};
   const unselectedColor = marked ? 'primary' : 'text';
   return (
     date && (
       <Touchable
-        label={format(parseISO(date.dateString), 'EEEE d MMMM yyyy')}
+        label={[
+          format(parseISO(date.dateString), 'EEEE d MMMM yyyy'),
+          accessibilityLabel,
+        ]
+          .filter(Boolean)
+          .join(', ')}
         aria-pressed={selected}
         accessibilityState={{selected}}
         onPress={() => onPress?.(date)}
@@ -103,11 +112,21 @@ function DayCell({date, marking, onPress}: DayCellProps) {
 export default function MonthCalendar({
   selectedDate,
   tintedDates,
+  tintedLabel,
   onSelectDate,
+  onChangeMonth,
 }: MonthCalendarProps) {
+  const tintedMarkings = Object.fromEntries(
+    tintedDates.map(date => [
+      date,
+      {marked: true, accessibilityLabel: tintedLabel},
+    ]),
+  );
   const markedDates = {
-    ...Object.fromEntries(tintedDates.map(date => [date, {marked: true}])),
-    ...(selectedDate && {[selectedDate]: {selected: true}}),
+    ...tintedMarkings,
+    ...(selectedDate && {
+      [selectedDate]: {...tintedMarkings[selectedDate], selected: true},
+    }),
   };
   return (
     <Calendar
@@ -116,6 +135,7 @@ export default function MonthCalendar({
       initialDate={selectedDate}
       markedDates={markedDates}
       onDayPress={day => onSelectDate(day.dateString)}
+      onMonthChange={day => onChangeMonth?.(day.dateString)}
       customHeader={MonthHeader}
       dayComponent={DayCell}
       theme={CALENDAR_THEME}

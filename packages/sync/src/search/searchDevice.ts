@@ -32,7 +32,7 @@ const getIndex = defineProjection(({title, blocks}: NoteView) => {
   return {title, titleTokenText, document, filter};
 });
 
-function filterNotes(
+export function filterNotes(
   client: SyncClient,
   notes: readonly NoteSummary[],
   {space, folder, tag}: SearchFilters,

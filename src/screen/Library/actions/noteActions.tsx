@@ -1,7 +1,7 @@
 import type {NoteSummary, Space} from '@inkleaf/model/entities';
 import {MAX_TITLE_LENGTH} from '@inkleaf/model/limits';
 import {truncateText} from '@inkleaf/model/names';
-import type {SyncClient} from '@inkleaf/sync/types';
+import type {NewNote, SyncClient} from '@inkleaf/sync/types';
 import {string} from 'yup';
 import {FolderPickerSheet} from '../../../components/notes/FolderPickerSheet';
 import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
@@ -107,24 +107,23 @@ export function promptTagNotes(
   ));
 }
 
-export async function duplicateNote(
+/** Creates a note with the content and files of `noteId`. `fields` override the content. */
+export async function copyNote(
   {client, attachmentService}: ActionContext,
-  note: NoteSummary,
-  openNote: (noteId: string) => void,
-): Promise<void> {
-  const view = await client.readNote(note.id);
+  noteId: string,
+  fields: NewNote,
+): Promise<NoteSummary> {
+  const view = await client.readNote(noteId);
   if (!view) {
-    throw new Error(`note ${note.id} is not in the replica`);
+    throw new Error(`note ${noteId} is not in the replica`);
   }
+  const {title, format, blocks, tags} = view;
   const copy = await client.createNote({
-    spaceId: note.spaceId,
-    folderId: note.folderId,
-    title:
-      truncateText(getNoteTitle(view), MAX_TITLE_LENGTH - COPY_SUFFIX.length) +
-      COPY_SUFFIX,
-    format: view.format,
-    blocks: view.blocks,
-    tags: view.tags,
+    title,
+    format,
+    blocks,
+    tags,
+    ...fields,
   });
   const copyOps = await copyForeignAttachments(
     attachmentService,
@@ -134,6 +133,21 @@ export async function duplicateNote(
   if (copyOps.length > 0) {
     await client.submitOps(copy.id, copyOps);
   }
+  return copy;
+}
+
+export async function duplicateNote(
+  context: ActionContext,
+  note: NoteSummary,
+  openNote: (noteId: string) => void,
+): Promise<void> {
+  const copy = await copyNote(context, note.id, {
+    spaceId: note.spaceId,
+    folderId: note.folderId,
+    title:
+      truncateText(getNoteTitle(note), MAX_TITLE_LENGTH - COPY_SUFFIX.length) +
+      COPY_SUFFIX,
+  });
   showToast({
     type: 'success',
     message: 'Note duplicated',

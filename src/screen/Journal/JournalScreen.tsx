@@ -1,0 +1,123 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import MonthCalendar from '../../components/calendar/MonthCalendar';
+import {Card} from '../../components/Card';
+import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {SyncedList} from '../../components/SyncedList';
+import type {ScreenProps} from '../../core/AppFeature';
+import {createThemedStyles} from '../../core/theme';
+import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {useEntities} from '../../hooks/useEntities';
+import {useToday} from '../../hooks/useToday';
+import {radii, sizes, spacing} from '../../utils/metrics';
+import {useIsSplit} from '../Library/useIsSplit';
+import {
+  getMonthSelection,
+  listJournalEntries,
+  parseDateParam,
+} from './journalEntries';
+import {TimelineHeader} from './TimelineHeader';
+import {TimelineRow} from './TimelineRow';
+
+/** The month calendar, and the timeline from the selected day backwards. */
+export default function JournalScreen({
+  route,
+  navigation,
+}: ScreenProps<'Journal'>) {
+  const styles = useStyles();
+  const isSplit = useIsSplit();
+  const today = useToday();
+  const {spaceId} = useCurrentSpace();
+  const notes = useEntities('notes');
+  const entries = useMemo(
+    () => listJournalEntries(notes, spaceId),
+    [notes, spaceId],
+  );
+  const selectedDate = parseDateParam(route.params?.date) ?? today;
+  const listedEntries = entries.filter(
+    entry => entry.journalDate <= selectedDate,
+  );
+
+  function selectDate(date: string) {
+    navigation.setParams({date: date === today ? undefined : date});
+  }
+
+  const calendar = (
+    <Card
+      role="region"
+      aria-label="Calendar"
+      style={[styles.calendar, isSplit && styles.sideCalendar]}>
+      <MonthCalendar
+        selectedDate={selectedDate}
+        tintedDates={entries.map(entry => entry.journalDate)}
+        tintedLabel="has an entry"
+        onSelectDate={selectDate}
+        onChangeMonth={date =>
+          selectDate(getMonthSelection(entries, date, [selectedDate, today]))
+        }
+      />
+    </Card>
+  );
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      contentStyle={isSplit ? styles.panes : styles.column}>
+      {isSplit && calendar}
+      <View style={[styles.timeline, isSplit && styles.timelineCard]}>
+        <SyncedList
+          role="region"
+          aria-label="Journal"
+          data={listedEntries}
+          keyExtractor={entry => entry.id}
+          renderItem={({item, index}) => (
+            <TimelineRow
+              entry={item}
+              previousDate={
+                listedEntries[index - 1]?.journalDate ?? selectedDate
+              }
+            />
+          )}
+          ListHeaderComponent={
+            <>
+              {!isSplit && calendar}
+              <TimelineHeader
+                entries={entries}
+                selectedDate={selectedDate}
+                isTimelineEmpty={listedEntries.length === 0}
+              />
+            </>
+          }
+          ListFooterComponent={<View style={styles.timelineEnd} />}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  column: {paddingVertical: 0},
+  panes: {flexDirection: 'row'},
+  calendar: {
+    marginVertical: spacing.gutter,
+    paddingTop: 6,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  sideCalendar: {
+    width: sizes.listPane,
+    alignSelf: 'flex-start',
+    marginVertical: 0,
+  },
+  timeline: {flex: 1},
+  timelineCard: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  timelineEnd: {
+    height: radii.card,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,59 @@
+import type {NoteSummary} from '@inkleaf/model/entities';
+import {endOfMonth, format, isSameMonth, isValid, parseISO} from 'date-fns';
+import {formatIsoDate} from '../../utils/dateFormats';
+
+export type JournalEntry = NoteSummary & {journalDate: string};
+
+/** Returns the entries of a space outside Trash: the latest day first, and a day's entries in order of creation. */
+export function listJournalEntries(
+  notes: readonly NoteSummary[],
+  spaceId: string,
+): JournalEntry[] {
+  return notes
+    .filter(
+      (note): note is JournalEntry =>
+        note.journalDate !== null &&
+        note.spaceId === spaceId &&
+        note.deletedAt === null,
+    )
+    .sort(
+      (first, second) =>
+        second.journalDate.localeCompare(first.journalDate) ||
+        first.createdAt.localeCompare(second.createdAt),
+    );
+}
+
+export function findOwnEntry(
+  entries: readonly JournalEntry[],
+  userId: string,
+  date: string,
+): JournalEntry | undefined {
+  return entries.find(
+    entry => entry.journalDate === date && entry.createdBy === userId,
+  );
+}
+
+/** Returns undefined unless `param` is a valid date. */
+export function parseDateParam(param = ''): string | undefined {
+  return /^[1-9]\d{3}-\d\d-\d\d$/.test(param) && isValid(parseISO(param))
+    ? param
+    : undefined;
+}
+
+/** Returns the day to select in the month of `date`: one of `preferredDates`, or the day of its last entry, or its last day. */
+export function getMonthSelection(
+  entries: readonly JournalEntry[],
+  date: string,
+  preferredDates: readonly string[],
+): string {
+  const month = parseISO(date);
+  return (
+    [...preferredDates, ...entries.map(entry => entry.journalDate)].find(day =>
+      isSameMonth(parseISO(day), month),
+    ) ?? formatIsoDate(endOfMonth(month))
+  );
+}
+
+export function formatEntryTitle(date: string): string {
+  return format(parseISO(date), 'EEEE d MMMM yyyy');
+}
