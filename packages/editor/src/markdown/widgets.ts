@@ -4,6 +4,7 @@ import type {BlockAnnotation, EditorEvent, RemoteCursor} from '../protocol';
 import {createAsideElement} from '../shared/annotationElements';
 import {createButton, createElement} from '../shared/dom';
 import {
+  createEmbedImage,
   createEmbedStatus,
   getEmbedTitle,
   tryUpdateProgress,
@@ -54,6 +55,9 @@ export class AnnotationWidget extends WidgetType {
     const {block, annotation} = this;
     const {embed = {}} = annotation;
     const isEmbed = block.type !== 'sourceLine';
+    const title = getEmbedTitle(block, embed);
+    const isDiagram = block.type === 'flowchart' || block.type === 'mindmap';
+    const picture = isDiagram && createEmbedImage(embed, title);
     const emitAction = (action: string) =>
       this.emitEvent({type: 'blockAction', blockId: block.id, action});
     return createElement(
@@ -62,11 +66,11 @@ export class AnnotationWidget extends WidgetType {
       isEmbed &&
         createButton(
           {
-            class: 'ink-action',
-            'aria-label': `Open ${getEmbedTitle(block, embed)}`,
+            class: picture ? 'ink-line-picture' : 'ink-action',
+            'aria-label': `Open ${title}`,
           },
           () => emitAction('open'),
-          'Open',
+          picture || 'Open',
         ),
       isEmbed && createEmbedStatus(embed, emitAction),
       createAsideElement(annotation, this.isTodo, emitAction),

@@ -68,6 +68,21 @@ export function createEmbedStatus(
   );
 }
 
+export function createEmbedImage(
+  {imageUrl, imageWidth, imageHeight}: EmbedPresentation,
+  title: string,
+): HTMLElement | undefined {
+  return imageUrl
+    ? createElement('img', {
+        src: imageUrl,
+        alt: title,
+        width: imageWidth,
+        height: imageHeight,
+        draggable: 'false',
+      })
+    : undefined;
+}
+
 /** A picture without a `title` is drawn alone; any other embed has a caption. */
 export function createEmbedElement(
   block: Block,
@@ -75,9 +90,8 @@ export function createEmbedElement(
   onAction: ActionHandler,
   onRemove: () => void,
 ): HTMLElement {
-  const {imageUrl, imageWidth, imageHeight} = presentation;
   const title = getEmbedTitle(block, presentation);
-  const hasCaption = !imageUrl || Boolean(presentation.title);
+  const hasCaption = !presentation.imageUrl || Boolean(presentation.title);
   return createElement(
     'div',
     {
@@ -87,14 +101,7 @@ export function createEmbedElement(
     createButton(
       {class: 'ink-embed-open', 'aria-label': `Open ${title}`},
       () => onAction('open'),
-      imageUrl &&
-        createElement('img', {
-          src: imageUrl,
-          alt: title,
-          width: imageWidth,
-          height: imageHeight,
-          draggable: 'false',
-        }),
+      createEmbedImage(presentation, title),
       hasCaption && createCaption(block, presentation),
     ),
     createEmbedStatus(presentation, onAction),

@@ -26,6 +26,9 @@ export const MARKDOWN_STYLES = `
   vertical-align: middle;
   white-space: normal;
 }
+.ink-line-controls:has(> .ink-line-picture) { max-width: 100%; margin: 6px 0; }
+.ink-line-controls > .ink-line-picture { min-width: 0; padding: 12px; border-radius: 16px; background: var(--insetSurface); }
+.ink-line-picture > img { display: block; max-width: 100%; height: auto; max-height: 320px; object-fit: contain; }
 .ink-line-controls > .ink-embed-status { display: contents; }
 .ink-line-controls .ink-warning { flex: initial; }
 `;
