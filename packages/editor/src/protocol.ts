@@ -75,6 +75,7 @@ export interface EmbedPresentation {
   imageHeight?: number;
   /** Upload progress from 0 to 1. */
   progress?: number;
+  status?: string;
   warning?: string;
   /** Buttons; pressing one emits `blockAction` with its `action`. */
   actions?: {action: string; label: string}[];

@@ -20,6 +20,8 @@ import {
 
 const {fs} = BlobUtil;
 
+const APP_CONTAINER = fs.dirs.DocumentDir.replace(/[^/]+$/, '');
+
 /** A multiple of 3, so that each chunk is base64 without padding. */
 const CHUNK_BYTES = 3 * 256 * 1024;
 
@@ -136,7 +138,8 @@ export function createFileSystem(): FileSystem {
       };
     },
     async releaseFile(uri) {
-      if (uri.startsWith('file:')) {
+      // A picker can return the user's original, which is outside the app's container.
+      if (uri.startsWith('file:') && uri.includes(APP_CONTAINER)) {
         await removePath(convertUriToPath(uri));
       }
     },

@@ -3,7 +3,7 @@ import type {Op} from '@inkleaf/model/ops';
 import type {AttachmentService} from '@inkleaf/sync/files/AttachmentService';
 import {inferAttachmentKind} from '@inkleaf/sync/files/fileTypes';
 import type {FileDescription} from '@inkleaf/sync/files/ports';
-import {showToast} from '../../components/overlay/toast';
+import {showToast, type ToastOptions} from '../../components/overlay/toast';
 import {getErrorMessage} from '../../utils/errorMessages';
 
 export function createAttachmentBlock(
@@ -31,9 +31,14 @@ export function createRemoveBlocksOps(
     .map(({id}) => ({type: 'deleteBlock', blockId: id}));
 }
 
-export function showFileError(fileName: string, error: unknown): void {
+export function showFileError(
+  fileName: string,
+  error: unknown,
+  action?: ToastOptions['action'],
+): void {
   showToast({
     type: 'error',
+    action,
     message: `Couldn’t add ${fileName}. ${getErrorMessage(error)}`,
   });
 }

@@ -1,4 +1,5 @@
 import type {Attachment} from '@inkleaf/model/entities';
+import {getExtension, removeExtension} from '@inkleaf/sync/files/fileTypes';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {useMutation} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
@@ -34,8 +35,13 @@ export function ReplaceCard({file, onReplaced}: ReplaceCardProps) {
     openedIds,
   );
   const replacement = useMutation({
-    mutationFn: (target: Attachment) =>
-      service.replaceFile(target, file).then(() => onReplaced(target.id)),
+    async mutationFn(target: Attachment) {
+      // The name of a returning file often has a suffix such as " (1)".
+      const fileName =
+        removeExtension(target.fileName) + getExtension(file.fileName);
+      await service.replaceFile(target, {...file, fileName});
+      await onReplaced(target.id);
+    },
     onError: showErrorToast,
   });
   return (

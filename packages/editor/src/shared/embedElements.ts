@@ -47,9 +47,9 @@ function createCaption(
   );
 }
 
-/** Returns the progress, warning and actions of an embed. CSS hides the element when it is empty. */
+/** Returns the progress, status, warning and actions of an embed. CSS hides the element when it is empty. */
 export function createEmbedStatus(
-  {progress, warning, actions = []}: EmbedPresentation,
+  {progress, status, warning, actions = []}: EmbedPresentation,
   onAction: ActionHandler,
 ): HTMLElement {
   return createElement(
@@ -60,6 +60,7 @@ export function createEmbedStatus(
         value: progress,
         'aria-label': 'Upload progress',
       }),
+    status && createElement('span', {class: 'ink-status'}, status),
     warning &&
       createElement('span', {class: 'ink-warning', role: 'status'}, warning),
     ...actions.map(({action, label}) =>

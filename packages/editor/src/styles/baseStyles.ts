@@ -145,7 +145,8 @@ export const BASE_STYLES = `
 .ink-embed-status { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .ink-embed-status:empty { display: none; }
 .ink-embed-status > progress { flex: 1; min-width: 80px; accent-color: var(--primary); }
-.ink-warning { flex: 1 1 12em; color: var(--destructive); font-size: 0.8125em; }
+.ink-status, .ink-warning { flex: 1 1 12em; color: var(--secondaryText); font-size: 0.8125em; }
+.ink-warning { color: var(--destructive); }
 .ink-action {
   min-height: 32px;
   padding: 0 16px;

@@ -10,17 +10,19 @@ function getUploadPresentation({upload}: DeviceAttachment): EmbedPresentation {
   if (!upload) {
     return {};
   }
+  if (upload.refusal !== null) {
+    return {
+      warning: getUploadStatus(upload),
+      actions: [
+        {action: 'retryUpload', label: 'Retry'},
+        {action: 'cancelUpload', label: 'Discard'},
+      ],
+    };
+  }
   return {
     progress: upload.progress,
-    warning:
-      upload.progress === undefined ? getUploadStatus(upload) : undefined,
-    actions:
-      upload.refusal === null
-        ? [{action: 'cancelUpload', label: 'Cancel'}]
-        : [
-            {action: 'retryUpload', label: 'Retry'},
-            {action: 'cancelUpload', label: 'Discard'},
-          ],
+    status: upload.progress === undefined ? getUploadStatus(upload) : undefined,
+    actions: [{action: 'cancelUpload', label: 'Cancel'}],
   };
 }
 

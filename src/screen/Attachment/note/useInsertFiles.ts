@@ -1,4 +1,6 @@
+import {hasStatus} from '@inkleaf/sync/errors';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAttachmentService} from '../../../hooks/useAttachments';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useNote} from '../../Note/NoteContext';
@@ -13,6 +15,7 @@ export function useInsertFiles(): (
 ) => Promise<void> {
   const {note, editor, session} = useNote();
   const service = useAttachmentService();
+  const {navigate} = useAppNavigation();
   const {fileSystem} = usePlatform();
 
   async function insertFile({blockId, ...file}: InsertedFile) {
@@ -29,7 +32,13 @@ export function useInsertFiles(): (
         });
       }
     } catch (error) {
-      showFileError(file.fileName, error);
+      showFileError(
+        file.fileName,
+        error,
+        hasStatus(error, 413)
+          ? {label: 'See plan', onPress: () => navigate('Plan')}
+          : undefined,
+      );
       if (blockId) {
         session.submitOps([{type: 'deleteBlock', blockId}]);
       }

@@ -1,3 +1,4 @@
+import {MAX_PREVIEW_PAGE_COUNT} from '@inkleaf/model/attachmentProtocol';
 import {isOnServer} from '@inkleaf/sync/files/mergeAttachments';
 import type {DeviceAttachment} from '@inkleaf/sync/files/types';
 import {useQuery} from '@tanstack/react-query';
@@ -25,15 +26,16 @@ export function DocumentPreview({attachment}: DocumentPreviewProps) {
   const {data: previews} = useQuery({
     queryKey: ['attachmentPreviews', id, version, previewStatus],
     queryFn: () => getPreviews(transport, id),
-    enabled: previewStatus !== null,
+    enabled: previewStatus === 'failed' && kind !== 'pdf',
   });
+  // Read again only when the connection changes, so that a finished download does not swap the view.
   const {data: isDownloaded} = useContentQuery(
     attachment,
     `isDownloaded:${isOffline}`,
     content => content.isDownloaded(attachment),
   );
   const pageCount = attachment.pageCount ?? 0;
-  const imageCount = previews?.pageUrls.length ?? pageCount;
+  const imageCount = Math.min(pageCount, MAX_PREVIEW_PAGE_COUNT);
 
   const lacksPageImages =
     previewStatus === null ||

@@ -18,6 +18,12 @@ interface PageImagesProps {
 
 const A4_ASPECT_RATIO = Math.SQRT1_2;
 
+function readAspectRatio(uri: string): Promise<number> {
+  return new Promise((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve(width / height), reject),
+  );
+}
+
 function PageImage({
   attachment,
   pageNumber,
@@ -64,10 +70,17 @@ function PageImage({
 }
 
 export function PageImages({attachment, imageCount}: PageImagesProps) {
-  const {width, height, pageCount} = attachment;
+  const {data: aspectRatio = A4_ASPECT_RATIO, isPending} = useContentQuery(
+    attachment,
+    'aspectRatio',
+    async content => readAspectRatio(await content.loadPage(attachment, 1)),
+  );
+  if (isPending) {
+    return <PendingPreview label="Preparing preview" />;
+  }
   return (
     <>
-      {imageCount !== pageCount && (
+      {imageCount !== attachment.pageCount && (
         <Banner
           message={`The preview has the first ${imageCount} pages. Choose “Open in…” to see the rest.`}
         />
@@ -77,7 +90,7 @@ export function PageImages({attachment, imageCount}: PageImagesProps) {
           <PageList
             {...controls}
             pageCount={imageCount}
-            aspectRatio={width && height ? width / height : A4_ASPECT_RATIO}
+            aspectRatio={aspectRatio}
             renderPage={pageNumber => (
               <PageImage attachment={attachment} pageNumber={pageNumber} />
             )}
