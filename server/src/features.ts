@@ -18,6 +18,7 @@ import {publicPageFeature} from './publicPage/feature';
 import {searchFeature} from './search/feature';
 import {sharingFeature} from './sharing/feature';
 import {plansFeature} from './plans/feature';
+import {pastedImagesFeature} from './pastedImages/feature';
 import {previewsFeature} from './previews/feature';
 import {spacesFeature} from './spaces/feature';
 import {trashFeature} from './trash/feature';
@@ -44,6 +45,7 @@ export const FEATURES: readonly ServerFeature[] = [
   commentsFeature,
   notificationsFeature,
   clipsFeature,
+  pastedImagesFeature,
   inboxFeature,
   officialAccountFeature,
   searchFeature,
