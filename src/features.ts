@@ -1,12 +1,15 @@
 import type {AppFeature} from './core/AppFeature';
 import {attachmentFeature} from './screen/Attachment/feature';
+import {clipFeature} from './screen/Clip/feature';
 import {commentsFeature} from './screen/Comments/feature';
 import {diagramFeature} from './screen/Diagram/feature';
+import {inboxFeature} from './screen/Inbox/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {journalFeature} from './screen/Journal/feature';
 import {libraryFeature} from './screen/Library/feature';
 import {noteLinksFeature} from './screen/NoteLinks/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
+import {officialAccountFeature} from './screen/OfficialAccount/feature';
 import {planFeature} from './screen/Plan/feature';
 import {searchFeature} from './screen/Search/feature';
 import {settingsFeature} from './screen/Settings/feature';
@@ -19,12 +22,15 @@ export const features: readonly AppFeature[] = [
   attachmentFeature,
   commentsFeature,
   diagramFeature,
+  clipFeature,
+  inboxFeature,
   insertComponentFeature,
   journalFeature,
   libraryFeature,
   noteLinksFeature,
   notificationsFeature,
   searchFeature,
+  officialAccountFeature,
   settingsFeature,
   planFeature,
   shareIntakeFeature,

@@ -1,5 +1,7 @@
+import type {ServerContext} from '@inkleaf/server/core/context';
 import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
+import {seedCapture} from './capture';
 import {seedCollaboration} from './collaboration';
 import {seedFiles} from './files';
 import {seedDiagrams} from './diagrams';
@@ -8,13 +10,17 @@ import {seedLibrary} from './library';
 import {seedTeams} from './teams';
 
 /** One step for each feature, run in order. */
-const SEED_STEPS: ((accounts: SeedAccounts) => Promise<void>)[] = [
+const SEED_STEPS: ((
+  accounts: SeedAccounts,
+  context: ServerContext,
+) => Promise<void>)[] = [
   seedLibrary,
   seedJournal,
   seedDiagrams,
   seedTeams,
   seedFiles,
   seedCollaboration,
+  seedCapture,
 ];
 
 /** Does nothing if the database has an account. */
@@ -29,7 +35,7 @@ export async function seedEmptyDatabase(server: DevServer): Promise<void> {
   }
   const accounts = await seedAccounts(server);
   for (const runStep of SEED_STEPS) {
-    await runStep(accounts);
+    await runStep(accounts, server.context);
   }
   for (const {api} of Object.values(accounts)) {
     await api.sendRequest('POST', '/auth/signout');

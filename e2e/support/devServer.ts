@@ -14,6 +14,8 @@ export interface ServerInfo {
   url: string;
   databaseUrl: string;
   inboxSmtpPort: number;
+  /** The one loopback port from which the server may clip pages. */
+  clipSitePort: number;
   storageDirectory: string;
 }
 
@@ -40,6 +42,7 @@ export async function startDevServer(webDirectory: string) {
     url: `http://127.0.0.1:${port}`,
     databaseUrl: replaceDatabaseName(MAINTENANCE_DATABASE_URL, databaseName),
     inboxSmtpPort: await findFreePort(),
+    clipSitePort: await findFreePort(),
     storageDirectory: await mkdtemp(join(tmpdir(), 'inkleaf-e2e-')),
   };
   const serverProcess = spawn(
@@ -54,6 +57,7 @@ export async function startDevServer(webDirectory: string) {
         PORT: String(port),
         PUBLIC_URL: info.url,
         INBOX_SMTP_PORT: String(info.inboxSmtpPort),
+        CLIP_ALLOWED_HOSTS: `127.0.0.1:${info.clipSitePort}`,
         STORAGE_DIRECTORY: info.storageDirectory,
         WEB_DIRECTORY: webDirectory,
       },
