@@ -10,6 +10,7 @@ import {registerDownloadRoutes} from './downloadRoutes';
 import {registerManagementRoutes} from './managementRoutes';
 import {selectCurrentVersions, toAttachment} from './queries';
 import {updateReferences} from './references';
+import {backdateReplacedVersions} from './replaceAttachment';
 import {attachmentsMigration} from './tables';
 import {registerUploadRoutes} from './uploadRoutes';
 
@@ -60,6 +61,9 @@ export const attachmentsFeature: ServerFeature = {
 
     hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
       updateReferences(context, transaction, loadedNotes),
+    );
+    hooks.addHandler('noteMoved', (transaction, {noteId}) =>
+      backdateReplacedVersions(transaction, noteId),
     );
     hooks.addHandler('notesPurging', (transaction, {noteIds}) =>
       deleteAttachments(context, transaction, isAnyOf('noteId', noteIds)),

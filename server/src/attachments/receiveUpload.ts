@@ -72,7 +72,7 @@ async function processForm(
   const rawFields: Record<string, unknown> = {};
   let description: FileDescription | undefined;
   for await (const part of translateFormErrors(
-    request.parts({limits: FORM_LIMITS}),
+    request.parts({limits: FORM_LIMITS, preservePath: true}),
   )) {
     if (part.type === 'field') {
       rawFields[part.fieldname] = part.value;
@@ -86,7 +86,9 @@ async function processForm(
     const requestBytes = Number(request.headers['content-length'] ?? 0);
     assertWithinQuota(quota, Math.max(0, requestBytes - FORM_OVERHEAD_BYTES));
     await spoolContent(filePath, translateFormErrors(part.file), quota);
-    description = {fileName: part.filename ?? '', mime: part.mimetype};
+    // Forms percent-encode the quotation marks in a file name.
+    const fileName = (part.filename ?? '').replaceAll('%22', '"');
+    description = {fileName, mime: part.mimetype};
   }
   if (!description) {
     throw createFormError('the file is missing');

@@ -1,4 +1,5 @@
 import type {Attachment} from '@inkleaf/model/entities';
+import {sql} from 'kysely';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
@@ -33,6 +34,21 @@ export async function checkReplacement(
       .where('uploadId', '=', uploadId)
       .executeTakeFirst());
   return appliedVersion ? toAttachment(current) : undefined;
+}
+
+/**
+ * Replace does not raise the note's version. When the note moves, this dates the versions that were
+ * replaced since its last op to before the history floor of its new readers.
+ */
+export async function backdateReplacedVersions(
+  transaction: DatabaseTransaction,
+  noteId: string,
+): Promise<void> {
+  await sql`
+    UPDATE attachment_versions SET replaced_at_note_version = greatest(notes.history_floor - 1, 0)
+    FROM attachments JOIN notes ON notes.id = attachments.note_id
+    WHERE notes.id = ${noteId} AND attachment_id = attachments.id
+      AND replaced_at_note_version = notes.history_floor`.execute(transaction);
 }
 
 /** Makes a staged file the newest version of an attachment, inside `commitStagedFiles`. */

@@ -42,6 +42,7 @@ function normalizeFileName(fileName: string): string {
   const name = sanitizeText(fileName)
     .normalize('NFC')
     .replace(UNSAFE_NAME_CHARACTERS, '')
+    .replace(/[/\\]/g, '-')
     .trim();
   if ([...name].length <= MAX_FILE_NAME_LENGTH) {
     return name || 'Untitled';

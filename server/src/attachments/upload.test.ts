@@ -3,11 +3,12 @@ import http from 'node:http';
 import {Readable} from 'node:stream';
 import {createId} from '@inkleaf/model/ids';
 import {PLAN_LIMITS} from '@inkleaf/model/limits';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {
   createTestGroup,
   createTestNote,
   pullPage,
+  waitUntil,
 } from '../notes/testing/fixtures';
 import {useTestServer} from '../testing/testServer';
 import {stageFile} from './stageFile';
@@ -129,6 +130,23 @@ describe('POST /attachments', () => {
     const [response] = await once(startUpload(user, noteId).end(), 'response');
     expect(response.resume().statusCode).toBe(400);
     expect(await listBlobKeys(server)).toEqual(blobKeys);
+  });
+
+  it('keeps nothing of an aborted upload', async () => {
+    const {user, noteId} = await createUserWithNote(server);
+    const blobKeys = await listBlobKeys(server);
+    // Makes the spooled file appear among the blobs.
+    vi.stubEnv('TMPDIR', server.context.config.storageDirectory);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const request = startUpload(user, noteId);
+    await waitUntil(async () =>
+      expect(await listBlobKeys(server)).toHaveLength(blobKeys.length + 1),
+    );
+    request.destroy();
+    await waitUntil(async () =>
+      expect(await listBlobKeys(server)).toEqual(blobKeys),
+    );
+    expect(await getStorageUsedBytes(user)).toBe(0);
   });
 
   it('accepts only opaque ciphertext for an encrypted note', async () => {
