@@ -6,6 +6,8 @@ import {diagramFeature} from './screen/Diagram/feature';
 import {inboxFeature} from './screen/Inbox/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {journalFeature} from './screen/Journal/feature';
+import {groupFeature} from './screen/Group/feature';
+import {historyFeature} from './screen/History/feature';
 import {libraryFeature} from './screen/Library/feature';
 import {noteLinksFeature} from './screen/NoteLinks/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
@@ -13,6 +15,7 @@ import {officialAccountFeature} from './screen/OfficialAccount/feature';
 import {planFeature} from './screen/Plan/feature';
 import {searchFeature} from './screen/Search/feature';
 import {settingsFeature} from './screen/Settings/feature';
+import {shareFeature} from './screen/Share/feature';
 import {shareIntakeFeature} from './screen/ShareIntake/feature';
 import {tasksFeature} from './screen/Tasks/feature';
 import {templatesFeature} from './screen/Templates/feature';
@@ -27,6 +30,9 @@ export const features: readonly AppFeature[] = [
   insertComponentFeature,
   journalFeature,
   libraryFeature,
+  groupFeature,
+  shareFeature,
+  historyFeature,
   noteLinksFeature,
   notificationsFeature,
   searchFeature,
