@@ -4,6 +4,7 @@ import {authFeature} from './auth/feature';
 import {clipsFeature} from './clips/feature';
 import {commentsFeature} from './comments/feature';
 import type {ServerFeature} from './core/feature';
+import {encryptionFeature} from './encryption/feature';
 import {feedFeature} from './feed/feature';
 import {foldersFeature} from './folders/feature';
 import {groupsFeature} from './groups/feature';
@@ -49,4 +50,5 @@ export const FEATURES: readonly ServerFeature[] = [
   inboxFeature,
   officialAccountFeature,
   searchFeature,
+  encryptionFeature,
 ];

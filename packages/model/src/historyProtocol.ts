@@ -1,6 +1,6 @@
 import type {Block, BlockType, NoteFormat} from './blocks';
 import type {Profile} from './entities';
-import type {ConflictCopy} from './ops';
+import type {ConflictCopy, Op} from './ops';
 
 /** An editing session: consecutive ops that ended at `version`. Version 0 is the note's creation. */
 export interface HistoryVersion {
@@ -45,4 +45,16 @@ export interface VersionContent {
   title: string;
   format: NoteFormat;
   blocks: readonly Block[];
+  /** In an encrypted note, whose `blocks` are empty: its `cipher` at that version. */
+  cipher?: string;
+}
+
+const BULK_DELETE_BLOCK_COUNT = 3;
+
+/** True when history must keep the content before `op` as a version. */
+export function isVersionBoundary(op: Op): boolean {
+  return op.type === 'group'
+    ? op.ops.filter(({type}) => type === 'deleteBlock').length >=
+        BULK_DELETE_BLOCK_COUNT
+    : op.type === 'startVersion';
 }

@@ -94,6 +94,8 @@ export interface CreateNoteRequest {
   format: NoteFormat;
   body?: string;
   blocks?: readonly Block[];
+  /** Makes the note encrypted, and replaces `body` and `blocks`. */
+  cipher?: string;
   tags?: readonly string[];
   journalDate?: string | null;
 }

@@ -65,6 +65,7 @@ const VersionContentSchema = Type.Unsafe<VersionContent>(
     title: Type.String(),
     format: FormatSchema,
     blocks: BlocksResponseSchema,
+    cipher: Type.Optional(Type.String()),
   }),
 );
 

@@ -1,4 +1,7 @@
-import type {VersionContent} from '@inkleaf/model/historyProtocol';
+import {
+  isVersionBoundary,
+  type VersionContent,
+} from '@inkleaf/model/historyProtocol';
 import {applyOps} from '@inkleaf/model/merge/applyOps';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import type {CommittedOp, NoteState} from '@inkleaf/model/ops';
@@ -11,8 +14,6 @@ import type {EditSession} from './tables';
 /** A longer pause ends an edit session or a burst of conflict copies. */
 const MAX_PAUSE_MS = 2 * MINUTE_MS;
 const MAX_SESSION_DURATION_MS = 10 * MINUTE_MS;
-/** The content before an op that deletes this many blocks is kept as a version. */
-const BULK_DELETE_BLOCK_COUNT = 3;
 
 export function isAfterPause(
   previousTimestamp: string,
@@ -21,9 +22,18 @@ export function isAfterPause(
   return Date.parse(timestamp) - Date.parse(previousTimestamp) > MAX_PAUSE_MS;
 }
 
-export function getVersionContent(state: NoteState): VersionContent {
+export function getVersionContent(
+  state: NoteState,
+  cipher: string | null,
+): VersionContent {
   const {version, title, format} = state;
-  return {version, title, format, blocks: getBlocks(state)};
+  return {
+    version,
+    title,
+    format,
+    blocks: getBlocks(state),
+    ...(cipher && {cipher}),
+  };
 }
 
 function createSession(
@@ -49,14 +59,6 @@ function createSession(
   };
 }
 
-function isBulkDelete({op}: CommittedOp): boolean {
-  return (
-    op.type === 'group' &&
-    op.ops.filter(({type}) => type === 'deleteBlock').length >=
-      BULK_DELETE_BLOCK_COUNT
-  );
-}
-
 /** A person's first edit starts a session, but people who are already editing together share one. */
 function shouldStartSession(session: EditSession, op: CommittedOp): boolean {
   const startsServerEdit =
@@ -68,8 +70,7 @@ function shouldStartSession(session: EditSession, op: CommittedOp): boolean {
     Date.parse(op.createdAt) - Date.parse(session.startedAt) >
       MAX_SESSION_DURATION_MS ||
     startsServerEdit ||
-    op.op.type === 'startVersion' ||
-    isBulkDelete(op)
+    isVersionBoundary(op.op)
   );
 }
 
@@ -108,7 +109,7 @@ export function groupSessions(
         state,
         tailOps.slice(state.version - snapshotState.version, opIndex),
       ));
-      session.content = JSON.stringify(getVersionContent(state));
+      session.content = JSON.stringify(getVersionContent(state, note.cipher));
       session = createSession(
         note.id,
         op,

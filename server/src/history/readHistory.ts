@@ -127,10 +127,11 @@ export async function readVersionContent(
   if (content !== null) {
     return JSON.parse(content);
   }
-  const {state} = await db
+  const {state, cipher} = await db
     .selectFrom('noteSnapshots')
-    .select('state')
+    .innerJoin('notes', 'notes.id', 'noteId')
+    .select(['state', 'cipher'])
     .where('noteId', '=', access.noteId)
     .executeTakeFirstOrThrow();
-  return getVersionContent(JSON.parse(state));
+  return getVersionContent(JSON.parse(state), cipher);
 }

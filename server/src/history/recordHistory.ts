@@ -1,7 +1,7 @@
 import type {SyncedNote} from '@inkleaf/model/entities';
 import {chunk, uniqBy} from 'es-toolkit';
 import type {ServerContext} from '../core/context';
-import type {DatabaseTransaction} from '../core/database';
+import type {Database, DatabaseTransaction} from '../core/database';
 import type {LoadedNote} from '../notes/loadNotes';
 import {isAnyOf} from '../utils/sqlConditions';
 import {groupSessions, isAfterPause} from './groupSessions';
@@ -97,12 +97,12 @@ async function createConflictRows(
   );
 }
 
-async function recordConflictCopies(
+export async function saveConflictCopies(
   {hooks}: ServerContext,
   transaction: DatabaseTransaction,
-  loadedNote: LoadedNote,
+  note: SyncedNote,
+  rows: readonly Omit<Database['conflictCopies'], 'id'>[],
 ): Promise<void> {
-  const {note} = loadedNote;
   const previousCopies = await transaction
     .selectFrom('conflictCopies')
     .select(({fn}) => ['blockId', fn.max('createdAt').as('createdAt')])
@@ -112,7 +112,6 @@ async function recordConflictCopies(
   const previousTimestamps = new Map(
     previousCopies.map(copy => [copy.blockId, copy.createdAt]),
   );
-  const rows = await createConflictRows(transaction, loadedNote);
   for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     await transaction.insertInto('conflictCopies').values(batch).execute();
   }
@@ -141,7 +140,8 @@ export async function recordHistory(
   await recordSessions(transaction, loadedNotes);
   for (const loadedNote of loadedNotes) {
     if (loadedNote.conflictCopies.length > 0) {
-      await recordConflictCopies(context, transaction, loadedNote);
+      const rows = await createConflictRows(transaction, loadedNote);
+      await saveConflictCopies(context, transaction, loadedNote.note, rows);
     }
   }
 }

@@ -1,7 +1,9 @@
 import {createId} from '@inkleaf/model/ids';
 import type {ServerContext} from '../core/context';
+import {HttpError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {IdParamsSchema} from '../core/schemas';
+import {parseNoteCipher} from '../encryption/noteCipher';
 import {authorizeNote} from '../policy/authorization';
 import {createNote} from './createNote';
 import {getNote} from './loadNotes';
@@ -41,18 +43,30 @@ export function registerNoteRoutes(
         format = 'rich',
         tags,
         journalDate,
+        cipher,
       } = request;
       const blocks = request.blocks ?? parseBody(format, request.body ?? '');
       assertShallowJson(blocks);
+      if (cipher !== undefined) {
+        parseNoteCipher(cipher);
+        if (request.body || request.blocks?.length) {
+          throw new HttpError(
+            400,
+            'invalid_request',
+            'An encrypted note cannot have readable content.',
+          );
+        }
+      }
       const newNote = {
         id,
         spaceId,
         folderId,
         title,
         format,
-        blocks,
+        blocks: cipher === undefined ? blocks : [],
         tags,
         journalDate,
+        cipher,
       };
       return db
         .transaction()

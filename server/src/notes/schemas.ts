@@ -109,6 +109,12 @@ export const CreateNoteRequestSchema = Type.Object({
     }),
   ),
   blocks: Type.Optional(BlocksSchema),
+  cipher: Type.Optional(
+    Type.String({
+      description:
+        'The content of an encrypted note, in place of body and blocks',
+    }),
+  ),
   tags: Type.Optional(
     Type.Array(Type.String({maxLength: MAX_TAG_LENGTH}), {
       maxItems: MAX_TAG_COUNT,

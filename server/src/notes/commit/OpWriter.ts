@@ -70,6 +70,10 @@ export class OpWriter extends EventEmitter<{
     });
   }
 
+  evictNote(noteId: string): void {
+    this.cache.delete(noteId);
+  }
+
   async waitUntilIdle(): Promise<void> {
     while (this.isFlushing || this.lockedNoteIds.size > 0) {
       await once(this, 'flushed');

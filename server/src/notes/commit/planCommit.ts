@@ -1,3 +1,4 @@
+import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import {applyOps} from '@inkleaf/model/merge/applyOps';
 import type {CommittedOp, NoteState, SubmittedOp} from '@inkleaf/model/ops';
 import {assertNoteAction, type NoteAccess} from '../../policy/authorization';
@@ -58,7 +59,9 @@ function mergeSubmission(
 ): SubmissionResult {
   const access = note.accessByUserId.get(userId);
   assertNoteAction(access, 'edit');
-  assertAcceptsOps(note, epoch);
+  // The title and tags of an encrypted note stay readable.
+  const encrypted = note.encrypted && ops.some(({op}) => isContentOp(op));
+  assertAcceptsOps({epoch: note.epoch, encrypted}, epoch);
   assertShallowJson(ops);
   const submittedIds = new Set<string>();
   const clientOps: Omit<CommittedOp, 'version'>[] = [];

@@ -1,0 +1,46 @@
+import {updateUser} from '../auth/users';
+import type {HttpServer, ServerFeature} from '../core/feature';
+import {registerEncryptionRoutes} from './routes';
+import {purgeStagedFiles, registerStagingRoute} from './stagedFiles';
+import {encryptionMigration} from './tables';
+
+declare module '../core/bus' {
+  interface BusMessages {
+    /** Subscribers drop the note's plaintext from their memory. */
+    noteEncrypted: {noteId: string};
+  }
+}
+
+declare module '../core/jobs' {
+  interface JobPayloads {
+    purgeStagedFiles: object;
+  }
+}
+
+export const encryptionFeature: ServerFeature = {
+  migrations: {'060_encryption': encryptionMigration},
+  async registerFeature(server, context) {
+    const {hooks, bus, jobs} = context;
+    registerEncryptionRoutes(server, context);
+    await server.register((scope: HttpServer) =>
+      registerStagingRoute(scope, context),
+    );
+    jobs.registerJob('purgeStagedFiles', () => purgeStagedFiles(context), {
+      cron: '41 * * * *',
+    });
+
+    hooks.addHandler('noteEncrypted', (transaction, payload) =>
+      bus.publish(transaction, 'noteEncrypted', payload),
+    );
+    bus.subscribe('noteEncrypted', ({noteId}) =>
+      server.opWriter.evictNote(noteId),
+    );
+    // Whoever registered the address before its owner knows the password of its certificate.
+    hooks.addHandler('credentialsRevoked', (transaction, {userId}) =>
+      updateUser(context, transaction, userId, {
+        encPublicKey: null,
+        encPrivateKeyWrapped: null,
+      }),
+    );
+  },
+};

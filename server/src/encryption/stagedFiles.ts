@@ -1,0 +1,193 @@
+import multipart from '@fastify/multipart';
+import type {
+  ConvertedParts,
+  StagedFileResponse,
+} from '@inkleaf/model/encryptionProtocol';
+import type {FastifyRequest} from 'fastify';
+import {sql} from 'kysely';
+import Type from 'typebox';
+import {authorizeAttachment} from '../attachments/access';
+import {scheduleBlobDeletion} from '../attachments/blobDeletion';
+import {
+  deleteAttachments,
+  deleteVersions,
+} from '../attachments/deleteAttachments';
+import {listNoteAttachments} from '../attachments/queries';
+import {createFormError} from '../attachments/receiveUpload';
+import {MAX_CIPHER_LENGTH} from '../attachments/schemas';
+import {stageFile, type StagedFile} from '../attachments/stageFile';
+import {insertVersion} from '../attachments/storeAttachment';
+import {getTimestamp, HOUR_MS} from '../core/clock';
+import type {ServerContext} from '../core/context';
+import type {DatabaseTransaction} from '../core/database';
+import type {HttpServer} from '../core/feature';
+import {IdParamsSchema} from '../core/schemas';
+import {lockNoteRows} from '../notes/lockNotes';
+import {authorizeNote} from '../policy/authorization';
+import {isAnyOf} from '../utils/sqlConditions';
+import {createNoteChangedError} from './noteCipher';
+import type {NoteActor} from './recipients';
+
+/** Shorter than the day after which an unused blob is deleted. */
+const STAGED_FILE_LIFETIME_MS = 12 * HOUR_MS;
+
+async function receiveFile(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<StagedFile> {
+  const part = await request
+    .file({
+      limits: {
+        fileSize: Infinity,
+        files: 1,
+        fields: 1,
+        fieldSize: MAX_CIPHER_LENGTH,
+      },
+    })
+    .catch(() => undefined);
+  const [cipherField] = [part?.fields.cipher].flat();
+  if (
+    !part ||
+    (cipherField &&
+      (cipherField.type !== 'field' || cipherField.valueTruncated))
+  ) {
+    throw createFormError(
+      `send one file, after a cipher of at most ${MAX_CIPHER_LENGTH} characters`,
+    );
+  }
+  return stageFile(context, {
+    userId: request.session.userId,
+    content: part.file,
+    fileName: part.filename ?? '',
+    mime: part.mimetype,
+    cipher: cipherField && String(cipherField.value),
+  });
+}
+
+async function stageConvertedFile(
+  context: ServerContext,
+  request: FastifyRequest,
+  attachmentId: string,
+): Promise<StagedFileResponse> {
+  const {db, clock} = context;
+  const {userId} = request.session;
+  const {noteId} = await authorizeAttachment(
+    db,
+    userId,
+    {id: attachmentId},
+    'read',
+  );
+  await authorizeNote(db, userId, noteId, 'encrypt');
+  const file = await receiveFile(context, request);
+  await db.transaction().execute(async transaction => {
+    await lockNoteRows(transaction, [noteId]);
+    await authorizeAttachment(transaction, userId, {id: attachmentId}, 'edit');
+    const replaced = await transaction
+      .deleteFrom('stagedFiles')
+      .where('attachmentId', '=', attachmentId)
+      .returning('file')
+      .executeTakeFirst();
+    if (replaced) {
+      await scheduleBlobDeletion(
+        context,
+        transaction,
+        replaced.file.storageKey,
+      );
+    }
+    await transaction
+      .insertInto('stagedFiles')
+      .values({attachmentId, file, createdAt: getTimestamp(clock)})
+      .execute();
+  });
+  return {storageKey: file.storageKey};
+}
+
+/** Adds the multipart parser to `server`, which should be a scope of its own. */
+export async function registerStagingRoute(
+  server: HttpServer,
+  context: ServerContext,
+): Promise<void> {
+  await server.register(multipart);
+  server.post(
+    '/attachments/:id/staged',
+    {
+      schema: {
+        summary:
+          'Upload the encrypted or decrypted content of a file, for the conversion of its note',
+        description:
+          'A multipart form with `file`, preceded by `cipher` if the file is encrypted.',
+        params: IdParamsSchema,
+        response: {200: Type.Object({storageKey: Type.String()})},
+      },
+    },
+    request => stageConvertedFile(context, request, request.params.id),
+  );
+}
+
+export async function purgeStagedFiles({
+  db,
+  clock,
+}: ServerContext): Promise<void> {
+  await db
+    .deleteFrom('stagedFiles')
+    .where('createdAt', '<', getTimestamp(clock, -STAGED_FILE_LIFETIME_MS))
+    .execute();
+}
+
+/** Replaces every version of the note's files by the staged content. Throws 409 unless `attachments` covers them all. */
+export async function replaceFiles(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  {noteId, userId}: NoteActor,
+  {attachments}: ConvertedParts,
+  isEncrypted: boolean,
+): Promise<void> {
+  await deleteAttachments(
+    context,
+    transaction,
+    sql`note_id = ${noteId} AND removed_at IS NOT NULL`,
+  );
+  const currentAttachments = await listNoteAttachments(transaction, [noteId]);
+  await deleteVersions(
+    context,
+    transaction,
+    isAnyOf(
+      'attachmentId',
+      currentAttachments.map(({id}) => id),
+    ),
+  );
+  const convertedById = new Map(
+    attachments.map(attachment => [attachment.id, attachment]),
+  );
+  for (const {id, version} of currentAttachments) {
+    const converted = convertedById.get(id);
+    const {file} = await transaction
+      .deleteFrom('stagedFiles')
+      .where('attachmentId', '=', id)
+      .where(
+        'createdAt',
+        '>=',
+        getTimestamp(context.clock, -STAGED_FILE_LIFETIME_MS),
+      )
+      .returning('file')
+      .executeTakeFirstOrThrow(createNoteChangedError);
+    if (
+      converted?.version !== version ||
+      converted.storageKey !== file.storageKey ||
+      (file.cipher !== null) !== isEncrypted
+    ) {
+      throw createNoteChangedError();
+    }
+    await transaction
+      .updateTable('attachments')
+      .set({currentVersion: version + 1})
+      .where('id', '=', id)
+      .execute();
+    await insertVersion(
+      context,
+      transaction,
+      {attachmentId: id, version: version + 1, uploadedBy: userId},
+      file,
+    );
+  }
+}

@@ -1,0 +1,35 @@
+import {hash, webcrypto} from 'node:crypto';
+import {createCertificate} from '@inkleaf/crypto/certificate';
+import {Keyring} from '@inkleaf/crypto/Keyring';
+import {memoize} from 'es-toolkit';
+import type {TestUser} from '../../testing/testServer';
+
+export const CERTIFICATE_PASSWORD = 'violet tulip lantern';
+
+export const getTestCertificate = memoize((_userId: string) =>
+  createCertificate(webcrypto, CERTIFICATE_PASSWORD),
+);
+
+export async function setTestCertificate({user, request}: TestUser) {
+  return request('PUT', '/account/certificate', {
+    ...(await getTestCertificate(user.id)),
+    previousPrivateKeyWrapped: null,
+  });
+}
+
+/** Gives each of `users` a certificate, and returns a cipher under a new key that they all hold. */
+export async function createTestCipher(noteId: string, users: TestUser[]) {
+  await Promise.all(users.map(setTestCertificate));
+  const owners = await Promise.all(
+    users.map(async ({user: {id}}) => ({
+      id,
+      ...(await getTestCertificate(id)),
+    })),
+  );
+  const keyring = await Keyring.createKeyring(webcrypto, noteId, owners);
+  return keyring.createCipher({});
+}
+
+export function getCipherHash(cipher: string) {
+  return hash('sha256', cipher);
+}
