@@ -130,7 +130,7 @@ describe('resized images', () => {
     expect((await downloadFile()).bytes.equals(content)).toBe(true);
   });
 
-  it('are made from a rotated HEIC photo', async () => {
+  it('are made from a rotated HEIC photo of 108 tiles', async () => {
     const content = await readFile(
       new URL('testing/rotated.heic', import.meta.url),
     );
@@ -138,14 +138,14 @@ describe('resized images', () => {
     expect(attachment).toMatchObject({
       kind: 'image',
       mime: 'image/heic',
-      width: 64,
-      height: 128,
+      width: 576,
+      height: 1536,
     });
     const {data, info} = await sharp((await downloadFile('?size=large')).bytes)
       .raw()
       .toBuffer({resolveWithObject: true});
-    expect(info).toMatchObject({width: 64, height: 128});
-    // The upright photo is red above blue.
+    expect(info).toMatchObject({width: 576, height: 1536});
+    // Upright, each tile is red above blue.
     expect(data[0]).toBeGreaterThan(200);
     expect(data.at(-info.channels)).toBeLessThan(50);
   });

@@ -3,7 +3,7 @@ import type {Attachment} from '@inkleaf/model/entities';
 import {fileTypeFromFile} from 'file-type';
 import sharp from 'sharp';
 import {DOCUMENT_FORMATS, type DocumentFormat} from './documentFormats';
-import {MAX_IMAGE_PIXELS} from './imageLimits';
+import {isHeicMime, MAX_IMAGE_PIXELS} from './images';
 
 export type FileProperties = Pick<
   Attachment,
@@ -57,6 +57,8 @@ async function inspectImage(
   try {
     const {autoOrient} = await sharp(filePath, {
       limitInputPixels: MAX_IMAGE_PIXELS,
+      // An iPhone photo can have more tiles than libvips accepts. Only the header is read.
+      unlimited: isHeicMime(mime),
     }).metadata();
     return {kind: 'image', mime, ...autoOrient};
   } catch {

@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import sharp, {type Sharp} from 'sharp';
-import {IMAGE_TIMEOUT_SECONDS, MAX_IMAGE_PIXELS} from './imageLimits';
+import {IMAGE_TIMEOUT_SECONDS, isHeicMime, MAX_IMAGE_PIXELS} from './images';
 
 const MAX_WEBP_DIMENSION = 16_383;
 
@@ -14,10 +14,7 @@ async function openHeicImage(filePath: string): Promise<Sharp> {
 }
 
 async function openImage(filePath: string): Promise<Sharp> {
-  const {compression, width, height, delay} = await sharp(filePath).metadata();
-  if (compression === 'hevc') {
-    return openHeicImage(filePath);
-  }
+  const {width, height, delay} = await sharp(filePath).metadata();
   const frameCount = delay?.length ?? 1;
   return sharp(filePath, {
     autoOrient: true,
@@ -29,12 +26,16 @@ async function openImage(filePath: string): Promise<Sharp> {
 /** Returns an upright WebP copy without metadata, at most `width` pixels wide. */
 export default async function resizeImage({
   filePath,
+  mime,
   width,
 }: {
   filePath: string;
+  mime: string;
   width: number;
 }): Promise<Uint8Array> {
-  const image = await openImage(filePath);
+  const image = await (isHeicMime(mime)
+    ? openHeicImage(filePath)
+    : openImage(filePath));
   return image
     .resize(width, MAX_WEBP_DIMENSION, {
       fit: 'inside',

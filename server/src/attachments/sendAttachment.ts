@@ -8,7 +8,7 @@ import {getNote} from '../notes/loadNotes';
 import {createAttachmentNotFoundError} from './access';
 import {getImageKey, getOriginalKey} from './blobKeys';
 import {ensureDerivedBlob} from './derivedBlobs';
-import {IMAGE_TIMEOUT_SECONDS} from './imageLimits';
+import {IMAGE_TIMEOUT_SECONDS} from './images';
 import {OPAQUE_FILE, SVG_MIME} from './inspectFile';
 import {selectCurrentVersions, type VersionRow} from './queries';
 import type resizeImage from './resizeImage.worker';
@@ -50,7 +50,7 @@ async function prepareResizedImage(
     workers
       .runTask<typeof resizeImage>(
         'attachments/resizeImage.worker',
-        {filePath, width: IMAGE_WIDTHS[size]},
+        {filePath, mime: version.mime, width: IMAGE_WIDTHS[size]},
         IMAGE_TIMEOUT_SECONDS * 1000,
       )
       .catch((error: unknown) => {
