@@ -191,6 +191,8 @@ const EMBED_STYLES = `
   text-align: center;
 }
 .ink-embed > .ink-embed-status { padding: 4px 16px 12px; }
+.ink-picture > .ink-embed-status { padding-top: 12px; }
+.ink-embed .ink-warning { flex-basis: 100%; }
 .ink-embed-remove { position: absolute; top: -18px; right: -18px; padding: 9px; line-height: 0; }
 .ink-embed-remove > svg {
   box-sizing: content-box;

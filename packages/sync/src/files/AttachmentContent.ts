@@ -126,7 +126,12 @@ export class AttachmentContent {
   ): Promise<LocalFile> {
     return attachment.cipher
       ? getOrInsert(this.decodedFiles, file.uri, () =>
-          this.requireCodec().decodeFile(attachment, file.uri),
+          this.requireCodec()
+            .decodeFile(attachment, file.uri)
+            .catch(error => {
+              this.decodedFiles.delete(file.uri);
+              throw error;
+            }),
         )
       : file;
   }

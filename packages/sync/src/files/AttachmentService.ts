@@ -62,14 +62,14 @@ export class AttachmentService {
     );
     const unsubscribers = [
       queue.subscribeToTabs(),
-      queue.subscribe('changed', () => this.emitChange()),
-      queue.subscribe('progress', () => this.emitChange()),
+      queue.subscribe('changed', () => this.refreshAttachments()),
+      queue.subscribe('progress', () => this.refreshAttachments()),
       client.subscribe('attachments', () => {
-        this.emitChange();
+        this.refreshAttachments();
         void eviction.run();
       }),
     ];
-    this.emitChange();
+    this.refreshAttachments();
     void queue.deleteOrphanedFiles();
     void eviction.run();
     return () => {
@@ -97,11 +97,17 @@ export class AttachmentService {
     return this.queue.uploads;
   }
 
+  /** Rebuilds the attachments and notifies subscribers. A codec calls it once it has decoded more descriptions. */
+  refreshAttachments(): void {
+    this.attachments = undefined;
+    this.events.emit('changed');
+  }
+
   /** Call it again whenever a note locks or unlocks. It deletes every decoded file. */
   setCodec(codec: FileCodec | undefined): void {
     this.content.codec = codec;
     this.content.releaseDecodedFiles();
-    this.emitChange();
+    this.refreshAttachments();
   }
 
   /** Throws unless the plan has room for `files`, besides those that are queued. */
@@ -232,10 +238,5 @@ export class AttachmentService {
         await this.options.fileSystem.releaseFile(uri);
       }
     }
-  }
-
-  private emitChange(): void {
-    this.attachments = undefined;
-    this.events.emit('changed');
   }
 }
