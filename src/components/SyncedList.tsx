@@ -33,7 +33,7 @@ export function SyncedList<Item>(listProps: FlatListProps<Item>) {
     setIsRefreshing(false);
   }
 
-  // FlatList 2.3 throws when its data shrinks: https://github.com/Shopify/flash-list/issues/2440
+  // FlashList 2.3 throws when its data shrinks: https://github.com/Shopify/flash-list/issues/2440
   return (
     <FlatList
       role="list"

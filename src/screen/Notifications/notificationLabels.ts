@@ -30,6 +30,6 @@ export function getNoteParams({
     noteId,
     ...(blockId && {blockId}),
     ...(commentId && {panel: 'comments', itemId: commentId}),
-    ...(kind === 'conflict' && {panel: 'history', itemId: blockId ?? 'title'}),
+    ...(kind === 'conflict' && {panel: 'history'}),
   };
 }

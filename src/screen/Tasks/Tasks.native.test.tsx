@@ -1,24 +1,13 @@
-import {createId} from '@inkleaf/model/ids';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
 import {renderApp} from '../../testing/renderApp';
+import {createServerWithNote} from '../Note/testing/renderNote';
 
 it('sets a due date in the calendar and ticks the to-do by ops on its note', async () => {
-  const server = new InMemoryServer();
-  const noteId = createId();
-  server.handleRequest({
-    method: 'POST',
-    path: '/notes',
-    body: {
-      id: noteId,
-      spaceId: server.user.personalSpaceId,
-      title: 'Plan',
-      format: 'rich',
-      blocks: [
-        {id: 'a', type: 'todo', fields: {text: 'Pack', dueDate: '2020-01-06'}},
-      ],
-    },
+  const {server, noteId} = createServerWithNote({
+    blocks: [
+      {id: 'a', type: 'todo', fields: {text: 'Pack', dueDate: '2020-01-06'}},
+    ],
   });
   await renderApp({server, deepLink: 'inkleaf://app/tasks'});
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();

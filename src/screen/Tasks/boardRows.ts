@@ -29,7 +29,14 @@ export function selectSpaceTodos(
       )
       .map(note => note.id),
   );
-  return todos.filter(todo => noteIds.has(todo.noteId));
+  // The replica's order differs between devices and restarts. Note ids increase with creation time.
+  return todos
+    .filter(todo => noteIds.has(todo.noteId))
+    .sort(
+      (first, second) =>
+        Number(first.noteId < second.noteId) -
+        Number(first.noteId > second.noteId),
+    );
 }
 
 function getSectionTitle(

@@ -2,8 +2,7 @@ import {createId} from '@inkleaf/model/ids';
 import {InMemoryServer} from '../../../../dev/sync/InMemoryServer';
 import {renderApp} from '../../../testing/renderApp';
 
-/** Starts the app on the link of a new note. `query` is the link's query string. */
-export async function renderNote({note = {}, query = ''} = {}) {
+export function createServerWithNote(note = {}) {
   const server = new InMemoryServer();
   const noteId = createId();
   server.handleRequest({
@@ -19,6 +18,12 @@ export async function renderNote({note = {}, query = ''} = {}) {
       ...note,
     },
   });
+  return {server, noteId};
+}
+
+/** Starts the app on the link of a new note. `query` is the link's query string. */
+export async function renderNote({note = {}, query = ''} = {}) {
+  const {server, noteId} = createServerWithNote(note);
   const device = await renderApp({
     server,
     deepLink: `inkleaf://app/notes/${noteId}?${query}`,
