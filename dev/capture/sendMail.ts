@@ -4,8 +4,7 @@ import {StartupError} from '@inkleaf/server/core/errors';
 import {runEntryPoint} from '@inkleaf/server/core/process';
 import {loadDevConfig} from '../server/loadDevConfig';
 import {deliverMail} from './deliverMail';
-
-const FROM_HEADER = /^From:.*(?:\r?\n[ \t].*)*/im;
+import {replaceSender} from './replaceSender';
 
 await runEntryPoint(async environment => {
   const {
@@ -24,14 +23,10 @@ await runEntryPoint(async environment => {
     );
   }
   try {
-    // Latin-1 maps each byte to one character, so the rest of the message is unchanged.
-    const message = (await readFile(filePath, 'latin1')).replace(
-      FROM_HEADER,
-      () => `From: ${from}`,
-    );
+    const raw = replaceSender(await readFile(filePath), from);
     const {response} = await deliverMail(
       loadDevConfig(environment).inboxSmtpPort,
-      {envelope: {from, to}, raw: Buffer.from(message, 'latin1')},
+      {envelope: {from, to}, raw},
     );
     console.log(response);
   } catch (error) {

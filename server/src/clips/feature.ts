@@ -8,6 +8,9 @@ export const clipsFeature: ServerFeature = {
   migrations: {'055_clips': clipsMigration},
   registerFeature(server, context) {
     registerClipRoutes(server, context);
+    context.hooks.addHandler('noteEncrypted', (transaction, {noteId}) =>
+      transaction.deleteFrom('clips').where('noteId', '=', noteId).execute(),
+    );
     context.jobs.registerJob(
       'fetchClip',
       (job, attempt) => fetchClip(context, job, attempt).catch(ignoreRefusal),

@@ -33,6 +33,14 @@ export const inboxFeature: ServerFeature = {
         .where('userId', '=', userId)
         .execute(),
     );
+    // The hash stays, or a redelivery would save the message again in the clear.
+    context.hooks.addHandler('noteEncrypted', (transaction, {noteId}) =>
+      transaction
+        .updateTable('inboxImports')
+        .set({subject: '', fromAddress: ''})
+        .where('noteId', '=', noteId)
+        .execute(),
+    );
     context.jobs.registerJob(
       'pruneInboxImports',
       () => pruneInboxImports(context),

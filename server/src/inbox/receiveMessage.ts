@@ -31,9 +31,21 @@ function toPermanentRefusal(error: unknown): SmtpRefusal {
     return new SmtpRefusal(error.status === 413 ? 552 : 550, error.message);
   }
   if ((error as NodeJS.ErrnoException).code === 'EMAXLEN') {
-    return new SmtpRefusal(552, 'The message has too many parts or headers.');
+    return new SmtpRefusal(552, 'The message has too many headers.');
   }
   throw error;
+}
+
+async function convertMessageFile({workers}: ServerContext, filePath: string) {
+  const message = await workers.runTask<typeof readMessage>(
+    'inbox/mime/readMessage.worker',
+    filePath,
+    CONVERSION_TIMEOUT_MS,
+  );
+  if (!message) {
+    throw new SmtpRefusal(552, 'The message has too many parts.');
+  }
+  return message;
 }
 
 /**
@@ -53,13 +65,7 @@ export async function receiveMessage(
     filePath,
     origin,
   );
-  const loadMessage = once(() =>
-    context.workers.runTask<typeof readMessage>(
-      'inbox/mime/readMessage.worker',
-      filePath,
-      CONVERSION_TIMEOUT_MS,
-    ),
-  );
+  const loadMessage = once(() => convertMessageFile(context, filePath));
 
   const refusals: SmtpRefusal[] = [];
   for (const inbox of inboxes) {

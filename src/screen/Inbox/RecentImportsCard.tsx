@@ -26,10 +26,13 @@ function ImportRow({
   const {navigate} = useAppNavigation();
   const note = useEntity('notes', noteId);
   const isRejected = status === 'rejected';
+  const sender = note?.encrypted
+    ? 'Encrypted'
+    : fromAddress || 'Unknown sender';
   return (
     <ListRow
-      title={subject || '(no subject)'}
-      subtitle={`${fromAddress || 'Unknown sender'} · ${formatRelativeTime(createdAt)}`}
+      title={subject || note?.title || '(no subject)'}
+      subtitle={`${sender} · ${formatRelativeTime(createdAt)}`}
       leading={
         isRejected ? (
           <Icon name="email-remove-outline" color="destructive" />

@@ -8,16 +8,14 @@ declare module '../../utils/routes' {
 }
 
 export const inboxFeature: AppFeature = {
-  tabScreens: {
-    Settings: [
-      defineScreen({
-        name: 'Inbox',
-        path: 'settings/inbox',
-        title: 'Inbox',
-        component: lazy(() => import('./InboxScreen')),
-      }),
-    ],
-  },
+  screens: [
+    defineScreen({
+      name: 'Inbox',
+      path: 'settings/inbox',
+      title: 'Inbox',
+      component: lazy(() => import('./InboxScreen')),
+    }),
+  ],
   settingsTiles: [
     {order: 40, label: 'Inbox', icon: 'email-outline', route: ['Inbox']},
   ],

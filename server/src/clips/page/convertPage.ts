@@ -24,6 +24,13 @@ const IMMEDIATE_REFRESH = /^[0-5]\s*[;,]\s*url\s*=\s*['"]?([^'"]+)/i;
 const VIDEO_PLAYER_URL =
   /^https?:\/\/(?:[\w-]+\.)*(?:youtube|youtube-nocookie|vimeo|dailymotion|bilibili|qq)\.com\//;
 
+/** Readability does not know a long dash as a separator, and so takes the words before a colon for the site's name. */
+function chooseTitle(documentTitle: string, articleTitle: string): string {
+  const isTruncated =
+    / [–—] /.test(documentTitle) && documentTitle.endsWith(`: ${articleTitle}`);
+  return isTruncated ? documentTitle : articleTitle;
+}
+
 function extractReadableArticle(document: PageDocument): Article {
   const refresh = getAttribute(
     document,
@@ -32,14 +39,20 @@ function extractReadableArticle(document: PageDocument): Article {
   );
   const redirectUrl = refresh.match(IMMEDIATE_REFRESH)?.[1];
   // Readability modifies the document, and finds nothing in a page that has only images.
-  const wholePage = {title: document.title, html: document.body.innerHTML};
+  const wholePage = {
+    title: normalizeName(document.title),
+    html: document.body.innerHTML,
+  };
   // Class names carry the language of a code block.
   const article = new Readability(document, {keepClasses: true}).parse();
   if (redirectUrl && (article?.length ?? 0) < MAX_REDIRECT_PAGE_LENGTH) {
     return {redirectUrl};
   }
   return article?.content
-    ? {title: article.title ?? '', html: article.content}
+    ? {
+        title: chooseTitle(wholePage.title, article.title ?? ''),
+        html: article.content,
+      }
     : wholePage;
 }
 

@@ -29,10 +29,16 @@ function computeMessageHash(rootPart: MimePart): string {
   return hash.digest('hex');
 }
 
+/** Returns undefined above the parser's limits, since an error loses its code between threads. */
 export default async function readMessage(
   filePath: string,
-): Promise<ConvertedMessage> {
-  const rootPart = await parseMime(await readFile(filePath));
+): Promise<ConvertedMessage | undefined> {
+  const rootPart = await parseMime(await readFile(filePath)).catch(
+    () => undefined,
+  );
+  if (!rootPart) {
+    return undefined;
+  }
   const content = await extractDataImages(await convertMessage(rootPart));
   return {...content, messageHash: computeMessageHash(rootPart)};
 }
