@@ -46,7 +46,11 @@ function createNote({database, user, body}: RouteContext<CreateNoteRequest>) {
     database.getEntity('spaces', body.spaceId);
     const state = createNoteState({blocks: [], ...body});
     const metadata = createNoteMetadata(body, state, user.id);
-    database.putEntity('notes', {...metadata, state, cipher: null});
+    database.putEntity('notes', {
+      ...metadata,
+      state,
+      cipher: body.cipher ?? null,
+    });
   }
   return patchNote(database, body.id, {});
 }

@@ -74,7 +74,11 @@ export class SyncScheduler extends Emitter<{connectionChanged: []}> {
     if (!this.isReachable || !this.canSendRequests()) {
       return 'offline';
     }
-    return this.context.queue.getUnsentCount(noteId) > 0 ? 'syncing' : 'saved';
+    const {queue, sealedEdits} = this.context;
+    return queue.getUnsentCount(noteId) + sealedEdits.getPendingCount(noteId) >
+      0
+      ? 'syncing'
+      : 'saved';
   }
 
   async syncNow(): Promise<void> {

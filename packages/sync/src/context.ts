@@ -3,6 +3,7 @@ import {DocumentCache} from './notes/DocumentCache';
 import type {Transport} from './ports';
 import {Queue} from './queue/Queue';
 import {RecoveredEdits} from './queue/RecoveredEdits';
+import {SealedEdits} from './queue/SealedEdits';
 import {DeviceStore} from './replica/DeviceStore';
 import {EntityView} from './replica/EntityView';
 import {Replica} from './replica/Replica';
@@ -19,6 +20,7 @@ export interface SyncContext {
   queue: Queue;
   documents: DocumentCache;
   recoveredEdits: RecoveredEdits;
+  sealedEdits: SealedEdits;
 }
 
 export function createSyncContext(options: SyncClientOptions): SyncContext {
@@ -44,5 +46,6 @@ export function createSyncContext(options: SyncClientOptions): SyncContext {
     queue,
     documents: new DocumentCache({store, replica, entities, queue}),
     recoveredEdits: new RecoveredEdits(store, events),
+    sealedEdits: new SealedEdits(store, events),
   };
 }

@@ -1,3 +1,4 @@
+import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import {createSyncContext, type SyncContext} from './context';
 import {loadStoredState, reloadStoredKeys} from './loadStoredState';
 import {createNoteSession} from './notes/createNoteSession';
@@ -41,6 +42,7 @@ async function startSync(context: SyncContext, {network}: SyncClientOptions) {
     unsubscribeFromTabs();
     scheduler.close();
     await documents.close();
+    await context.sealedEdits.flushEdits();
     await store.close();
   }
   return {scheduler, stopSync};
@@ -51,8 +53,16 @@ export async function createSyncClient(
   options: SyncClientOptions,
 ): Promise<SyncClient> {
   const context = createSyncContext(options);
-  const {events, store, replica, entities, queue, documents, recoveredEdits} =
-    context;
+  const {
+    events,
+    store,
+    replica,
+    entities,
+    queue,
+    documents,
+    recoveredEdits,
+    sealedEdits,
+  } = context;
   const {scheduler, stopSync} = await startSync(context, options);
   const author = new OpAuthor();
 
@@ -65,7 +75,7 @@ export async function createSyncClient(
     writeDurably(() => queue.appendMutation(mutation));
   const getHeldEntries = (noteId: string) =>
     documents.getDocument(noteId)?.isEncrypted()
-      ? queue.getOpEntries(noteId)
+      ? queue.getOpEntries(noteId).filter(entry => isContentOp(entry.op.op))
       : [];
 
   return {
@@ -74,7 +84,9 @@ export async function createSyncClient(
     getEntity: (name, id) => entities.getEntity(name, id),
     getStatus: noteId => scheduler.getStatus(noteId),
     hasSynced: () => replica.feedState.epoch !== undefined,
-    getUnsentChangeCount: () => queue.getUnsentCount(),
+    getUnsentChangeCount: () =>
+      queue.getUnsentCount() +
+      new Set(sealedEdits.edits.map(edit => edit.noteId)).size,
     getRecoveredEdits: () => recoveredEdits.edits,
     subscribe: (topic, listener) => events.subscribe(topic, listener),
     subscribeToNotices: listener => events.subscribe('notice', listener),
@@ -100,6 +112,11 @@ export async function createSyncClient(
     },
     readCipher: async noteId =>
       (await documents.readBody(noteId))?.cipher ?? null,
+    isNoteOnServer(noteId) {
+      const record = replica.getEntities('notes').get(noteId);
+      return record !== undefined && record.epoch === replica.feedState.epoch;
+    },
+    sealedEdits,
     getHeldOps: noteId => getHeldEntries(noteId).map(entry => entry.op),
     discardHeldOps: (noteId, opIds) =>
       writeDurably(() => {
@@ -109,6 +126,7 @@ export async function createSyncClient(
         );
         documents.getDocument(noteId)?.rebaseOps();
         store.requestCompaction();
+        scheduler.requestSend();
       }),
     submitOps: (noteId, ops, base) =>
       editNote(context, noteId, author, ops, base),

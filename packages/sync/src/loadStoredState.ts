@@ -2,6 +2,7 @@ import type {SyncContext} from './context';
 import {recoverQueuedOps} from './notes/editing';
 import {QUEUE_KEY_PREFIX, type QueueEntry} from './queue/Queue';
 import {RECOVERED_EDIT_KEY_PREFIX} from './queue/RecoveredEdits';
+import {SEALED_EDIT_KEY_PREFIX, type SealedEdit} from './queue/SealedEdits';
 import {BODY_KEY_PREFIX, getBodyKey, type NoteBody} from './replica/noteRecord';
 import {MANIFEST_KEY} from './replica/Replica';
 import type {RecoveredEdit} from './types';
@@ -25,11 +26,13 @@ function rebaseDocuments(
 
 export async function loadStoredState(context: SyncContext): Promise<void> {
   const {store, replica, queue, recoveredEdits} = context;
-  const [entries, edits] = await Promise.all([
+  const [entries, edits, sealedEdits] = await Promise.all([
     store.readPrefix<QueueEntry>(QUEUE_KEY_PREFIX),
     store.readPrefix<RecoveredEdit>(RECOVERED_EDIT_KEY_PREFIX),
+    store.readPrefix<SealedEdit>(SEALED_EDIT_KEY_PREFIX),
     replica.loadEntities(),
   ]);
+  context.sealedEdits.loadEdits(sealedEdits);
   recoveredEdits.loadEdits(edits);
   await rebaseDocuments(context, queue.loadEntries(entries));
   context.documents.projectSummaries();
@@ -48,9 +51,10 @@ export async function reloadStoredKeys(
       key => documents.getDocument(key.slice(BODY_KEY_PREFIX.length)) ?? [],
     ),
   );
-  const [entries, edits, bodies] = await Promise.all([
+  const [entries, edits, sealedEdits, bodies] = await Promise.all([
     store.readKeys<QueueEntry>(filterKeys(QUEUE_KEY_PREFIX)),
     store.readKeys<RecoveredEdit>(filterKeys(RECOVERED_EDIT_KEY_PREFIX)),
+    store.readKeys<SealedEdit>(filterKeys(SEALED_EDIT_KEY_PREFIX)),
     store.readKeys<NoteBody>(
       changedDocuments.map(({noteId}) => getBodyKey(noteId)),
     ),
@@ -67,5 +71,6 @@ export async function reloadStoredKeys(
       noteIds.add(document.noteId);
     }
   }
+  context.sealedEdits.loadEdits(sealedEdits);
   await rebaseDocuments(context, noteIds);
 }

@@ -18,6 +18,7 @@ import type {
   Transport,
   Unsubscribe,
 } from './ports';
+import type {SealedEdits} from './queue/SealedEdits';
 
 /** `saved` means that the server has committed every local change. */
 export type SyncStatus = 'saved' | 'syncing' | 'offline';
@@ -27,7 +28,8 @@ export type ReplicaEntities = Omit<FeedEntities, 'notes'> & {
   notes: NoteSummary;
 };
 
-export type SyncTopic = CollectionName | 'user' | 'status' | 'recoveredEdits';
+export type SyncTopic =
+  CollectionName | 'user' | 'status' | 'recoveredEdits' | 'sealedEdits';
 
 /** A note with the device's uncommitted ops applied. The object is replaced on every change. */
 export interface NoteView {
@@ -80,6 +82,8 @@ export interface Mutation {
   noteId?: string;
   /** Text that becomes a recovered edit if the server refuses the request. */
   recoverableText?: string;
+  /** In an encrypted note: that text, sealed. It becomes a refused sealed edit. */
+  sealedText?: string;
 }
 
 /** Unsent text that the server refused. It stays on the device until the user discards it. */
@@ -145,6 +149,9 @@ export interface SyncClient {
     listener: (noteIds: readonly string[]) => void,
   ): Unsubscribe;
   readCipher(noteId: string): Promise<string | null>;
+  /** False until the feed of the current epoch has delivered the note. */
+  isNoteOnServer(noteId: string): boolean;
+  readonly sealedEdits: SealedEdits;
   /** Plaintext ops that were queued when the note became encrypted. They are never sent. */
   getHeldOps(noteId: string): LocalOp[];
   discardHeldOps(noteId: string, opIds: readonly string[]): Promise<void>;

@@ -1,7 +1,11 @@
 import type {SyncedNote} from '@inkleaf/model/entities';
 import type {CollectionName, SyncResponse} from '@inkleaf/model/protocol';
 import type {SyncContext} from '../context';
-import {getBodyKey, projectNoteState} from '../replica/noteRecord';
+import {
+  getBodyKey,
+  projectNoteState,
+  type NoteBody,
+} from '../replica/noteRecord';
 import {requeueLostOps} from '../restore/requeueLostOps';
 import {
   getUnconfirmedFolderIds,
@@ -58,6 +62,29 @@ function storeNote(
   }
 }
 
+/** Keeps a cipher that the restored server lacks, for the encryption service to upload or merge. */
+function keepLostCipher(
+  {sealedEdits}: SyncContext,
+  {cipher}: NoteBody,
+  restoredNote: SyncedNote,
+): void {
+  const type = restoredNote.encrypted ? 'lostCipher' : 'lostEncryption';
+  if (
+    cipher !== null &&
+    cipher !== restoredNote.cipher &&
+    !sealedEdits.edits.some(
+      edit => edit.type === type && edit.payload === cipher,
+    )
+  ) {
+    sealedEdits.addEdit({
+      noteId: restoredNote.id,
+      type,
+      payload: cipher,
+      isRefused: false,
+    });
+  }
+}
+
 function applyNote(
   context: SyncContext,
   note: SyncedNote,
@@ -66,14 +93,12 @@ function applyNote(
   const {id, state, cipher, encrypted} = note;
   const document = context.documents.getDocument(id);
   if (document?.body.epoch !== undefined && document.body.epoch !== epoch) {
-    const isBehind = state.version < document.body.state.version;
-    if (document.isEncrypted() && (!encrypted || isBehind)) {
-      // A restore reverts an encrypted note neither to plaintext nor to an older cipher.
+    keepLostCipher(context, document.body, note);
+    if (document.isEncrypted() && !encrypted) {
+      // A restore never reverts an encrypted note to plaintext.
       return;
     }
-    if (!encrypted) {
-      requeueLostOps(context.queue, document, state);
-    }
+    requeueLostOps(context.queue, document, state);
   }
   storeNote(context, note, epoch);
   document?.adoptBody({epoch, state, cipher});

@@ -1,3 +1,4 @@
+import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import {applyOps, isOpApplied} from '@inkleaf/model/merge/applyOps';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import {OpError} from '@inkleaf/model/merge/validation';
@@ -101,7 +102,7 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
   /** Returns false when `delta` does not continue from the committed version. */
   applyDelta({version, ops = [], state}: NoteDelta): boolean {
     const committedState = this.body.state;
-    if (version <= committedState.version || this.isEncrypted()) {
+    if (version <= committedState.version) {
       return true;
     }
     const newOps = ops.filter(op => op.version > committedState.version);
@@ -126,10 +127,13 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
       this.denialReason === 'removed' ||
       (body.epoch !== undefined && body.epoch !== epoch) ||
       body.state.version > state.version ||
-      (body.state.version === state.version && body.cipher !== cipher)
+      (body.cipher !== null) !== this.isEncrypted()
     ) {
       this.lastUpdate = undefined;
       this.setBody(body);
+    } else if (body.cipher !== cipher) {
+      // Deltas carry no cipher, so the document can be ahead of `body` in its title and tags only.
+      this.setBody({...this.body, cipher: body.cipher});
     }
     if (this.denialReason === 'removed') {
       this.setDenialReason(undefined);
@@ -154,7 +158,9 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
     this.queue.unloadEntries(committedEntries);
     committedEntries.forEach(entry => this.committedEntries.push(entry));
 
-    const ops = this.isEncrypted() ? [] : this.queue.getOps(this.noteId);
+    const ops = this.queue
+      .getOps(this.noteId)
+      .filter(({op}) => !this.isEncrypted() || !isContentOp(op));
     // After a restart, or in another tab, the body can be older than the one that an op was written for.
     this.localState = applyValidOps(
       state,

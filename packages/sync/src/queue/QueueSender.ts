@@ -1,3 +1,4 @@
+import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import type {SyncContext} from '../context';
 import {ApiError} from '../errors';
 import {getRetryDelayMs, Timer} from '../util/timers';
@@ -114,11 +115,15 @@ export class QueueSender {
   ): Promise<void> {
     const {documents, queue, replica, store} = this.context;
     const document = documents.getDocument(noteId);
+    // A title op that overtook a held op would raise its client's sequence past that op.
+    const hasHeldOps = () =>
+      document?.isEncrypted() &&
+      queue.getOps(noteId).some(({op}) => isContentOp(op));
     const canSend = () =>
       this.callbacks.isConnected() &&
       !this.deferredNoteIds.has(noteId) &&
-      document?.isEncrypted() === false &&
-      document.body.epoch === replica.feedState.epoch;
+      !hasHeldOps() &&
+      document?.body.epoch === replica.feedState.epoch;
     if (!document || !canSend()) {
       return;
     }

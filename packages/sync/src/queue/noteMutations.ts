@@ -18,6 +18,7 @@ import {
   createNoteMetadata,
   getBodyKey,
   projectNoteState,
+  type NoteBody,
 } from '../replica/noteRecord';
 import type {Mutation, NewNote, OptimisticChange} from '../types';
 import {getRecoveryReason} from './RecoveredEdits';
@@ -28,11 +29,10 @@ export function isNoteCreation({request}: Mutation): boolean {
 
 export function buildNoteCreation(
   note: NoteSummary,
-  state: NoteState,
+  {state, cipher}: NoteBody,
 ): Mutation {
   const {id, spaceId, folderId, journalDate} = note;
   const {title, format, tags} = state;
-  const blocks = getBlocks(state);
   const body: CreateNoteRequest = {
     id,
     spaceId,
@@ -41,7 +41,7 @@ export function buildNoteCreation(
     title,
     format,
     tags,
-    blocks,
+    ...(cipher === null ? {blocks: getBlocks(state)} : {cipher}),
   };
   return {
     noteId: id,
@@ -85,8 +85,9 @@ export function createNote(
     ...createNoteMetadata({...newNote, id}, state, userId),
     ...projectNoteState(id, state),
   };
-  context.store.writeValue(getBodyKey(id), {state, cipher: null});
-  context.queue.appendMutation(buildNoteCreation(note, state));
+  const body = {state, cipher: newNote.cipher ?? null};
+  context.store.writeValue(getBodyKey(id), body);
+  context.queue.appendMutation(buildNoteCreation(note, body));
   return note;
 }
 

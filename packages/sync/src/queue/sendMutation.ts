@@ -1,7 +1,7 @@
 import {createBlock} from '@inkleaf/model/blocks';
 import type {SyncedNote} from '@inkleaf/model/entities';
 import type {SyncContext} from '../context';
-import {isRefusal, type ApiError} from '../errors';
+import {ApiError, isRefusal} from '../errors';
 import {removeNoteBody} from '../notes/editing';
 import {getBodyKey} from '../replica/noteRecord';
 import {isNoteCreation} from './noteMutations';
@@ -47,7 +47,9 @@ function recoverRefusedNote(
         ...queue.getOpEntries(noteId),
         ...queue.mutations.filter(
           ({mutation}) =>
-            mutation.noteId === noteId && !mutation.recoverableText,
+            mutation.noteId === noteId &&
+            !mutation.recoverableText &&
+            !mutation.sealedText,
         ),
       ]);
       removeNoteBody(context, noteId);
@@ -62,9 +64,16 @@ async function handleRefusal(
   error: ApiError,
 ): Promise<void> {
   const {entities, recoveredEdits, queue, events} = context;
-  const {noteId, recoverableText, request} = entry.mutation;
+  const {noteId, recoverableText, sealedText, request} = entry.mutation;
   if (noteId && isNoteCreation(entry.mutation)) {
     await recoverRefusedNote(context, noteId, error);
+  } else if (noteId && sealedText) {
+    context.sealedEdits.addEdit({
+      noteId,
+      type: 'text',
+      payload: sealedText,
+      isRefused: true,
+    });
   } else if (recoverableText) {
     recoveredEdits.saveEdit({
       noteId: noteId ?? null,
@@ -77,6 +86,23 @@ async function handleRefusal(
   queue.deleteEntries([entry]);
   if (request.method !== 'DELETE' || error.status !== 404) {
     events.emit('notice', {type: 'mutationRefused', message: error.message});
+  }
+}
+
+/** Refuses, without sending it, text that was queued before its note became encrypted. */
+function assertNoPlaintextLeak(
+  {entities}: SyncContext,
+  {mutation: {noteId, recoverableText}}: MutationEntry,
+): void {
+  if (
+    noteId &&
+    recoverableText &&
+    entities.getEntity('notes', noteId)?.encrypted
+  ) {
+    throw new ApiError(409, {
+      code: 'note_encrypted',
+      message: 'This note was encrypted before your text was sent.',
+    });
   }
 }
 
@@ -95,6 +121,7 @@ export function sendMutation(
       return;
     }
     try {
+      assertNoPlaintextLeak(context, entry);
       const response = await transport.sendRequest(entry.mutation.request);
       if (isNoteCreation(entry.mutation)) {
         await adoptCreatedNote(context, response as SyncedNote);

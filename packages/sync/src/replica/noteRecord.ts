@@ -39,7 +39,13 @@ export function projectNoteState(noteId: string, state: NoteState) {
 
 /** Returns the metadata that the server gives a new note. */
 export function createNoteMetadata(
-  {id, spaceId, folderId = null, journalDate = null}: NewNote & {id: string},
+  {
+    id,
+    spaceId,
+    folderId = null,
+    journalDate = null,
+    cipher,
+  }: NewNote & {id: string},
   {title, tags, format, version}: NoteState,
   userId: string,
 ): NoteMetadata {
@@ -58,7 +64,7 @@ export function createNoteMetadata(
     updatedAt: createdAt,
     updatedBy: userId,
     deletedAt: null,
-    encrypted: false,
+    encrypted: cipher !== undefined,
     publicLink: null,
     source: 'manual',
     sourceUrl: null,

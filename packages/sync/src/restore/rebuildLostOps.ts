@@ -87,7 +87,10 @@ function createSequenceOps(
     );
 }
 
-function hasOpsMissingFrom(state: NoteState, otherState: NoteState): boolean {
+export function hasOpsMissingFrom(
+  state: NoteState,
+  otherState: NoteState,
+): boolean {
   return (
     createSequenceOps(state, otherState).length > 0 ||
     getStamps(state).some(createLostStampFilter(otherState))

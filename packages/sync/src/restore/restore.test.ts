@@ -139,7 +139,8 @@ it('does not revert an encrypted note to plaintext', async () => {
   server.encryptNote(noteId, 'ciphertext');
   await first.syncFully();
   restoreBackup();
-  await first.syncFully();
+  await first.client.syncNow();
+  expect(first.client.getStatus(noteId)).toBe('syncing');
   expect(await first.client.readCipher(noteId)).toBe('ciphertext');
   expect(first.getStoredText()).not.toContain('plaintext');
 });

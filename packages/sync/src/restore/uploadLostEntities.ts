@@ -29,7 +29,7 @@ function uploadNote({documents, queue}: SyncContext, note: NoteRecord): void {
   if (!document) {
     return;
   }
-  queue.appendMutation(buildNoteCreation(note, document.body.state));
+  queue.appendMutation(buildNoteCreation(note, document.body));
   if (pinned || isTemplate) {
     queue.appendMutation(buildNoteUpdate(id, {pinned, isTemplate}));
   }
@@ -56,10 +56,7 @@ export function uploadLostEntities(
   );
   const notes = entities
     .getEntities('notes')
-    .filter(
-      note =>
-        note.epoch !== epoch && !note.encrypted && !unsentNoteIds.has(note.id),
-    );
+    .filter(note => note.epoch !== epoch && !unsentNoteIds.has(note.id));
   const folders = folderIds
     .flatMap(id => entities.getEntity('folders', id) ?? [])
     .sort((first, second) => first.depth - second.depth);
