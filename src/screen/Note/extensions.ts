@@ -2,6 +2,7 @@ import type {Block, EmbedBlockType} from '@inkleaf/model/blocks';
 import type {NoteSummary} from '@inkleaf/model/entities';
 import type {NoteSession} from '@inkleaf/sync/types';
 import type {ComponentType, ReactNode} from 'react';
+import type {IconName} from '../../components/Icon';
 import type {MenuAction} from '../../components/overlay/openActionMenu';
 import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from './NoteContext';
@@ -10,6 +11,13 @@ export interface NotePanel {
   title: string;
   /** Fills the panel and scrolls its own content. It may be `lazy`. */
   Component: ComponentType;
+}
+
+interface ComponentTile {
+  label: string;
+  icon: IconName;
+  /** Runs once the sheet has closed. A rejection is shown as a toast. */
+  insertComponent(openNote: OpenNote, context: ActionContext): unknown;
 }
 
 export interface NoteGateProps {
@@ -32,6 +40,8 @@ export interface NoteExtension {
   getMenuActions?(openNote: OpenNote, context: ActionContext): MenuAction[];
   /** `IconButton`s of size 22 at the end of the toolbar, which a read-only note lacks. */
   ToolbarButtons?: ComponentType;
+  /** Tiles of the "Insert component" sheet. */
+  componentTiles?: readonly ComponentTile[];
   /** Drawn between the title and the body. */
   Banner?: ComponentType;
   /** Drawn between the body and the keyboard. */
