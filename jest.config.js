@@ -36,7 +36,7 @@ function createProject(platform) {
     clearMocks: true,
     transform: {
       // Jest's CommonJS runtime cannot evaluate the `import()` of a lazy screen.
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         {plugins: ['@babel/plugin-transform-dynamic-import']},
       ],
