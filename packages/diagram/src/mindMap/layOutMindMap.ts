@@ -30,8 +30,8 @@ const MIN_TEXT_WIDTH = 24;
 const COLUMN_GAP = 40;
 const SIBLING_GAP = 10;
 const BRANCH_GAP = 22;
-/** A map with more branches grows to both sides of its root. */
-const MAX_ONE_SIDED_BRANCH_COUNT = 3;
+/** A small map grows to the right only, which keeps it legible on a phone. */
+const MAX_ONE_SIDED_TOPIC_COUNT = 20;
 
 function measureTopic(
   topic: Topic,
@@ -88,11 +88,11 @@ function layOutSide(
 }
 
 /** Returns the visible topics, with the root at the origin. */
-export function layOutMindMap({root}: MindMap): TopicGeometry[] {
+export function layOutMindMap({root, topicsById}: MindMap): TopicGeometry[] {
   const rootGeometry = measureTopic(root, 1);
   const branchCount = root.children.length;
   const rightCount =
-    branchCount > MAX_ONE_SIDED_BRANCH_COUNT
+    topicsById.size > MAX_ONE_SIDED_TOPIC_COUNT
       ? Math.ceil(branchCount / 2)
       : branchCount;
   return [
