@@ -1,14 +1,18 @@
 import type {Space} from '@inkleaf/model/entities';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
 import {promptText} from '../../components/overlay/promptText';
 import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {updateGroup} from '../../services/groups.api';
 import {formatShortDate} from '../../utils/dateFormats';
 import {spacing} from '../../utils/metrics';
 import {OfflineBanner} from '../Share/OfflineBanner';
+import {IconCircle} from '../Share/people/IconCircle';
 import {useAccessMutation} from '../Share/useAccessMutation';
 import {GroupMark} from './GroupMark';
 import {groupNameSchema} from './groupNameSchema';
@@ -21,6 +25,7 @@ interface GroupProfileCardProps {
 
 export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
   const {id} = group;
+  const {navigate} = useAppNavigation();
   const {mutateAsync, isPending, variables} = useAccessMutation(updateGroup);
 
   function promptRename() {
@@ -62,12 +67,19 @@ export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
           onChange={theme => mutateAsync({id, theme}).catch(showErrorToast)}
         />
       )}
+      <ListRow
+        title="Group inbox"
+        subtitle="Forward e-mail to save it as a note"
+        leading={<IconCircle icon="email-outline" />}
+        trailing={<Icon name="chevron-right" color="textSecondary" />}
+        onPress={() => navigate('Inbox', {spaceId: id})}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.md, padding: 20},
+  card: {gap: spacing.md, padding: 20, paddingBottom: spacing.gutter},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   lines: {flex: 1},
 });

@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../core/AppFeature';
 import {ThemeProvider} from '../../core/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
+import {useLayout} from '../../hooks/useLayout';
 import {useSpaceRole} from '../../hooks/useSpaceRole';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {useSyncValue} from '../../hooks/useSyncValue';
@@ -29,7 +30,7 @@ function GroupCards({group, role}: {group: Space; role: Role}) {
   const isOnlyOwner = (memberRole: Role) =>
     memberRole === 'owner' && ownerCount === 1;
   return (
-    <>
+    <ThemeProvider themeName={group.theme}>
       <GroupProfileCard group={group} canManage={canManageSpace} />
       <FormCard
         title="Members"
@@ -51,7 +52,7 @@ function GroupCards({group, role}: {group: Space; role: Role}) {
         canDelete={canManageSpace}
         isOnlyOwner={isOnlyOwner(role)}
       />
-    </>
+    </ThemeProvider>
   );
 }
 
@@ -63,8 +64,10 @@ export default function GroupSettingsScreen({
   const space = useEntity('spaces', route.params.spaceId);
   const role = useSpaceRole(space?.id);
   const hasSynced = useSyncValue('status', () => client.hasSynced());
+  // On desktop the gradient continues behind the drawer, which has the current space's theme.
+  const {isDesktop} = useLayout();
   return (
-    <ThemeProvider themeName={space?.theme}>
+    <ThemeProvider themeName={isDesktop ? undefined : space?.theme}>
       <ScreenLayout
         title="Group settings"
         isLoading={!hasSynced}

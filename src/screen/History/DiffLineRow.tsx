@@ -1,3 +1,4 @@
+import {isDiagramBlock} from '@inkleaf/diagram/fields';
 import {
   getNumberField,
   type Block,
@@ -9,6 +10,7 @@ import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../utils/fonts';
 import {spacing} from '../../utils/metrics';
+import DiagramPicture from '../Diagram/DiagramPicture';
 import {DiffText} from './DiffText';
 import type {DiffLine} from './diffVersions';
 
@@ -67,6 +69,7 @@ export function DiffLineRow({
           variant={block.type === 'heading' ? 'title' : 'body'}
           style={MONOSPACE_TYPES.includes(block.type) && styles.monospace}
         />
+        {isDiagramBlock(block) && <DiagramPicture block={block} />}
         {caption ? (
           <Text variant="captionLabel" color="primary">
             {caption}

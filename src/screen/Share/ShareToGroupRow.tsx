@@ -57,9 +57,9 @@ export function ShareToGroupRow({note, onMove}: ShareToGroupRowProps) {
     <ListRow
       title="Share to group"
       subtitle={
-        hasDestination
-          ? 'Moves the note with its files and comments'
-          : 'Create a group and move the note there'
+        currentGroup
+          ? 'Moves it to another group'
+          : 'Moves it with its files and comments'
       }
       leading={<IconCircle icon="account-group-outline" />}
       trailing={<Icon name="chevron-right" color="textSecondary" />}

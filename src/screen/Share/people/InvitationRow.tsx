@@ -1,5 +1,5 @@
 import type {Invitation, InvitationTarget} from '@inkleaf/model/teamProtocol';
-import {Chip} from '../../../components/Chip';
+import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {
   openActionMenu,
@@ -45,16 +45,14 @@ export function InvitationRow({
   return (
     <ListRow
       title={email}
-      subtitle={`${ROLE_DETAILS[role].label} · Invited ${formatShortDate(createdAt)}`}
+      subtitle={`${ROLE_DETAILS[role].label} · Pending since ${formatShortDate(createdAt)}`}
       leading={<IconCircle icon="email-outline" />}
       trailing={
-        <Chip
-          tone="neutral"
-          label={
-            resending.isPending || withdrawal.isPending ? 'Saving…' : 'Pending'
-          }
-          actionLabel={`Pending invitation to ${email}`}
-          trailingIcon="chevron-down"
+        <IconButton
+          icon="dots-vertical"
+          label={`Pending invitation to ${email}`}
+          size={20}
+          disabled={resending.isPending || withdrawal.isPending}
           onPress={event => openActionMenu({title: email, actions}, event)}
         />
       }
