@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@native-html',
   '@reduxjs',
-  '@shopify/flash-list',
   'character-entities',
   'd3-hierarchy',
   'dom-serializer',
