@@ -147,7 +147,10 @@ export async function createSyncClient(
 
     enqueueMutation,
     discardRecoveredEdit: editId =>
-      writeDurably(() => recoveredEdits.discardEdit(editId)),
+      writeDurably(() => {
+        recoveredEdits.discardEdit(editId);
+        store.requestCompaction();
+      }),
     syncNow: () => scheduler.syncNow(),
     close: stopSync,
   };

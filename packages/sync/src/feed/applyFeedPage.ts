@@ -6,6 +6,7 @@ import {
   projectNoteState,
   type NoteBody,
 } from '../replica/noteRecord';
+import {hasOpsMissingFrom} from '../restore/rebuildLostOps';
 import {requeueLostOps} from '../restore/requeueLostOps';
 import {
   getUnconfirmedFolderIds,
@@ -65,7 +66,7 @@ function storeNote(
 /** Keeps a cipher that the restored server lacks, for the encryption service to upload or merge. */
 function keepLostCipher(
   {sealedEdits}: SyncContext,
-  {cipher}: NoteBody,
+  {cipher, state}: NoteBody,
   restoredNote: SyncedNote,
 ): void {
   const type = restoredNote.encrypted ? 'lostCipher' : 'lostEncryption';
@@ -81,6 +82,9 @@ function keepLostCipher(
       type,
       payload: cipher,
       isRefused: false,
+      ...(!hasOpsMissingFrom(restoredNote.state, state) && {
+        includedVersion: restoredNote.version,
+      }),
     });
   }
 }

@@ -15,6 +15,8 @@ export interface SealedEdit {
    */
   type: 'ops' | 'text' | 'lostCipher' | 'lostEncryption';
   payload: string;
+  /** For `lostEncryption`: the version of the server's plaintext, if the cipher includes all of it. */
+  includedVersion?: number;
   /** It cannot be saved, and stays until the user discards it. */
   isRefused: boolean;
 }

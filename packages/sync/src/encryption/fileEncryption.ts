@@ -1,0 +1,90 @@
+import type {Keyring} from '@inkleaf/crypto/Keyring';
+import type {Attachment} from '@inkleaf/model/entities';
+import {
+  UNKNOWN_MIME,
+  type FileDescription,
+  type FileSystem,
+  type LocalFile,
+} from '../files/ports';
+import type {FileCodec} from '../files/types';
+import type {EncryptionContext} from './context';
+import type {NoteDecryptor} from './NoteDecryptor';
+
+const NEUTRAL_DESCRIPTION: FileDescription = {
+  fileName: 'encrypted',
+  mime: UNKNOWN_MIME,
+};
+
+/** Returns a temporary file of ciphertext, and the encrypted description. */
+export async function encryptFile(
+  fileSystem: FileSystem,
+  keyring: Keyring,
+  attachmentId: string,
+  {uri, fileName, mime}: LocalFile,
+) {
+  const envelope = await keyring.encryptBytes(
+    `file/${attachmentId}`,
+    await fileSystem.readBytes(uri),
+  );
+  return {
+    cipher: await keyring.encryptJson(`description/${attachmentId}`, {
+      fileName,
+      mime,
+    }),
+    file: await fileSystem.createTemporaryFile(envelope, NEUTRAL_DESCRIPTION),
+  };
+}
+
+export function createFileCodec(
+  {fileSystem, attachmentService}: EncryptionContext,
+  decryptor: NoteDecryptor,
+): FileCodec {
+  /** By attachment id and cipher. Undefined while the description is being decrypted. */
+  const descriptions = new Map<string, FileDescription | undefined>();
+  const readKeyring = async (noteId: string) =>
+    (await decryptor.readNote(noteId)).keyring;
+
+  async function decryptDescription({
+    id,
+    noteId,
+    cipher,
+  }: Pick<Attachment, 'id' | 'noteId' | 'cipher'>) {
+    return (await readKeyring(noteId)).decryptJson<FileDescription>(
+      `description/${id}`,
+      cipher ?? '',
+    );
+  }
+
+  return {
+    encodeFile: async ({id, noteId}, file) =>
+      encryptFile(fileSystem, await readKeyring(noteId), id, file),
+
+    async decodeFile(attachment, uri) {
+      const keyring = await readKeyring(attachment.noteId);
+      const bytes = await keyring.decryptBytes(
+        `file/${attachment.id}`,
+        await fileSystem.readBytes(uri),
+      );
+      return fileSystem.createTemporaryFile(
+        bytes,
+        await decryptDescription(attachment),
+      );
+    },
+
+    decodeDescription(attachment) {
+      const key = `${attachment.id}/${attachment.cipher}`;
+      if (!descriptions.has(key)) {
+        descriptions.set(key, undefined);
+        decryptDescription(attachment).then(
+          description => {
+            descriptions.set(key, description);
+            attachmentService.refreshAttachments();
+          },
+          // The file shows as locked, and is tried again at the next change, such as a grant.
+          () => descriptions.delete(key),
+        );
+      }
+      return descriptions.get(key);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import {createNoteState, getBlocks} from '@inkleaf/model/merge/noteState';
+import type {Op} from '@inkleaf/model/ops';
+import {getBodyText} from '@inkleaf/model/projections';
+import {getWrittenContent} from '../notes/getWrittenContent';
+import type {SealedEdit} from '../queue/SealedEdits';
+import {
+  ignoreKeyError,
+  type NoteDecryptor,
+  type SealedOps,
+} from './NoteDecryptor';
+
+const EMPTY_STATE = createNoteState({title: '', format: 'rich', blocks: []});
+
+/** Returns the text that `edits` wrote. Omits those that were sealed for an earlier certificate. */
+export async function readRefusedText(
+  decryptor: NoteDecryptor,
+  edits: readonly SealedEdit[],
+): Promise<string> {
+  const ops: Op[] = [];
+  const texts: string[] = [];
+
+  async function readEdit({noteId, type, payload}: SealedEdit) {
+    if (type === 'ops') {
+      (await decryptor.unsealValue<SealedOps>(noteId, payload)).ops.forEach(
+        ({op}) => ops.push(op),
+      );
+    } else if (type === 'text') {
+      texts.push(await decryptor.unsealValue(noteId, payload));
+    } else {
+      const {body} = await decryptor.decryptCipher(noteId, payload);
+      texts.push(getBodyText(getBlocks(body.state)));
+    }
+  }
+
+  for (const edit of edits) {
+    await readEdit(edit).catch(ignoreKeyError);
+  }
+  const blockTexts = getWrittenContent(EMPTY_STATE, ops).blocks.map(block =>
+    getBodyText([block]),
+  );
+  return [...blockTexts, ...texts].filter(text => text !== '').join('\n');
+}

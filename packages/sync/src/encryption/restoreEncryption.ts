@@ -1,0 +1,57 @@
+import {isCommentDeleted} from '@inkleaf/model/commentProtocol';
+import {hasStatus} from '../errors';
+import type {SealedEdit} from '../queue/SealedEdits';
+import {changeNote, fetchNote, fetchReaders} from './api';
+import type {EncryptionContext} from './context';
+import {encryptNote} from './conversion';
+import type {NoteDecryptor} from './NoteDecryptor';
+
+function hasParts({client}: EncryptionContext, noteId: string): boolean {
+  const comments = client
+    .getEntities('comments')
+    .filter(comment => !isCommentDeleted(comment));
+  return [...comments, ...client.getEntities('attachments')].some(
+    part => part.noteId === noteId && part.cipher === null,
+  );
+}
+
+/**
+ * Encrypts a note again that a restored server has in plaintext, under the keys that it had. Without
+ * the password this is possible only when the server has nothing that the device's cipher lacks.
+ */
+export async function restoreEncryption(
+  context: EncryptionContext,
+  decryptor: NoteDecryptor | undefined,
+  {key, noteId, payload: cipher, includedVersion}: SealedEdit,
+): Promise<void> {
+  if (
+    !decryptor &&
+    (includedVersion === undefined || hasParts(context, noteId))
+  ) {
+    return;
+  }
+  try {
+    const {encrypted} = await fetchNote(context, noteId);
+    if (!encrypted && decryptor) {
+      const {keyring} = await decryptor.decryptCipher(noteId, cipher);
+      await encryptNote(
+        context,
+        noteId,
+        await keyring.retainReaders(await fetchReaders(context, noteId)),
+      );
+    } else if (!encrypted && includedVersion !== undefined) {
+      await changeNote(context, noteId, 'encrypt', {
+        baseVersion: includedVersion,
+        cipher,
+        comments: [],
+        attachments: [],
+      });
+    }
+  } catch (error) {
+    // A member who may not encrypt the note leaves that to the device of one who may.
+    if (!hasStatus(error, 403)) {
+      throw error;
+    }
+  }
+  context.client.sealedEdits.discardEdits([key]);
+}
