@@ -20,10 +20,8 @@ interface DiagramScreenProps {
   blockId: string;
 }
 
-const EDITORS = {
-  flowchart: lazy(() => import('./flowchart/FlowchartEditor')),
-  mindmap: lazy(() => import('./mindMap/MindMapEditor')),
-};
+const FlowchartEditor = lazy(() => import('./flowchart/FlowchartEditor'));
+const MindMapEditor = lazy(() => import('./mindMap/MindMapEditor'));
 
 export default function DiagramScreen({blockId}: DiagramScreenProps) {
   const {session, isReadOnly} = useNote();
@@ -37,7 +35,7 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
   );
   const block = useSyncExternalStore(store.subscribe, store.getBlock);
   const title = block ? getEmbedLabel(block) : 'Diagram';
-  const Editor = block && EDITORS[block.type];
+  const Editor = block?.type === 'flowchart' ? FlowchartEditor : MindMapEditor;
   return (
     <Modal
       statusBarTranslucent
@@ -65,7 +63,7 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
                   paddingRight: right + spacing.gutter,
                 },
               ]}>
-              {Editor ? (
+              {block ? (
                 <Suspense fallback={<Skeleton />}>
                   <Editor
                     fields={block.fields}

@@ -131,8 +131,13 @@ export function DiagramCanvas({
 
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
   const domHandlers: object = {
-    onKeyDown: (event: KeyEvent) =>
-      runKeyBinding(event, {...getViewportBindings(viewport), ...keyBindings}),
+    onKeyDownCapture(event: KeyEvent & {stopPropagation(): void}) {
+      runKeyBinding(event, {...getViewportBindings(viewport), ...keyBindings});
+      // Gesture Handler would report these keys as a tap on the canvas's centre.
+      if (['Enter', ' '].includes(event.nativeEvent.key)) {
+        event.stopPropagation();
+      }
+    },
     // The mouse event that follows a tap would take the focus from the label field.
     onMouseDown: (event: GestureResponderEvent) => event.preventDefault(),
   };
@@ -174,7 +179,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     overflow: 'hidden',
     borderRadius: radii.inset,
     backgroundColor: colors.inset,
-    outlineColor: colors.primary,
+    outlineColor: colors.inputBorder,
   },
   // Gestures hit-test the geometry. A browser would lose a touch whose target element is removed.
   drawing: {position: 'absolute', pointerEvents: 'none'},

@@ -17,8 +17,7 @@ export function SelectionOutline({boxes, viewport}: SelectionOutlineProps) {
     <Path
       key={index}
       d={formatRoundedBox(padBox(box, 4), 13)}
-      fill={colors.primary}
-      fillOpacity={0.07}
+      fill="none"
       stroke={colors.primary}
       strokeWidth={2 / scale}
     />

@@ -21,7 +21,7 @@ const MIN_SCALE = 0.02;
 const MAX_SCALE = 4;
 /** Below this scale, the view stays on the selection instead of shrinking further to fit. */
 const MIN_LEGIBLE_SCALE = 0.6;
-const FIT_MARGIN = {width: 20, height: 56};
+const FIT_MARGIN = {width: 34, height: 56};
 const REVEAL_MARGIN = 48;
 
 /** Returns the least shift that brings the range from `start` to `end` within 0 to `length`. */

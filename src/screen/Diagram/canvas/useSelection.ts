@@ -8,6 +8,11 @@ export type SelectElements = (
   focusTarget?: FocusTarget,
 ) => void;
 
+/** What a view's ref holds in a browser. */
+interface DomElement {
+  focus(options: {focusVisible: boolean}): void;
+}
+
 /** What a text input's ref holds in a browser. */
 interface DomTextArea {
   selectionStart: number;
@@ -28,7 +33,8 @@ function focusLabel(input: TextInput | null): void {
 
 function focusCanvas(canvas: View | null): void {
   if (Platform.OS === 'web') {
-    canvas?.focus();
+    // The selection shows where the focus is, so the whole canvas needs no ring.
+    (canvas as DomElement | null)?.focus({focusVisible: false});
   } else {
     Keyboard.dismiss();
   }

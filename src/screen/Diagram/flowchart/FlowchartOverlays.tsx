@@ -12,7 +12,7 @@ import type {Viewport} from '../canvas/Viewport';
 import {useDiagramPalette} from '../useDiagramPalette';
 import type {DragPreview} from './drags';
 import type {FlowchartActions} from './FlowchartActions';
-import {getHandles} from './handles';
+import {getHandles, HANDLE_RADIUS} from './handles';
 
 interface DragOverlayProps {
   preview: DragPreview;
@@ -70,7 +70,7 @@ export function SelectionOverlay({actions}: SelectionOverlayProps) {
       {getHandles(actions, scale).map(({x, y}, index) => (
         <G key={index} transform={`translate(${x} ${y}) scale(${1 / scale})`}>
           <Circle
-            r={selectedEdge ? 6 : 10}
+            r={selectedEdge ? 6 : HANDLE_RADIUS}
             fill={accent}
             stroke={surface}
             strokeWidth={2}

@@ -6,6 +6,7 @@ import {
 } from '@inkleaf/diagram/palette';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
+import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../utils/metrics';
 import {useDiagramPalette} from '../useDiagramPalette';
 import type {FlowchartActions} from './FlowchartActions';
@@ -26,10 +27,11 @@ const COLOR_LABELS: Record<DiagramColor, string> = {
 };
 
 export function StylePicker({actions}: StylePickerProps) {
+  const {isWide} = useLayout();
   const palette = useDiagramPalette();
   const {selectedNodes, selectedNode} = actions;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isWide && styles.popoverContent]}>
       <Text variant="label">Shape</Text>
       <View role="radiogroup" aria-label="Shape" style={styles.options}>
         {SHAPES.map(shape => (
@@ -63,6 +65,7 @@ export function StylePicker({actions}: StylePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.xs, padding: spacing.sm},
+  container: {gap: spacing.xs},
+  popoverContent: {padding: spacing.sm},
   options: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.xs},
 });

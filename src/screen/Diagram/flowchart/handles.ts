@@ -7,6 +7,7 @@ import {
 } from '@inkleaf/diagram/flowchart/shapes';
 import {
   findMinimum,
+  getBoxDistance,
   getDistance,
   translatePoint,
   type Point,
@@ -24,6 +25,7 @@ export interface Handle extends Point {
   edgeId?: string;
 }
 
+export const HANDLE_RADIUS = 10;
 const TARGET_RADIUS = sizes.touchTarget / 2;
 
 export function getHandles(
@@ -31,7 +33,13 @@ export function getHandles(
   scale: number,
 ): Handle[] {
   if (selectedNode) {
-    return SIDES.map(side => ({
+    const coversLabel = (handle: Handle) =>
+      geometry.edges.some(
+        ({labelBox}) =>
+          labelBox.width > 0 &&
+          getBoxDistance(labelBox, handle) < HANDLE_RADIUS / scale,
+      );
+    return SIDES.map((side): Handle => ({
       ...translatePoint(
         getPort(selectedNode, side),
         SIDE_NORMALS[side],
@@ -40,7 +48,7 @@ export function getHandles(
       anchorNode: selectedNode,
       anchorSide: side,
       draggedEnd: 'to',
-    }));
+    })).filter(handle => !coversLabel(handle));
   }
   const source = geometry.nodes.find(({id}) => id === selectedEdge?.from);
   const target = geometry.nodes.find(({id}) => id === selectedEdge?.to);

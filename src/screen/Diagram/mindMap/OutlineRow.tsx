@@ -124,11 +124,7 @@ export const OutlineRow = memo(function OutlineRow({
           onFocus={() => actions.selectTopic(topicId)}
           onSubmitEditing={() => actions.runCommand('addSibling', topicId)}
           onKeyPress={event => {
-            if (
-              isSelected ||
-              !['Tab', 'Shift'].includes(event.nativeEvent.key)
-            ) {
-              actions.selectTopic(topicId);
+            if (isSelected || event.nativeEvent.key !== 'Tab') {
               runKeyBinding(
                 event,
                 getOutlineBindings(

@@ -75,7 +75,7 @@ export function useMindMap({fields, store, isReadOnly}: DiagramEditorProps) {
       return edit !== undefined;
     }
 
-    function toggleLocally(topicId: string): true {
+    function toggleLocalCollapse(topicId: string): true {
       setToggledIds(ids =>
         ids.includes(topicId)
           ? ids.filter(id => id !== topicId)
@@ -101,7 +101,7 @@ export function useMindMap({fields, store, isReadOnly}: DiagramEditorProps) {
         store.applyEdit(setTopicLabel(topicId, label), `label:${topicId}`),
       runCommand: (name, topicId, focusTarget) =>
         isReadOnly
-          ? name === 'toggleCollapsed' && toggleLocally(topicId)
+          ? name === 'toggleCollapsed' && toggleLocalCollapse(topicId)
           : editTopic(topicId, TOPIC_COMMANDS[name], focusTarget),
       moveTopic: (topicId, parentId) =>
         editTopic(topicId, (topic, {topicsById}) => {
