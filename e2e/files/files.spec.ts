@@ -155,6 +155,8 @@ test('a pasted image shows in both formats, and a duplicate of its note gets its
   await getButton(page, 'Exit full screen').click();
   await page.goBack();
   await note.setFormat('Markdown');
+  await readImage(page, 'Map');
+  await note.expectStatus('Saved');
   await page.goto(`/app/notes/${noteId}?preview=on`);
   await expect(note.preview.locator('img')).toHaveJSProperty(
     'naturalWidth',

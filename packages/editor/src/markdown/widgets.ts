@@ -56,8 +56,7 @@ export class AnnotationWidget extends WidgetType {
     const {embed = {}} = annotation;
     const isEmbed = block.type !== 'sourceLine';
     const title = getEmbedTitle(block, embed);
-    const isDiagram = block.type === 'flowchart' || block.type === 'mindmap';
-    const picture = isDiagram && createEmbedImage(embed, title);
+    const picture = createEmbedImage(embed, title);
     const emitAction = (action: string) =>
       this.emitEvent({type: 'blockAction', blockId: block.id, action});
     return createElement(
