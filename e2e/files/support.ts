@@ -96,14 +96,15 @@ export async function shareFile(
 /** Waits for the visible image named `name` to decode, and returns its bytes. */
 export async function readImage(page: Page, name: string): Promise<Buffer> {
   const image = page.locator(`img[alt="${name}"]`).filter({visible: true});
-  await expect
-    .poll(() =>
-      image.evaluate((element: HTMLImageElement) => element.naturalWidth),
-    )
-    .toBeGreaterThan(0);
-  return Buffer.from(
-    await image.evaluate(async ({src}: HTMLImageElement) => [
-      ...new Uint8Array(await (await fetch(src)).arrayBuffer()),
-    ]),
-  );
+  let bytes: number[] = [];
+  // A queued file's URL is revoked when its upload ends, just before the image changes.
+  await expect(async () => {
+    bytes = await image.evaluate(async (element: HTMLImageElement) => {
+      await element.decode();
+      return [
+        ...new Uint8Array(await (await fetch(element.src)).arrayBuffer()),
+      ];
+    });
+  }).toPass({timeout: 60_000});
+  return Buffer.from(bytes);
 }
