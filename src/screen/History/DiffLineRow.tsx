@@ -4,19 +4,21 @@ import {
   type Block,
   type BlockType,
 } from '@inkleaf/model/blocks';
+import {lazy, Suspense} from 'react';
 import {View} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../utils/fonts';
 import {spacing} from '../../utils/metrics';
-import DiagramPicture from '../Diagram/DiagramPicture';
 import {DiffText} from './DiffText';
 import type {DiffLine} from './diffVersions';
 
 interface DiffLineRowProps {
   line: DiffLine;
 }
+
+const DiagramPicture = lazy(() => import('../Diagram/DiagramPicture'));
 
 const BLOCK_ICONS: Partial<Record<BlockType, IconName>> = {
   bulletItem: 'circle-small',
@@ -69,7 +71,11 @@ export function DiffLineRow({
           variant={block.type === 'heading' ? 'title' : 'body'}
           style={MONOSPACE_TYPES.includes(block.type) && styles.monospace}
         />
-        {isDiagramBlock(block) && <DiagramPicture block={block} />}
+        {isDiagramBlock(block) && (
+          <Suspense>
+            <DiagramPicture block={block} />
+          </Suspense>
+        )}
         {caption ? (
           <Text variant="captionLabel" color="primary">
             {caption}
