@@ -39,7 +39,7 @@ export class SearchIndexer {
   /** Indexes the outdated notes of `userId`. What is left of a long backlog after the timeout stays for the sweep. */
   indexReadableNotes(userId: string): Promise<void> {
     return this.indexListedNotes(
-      () => listReadableStaleIds(this.context.db, userId, MAX_BATCH_NOTE_COUNT),
+      () => listReadableStaleIds(this.context, userId, MAX_BATCH_NOTE_COUNT),
       performance.now() + CATCH_UP_TIMEOUT_MS,
     );
   }
@@ -71,13 +71,16 @@ export class SearchIndexer {
     deadline = Infinity,
   ): Promise<void> {
     let hasMore = true;
-    while (hasMore && !this.isStopped && performance.now() < deadline) {
+    while (hasMore) {
       const notes = await describeStaleNotes(
         this.context.db,
         await listNoteIds(),
       );
       let hasProgressed = false;
       for (const batch of splitIntoBatches(notes)) {
+        if (this.isStopped || performance.now() > deadline) {
+          return;
+        }
         hasProgressed = (await this.indexBatch(batch)) || hasProgressed;
       }
       hasMore = hasProgressed && notes.length === MAX_BATCH_NOTE_COUNT;

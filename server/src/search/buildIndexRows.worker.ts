@@ -8,6 +8,7 @@ import {
   type SearchDocument,
 } from '@inkleaf/model/search/document';
 import {joinTokens, tokenizeText} from '@inkleaf/model/search/tokenizer';
+import {sanitizeText} from '../core/json';
 import {listNoteLexemes} from './lexemes';
 
 /** For all attachments of one note; pages past it are not indexed. Bounds the worker's memory. */
@@ -70,10 +71,10 @@ function buildIndexRow(source: IndexSource) {
     JSON.parse(source.opsJson),
   );
   const titleTokenText = joinTokens(tokenizeText(state.title));
+  // Markdown can decode to a NUL character, which PostgreSQL rejects.
+  const bodyText = sanitizeText(getBodyText(getBlocks(state)));
   const document = createSearchDocument(
-    encrypted
-      ? []
-      : [{text: getBodyText(getBlocks(state))}, ...listAttachmentTexts(source)],
+    encrypted ? [] : [{text: bodyText}, ...listAttachmentTexts(source)],
   );
   return {
     noteId,

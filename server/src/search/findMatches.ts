@@ -3,12 +3,17 @@ import type {SearchMatch} from '@inkleaf/model/search/document';
 import type {SearchFilters, SortKey} from '@inkleaf/model/search/protocol';
 import type {SearchTerm} from '@inkleaf/model/search/query';
 import {sql, type RawBuilder} from 'kysely';
+import type {ServerContext} from '../core/context';
 import type {Queryable} from '../core/database';
 import {selectActiveMemberships, selectActiveShares} from '../policy/grants';
 import {createLexemeQueries} from './lexemes';
+import {runPreparedQuery} from './runPreparedQuery';
 
-/** This many of the newest notes are scanned before the GIN index is used. They fill the page for a common term. */
-const RECENT_NOTE_COUNT = 100;
+/** This many of the newest notes tell whether the terms are common. */
+const SAMPLE_SIZE = 20;
+const MIN_COMMON_MATCH_COUNT = 2;
+/** For common terms, this many of the newest notes are scanned first; they usually fill the page. */
+const RECENT_NOTE_COUNTS = {title: 2000, body: 500};
 
 interface MatchQuery extends SearchFilters {
   userId: string;
@@ -19,6 +24,11 @@ interface MatchQuery extends SearchFilters {
 
 function joinConditions(conditions: (RawBuilder<unknown> | '' | undefined)[]) {
   return sql`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
+}
+
+/** No token contains a LIKE wildcard. */
+function containsTerms(tokenText: RawBuilder<unknown>, {terms}: MatchQuery) {
+  return sql`${tokenText} LIKE ALL ((SELECT ${terms.map(term => `%${term.needle}%`)}::text[])::text[])`;
 }
 
 function selectScope(db: Queryable, {userId, space}: MatchQuery) {
@@ -43,9 +53,22 @@ function isInScope({folder, tag}: MatchQuery) {
   ]);
 }
 
+/** Selects `columns` of the `count` newest documents in the scope's spaces that meet `condition`. */
+function selectNewest(
+  columns: RawBuilder<unknown>,
+  condition: RawBuilder<unknown>,
+  count: number,
+) {
+  const limitClause = sql`ORDER BY updated_at DESC LIMIT ${sql.lit(count)}`;
+  return sql`(
+    SELECT newest.* FROM scope, unnest(space_ids) scope_space_id, LATERAL (
+      SELECT ${columns} FROM search_documents WHERE space_id = scope_space_id AND ${condition} ${limitClause}
+    ) newest ${limitClause})`;
+}
+
 /**
- * Selects the candidates for title matches or for other matches, in result order: all recent notes,
- * then the older ones from the GIN index. PostgreSQL runs a branch only if its rows are needed.
+ * Selects the candidates for title matches or for other matches, in result order: for common terms the
+ * recent notes, then the rest from the GIN index. PostgreSQL runs a branch only if its rows are needed.
  */
 function selectCandidates(
   query: MatchQuery,
@@ -57,58 +80,58 @@ function selectCandidates(
   const isAfterCursor = after
     ? sql`updated_at <= ${after.updatedAt} AND (updated_at, note_id) < (${after.updatedAt}, ${after.noteId})`
     : sql`true`;
+  const recentCount = RECENT_NOTE_COUNTS[isTitleMatch ? 'title' : 'body'];
   const selectSorted = (condition: RawBuilder<unknown>) => sql`(
     SELECT note_id, ${sql.lit(isTitleMatch)} AS is_title_match FROM search_documents
     WHERE ${condition} AND ${isInScope(query)} AND ${isAfterCursor}
+      AND (${containsTerms(sql`title_token_text`, query)}) = ${sql.lit(isTitleMatch)}
     ORDER BY updated_at DESC, note_id DESC)`;
+  // The closed range steers the planner to the B-tree; IS FALSE and the subquery, to the GIN index.
   return sql`(
     WITH recent AS MATERIALIZED (
-      SELECT coalesce((
-        SELECT updated_at FROM scope, unnest(space_ids) scope_space_id, LATERAL (
-          SELECT updated_at FROM search_documents WHERE space_id = scope_space_id AND ${isAfterCursor}
-          ORDER BY updated_at DESC LIMIT ${sql.lit(RECENT_NOTE_COUNT)}) newest
-        ORDER BY updated_at DESC OFFSET ${sql.lit(RECENT_NOTE_COUNT - 1)} LIMIT 1
-      ), '-infinity') AS since)
+      SELECT CASE WHEN (SELECT is_common FROM sample) THEN (
+        SELECT CASE WHEN count(*) = ${sql.lit(recentCount)} THEN min(updated_at) ELSE '-infinity' END
+        FROM ${selectNewest(sql`updated_at`, isAfterCursor, recentCount)} newest
+      ) ELSE 'infinity' END AS since)
     ${selectSorted(sql`updated_at > (SELECT since FROM recent) AND updated_at < 'infinity'`)}
     UNION ALL
-    ${selectSorted(sql`(SELECT isfinite(since) FROM recent)
+    ${selectSorted(sql`(SELECT since > '-infinity' FROM recent)
       AND (updated_at > (SELECT since FROM recent)) IS FALSE AND lexemes @@ (SELECT ${lexemeQuery}::tsquery)`)})`;
 }
 
 /** Returns the first `limit` matches after the cursor, each with the passage for its snippet. */
-export async function findMatches(
-  db: Queryable,
+export function findMatches(
+  context: ServerContext,
   query: MatchQuery,
 ): Promise<SearchMatch[]> {
   const {terms, after, limit} = query;
   const {titleQuery, noteQuery} = createLexemeQueries(terms);
-  const needles = terms.map(term => term.needle);
+  const hasLexemes = sql`lexemes @@ ${noteQuery}::tsquery`;
   const candidateQueries = [
     ...(after?.isTitleMatch === false
       ? []
       : [selectCandidates(query, true, titleQuery)]),
     selectCandidates(query, false, noteQuery),
   ];
-  const isInTitle = (needle: string) =>
-    sql`strpos(title_token_text, ${needle}) > 0`;
-  const isInNote = (needle: string) =>
-    sql`(${isInTitle(needle)} OR strpos(token_text, ${needle}) > 0)`;
-  const positions = needles.map(
-    needle => sql`nullif(strpos(token_text, ${needle}), 0)`,
-  );
-
   // OFFSET 0 keeps the join a nested loop, which verifies candidates in order until the page is full.
-  const {rows} = await sql<SearchMatch>`
-    WITH scope AS MATERIALIZED (${selectScope(db, query)})
+  return runPreparedQuery(
+    context,
+    sql<SearchMatch>`
+    WITH scope AS MATERIALIZED (${selectScope(context.db, query)}
+    ), sample AS MATERIALIZED (
+      SELECT count(*) FILTER (WHERE ${hasLexemes}) >= ${MIN_COMMON_MATCH_COUNT} AS is_common
+      FROM ${selectNewest(sql`updated_at, lexemes`, sql`true`, SAMPLE_SIZE)} newest)
     SELECT note_id, is_title_match, title, updated_at, passage
     FROM (${sql.join(candidateQueries, sql` UNION ALL `)}) candidate, LATERAL (
-      SELECT title, updated_at,
-        passages -> (width_bucket(coalesce(${sql.join(positions)}), passage_positions) - 1) AS passage
+      SELECT title, updated_at, (
+        SELECT passages -> (width_bucket(match_position, passage_positions) - 1)
+        FROM unnest(${terms.map(term => term.needle)}::text[]) needle, strpos(token_text, needle) match_position
+        WHERE match_position > 0 LIMIT 1) AS passage
       FROM search_documents
       WHERE note_id = candidate.note_id AND CASE
-        WHEN ${joinConditions(needles.map(isInTitle))} THEN is_title_match
-        WHEN NOT is_title_match AND lexemes @@ ${noteQuery}::tsquery THEN ${joinConditions(needles.map(isInNote))} END
+        WHEN is_title_match THEN true
+        WHEN ${hasLexemes} THEN ${containsTerms(sql`title_token_text || token_text`, query)} END
       OFFSET 0) document
-    LIMIT ${limit}`.execute(db);
-  return rows;
+    LIMIT (SELECT ${limit}::integer)`,
+  );
 }

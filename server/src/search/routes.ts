@@ -63,7 +63,7 @@ const SearchResponseSchema = Type.Unsafe<SearchResponse>(
 
 export function registerSearchRoutes(
   server: HttpServer,
-  {db}: ServerContext,
+  context: ServerContext,
   indexer: SearchIndexer,
 ): void {
   server.get(
@@ -82,7 +82,7 @@ export function registerSearchRoutes(
         return {results: [], nextCursor: null};
       }
       await indexer.indexReadableNotes(userId);
-      const matches = await findMatches(db, {
+      const matches = await findMatches(context, {
         userId,
         terms,
         space: space === 'all' ? undefined : space,

@@ -87,7 +87,7 @@ describe('matching', () => {
 
   it('pages through title matches, then other matches, newest first', async () => {
     const user = await createTestUser(server);
-    const notes = range(330).map(index => ({
+    const notes = range(700).map(index => ({
       id: createId(),
       spaceId: user.user.personalSpaceId,
       folderId: null,
@@ -107,7 +107,7 @@ describe('matching', () => {
     });
     const titles = [];
     for (let cursor = ''; cursor !== null;) {
-      const page = await searchNotes(user, 'budget', {cursor, limit: 17});
+      const page = await searchNotes(user, 'budget', {cursor, limit: 37});
       titles.push(...getTitles(page));
       cursor = page.nextCursor;
     }
@@ -212,6 +212,15 @@ describe('indexing', () => {
     expect(await searchTitles(user, 'walrus')).toEqual(['Plan']);
     await finishIndexing();
     expect(await searchTitles(user, 'one')).toEqual([]);
+  });
+
+  it('indexes Markdown that decodes to a NUL character', async () => {
+    const user = await createTestUser(server);
+    await createTestNote(user, {
+      format: 'markdown',
+      body: '<https://example.test/%00> **wal**rus',
+    });
+    expect(await searchTitles(user, 'walrus')).toEqual(['Plan']);
   });
 
   it('finds diagram labels', async () => {

@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
+import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
 import {isNoteReadable} from '../policy/grants';
+import {runPreparedQuery} from './runPreparedQuery';
 
 export interface StaleNote {
   noteId: string;
@@ -23,11 +25,13 @@ export async function markNotesStale(
 
 /** Returns the outdated notes that `userId` can read, newest first, including those whose edits have no snapshot yet. */
 export async function listReadableStaleIds(
-  db: Queryable,
+  context: ServerContext,
   userId: string,
   limit: number,
 ): Promise<string[]> {
-  const {rows} = await sql<{id: string}>`
+  const rows = await runPreparedQuery(
+    context,
+    sql<{id: string}>`
     SELECT id FROM (
       SELECT id, space_id, updated_at FROM note_heads
       WHERE id = ANY(ARRAY(SELECT note_id FROM search_states WHERE is_stale))
@@ -35,8 +39,9 @@ export async function listReadableStaleIds(
       SELECT id, space_id, updated_at FROM note_heads
       WHERE needs_snapshot AND version > (SELECT indexed_version FROM search_states WHERE note_id = id)
     ) notes
-    WHERE ${isNoteReadable(db, userId)}
-    ORDER BY updated_at DESC LIMIT ${limit}`.execute(db);
+    WHERE ${isNoteReadable(context.db, userId)}
+    ORDER BY updated_at DESC LIMIT ${sql.lit(limit)}`,
+  );
   return rows.map(row => row.id);
 }
 
