@@ -4,7 +4,7 @@ import {formatIsoDate} from '../../utils/dateFormats';
 
 export type JournalEntry = NoteSummary & {journalDate: string};
 
-/** Returns the entries of a space outside Trash: the latest day first, and a day's entries in order of creation. */
+/** Returns the entries of a space outside Trash: the latest day first, and a day's entries by their time-ordered ids. */
 export function listJournalEntries(
   notes: readonly NoteSummary[],
   spaceId: string,
@@ -19,7 +19,7 @@ export function listJournalEntries(
     .sort(
       (first, second) =>
         second.journalDate.localeCompare(first.journalDate) ||
-        first.createdAt.localeCompare(second.createdAt),
+        first.id.localeCompare(second.id),
     );
 }
 

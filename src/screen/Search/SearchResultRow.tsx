@@ -1,8 +1,5 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import type {
-  AttachmentLocation,
-  SearchResult,
-} from '@inkleaf/model/search/protocol';
+import type {SearchResult} from '@inkleaf/model/search/protocol';
 import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {getNoteTitle} from '../../components/notes/noteLabels';
@@ -35,22 +32,28 @@ function LocationLine({note}: {note: NoteSummary}) {
   );
 }
 
-function AttachmentLine({fileName, page}: AttachmentLocation) {
+function AttachmentLine({attachment, highlightRanges, snippet}: SearchResult) {
   const styles = useStyles();
+  if (!attachment) {
+    return null;
+  }
+  const {fileName, page} = attachment;
+  const name =
+    page === null
+      ? {text: snippet, ranges: highlightRanges}
+      : {text: fileName, ranges: []};
   return (
     <View style={styles.line}>
       <Icon name="paperclip" size={14} color="primary" />
-      <Text
+      <HighlightedText
+        {...name}
         variant="captionLabel"
         color="primary"
         numberOfLines={1}
-        style={styles.shrinking}>
-        {fileName}
-      </Text>
+        style={styles.shrinking}
+      />
       {page !== null && (
-        <Text variant="caption" color="primary">
-          page {page}
-        </Text>
+        <Text variant="caption" color="primary">{`page\u00a0${page}`}</Text>
       )}
     </View>
   );
@@ -60,7 +63,7 @@ function getSnippetLine(result: SearchResult, note: NoteSummary | undefined) {
   if (note?.encrypted) {
     return {text: 'Encrypted', ranges: []};
   }
-  return result.snippetSource === 'title'
+  return result.snippetSource === 'title' || result.attachment?.page === null
     ? {text: note?.excerpt ?? '', ranges: []}
     : {text: result.snippet, ranges: result.highlightRanges};
 }
@@ -103,9 +106,7 @@ export function SearchResultRow({
           />
         )}
       </View>
-      {result.attachment && !note?.encrypted && (
-        <AttachmentLine {...result.attachment} />
-      )}
+      {!note?.encrypted && <AttachmentLine {...result} />}
       {!isCompact && snippet.text !== '' && (
         <HighlightedText
           {...snippet}
