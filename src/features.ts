@@ -3,6 +3,7 @@ import {attachmentFeature} from './screen/Attachment/feature';
 import {clipFeature} from './screen/Clip/feature';
 import {commentsFeature} from './screen/Comments/feature';
 import {diagramFeature} from './screen/Diagram/feature';
+import {encryptionFeature} from './screen/Encryption/feature';
 import {inboxFeature} from './screen/Inbox/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {journalFeature} from './screen/Journal/feature';
@@ -25,6 +26,7 @@ export const features: readonly AppFeature[] = [
   attachmentFeature,
   commentsFeature,
   diagramFeature,
+  encryptionFeature,
   clipFeature,
   inboxFeature,
   insertComponentFeature,

@@ -3,6 +3,7 @@ import type {DevServer} from '../server/createDevServer';
 import {seedAccounts, type SeedAccounts} from './accounts';
 import {seedCapture} from './capture';
 import {seedCollaboration} from './collaboration';
+import {seedEncryption} from './encryption';
 import {seedFiles} from './files';
 import {seedDiagrams} from './diagrams';
 import {seedJournal} from './journal';
@@ -21,6 +22,7 @@ const SEED_STEPS: ((
   seedFiles,
   seedCollaboration,
   seedCapture,
+  seedEncryption,
 ];
 
 /** Does nothing if the database has an account. */

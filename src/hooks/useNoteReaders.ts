@@ -4,7 +4,10 @@ import {compareNames} from '../components/notes/noteLabels';
 import {useEntities} from './useEntities';
 
 /** Returns the members and invitees who can read the note, by name. */
-export function useNoteReaders({id: noteId, spaceId}: NoteSummary): Profile[] {
+export function useNoteReaders({
+  id: noteId,
+  spaceId,
+}: Pick<NoteSummary, 'id' | 'spaceId'>): Profile[] {
   const memberships = useEntities('memberships');
   const noteShares = useEntities('noteShares');
   const profiles = useEntities('profiles');

@@ -1,3 +1,4 @@
+import type {WebCrypto} from '@inkleaf/crypto/WebCrypto';
 import type {EditorEvent, HostMessage} from '@inkleaf/editor/protocol';
 import type {FileSystem, LocalFile} from '@inkleaf/sync/files/ports';
 import type {
@@ -49,6 +50,7 @@ export interface PlatformServices {
   /** Opens the store with this name; stores are independent of each other. */
   openStore(storeName: string): KeyValueStore;
   secureStore: SecureStore;
+  crypto: WebCrypto;
   network: NetworkMonitor;
   billing: BillingService;
   openTabCoordinator(channelName: string): TabCoordinator;
@@ -59,6 +61,8 @@ export interface PlatformServices {
   fileSystem: FileSystem;
   pickers: FilePickers;
   permissions: DevicePermissions;
+  /** True while a picker, the camera or a permission prompt covers the app. */
+  isSystemDialogOpen(): boolean;
   shareInbox: ShareInbox;
   /** Hands the file to another app. A browser downloads it. */
   openFileExternally(file: LocalFile): Promise<void>;

@@ -1,15 +1,24 @@
+import type {CommentContent} from '@inkleaf/model/commentProtocol';
 import type {Comment} from '@inkleaf/model/entities';
 import type {ApiRequest} from '@inkleaf/sync/ports';
 import type {SyncClient} from '@inkleaf/sync/types';
 
 // These calls go through the device's queue, so they work offline.
 
-export type CommentBody = Pick<Comment, 'text' | 'cipher' | 'mentions'>;
+export interface EncodedComment extends CommentContent {
+  /** In an encrypted note: a copy that stays on the device, and is readable when the note's key is gone. */
+  sealedText?: string;
+}
+
+export type CommentBody = EncodedComment & Pick<Comment, 'mentions'>;
 
 export function createComment(
   client: SyncClient,
   noteId: string,
-  body: CommentBody & Pick<Comment, 'id' | 'parentId' | 'blockId'>,
+  {
+    sealedText,
+    ...body
+  }: CommentBody & Pick<Comment, 'id' | 'parentId' | 'blockId'>,
 ): Promise<void> {
   const entity: Comment = {
     ...body,
@@ -24,6 +33,7 @@ export function createComment(
     request: {method: 'POST', path: `/notes/${noteId}/comments`, body},
     changes: [{type: 'put', collection: 'comments', entity}],
     recoverableText: body.text,
+    sealedText,
   });
 }
 
@@ -32,25 +42,28 @@ function enqueueChange(
   {id, noteId}: Comment,
   request: ApiRequest,
   changes: Partial<Comment>,
+  sealedText?: string,
 ): Promise<void> {
   return client.enqueueMutation({
     noteId,
     request,
     changes: [{type: 'patch', collection: 'comments', id, changes}],
     recoverableText: changes.text,
+    sealedText,
   });
 }
 
 export function editComment(
   client: SyncClient,
   comment: Comment,
-  body: CommentBody,
+  {sealedText, ...body}: CommentBody,
 ): Promise<void> {
   return enqueueChange(
     client,
     comment,
     {method: 'PATCH', path: `/comments/${comment.id}`, body},
     {...body, editedAt: new Date().toISOString()},
+    sealedText,
   );
 }
 

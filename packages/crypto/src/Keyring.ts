@@ -101,6 +101,10 @@ export class Keyring {
     return oldestKey.id;
   }
 
+  getRecipientCount(): number {
+    return this.recipients.length;
+  }
+
   async createRecipient(
     userId: string,
     encPublicKey: string,

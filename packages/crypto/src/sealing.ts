@@ -16,10 +16,6 @@ function getScope(noteId: string): string {
   return `${noteId}/sealed`;
 }
 
-export function isSealedValue(cipher: string): boolean {
-  return cipher.includes(SEPARATOR);
-}
-
 export async function createSealer(
   crypto: WebCrypto,
   encPublicKey: string,

@@ -46,7 +46,7 @@ export function createFormError(problem: string): HttpError {
 }
 
 /** The parser reports malformed and aborted forms as errors without a status. */
-async function* translateFormErrors<Item>(items: AsyncIterable<Item>) {
+export async function* translateFormErrors<Item>(items: AsyncIterable<Item>) {
   try {
     yield* items;
   } catch {

@@ -13,7 +13,10 @@ import {
   deleteVersions,
 } from '../attachments/deleteAttachments';
 import {listNoteAttachments} from '../attachments/queries';
-import {createFormError} from '../attachments/receiveUpload';
+import {
+  createFormError,
+  translateFormErrors,
+} from '../attachments/receiveUpload';
 import {MAX_CIPHER_LENGTH} from '../attachments/schemas';
 import {stageFile, type StagedFile} from '../attachments/stageFile';
 import {insertVersion} from '../attachments/storeAttachment';
@@ -57,7 +60,7 @@ async function receiveFile(
   }
   return stageFile(context, {
     userId: request.session.userId,
-    content: part.file,
+    content: translateFormErrors(part.file),
     fileName: part.filename ?? '',
     mime: part.mimetype,
     cipher: cipherField && String(cipherField.value),

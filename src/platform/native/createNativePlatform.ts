@@ -3,6 +3,7 @@ import {createSingleTabCoordinator} from '@inkleaf/sync/singleTabCoordinator';
 import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
 import type {PlatformServices} from '../PlatformServices';
+import {trackSystemDialogs} from '../trackSystemDialogs';
 import {backgroundScheduler} from './backgroundScheduler';
 import {billing} from './billing';
 import {EditorView} from './EditorView';
@@ -18,6 +19,7 @@ import {pickers} from './pickers';
 import {RootProvider} from './RootProvider';
 import {shareInbox} from './shareInbox';
 import {createSystemNotifier} from './systemNotifier';
+import {webCrypto} from './webCrypto';
 
 export function createNativePlatform(
   defaultServerUrl: string,
@@ -33,6 +35,7 @@ export function createNativePlatform(
       },
     },
     openStore: openMmkvStore,
+    crypto: webCrypto,
     secureStore: openKeychainStore(),
     network,
     openTabCoordinator: createSingleTabCoordinator,
@@ -42,11 +45,9 @@ export function createNativePlatform(
       readText: () => Clipboard.getString(),
     },
     fileSystem: createFileSystem(),
-    pickers,
-    permissions,
+    ...trackSystemDialogs({pickers, permissions, saveFile}),
     shareInbox,
     openFileExternally,
-    saveFile,
     getEditorImageUrl,
     PdfView,
     // React Native has no global key events, and the app stores deliver updates.

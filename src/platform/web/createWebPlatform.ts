@@ -1,6 +1,7 @@
 import {createHttpTransport} from '@inkleaf/sync/httpTransport';
 import {Fragment, lazy} from 'react';
 import type {PlatformServices} from '../PlatformServices';
+import {trackSystemDialogs} from '../trackSystemDialogs';
 import {billing} from './billing';
 import {EditorView} from './EditorView';
 import {createFileSystem, saveFile} from './fileSystem';
@@ -24,6 +25,7 @@ export function createWebPlatform(): PlatformServices {
       createTransport: createHttpTransport,
     },
     openStore: openIndexedDbStore,
+    crypto,
     secureStore: openSecureStore(),
     network: networkMonitor,
     openTabCoordinator,
@@ -33,11 +35,9 @@ export function createWebPlatform(): PlatformServices {
       readText: () => navigator.clipboard.readText(),
     },
     fileSystem: createFileSystem(),
-    pickers,
-    permissions,
+    ...trackSystemDialogs({pickers, permissions, saveFile}),
     shareInbox: openShareInbox(),
     openFileExternally: saveFile,
-    saveFile,
     getEditorImageUrl: async uri => uri,
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,

@@ -1,12 +1,13 @@
 import type {CommentContent} from '@inkleaf/model/commentProtocol';
 import {createContext, useContext, useEffect, useState} from 'react';
+import type {EncodedComment} from '../../services/comments.api';
 import {UserFacingError} from '../../utils/errorMessages';
 import {useNote} from '../Note/NoteContext';
 
 /** Converts between typed text and its stored form. Every comment and draft goes through it. */
-interface CommentCodec {
-  encodeText(text: string): Promise<CommentContent>;
-  decodeText(content: CommentContent): Promise<string>;
+export interface CommentCodec {
+  encodeText(text: string): Promise<EncodedComment>;
+  decodeText(content: EncodedComment): Promise<string>;
 }
 
 const PLAINTEXT_CODEC: CommentCodec = {

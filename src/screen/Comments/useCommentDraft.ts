@@ -1,8 +1,8 @@
-import type {CommentContent} from '@inkleaf/model/commentProtocol';
 import {useEffect, useState} from 'react';
 import {showErrorToast} from '../../components/overlay/toast';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useUser} from '../../hooks/useUser';
+import type {EncodedComment} from '../../services/comments.api';
 import {useNote} from '../Note/NoteContext';
 import {useCommentCodec} from './commentCodec';
 import {getDraftStore} from './draftStore';
@@ -13,7 +13,7 @@ interface CommentDraft {
   target: CommentTarget;
 }
 
-type StoredDraft = CommentContent & Pick<CommentDraft, 'target'>;
+type StoredDraft = EncodedComment & Pick<CommentDraft, 'target'>;
 
 export const EMPTY_DRAFT: CommentDraft = {text: '', target: NOTE_TARGET};
 

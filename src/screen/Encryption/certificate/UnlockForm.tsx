@@ -1,0 +1,44 @@
+import {object} from 'yup';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Form} from '../../../components/form/Form';
+import {FormField} from '../../../components/form/FormField';
+import {SubmitButton} from '../../../components/form/SubmitButton';
+import {presentOverlay} from '../../../components/overlay/OverlayHost';
+import {passwordSchema} from '../../../utils/validation';
+import {useEncryptionService} from '../useEncryption';
+import {NewCertificateDialog} from './NewCertificateDialog';
+import {reportIncorrectPassword} from './passwordForms';
+
+const schema = object({password: passwordSchema});
+
+export function UnlockForm() {
+  const service = useEncryptionService();
+  return (
+    <Form
+      initialValues={{password: ''}}
+      schema={schema}
+      onSubmit={({password}, helpers) =>
+        service.unlockNotes(password).catch(reportIncorrectPassword(helpers))
+      }>
+      <FormField
+        autoFocus
+        secureTextEntry
+        name="password"
+        label="Certificate password"
+        autoComplete="off"
+        enterKeyHint="go"
+      />
+      <ButtonRow>
+        <Button
+          variant="text"
+          label="Forgot password?"
+          onPress={() =>
+            presentOverlay(close => <NewCertificateDialog onClose={close} />)
+          }
+        />
+        <SubmitButton label="Unlock" />
+      </ButtonRow>
+    </Form>
+  );
+}

@@ -1,0 +1,25 @@
+import type {PropsWithChildren} from 'react';
+import {Text} from '../../../components/Text';
+import {useLockStatus} from '../useEncryption';
+import {SetupForm} from './SetupForm';
+import {UnlockForm} from './UnlockForm';
+
+/** Shows `children` once the user has set or entered the certificate password. */
+export function UnlockGuard({children}: PropsWithChildren) {
+  switch (useLockStatus()) {
+    case 'noCertificate':
+      return (
+        <>
+          <Text color="textSecondary">
+            First set a certificate password. It opens all your encrypted notes,
+            on any device.
+          </Text>
+          <SetupForm />
+        </>
+      );
+    case 'locked':
+      return <UnlockForm />;
+    case 'unlocked':
+      return children;
+  }
+}
