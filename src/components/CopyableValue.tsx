@@ -10,12 +10,15 @@ interface CopyableValueProps {
   /** What the value is, such as "Address". */
   name: string;
   value: string;
+  /** Shown in place of `value`, which is still what the button copies. */
+  displayText?: string;
   variant?: TextVariant;
 }
 
 export function CopyableValue({
   name,
   value,
+  displayText = value,
   variant = 'label',
 }: CopyableValueProps) {
   const styles = useStyles();
@@ -23,7 +26,7 @@ export function CopyableValue({
   return (
     <View style={styles.container}>
       <Text selectable variant={variant} style={styles.value}>
-        {value}
+        {displayText}
       </Text>
       <IconButton
         icon="content-copy"

@@ -1,8 +1,8 @@
 import {createTransport} from 'nodemailer';
 import {afterAll, expect, it} from 'vitest';
-import {markNoteEncrypted} from '../attachments/testing/fixtures';
 import {createPng, startTestSite} from '../clips/testing/testSite';
-import {pullPage, readNote} from '../notes/testing/fixtures';
+import {createTestCipher} from '../encryption/testing/fixtures';
+import {pullPage, readNote, requestBody} from '../notes/testing/fixtures';
 import {createPdf} from '../previews/testing/documents';
 import {dumpDatabase} from '../testing/dumpDatabase';
 import {createTestUser} from '../testing/testServer';
@@ -141,17 +141,24 @@ it('stores remote images after accepting the message', async () => {
   );
 });
 
-it('K1: keeps no body text in its tables, jobs or logs, and adds no image to an encrypted note', async () => {
+it('K1: keeps nothing of a message once its note is encrypted', async () => {
   const imageUrl = site.addResource('/marker4417.png', png, 'image/png');
   const {account, note} = await importMail({
     html: `<p>marker4417</p><img src="${imageUrl}">`,
   });
-  const rows = (await dumpDatabase(server)).match(
-    /^(public\.inbox_|graphile_worker\.).*/gm,
-  );
-  expect(rows.join()).toContain(note.id);
-  expect([...rows, ...server.logLines].join()).not.toContain('marker4417');
-  await markNoteEncrypted(server, note.id);
+  const cipher = await createTestCipher(note.id, [account]);
+  await requestBody(account, 'POST', `/notes/${note.id}/encrypt`, {
+    baseVersion: note.version,
+    cipher,
+    comments: [],
+    attachments: [],
+  });
+  expect(await dumpDatabase(server)).not.toContain('marker4417');
+
   await server.runJobs();
-  expect((await pullPage(account)).attachments).toEqual([]);
+  expect(server.logLines.join()).not.toContain('marker4417');
+  expect(await pullPage(account)).toMatchObject({
+    attachments: [],
+    inboxImports: [{subject: '', fromAddress: ''}],
+  });
 });

@@ -1,4 +1,5 @@
 import {getClipStatus, getSiteName} from '@inkleaf/model/clips';
+import {isSafeLink} from '@inkleaf/model/links';
 import {Linking, StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {showErrorToast, showToast} from '../../components/overlay/toast';
@@ -62,7 +63,9 @@ function ClipBanner({url}: {url: string}) {
 export function SourceBanner() {
   const {sourceUrl, encrypted} = useNote().note;
   // The server cannot add a page to an encrypted note.
-  return sourceUrl && !encrypted ? <ClipBanner url={sourceUrl} /> : null;
+  return sourceUrl && isSafeLink(sourceUrl) && !encrypted ? (
+    <ClipBanner url={sourceUrl} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({banner: {marginVertical: spacing.xs}});

@@ -11,6 +11,7 @@ import {openActionMenu} from '../../components/overlay/openActionMenu';
 import {showErrorToast, showToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import {useEntities} from '../../hooks/useEntities';
+import {useLayout} from '../../hooks/useLayout';
 import {useSpaceRole} from '../../hooks/useSpaceRole';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {useTransport} from '../../hooks/useTransport';
@@ -96,13 +97,20 @@ function NewAddressButton({spaceId}: {spaceId: string}) {
 }
 
 export function AddressCard({space, onSelectSpace}: AddressCardProps) {
+  const isNarrow = useLayout().paneCount === 1;
   const role = useSpaceRole(space.id);
   return (
     <Card
       title="Inbox address"
       actions={<SpaceChip space={space} onSelectSpace={onSelectSpace} />}
       style={styles.card}>
-      <CopyableValue name="Address" value={space.inboxAddress} />
+      <CopyableValue
+        name="Address"
+        value={space.inboxAddress}
+        displayText={
+          isNarrow ? space.inboxAddress.replace('@', '\n@') : undefined
+        }
+      />
       <Text color="textSecondary">
         Forward an e-mail here and it becomes a note, with its attachments.{' '}
         {SENDER_RULES[space.type]}
