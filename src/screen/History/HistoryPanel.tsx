@@ -28,11 +28,12 @@ export default function HistoryPanel() {
   const needsNextPage =
     hasNextPage && selectedVersion === history?.versions.at(-1);
   const shouldFetchNextPage = needsNextPage && !isFetching && !error;
+  // Depends on `history`, since a page can arrive before any render with `isFetching`.
   useEffect(() => {
     if (shouldFetchNextPage) {
       void fetchNextPage();
     }
-  }, [shouldFetchNextPage, fetchNextPage]);
+  }, [shouldFetchNextPage, fetchNextPage, history]);
 
   if (!history || needsNextPage) {
     return error ? (
