@@ -8,7 +8,6 @@ import {
 import {TextField} from '../../components/form/TextField';
 import {Text} from '../../components/Text';
 import {sizes, spacing} from '../../utils/metrics';
-import {runKeyBinding} from './keyBindings';
 import {getLabelInputProps} from './labelInput';
 
 interface SelectionBarProps extends PropsWithChildren {
@@ -35,8 +34,10 @@ export function SelectionBar({
     <View style={[styles.bar, {minHeight: height + spacing.xs}]}>
       {element ? (
         <TextField
-          {...getLabelInputProps(element.label, label =>
-            onChangeLabel(element.id, label),
+          {...getLabelInputProps(
+            element.label,
+            label => onChangeLabel(element.id, label),
+            {Enter: onFinishEditing, Escape: onFinishEditing},
           )}
           ref={inputRef}
           label="Label"
@@ -44,8 +45,6 @@ export function SelectionBar({
           placeholder="Add a label"
           enterKeyHint="done"
           selectTextOnFocus={element.label !== ''}
-          onSubmitEditing={onFinishEditing}
-          onKeyPress={event => runKeyBinding(event, {Escape: onFinishEditing})}
           containerStyle={styles.fill}
           style={{height}}
         />

@@ -1,18 +1,23 @@
 import {MAX_LABEL_LENGTH} from '@inkleaf/diagram/limits';
-import type {TextInputProps} from 'react-native';
+import {Platform, type TextInputProps} from 'react-native';
 import {showToast} from '../../components/overlay/toast';
+import {runKeyBinding, type KeyBindings} from './keyBindings';
 
-/** Enter submits, unless it ends an IME composition, and Shift+Enter starts a new line. */
+/** No binding runs during an IME composition. Shift+Enter starts a new line. */
 export function getLabelInputProps(
   label: string,
   onChange: (label: string) => void,
+  bindings: KeyBindings,
 ): TextInputProps {
+  // Phones report Enter as a submission too; a browser's multiline field reports only the key.
+  const keyBindings =
+    Platform.OS === 'web' ? bindings : {...bindings, Enter: undefined};
   return {
     value: label,
     multiline: true,
     submitBehavior: 'submit',
-    // react-native-web does not implement `submitBehavior`.
-    blurOnSubmit: true,
+    onSubmitEditing: bindings.Enter,
+    onKeyPress: event => runKeyBinding(event, keyBindings),
     onChangeText(text) {
       if ([...text].length > MAX_LABEL_LENGTH) {
         showToast({

@@ -6,7 +6,6 @@ import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles, useTheme} from '../../../core/theme';
 import {typography, type TextVariant} from '../../../utils/fonts';
 import {radii, sizes, spacing} from '../../../utils/metrics';
-import {runKeyBinding} from '../keyBindings';
 import {getLabelInputProps} from '../labelInput';
 import {getOutlineBindings} from './mindMapKeys';
 import type {TopicActions} from './useMindMap';
@@ -91,6 +90,11 @@ export const OutlineRow = memo(function OutlineRow({
   } = props;
   const styles = useStyles();
   const {colors, colorScheme} = useTheme();
+  const bindings = getOutlineBindings(
+    actions,
+    topicId,
+    label === '' && !hasChildren,
+  );
   const isRoot = depth === 0;
   const variant = TEXT_VARIANTS[depth] ?? 'body';
   const paddingStart = isRoot
@@ -108,8 +112,12 @@ export const OutlineRow = memo(function OutlineRow({
           variant={variant}
           style={[styles.text, styles.sizer]}>{`${label}\u200b`}</Text>
         <TextInput
-          {...getLabelInputProps(label, text =>
-            actions.setLabel(topicId, text),
+          {...getLabelInputProps(
+            label,
+            text => actions.setLabel(topicId, text),
+            isSelected
+              ? bindings
+              : {...bindings, Tab: undefined, 'Shift+Tab': undefined},
           )}
           ref={inputRef}
           aria-label={isRoot ? 'Central topic' : `Topic, level ${depth}`}
@@ -122,19 +130,6 @@ export const OutlineRow = memo(function OutlineRow({
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}
           onFocus={() => actions.selectTopic(topicId)}
-          onSubmitEditing={() => actions.runCommand('addSibling', topicId)}
-          onKeyPress={event => {
-            if (isSelected || event.nativeEvent.key !== 'Tab') {
-              runKeyBinding(
-                event,
-                getOutlineBindings(
-                  actions,
-                  topicId,
-                  label === '' && !hasChildren,
-                ),
-              );
-            }
-          }}
           style={[
             StyleSheet.absoluteFill,
             typography[variant],

@@ -31,6 +31,7 @@ export function getOutlineBindings(
     actions.runCommand(name, topicId, 'label');
   return {
     ...getSharedBindings(actions, topicId, 'label'),
+    Enter: () => runCommand('addSibling'),
     Tab: () => runCommand('indent') || isEmptyLeaf || runCommand('addChild'),
     Backspace: () => isEmptyLeaf && runCommand('delete'),
   };
