@@ -17,6 +17,7 @@ import type {
   PdfViewProps,
   ShareInbox,
 } from './filePorts';
+import type {MediaServices} from './mediaPorts';
 import type {BackgroundScheduler, SystemNotifier} from './notificationPorts';
 
 /** Small secrets: the keychain on phones. */
@@ -63,6 +64,7 @@ export interface PlatformServices {
   permissions: DevicePermissions;
   /** True while a picker, the camera or a permission prompt covers the app. */
   isSystemDialogOpen(): boolean;
+  media: MediaServices;
   shareInbox: ShareInbox;
   /** Hands the file to another app. A browser downloads it. */
   openFileExternally(file: LocalFile): Promise<void>;

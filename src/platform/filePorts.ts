@@ -5,6 +5,9 @@ import type {PageControls} from '../components/pages/PageList';
 export interface FilePickers {
   /** Needs the camera permission. */
   takePhoto(): Promise<LocalFile[]>;
+  /** Needs the camera and microphone permissions. */
+  recordVideo(): Promise<LocalFile[]>;
+  pickAudio(): Promise<LocalFile[]>;
   pickFromGallery(mediaType: 'photo' | 'video'): Promise<LocalFile[]>;
   pickDocuments(options: {isMultiple: boolean}): Promise<LocalFile[]>;
 }

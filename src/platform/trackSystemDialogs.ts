@@ -29,6 +29,8 @@ export function trackSystemDialogs({
   return {
     pickers: {
       takePhoto: trackCalls(pickers.takePhoto),
+      recordVideo: trackCalls(pickers.recordVideo),
+      pickAudio: trackCalls(pickers.pickAudio),
       pickFromGallery: trackCalls(pickers.pickFromGallery),
       pickDocuments: trackCalls(pickers.pickDocuments),
     },

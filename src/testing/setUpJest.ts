@@ -25,6 +25,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
   isErrorWithCode: error => 'code' in error,
+  types: {audio: 'audio/*'},
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
   saveDocuments: jest.fn(async () => [{error: null}]),
@@ -34,6 +35,9 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-nitro-sound', () => ({createSound: jest.fn()}));
+jest.mock('react-native-sound', () => require('./mocks/sound'));
+jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),

@@ -11,6 +11,7 @@ import {openFileExternally, saveFile} from './fileSharing';
 import {createFileSystem, getEditorImageUrl} from './fileSystem';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {openKeychainStore} from './keychainStore';
+import {media} from './media/media';
 import {openMmkvStore} from './mmkvStore';
 import {createNetworkMonitor} from './networkMonitor';
 import {PdfView} from './PdfView';
@@ -46,6 +47,7 @@ export function createNativePlatform(
     },
     fileSystem: createFileSystem(),
     ...trackSystemDialogs({pickers, permissions, saveFile}),
+    media,
     shareInbox,
     openFileExternally,
     getEditorImageUrl,

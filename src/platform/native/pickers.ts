@@ -4,6 +4,8 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  types,
+  type DocumentPickerOptionsBase,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
@@ -69,9 +71,18 @@ async function copyDocument({
   return createLocalFile(copy.localUri, name, type);
 }
 
+async function pickFiles(
+  options: DocumentPickerOptionsBase,
+): Promise<LocalFile[]> {
+  const documents = await pick(options).catch(ignoreCancellation);
+  return Promise.all(documents.map(copyDocument));
+}
+
 export const pickers: FilePickers = {
   takePhoto: () =>
     launchCamera({mediaType: 'photo', quality: 0.9}).then(readAssets),
+  recordVideo: () =>
+    launchCamera({mediaType: 'video', formatAsMp4: true}).then(readAssets),
   // `compatible` makes iOS convert HEIC and HEVC, which other devices may not decode.
   pickFromGallery: mediaType =>
     launchImageLibrary({
@@ -79,10 +90,6 @@ export const pickers: FilePickers = {
       selectionLimit: 0,
       assetRepresentationMode: 'compatible',
     }).then(readAssets),
-  async pickDocuments({isMultiple}) {
-    const documents = await pick({allowMultiSelection: isMultiple}).catch(
-      ignoreCancellation,
-    );
-    return Promise.all(documents.map(copyDocument));
-  },
+  pickAudio: () => pickFiles({type: types.audio, allowMultiSelection: true}),
+  pickDocuments: ({isMultiple}) => pickFiles({allowMultiSelection: isMultiple}),
 };

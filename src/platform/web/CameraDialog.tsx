@@ -1,13 +1,12 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
-import {format} from 'date-fns';
-import {useEffect, useRef, useState, type CSSProperties} from 'react';
-import {Banner} from '../../components/Banner';
+import {useState} from 'react';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {createCaptureFileName} from '../../components/media/mediaFormats';
 import {Dialog} from '../../components/overlay/Dialog';
 import {presentOverlay} from '../../components/overlay/OverlayHost';
-import {fixedColors} from '../../utils/colors';
-import {radii} from '../../utils/metrics';
 import {createLocalFile} from './fileSystem';
+import {Viewfinder} from './media/Viewfinder';
 
 interface CameraDialogProps {
   onClose(files: LocalFile[]): void;
@@ -27,7 +26,7 @@ function captureFrame(
     height: video.videoHeight,
   });
   canvas.getContext('2d')?.drawImage(video, 0, 0);
-  const fileName = `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg`;
+  const fileName = createCaptureFileName('Photo', 'jpg');
   canvas.toBlob(
     blob =>
       onCapture(
@@ -41,54 +40,18 @@ function captureFrame(
 }
 
 function CameraDialog({onClose}: CameraDialogProps) {
-  const videoRef = useRef<HTMLVideoElement>(null);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>(
-    'starting',
-  );
-
-  useEffect(() => {
-    const request = navigator.mediaDevices
-      .getUserMedia(CAMERA_CONSTRAINTS)
-      .catch(() => setStatus('failed'));
-    void request.then(stream => {
-      if (stream && videoRef.current) {
-        videoRef.current.srcObject = stream;
-      }
-    });
-    return () =>
-      void request.then(stream =>
-        stream?.getTracks().forEach(track => track.stop()),
-      );
-  }, []);
-
+  const [video, setVideo] = useState<HTMLVideoElement>();
   return (
     <Dialog title="Camera" onClose={() => onClose([])}>
-      {status === 'failed' ? (
-        <Banner
-          tone="warning"
-          message="The camera didn’t start. Close other apps that use it and try again."
+      <Viewfinder constraints={CAMERA_CONSTRAINTS} onReady={setVideo} />
+      <ButtonRow>
+        <Button
+          label="Take photo"
+          icon="camera-outline"
+          disabled={!video}
+          onPress={() => video && captureFrame(video, onClose)}
         />
-      ) : (
-        <>
-          <video
-            ref={videoRef}
-            aria-label="Viewfinder"
-            autoPlay
-            muted
-            playsInline
-            onPlaying={() => setStatus('ready')}
-            style={viewfinderStyle}
-          />
-          <Button
-            label="Take photo"
-            icon="camera-outline"
-            isPending={status === 'starting'}
-            onPress={() =>
-              videoRef.current && captureFrame(videoRef.current, onClose)
-            }
-          />
-        </>
-      )}
+      </ButtonRow>
     </Dialog>
   );
 }
@@ -105,11 +68,3 @@ export function openCameraDialog(): Promise<LocalFile[]> {
     )),
   );
 }
-
-const viewfinderStyle: CSSProperties = {
-  width: '100%',
-  minHeight: 180,
-  maxHeight: '55vh',
-  borderRadius: radii.inset,
-  backgroundColor: fixedColors.header,
-};

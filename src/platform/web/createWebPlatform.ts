@@ -7,6 +7,7 @@ import {EditorView} from './EditorView';
 import {createFileSystem, saveFile} from './fileSystem';
 import {openIndexedDbStore} from './indexedDbStore';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
+import {media} from './media/media';
 import {networkMonitor} from './networkMonitor';
 import {permissions} from './permissions';
 import {pickers} from './pickers';
@@ -36,6 +37,7 @@ export function createWebPlatform(): PlatformServices {
     },
     fileSystem: createFileSystem(),
     ...trackSystemDialogs({pickers, permissions, saveFile}),
+    media,
     shareInbox: openShareInbox(),
     openFileExternally: saveFile,
     getEditorImageUrl: async uri => uri,

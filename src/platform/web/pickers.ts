@@ -25,6 +25,9 @@ function openFileChooser(
 
 export const pickers: FilePickers = {
   takePhoto: async () => (await import('./CameraDialog')).openCameraDialog(),
+  recordVideo: async () => (await import('./media/recordVideo')).recordVideo(),
+  // iOS offers no files for `audio/*` alone.
+  pickAudio: () => openFileChooser('audio/*,.mp3,.m4a,.wav', true),
   pickFromGallery: mediaType =>
     openFileChooser(
       mediaType === 'photo' ? 'image/*,.heic,.heif' : 'video/*',

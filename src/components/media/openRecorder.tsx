@@ -1,0 +1,137 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {usePlatform} from '../../hooks/usePlatform';
+import type {Recording} from '../../platform/mediaPorts';
+import {spacing} from '../../utils/metrics';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {confirmAction} from '../overlay/confirmAction';
+import {Dialog} from '../overlay/Dialog';
+import {presentOverlay} from '../overlay/OverlayHost';
+import {showErrorToast} from '../overlay/toast';
+import {RecordingMeter} from './RecordingMeter';
+
+interface RecorderOptions {
+  title: string;
+  viewfinder?: ReactNode;
+  startRecording(): Promise<Recording>;
+}
+
+interface RecorderDialogProps extends RecorderOptions {
+  onClose(files: LocalFile[]): void;
+}
+
+function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard this recording?',
+    message: 'It hasn’t been added to the note.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+}
+
+function RecorderDialog({
+  title,
+  viewfinder,
+  startRecording,
+  onClose,
+}: RecorderDialogProps) {
+  const {fileSystem} = usePlatform();
+  const [isPaused, setIsPaused] = useState(false);
+  const unsavedRecordingRef = useRef<Promise<Recording>>(null);
+  const start = useMutation({
+    mutationFn: () => (unsavedRecordingRef.current = startRecording()),
+  });
+  const save = useMutation({
+    mutationFn(recording: Recording) {
+      unsavedRecordingRef.current = null;
+      return recording.stop();
+    },
+    onSuccess: file => onClose([file]),
+    onError(error) {
+      showErrorToast(error);
+      onClose([]);
+    },
+  });
+  const recording = start.data;
+
+  // Discards the recording, even one that is still starting. A failure leaves nothing to free.
+  useEffect(
+    () => () =>
+      void unsavedRecordingRef.current
+        ?.then(unsavedRecording => unsavedRecording.stop())
+        .then(({uri}) => fileSystem.releaseFile(uri))
+        .catch(() => {}),
+    [fileSystem],
+  );
+
+  async function requestClose() {
+    if (save.isIdle && (!recording || (await confirmDiscard()))) {
+      onClose([]);
+    }
+  }
+
+  return (
+    <Dialog title={title} onClose={requestClose}>
+      <View style={styles.content}>
+        {viewfinder}
+        <RecordingMeter
+          activeRecording={save.isIdle && !isPaused ? recording : undefined}
+        />
+        {start.isError && (
+          <Banner
+            tone="warning"
+            message="Recording didn’t start. Close other apps that use the microphone or camera and try again."
+          />
+        )}
+        {recording ? (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={isPaused ? 'Resume' : 'Pause'}
+              disabled={save.isPending}
+              onPress={() =>
+                recording
+                  .setIsPaused(!isPaused)
+                  .then(() => setIsPaused(!isPaused), showErrorToast)
+              }
+            />
+            <Button
+              label="Add to note"
+              icon="check"
+              isPending={save.isPending}
+              onPress={() => save.mutate(recording)}
+            />
+          </ButtonRow>
+        ) : (
+          <Button
+            label="Start recording"
+            icon="record-circle-outline"
+            isPending={start.isPending}
+            onPress={() => start.mutate()}
+          />
+        )}
+      </View>
+    </Dialog>
+  );
+}
+
+/** Resolves with the recording, or with no files when the user discards it. */
+export function openRecorder(options: RecorderOptions): Promise<LocalFile[]> {
+  return new Promise(resolve =>
+    presentOverlay(close => (
+      <RecorderDialog
+        {...options}
+        onClose={files => {
+          close();
+          resolve(files);
+        }}
+      />
+    )),
+  );
+}
+
+const styles = StyleSheet.create({content: {gap: spacing.md}});

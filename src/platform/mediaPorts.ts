@@ -1,0 +1,60 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+import type {ComponentType} from 'react';
+
+export interface PlaybackState {
+  positionSeconds: number;
+  isPlaying: boolean;
+}
+
+export interface PlaybackOptions {
+  uri: string;
+  /** Applied once `uri` has loaded. */
+  initialState: PlaybackState;
+  onStateChange(change: Partial<PlaybackState>): void;
+  /** The source is unreachable or cannot be decoded. */
+  onError(): void;
+}
+
+export interface AudioOptions extends PlaybackOptions {
+  /** Called once the source has loaded, with 0 while its duration is unknown. */
+  onDurationChange(durationSeconds: number): void;
+}
+
+export interface AudioPlayback {
+  setIsPlaying(isPlaying: boolean): void;
+  seekTo(positionSeconds: number): void;
+  setRate(rate: number): void;
+  release(): void;
+}
+
+export interface SeekBarProps {
+  positionSeconds: number;
+  durationSeconds: number;
+  /** The position as screen readers announce it. */
+  valueText: string;
+  onSeek(positionSeconds: number): void;
+}
+
+export interface EmbedViewProps {
+  url: string;
+  title: string;
+}
+
+export interface Recording {
+  /** Returns the microphone's current level in dBFS. */
+  getLevelDecibels(): number;
+  setIsPaused(isPaused: boolean): Promise<void>;
+  /** Frees the microphone and camera. Release the file after use. */
+  stop(): Promise<LocalFile>;
+}
+
+export interface MediaServices {
+  loadAudio(options: AudioOptions): AudioPlayback;
+  /** Needs the microphone permission. */
+  startAudioRecording(): Promise<Recording>;
+  SeekBar: ComponentType<SeekBarProps>;
+  /** Fills its parent and has the system's controls. */
+  VideoView: ComponentType<PlaybackOptions>;
+  /** Fills its parent with a third party's page, which has no access to the app. */
+  EmbedView: ComponentType<EmbedViewProps>;
+}

@@ -1,0 +1,14 @@
+import type {MediaServices} from '../../mediaPorts';
+import {EmbedView} from './EmbedView';
+import {loadAudio} from './loadAudio';
+import {SeekBar} from './SeekBar';
+import {startAudioRecording} from './startAudioRecording';
+import {VideoView} from './VideoView';
+
+export const media: MediaServices = {
+  loadAudio,
+  startAudioRecording,
+  SeekBar,
+  VideoView,
+  EmbedView,
+};
