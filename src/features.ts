@@ -10,6 +10,7 @@ import {journalFeature} from './screen/Journal/feature';
 import {groupFeature} from './screen/Group/feature';
 import {historyFeature} from './screen/History/feature';
 import {libraryFeature} from './screen/Library/feature';
+import {mediaFeature} from './screen/Media/feature';
 import {noteLinksFeature} from './screen/NoteLinks/feature';
 import {notificationsFeature} from './screen/Notifications/feature';
 import {officialAccountFeature} from './screen/OfficialAccount/feature';
@@ -35,6 +36,7 @@ export const features: readonly AppFeature[] = [
   groupFeature,
   shareFeature,
   historyFeature,
+  mediaFeature,
   noteLinksFeature,
   notificationsFeature,
   searchFeature,

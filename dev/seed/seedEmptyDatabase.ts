@@ -8,6 +8,7 @@ import {seedFiles} from './files';
 import {seedDiagrams} from './diagrams';
 import {seedJournal} from './journal';
 import {seedLibrary} from './library';
+import {seedMedia} from './media';
 import {seedTeams} from './teams';
 
 /** One step for each feature, run in order. */
@@ -18,6 +19,7 @@ const SEED_STEPS: ((
   seedLibrary,
   seedJournal,
   seedDiagrams,
+  seedMedia,
   seedTeams,
   seedFiles,
   seedCollaboration,

@@ -17,6 +17,7 @@ export async function registerViteWebApp({
     clearScreen: false,
     server: {
       middlewareMode: true,
+      headers: {'x-frame-options': 'DENY'},
       ws: {server: httpServer.server},
       allowedHosts: [new URL(context.config.publicUrl).hostname],
     },

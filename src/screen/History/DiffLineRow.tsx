@@ -11,6 +11,7 @@ import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../utils/fonts';
 import {spacing} from '../../utils/metrics';
+import {isPlayableBlock} from '../Media/playableBlocks';
 import {DiffText} from './DiffText';
 import type {DiffLine} from './diffVersions';
 
@@ -19,6 +20,7 @@ interface DiffLineRowProps {
 }
 
 const DiagramPicture = lazy(() => import('../Diagram/DiagramPicture'));
+const InlinePlayer = lazy(() => import('../Media/InlinePlayer'));
 
 const BLOCK_ICONS: Partial<Record<BlockType, IconName>> = {
   bulletItem: 'circle-small',
@@ -74,6 +76,11 @@ export function DiffLineRow({
         {isDiagramBlock(block) && (
           <Suspense>
             <DiagramPicture block={block} />
+          </Suspense>
+        )}
+        {isPlayableBlock(block) && (
+          <Suspense>
+            <InlinePlayer block={block} />
           </Suspense>
         )}
         {caption ? (

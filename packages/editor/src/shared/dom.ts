@@ -39,6 +39,7 @@ const ICON_PATHS = {
   calendar:
     'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4',
   open: 'M6 7l5 5-5 5M13 7l5 5-5 5',
+  play: 'M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20zM10 8.5l5.5 3.5-5.5 3.5z',
   remove: 'M7 7l10 10M17 7L7 17',
   drag: 'M9 5v1M15 5v1M9 11.5v1M15 11.5v1M9 18v1M15 18v1',
 };

@@ -43,7 +43,7 @@ function createCaption(
       subtitle &&
         createElement('span', {class: 'ink-embed-subtitle'}, subtitle),
     ),
-    createIcon('open'),
+    createIcon(block.type === 'audio' ? 'play' : 'open'),
   );
 }
 

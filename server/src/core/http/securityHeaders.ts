@@ -21,10 +21,12 @@ export async function registerSecurityHeaders(
         styleSrc: ["'self'", "'unsafe-inline'"],
         // A Markdown note can show an image by URL.
         imgSrc: [...localSources, 'https:'],
-        mediaSrc: localSources,
+        // A video link can be a media file on any site.
+        mediaSrc: [...localSources, 'https:', 'http:'],
         connectSrc: [...localSources, origin.replace(/^http/, 'ws')],
         // Video and prototype links are embedded in sandboxed frames.
         frameSrc: ['https:', 'http:', 'blob:'],
+        // Also stops an embedded page from redirecting its frame to the app.
         frameAncestors: ["'none'"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],

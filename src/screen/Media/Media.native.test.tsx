@@ -1,0 +1,114 @@
+import {saveDocuments} from '@react-native-documents/picker';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {createSound} from 'react-native-nitro-sound';
+import Sound from 'react-native-sound';
+import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
+import {mockFiles} from '../../testing/mocks/blobUtil';
+import {renderAttachment} from '../Attachment/testing/renderAttachment';
+import {renderNote} from '../Note/testing/renderNote';
+
+const pressControl = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, {name}));
+
+async function startRecording(sizeBytes = 4) {
+  const recorder = {
+    startRecorder: async path => mockFiles.set(path, Buffer.alloc(sizeBytes)),
+    pauseRecorder: jest.fn(),
+    stopRecorder: jest.fn(),
+    addRecordBackListener: jest.fn(),
+    removeRecordBackListener: jest.fn(),
+  };
+  jest.mocked(createSound).mockReturnValue(recorder);
+  await renderNote();
+  await emitEditorEvent({type: 'ready'});
+  await pressControl('Insert component');
+  await pressControl('Audio');
+  await pressControl('Record audio', 'menuitem');
+  await pressControl('Start recording');
+  await pressControl('Pause');
+  return recorder;
+}
+
+function renderAudio(signedUrl) {
+  return renderAttachment(
+    {kind: 'audio', fileName: 'Memo.m4a', previewStatus: null},
+    'files/budget',
+    {
+      'POST /attachments/budget/signed-url': () => ({url: signedUrl}),
+    },
+  );
+}
+
+it('inserts a recording as an audio block', async () => {
+  const recorder = await startRecording();
+  expect(recorder.pauseRecorder).toHaveBeenCalled();
+  await pressControl('Add to note');
+  await waitFor(() =>
+    expect(
+      getEditorMessages().flatMap(({command}) => command?.blocks ?? []),
+    ).toMatchObject([
+      {
+        type: 'audio',
+        fields: {fileName: expect.stringMatching(/^Recording.*m4a$/)},
+      },
+    ]),
+  );
+  expect(recorder.stopRecorder).toHaveBeenCalledTimes(1);
+});
+
+it('discards a recording only after confirmation', async () => {
+  const recorder = await startRecording();
+  await userEvent.press(screen.getAllByRole('button', {name: 'Close'}).at(-1));
+  expect(recorder.stopRecorder).not.toHaveBeenCalled();
+  await pressControl('Discard');
+  await waitFor(() => expect(recorder.stopRecorder).toHaveBeenCalled());
+});
+
+it('offers to save a recording that exceeds the plan’s limit', async () => {
+  await startRecording(60 * 1024 * 1024);
+  await pressControl('Add to note');
+  await pressControl('Save to device');
+  await waitFor(() => expect(saveDocuments).toHaveBeenCalled());
+});
+
+it('streams uncached audio in the viewer and seeks', async () => {
+  await renderAudio('/signed');
+  await screen.findByText('1:30');
+  const {calls, instances} = jest.mocked(Sound).mock;
+  expect(calls.at(-1)[0]).toMatch(/^http.*\/signed$/);
+  fireEvent(screen.getByLabelText('Position'), 'slidingComplete', 61);
+  expect(instances.at(-1).setCurrentTime).toHaveBeenLastCalledWith(61);
+  expect(screen.getByText('1:01')).toBeOnTheScreen();
+});
+
+it('reports audio that does not load', async () => {
+  await renderAudio('/corrupt');
+  expect(await screen.findByText(/can’t play this format/)).toBeOnTheScreen();
+});
+
+it('loads a link only once it is pressed and the device is online', async () => {
+  const device = await renderNote({
+    note: {
+      blocks: [
+        {id: 'link', type: 'video_link', fields: {url: 'https://vimeo.com/1'}},
+      ],
+    },
+  });
+  await emitEditorEvent({type: 'ready'});
+  expect(screen.queryByLabelText('Vimeo')).toBeNull();
+
+  await act(async () => device.setOnline(false));
+  await emitEditorEvent({type: 'blockAction', blockId: 'link', action: 'open'});
+  await screen.findByText(/Connect to load this from Vimeo/);
+  await act(async () => device.setOnline(true));
+  await pressControl('Try again');
+  expect(screen.getByLabelText('Vimeo').props.source.html).toContain(
+    'player.vimeo.com/video/1',
+  );
+});

@@ -1,0 +1,5 @@
+import type {AppFeature} from '../../core/AppFeature';
+
+export const mediaFeature: AppFeature = {
+  loadNoteExtension: () => import('./noteExtension'),
+};

@@ -1,0 +1,105 @@
+import type {LocalFile} from '@inkleaf/sync/files/ports';
+import {openRecorder} from '../../components/media/openRecorder';
+import {confirmAction} from '../../components/overlay/confirmAction';
+import {openActionMenu} from '../../components/overlay/openActionMenu';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {captureWithPermission} from '../Attachment/captureWithPermission';
+import type {ActionContext} from '../Library/extensions';
+import type {OpenNote} from '../Note/NoteContext';
+
+interface MediaSources {
+  kind: 'audio' | 'video';
+  recordFiles(): Promise<LocalFile[]>;
+  picker: {label: string; pickFiles(): Promise<LocalFile[]>};
+}
+
+/** Returns the recordings if the plan has room. They exist nowhere else, so otherwise it offers to save them. */
+async function checkRecordingQuota(
+  {attachmentService, platform}: ActionContext,
+  recordings: LocalFile[],
+): Promise<LocalFile[]> {
+  try {
+    attachmentService.assertWithinQuota(recordings);
+    return recordings;
+  } catch (error) {
+    const shouldSave = await confirmAction({
+      title: 'This recording can’t be added',
+      message: `${getErrorMessage(error)} Save the recording to this device to keep it.`,
+      confirmLabel: 'Save to device',
+    });
+    if (shouldSave) {
+      await Promise.all(recordings.map(file => platform.saveFile(file)));
+    }
+    return [];
+  }
+}
+
+function openSourceMenu(
+  {editor}: OpenNote,
+  {kind, recordFiles, picker}: MediaSources,
+): void {
+  const insertFiles = (files: LocalFile[]) =>
+    editor.dispatchEvent({
+      type: 'filesAdded',
+      files: files.map(({uri, ...file}) => ({...file, url: uri})),
+    });
+  openActionMenu({
+    title: `Add ${kind}`,
+    actions: [
+      {
+        label: `Record ${kind}`,
+        icon: 'record-circle-outline',
+        onPress: () => recordFiles().then(insertFiles),
+      },
+      {
+        label: picker.label,
+        icon: 'folder-open-outline',
+        onPress: () => picker.pickFiles().then(insertFiles),
+      },
+    ],
+  });
+}
+
+export function insertAudio(openNote: OpenNote, context: ActionContext): void {
+  const {permissions, pickers, media} = context.platform;
+  const picker = {label: 'Choose a file', pickFiles: pickers.pickAudio};
+  openSourceMenu(openNote, {
+    kind: 'audio',
+    picker,
+    recordFiles: () =>
+      captureWithPermission(permissions, {
+        permissionName: 'microphone',
+        fallback: picker,
+        captureFiles: () =>
+          openRecorder({
+            title: 'Record audio',
+            startRecording: media.startAudioRecording,
+          }).then(files => checkRecordingQuota(context, files)),
+      }),
+  });
+}
+
+export function insertVideo(openNote: OpenNote, context: ActionContext): void {
+  const {permissions, pickers} = context.platform;
+  const picker = {
+    label: 'Choose a video',
+    pickFiles: () => pickers.pickFromGallery('video'),
+  };
+  const recordWithMicrophone = () =>
+    captureWithPermission(permissions, {
+      permissionName: 'microphone',
+      fallback: picker,
+      captureFiles: async () =>
+        checkRecordingQuota(context, await pickers.recordVideo()),
+    });
+  openSourceMenu(openNote, {
+    kind: 'video',
+    picker,
+    recordFiles: () =>
+      captureWithPermission(permissions, {
+        permissionName: 'camera',
+        fallback: picker,
+        captureFiles: recordWithMicrophone,
+      }),
+  });
+}
