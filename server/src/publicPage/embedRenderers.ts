@@ -8,6 +8,11 @@ import {
 } from '@inkleaf/model/blocks';
 import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
 import {escapeHtml} from '@inkleaf/model/conversion/html/renderElements';
+import {renderFrameHtml} from '@inkleaf/model/embedLinks/framePolicy';
+import {
+  getEmbedLink,
+  type EmbedLink,
+} from '@inkleaf/model/embedLinks/parseEmbedLink';
 import type {Attachment} from '@inkleaf/model/entities';
 
 export interface PublicFile extends Attachment {
@@ -16,7 +21,7 @@ export interface PublicFile extends Attachment {
 
 /**
  * Returns HTML that is not sanitized, so a renderer escapes every field. The page's policy allows no
- * script or frame. `file` is the block's attachment. Undefined selects the default rendering.
+ * script. `file` is the block's attachment. Undefined selects the default rendering.
  */
 type EmbedRenderer = (
   block: Block,
@@ -80,15 +85,39 @@ const renderPlayer: EmbedRenderer = (block, file) =>
       </figure>`
     : renderFile(block, file);
 
-/** A link, since embedded players need scripts and a referrer. */
+const POSTER_STYLES = `
+a { position: fixed; inset: 0; display: grid; place-content: center; justify-items: center; gap: 12px; outline-offset: -6px;
+  background: linear-gradient(135deg, #212121, #2F398F); color: #FFF; font: 600 15px system-ui, sans-serif; text-decoration: none; }`;
+
+/** The frame's first document. Its link loads the player in the same frame, without script. */
+function renderPoster({embedUrl, siteName}: EmbedLink): string {
+  return `<style>${POSTER_STYLES}</style>
+    <a href="${escapeHtml(embedUrl)}" referrerpolicy="strict-origin">
+      <svg width="72" viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="12" fill="#FFF"/><path d="M9 7l8 5-8 5z" fill="#212121"/></svg>
+      Load from ${escapeHtml(siteName)}
+    </a>`;
+}
+
 const renderExternalLink: EmbedRenderer = block => {
-  const url = getStringField(block, 'url') ?? '';
-  return renderCard({
-    badge: 'link',
-    title: getEmbedLabel(block),
-    detail: url,
-    url: /^https?:\/\//i.test(url) ? url : undefined,
-  });
+  const link = getEmbedLink(block);
+  const label = getEmbedLabel(block);
+  if (!link) {
+    return renderCard({
+      badge: 'link',
+      title: label,
+      detail: 'This link isn’t valid',
+    });
+  }
+  const title = `${label} on ${link.siteName}`;
+  const escapedUrl = escapeHtml(link.url);
+  const player =
+    link.kind === 'page'
+      ? renderFrameHtml({class: block.type, title, srcdoc: renderPoster(link)})
+      : `<${link.kind} controls preload="none" src="${escapedUrl}"></${link.kind}>`;
+  return `<figure>
+    ${player}
+    <figcaption>${escapeHtml(title)} · <a href="${escapedUrl}" rel="noopener noreferrer">Open link</a></figcaption>
+  </figure>`;
 };
 
 const renderDiagram: EmbedRenderer = block =>

@@ -88,7 +88,11 @@ th { background: var(--inset); }
 th:not([align]) { text-align: start; }
 img, video, svg { max-width: 100%; height: auto; }
 figure > :is(img, video, svg) { display: block; border-radius: 16px; }
-audio { width: 100%; }
+audio, video { width: 100%; max-height: 80vh; }
+video, iframe { background: #212121; }
+iframe { display: block; width: 100%; min-height: 200px; aspect-ratio: 16 / 9; border: 0; border-radius: 16px; color-scheme: dark; }
+iframe.prototype_link { height: min(600px, 80vh); }
+figcaption a { display: inline-block; padding: 12px 0; }
 figcaption, .card small { display: block; color: var(--secondary); font-size: .8125rem; }
 .task-list-item { list-style: none; }
 input[type='checkbox'] {
