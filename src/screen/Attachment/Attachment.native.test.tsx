@@ -35,7 +35,7 @@ it('shows a pasted image in the WebView, lists it as unsent and clears it at sig
         .annotations.picture.embed,
     ).toMatchObject({
       imageUrl: expect.stringMatching(/^data:image.*cG5n$/),
-      warning: 'Waiting to upload',
+      status: 'Waiting to upload',
     }),
   );
   screen.unmount();
@@ -55,11 +55,9 @@ it('offers Settings and the gallery when the camera is denied', async () => {
   await screen.findByRole('button', {name: 'Add image'});
   jest.mocked(request).mockResolvedValue('blocked');
   mockFiles.set('/cache/sky.jpg', Buffer.from('jpeg'));
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{uri: 'file:///cache/sky.jpg', type: 'image/jpeg'}],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{uri: 'file:///cache/sky.jpg', type: 'image/jpeg'}],
+  });
   const fallback = {
     label: 'Gallery',
     pickFiles: () => pickers.pickFromGallery('photo'),
