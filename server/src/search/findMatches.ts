@@ -12,6 +12,8 @@ import {runPreparedQuery} from './runPreparedQuery';
 /** This many of the newest notes tell whether the terms are common. */
 const SAMPLE_SIZE = 20;
 const MIN_COMMON_MATCH_COUNT = 2;
+/** A scope with fewer notes is always scanned. */
+const SMALL_SCOPE_SIZE = 200;
 /** For common terms, this many of the newest notes are scanned first; they usually fill the page. */
 const RECENT_NOTE_COUNTS = {title: 2000, body: 500};
 
@@ -80,22 +82,24 @@ function selectCandidates(
   const isAfterCursor = after
     ? sql`updated_at <= ${after.updatedAt} AND (updated_at, note_id) < (${after.updatedAt}, ${after.noteId})`
     : sql`true`;
+  const isEligible = sql`(${isInScope(query)} AND ${isAfterCursor})`;
   const recentCount = RECENT_NOTE_COUNTS[isTitleMatch ? 'title' : 'body'];
   const selectSorted = (condition: RawBuilder<unknown>) => sql`(
     SELECT note_id, ${sql.lit(isTitleMatch)} AS is_title_match FROM search_documents
-    WHERE ${condition} AND ${isInScope(query)} AND ${isAfterCursor}
+    WHERE ${condition}
       AND (${containsTerms(sql`title_token_text`, query)}) = ${sql.lit(isTitleMatch)}
     ORDER BY updated_at DESC, note_id DESC)`;
-  // The closed range steers the planner to the B-tree; IS FALSE and the subquery, to the GIN index.
+  // The planner ignores the cost of out-of-line columns. The closed range steers it to the B-tree;
+  // IS TRUE, IS FALSE and the subquery leave it only the GIN index.
   return sql`(
     WITH recent AS MATERIALIZED (
-      SELECT CASE WHEN (SELECT is_common FROM sample) THEN (
+      SELECT CASE WHEN (SELECT should_scan FROM sample) THEN (
         SELECT CASE WHEN count(*) = ${sql.lit(recentCount)} THEN min(updated_at) ELSE '-infinity' END
         FROM ${selectNewest(sql`updated_at`, isAfterCursor, recentCount)} newest
       ) ELSE 'infinity' END AS since)
-    ${selectSorted(sql`updated_at > (SELECT since FROM recent) AND updated_at < 'infinity'`)}
+    ${selectSorted(sql`updated_at > (SELECT since FROM recent) AND updated_at < 'infinity' AND ${isEligible}`)}
     UNION ALL
-    ${selectSorted(sql`(SELECT since > '-infinity' FROM recent)
+    ${selectSorted(sql`(SELECT since > '-infinity' FROM recent) AND ${isEligible} IS TRUE
       AND (updated_at > (SELECT since FROM recent)) IS FALSE AND lexemes @@ (SELECT ${lexemeQuery}::tsquery)`)})`;
 }
 
@@ -119,7 +123,9 @@ export function findMatches(
     sql<SearchMatch>`
     WITH scope AS MATERIALIZED (${selectScope(context.db, query)}
     ), sample AS MATERIALIZED (
-      SELECT count(*) FILTER (WHERE ${hasLexemes}) >= ${MIN_COMMON_MATCH_COUNT} AS is_common
+      SELECT count(*) FILTER (WHERE ${hasLexemes}) >= ${MIN_COMMON_MATCH_COUNT}
+        OR (SELECT count(*) FROM ${selectNewest(sql`updated_at`, sql`true`, SMALL_SCOPE_SIZE)} newest)
+          < ${SMALL_SCOPE_SIZE} AS should_scan
       FROM ${selectNewest(sql`updated_at, lexemes`, sql`true`, SAMPLE_SIZE)} newest)
     SELECT note_id, is_title_match, title, updated_at, passage
     FROM (${sql.join(candidateQueries, sql` UNION ALL `)}) candidate, LATERAL (

@@ -69,6 +69,8 @@ export function registerSearchRoutes(
   server.get(
     '/search',
     {
+      // A page is about 10 kB; compressing it takes longer than sending it.
+      compress: false,
       schema: {
         summary: 'Search the notes that the user can read',
         querystring: SearchQuerySchema,
