@@ -146,7 +146,7 @@ test('the quick switcher opens a note, or a file at the matching page, by keyboa
   await page.keyboard.press('ControlOrMeta+k');
   await page.keyboard.type('ryokan');
   await expect(getButton(switcher, 'Trip to Kyoto')).toContainText(
-    /Tickets.pdf.*page 2/,
+    /Tickets.pdf.*page\s2/,
   );
   await page.keyboard.press('Enter');
   await expect(page).toHaveURL(/page=2/);

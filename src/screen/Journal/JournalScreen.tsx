@@ -1,3 +1,4 @@
+import {isSameMonth, parseISO} from 'date-fns';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import MonthCalendar from '../../components/calendar/MonthCalendar';
@@ -42,6 +43,13 @@ export default function JournalScreen({
     navigation.setParams({date: date === today ? undefined : date});
   }
 
+  function selectMonth(date: string) {
+    // The calendar also reports its month when it mounts and when the selection changes.
+    if (!isSameMonth(parseISO(date), parseISO(selectedDate))) {
+      selectDate(getMonthSelection(entries, date, today));
+    }
+  }
+
   const calendar = (
     <Card
       role="region"
@@ -52,9 +60,7 @@ export default function JournalScreen({
         tintedDates={entries.map(entry => entry.journalDate)}
         tintedLabel="has an entry"
         onSelectDate={selectDate}
-        onChangeMonth={date =>
-          selectDate(getMonthSelection(entries, date, [selectedDate, today]))
-        }
+        onChangeMonth={selectMonth}
       />
     </Card>
   );

@@ -40,7 +40,7 @@ it.each([
   ['2026-12-01', '2026-12-24'],
   ['2026-02-07', '2026-02-28'],
 ])('in the month of %s selects %s', (date, expectedDate) => {
-  expect(getMonthSelection(entries, date, ['2027-01-07'])).toBe(expectedDate);
+  expect(getMonthSelection(entries, date, '2027-01-07')).toBe(expectedDate);
 });
 
 it.each(['2027-02-30', '2027', 'today', undefined])(

@@ -40,15 +40,15 @@ export function parseDateParam(param = ''): string | undefined {
     : undefined;
 }
 
-/** Returns the day to select in the month of `date`: one of `preferredDates`, or the day of its last entry, or its last day. */
+/** Returns the day to select in the month of `date`: today, or the day of its last entry, or its last day. */
 export function getMonthSelection(
   entries: readonly JournalEntry[],
   date: string,
-  preferredDates: readonly string[],
+  today: string,
 ): string {
   const month = parseISO(date);
   return (
-    [...preferredDates, ...entries.map(entry => entry.journalDate)].find(day =>
+    [today, ...entries.map(entry => entry.journalDate)].find(day =>
       isSameMonth(parseISO(day), month),
     ) ?? formatIsoDate(endOfMonth(month))
   );

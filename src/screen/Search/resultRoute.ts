@@ -18,5 +18,9 @@ export function getResultRoute({
   const [query] = highlightRanges
     .map(({start, end}) => snippet.slice(start, end))
     .sort((first, second) => second.length - first.length);
-  return ['Note', snippetSource === 'body' ? {noteId, query} : {noteId}];
+  // The Markdown preview cannot show a match.
+  return [
+    'Note',
+    snippetSource === 'body' ? {noteId, query, preview: 'off'} : {noteId},
+  ];
 }
