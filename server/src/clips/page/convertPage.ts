@@ -31,7 +31,17 @@ function chooseTitle(documentTitle: string, articleTitle: string): string {
   return isTruncated ? documentTitle : articleTitle;
 }
 
+/** Readability keeps the menus around a short article. An unclosed `nav` can contain the article itself. */
+function removeMenus(document: PageDocument): void {
+  for (const menu of document.querySelectorAll('nav')) {
+    if (!menu.querySelector('article, main, p')) {
+      menu.remove();
+    }
+  }
+}
+
 function extractReadableArticle(document: PageDocument): Article {
+  removeMenus(document);
   const refresh = getAttribute(
     document,
     'meta[http-equiv="refresh" i]',

@@ -27,6 +27,13 @@ it("keeps an article's structure and omits the rest of the page", async () => {
   expect(blocks[4].fields).toEqual({text: 'brew(2);', language: 'js'});
 });
 
+it('omits the menu around a short article', async () => {
+  const {blocks} = await convertBody(
+    '<nav>Menu</nav><article><p>Closed on Friday.</p></article>',
+  );
+  expect(getBodyText(blocks)).toBe('Closed on Friday.');
+});
+
 it('C2: saves a hidden article body', async () => {
   const paragraphs = ['One', 'Two', 'Three'].map(
     word => `${word}. ${LONG_PARAGRAPH.trim()}`,
