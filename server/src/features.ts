@@ -5,10 +5,12 @@ import {clipsFeature} from './clips/feature';
 import {commentsFeature} from './comments/feature';
 import type {ServerFeature} from './core/feature';
 import {encryptionFeature} from './encryption/feature';
+import {exportsFeature} from './exports/feature';
 import {feedFeature} from './feed/feature';
 import {foldersFeature} from './folders/feature';
 import {groupsFeature} from './groups/feature';
 import {historyFeature} from './history/feature';
+import {importsFeature} from './imports/feature';
 import {inboxFeature} from './inbox/feature';
 import {invitationsFeature} from './invitations/feature';
 import {liveFeature} from './live/feature';
@@ -51,4 +53,6 @@ export const FEATURES: readonly ServerFeature[] = [
   officialAccountFeature,
   searchFeature,
   encryptionFeature,
+  importsFeature,
+  exportsFeature,
 ];

@@ -38,7 +38,7 @@ const MAX_EXTENSION_LENGTH = 16;
 /** Control characters, and the direction overrides that can disguise an extension. */
 const UNSAFE_NAME_CHARACTERS = /[\p{Cc}\u202a-\u202e]/gu;
 
-function normalizeFileName(fileName: string): string {
+export function normalizeFileName(fileName: string): string {
   const name = sanitizeText(fileName)
     .normalize('NFC')
     .replace(UNSAFE_NAME_CHARACTERS, '')

@@ -1,0 +1,121 @@
+import {getBlocks} from '@inkleaf/model/merge/noteState';
+import {canActOnNote} from '@inkleaf/model/permissions';
+import {getLinkedNoteIds} from '@inkleaf/model/projections';
+import {groupBy} from 'es-toolkit';
+import {listNoteAttachments} from '../attachments/queries';
+import {getUser} from '../auth/users';
+import {COMMENT_COLUMNS} from '../comments/tables';
+import {MINUTE_MS} from '../core/clock';
+import type {ServerContext} from '../core/context';
+import type {Queryable} from '../core/database';
+import {loadNotes} from '../notes/loadNotes';
+import {listNoteAccess} from '../policy/authorization';
+import {splitIntoBatches} from '../utils/splitIntoBatches';
+import {isAnyOf} from '../utils/sqlConditions';
+import {RECORD_DIRECTORY} from './noteRecord';
+import type {ExportPlan, PlannedNote} from './planExport';
+import type renderNotes from './renderNotes.worker';
+import type {ExportedNote, ZipEntry} from './renderNotes.worker';
+
+const RENDER_TIMEOUT_MS = 5 * MINUTE_MS;
+
+async function listComments(
+  db: Queryable,
+  noteIds: string[],
+): Promise<ExportedNote['comments']> {
+  const rows = await db
+    .selectFrom('comments')
+    .select(COMMENT_COLUMNS)
+    .select(eb =>
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'authorId')
+        .as('authorName'),
+    )
+    .where(isAnyOf('noteId', noteIds))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    authorName: row.authorName ?? 'Deleted account',
+  }));
+}
+
+/** Omits the notes that `userId` has lost access to since the download began. */
+async function loadBatch(
+  db: Queryable,
+  userId: string,
+  batch: PlannedNote[],
+  notesById: Map<string, PlannedNote>,
+): Promise<ExportedNote[]> {
+  const accessRows = await listNoteAccess(
+    db,
+    batch.map(({id}) => ({noteId: id, userId})),
+  );
+  const noteIds = accessRows
+    .filter(access => canActOnNote(access, 'read'))
+    .map(access => access.noteId);
+  const [loadedNotes, attachments, comments] = await Promise.all([
+    loadNotes(db, noteIds),
+    listNoteAttachments(db, noteIds),
+    listComments(db, noteIds),
+  ]);
+  const attachmentsByNoteId = groupBy(
+    attachments,
+    attachment => attachment.noteId,
+  );
+  const commentsByNoteId = groupBy(comments, comment => comment.noteId);
+  return loadedNotes.map(({note: {state, ...note}}) => {
+    const blocks = getBlocks(state);
+    return {
+      path: notesById.get(note.id)?.path ?? '',
+      note,
+      blocks,
+      attachments: (attachmentsByNoteId[note.id] ?? []).filter(
+        ({cipher}) => cipher || !note.encrypted,
+      ),
+      comments: commentsByNoteId[note.id] ?? [],
+      linkedNotes: getLinkedNoteIds(blocks).flatMap(
+        id => notesById.get(id) ?? [],
+      ),
+    };
+  });
+}
+
+/** Yields the files of an export, holding one batch of notes in memory at a time. */
+export async function* listEntries(
+  context: ServerContext,
+  userId: string,
+  {directories, notes}: ExportPlan,
+): AsyncGenerator<ZipEntry> {
+  const {db, workers} = context;
+  const notesById = new Map(notes.map(note => [note.id, note]));
+  let hasEncryptedNotes = false;
+  yield* directories.map(directory => ({path: directory, text: ''}));
+  for (const batch of splitIntoBatches(notes, note => note.sizeBytes)) {
+    const exportedNotes = await loadBatch(db, userId, batch, notesById);
+    hasEncryptedNotes ||= exportedNotes.some(({note}) => note.encrypted);
+    yield* await workers.runTask<typeof renderNotes>(
+      'exports/renderNotes.worker',
+      exportedNotes,
+      RENDER_TIMEOUT_MS,
+    );
+  }
+  if (hasEncryptedNotes) {
+    const {encPublicKey, encPrivateKeyWrapped} = await getUser(
+      context,
+      db,
+      userId,
+    );
+    yield {
+      path: `${RECORD_DIRECTORY}/certificate.json`,
+      text: JSON.stringify(
+        {userId, encPublicKey, encPrivateKeyWrapped},
+        null,
+        2,
+      ),
+    };
+  }
+}

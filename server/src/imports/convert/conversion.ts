@@ -1,0 +1,45 @@
+import {
+  createContent,
+  type BlockContent,
+} from '@inkleaf/model/conversion/blockContent';
+import type {Attachment} from '@inkleaf/model/entities';
+import {createAttachmentLink, createNoteLink} from '@inkleaf/model/links';
+import type {NoteRecord} from '../../exports/noteRecord';
+import type {NewNote} from '../../notes/createNote';
+import type {NoteProperties} from '../source';
+
+export type FileTarget = Pick<Attachment, 'id' | 'kind' | 'fileName'>;
+
+/** What a reference, such as a relative path or the name in a wiki link, stands for after the import. */
+export type LinkTarget = FileTarget | {id: string; kind: 'note'};
+
+export type FindTarget = (reference: string) => LinkTarget | undefined;
+
+export interface ConversionInput {
+  text: string;
+  path: string;
+  properties: NoteProperties;
+  findTarget: FindTarget;
+}
+
+export type ConvertedNote = Omit<NewNote, 'id' | 'spaceId' | 'folderId'> & {
+  comments?: NoteRecord['comments'];
+  /** By attachment id: the name that a file had before an export made it portable. */
+  fileNames?: Record<string, string>;
+};
+
+export function getTargetUrl({kind, id}: LinkTarget): string {
+  return kind === 'note' ? createNoteLink(id) : createAttachmentLink(id);
+}
+
+export function createFileContent(
+  {id, kind, fileName}: FileTarget,
+  alt = '',
+): BlockContent {
+  return kind === 'image'
+    ? createContent(kind, {attachmentId: id, alt: alt || undefined})
+    : createContent(kind === 'audio' || kind === 'video' ? kind : 'file', {
+        attachmentId: id,
+        fileName,
+      });
+}
