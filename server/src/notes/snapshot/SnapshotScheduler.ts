@@ -4,7 +4,7 @@ import type {ServerContext} from '../../core/context';
 import {writeSnapshots} from './writeSnapshots';
 
 const IDLE_DELAY_MS = 400;
-const MAX_DELAY_MS = 3_000;
+export const MAX_SNAPSHOT_DELAY_MS = 3_000;
 const NOTES_PER_TRANSACTION = 20;
 
 /** Debounces the snapshots of edited notes. */
@@ -30,7 +30,7 @@ export class SnapshotScheduler {
       );
       this.timersByNoteId.set(noteId, {
         timer,
-        deadline: performance.now() + MAX_DELAY_MS,
+        deadline: performance.now() + MAX_SNAPSHOT_DELAY_MS,
       });
     } else if (performance.now() + IDLE_DELAY_MS < scheduled.deadline) {
       scheduled.timer.refresh();
