@@ -1,5 +1,6 @@
 import type {EmbedPresentation} from '@inkleaf/editor/protocol';
 import type {DeviceAttachment} from '@inkleaf/sync/files/types';
+import {VIDEO_POSTER} from '../../Media/posters';
 import {
   FILE_BADGES,
   getFileSummary,
@@ -44,6 +45,7 @@ export function getEmbedPresentation(
         (previewStatus === 'pending' ? ' · Preparing preview' : ''),
       badge: FILE_BADGES[kind],
     }),
+    ...(kind === 'video' && VIDEO_POSTER),
     ...getUploadPresentation(attachment),
   };
 }

@@ -3,6 +3,7 @@ import {parseAttachmentLink} from '@inkleaf/model/links';
 import {showErrorToast} from '../../../components/overlay/toast';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAttachmentService} from '../../../hooks/useAttachments';
+import {isMediaBlock} from '../../Media/playableBlocks';
 import {useEditorEvent, useNote} from '../../Note/NoteContext';
 import {
   copyForeignAttachments,
@@ -70,6 +71,10 @@ export function useAttachmentEvents(): void {
 
   useEditorEvent('blockAction', ({blockId, action}) => {
     const block = session.getView().blocks.find(({id}) => id === blockId);
+    if (action === 'open' && block && isMediaBlock(block)) {
+      // `NotePlayer` handles it.
+      return;
+    }
     const attachmentId = block && getStringField(block, 'attachmentId');
     const imageUrl = block?.type === 'image' && getStringField(block, 'url');
     if (attachmentId) {

@@ -3,6 +3,7 @@ import type {DeviceAttachment} from '@inkleaf/sync/files/types';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../../core/theme';
 import {radii} from '../../../utils/metrics';
+import {AttachmentPlayer} from '../../Media/AttachmentPlayer';
 import {DocumentPreview} from './DocumentPreview';
 import {ImagePreview} from './ImagePreview';
 import {NoPreview} from './PreviewMessage';
@@ -14,6 +15,9 @@ interface PreviewPaneProps {
 function Preview({attachment}: PreviewPaneProps) {
   if (attachment.kind === 'image') {
     return <ImagePreview attachment={attachment} />;
+  }
+  if (attachment.kind === 'audio' || attachment.kind === 'video') {
+    return <AttachmentPlayer attachment={attachment} isInViewer />;
   }
   return isDocumentKind(attachment.kind) ? (
     <DocumentPreview attachment={attachment} />
