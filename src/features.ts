@@ -4,6 +4,8 @@ import {clipFeature} from './screen/Clip/feature';
 import {commentsFeature} from './screen/Comments/feature';
 import {diagramFeature} from './screen/Diagram/feature';
 import {encryptionFeature} from './screen/Encryption/feature';
+import {exportFeature} from './screen/Export/feature';
+import {importFeature} from './screen/Import/feature';
 import {inboxFeature} from './screen/Inbox/feature';
 import {insertComponentFeature} from './screen/InsertComponent/feature';
 import {journalFeature} from './screen/Journal/feature';
@@ -46,4 +48,6 @@ export const features: readonly AppFeature[] = [
   shareIntakeFeature,
   tasksFeature,
   templatesFeature,
+  importFeature,
+  exportFeature,
 ];

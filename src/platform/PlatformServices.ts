@@ -1,6 +1,10 @@
 import type {WebCrypto} from '@inkleaf/crypto/WebCrypto';
 import type {EditorEvent, HostMessage} from '@inkleaf/editor/protocol';
-import type {FileSystem, LocalFile} from '@inkleaf/sync/files/ports';
+import type {
+  FileDescription,
+  FileSystem,
+  LocalFile,
+} from '@inkleaf/sync/files/ports';
 import type {
   KeyValueStore,
   NetworkMonitor,
@@ -70,6 +74,10 @@ export interface PlatformServices {
   openFileExternally(file: LocalFile): Promise<void>;
   /** Saves a copy where the user chooses. A browser downloads it. */
   saveFile(file: LocalFile): Promise<void>;
+  /** Like `saveFile` for a URL that needs no token. The content streams to disk. */
+  saveDownload(url: string, description: FileDescription): Promise<void>;
+  /** Offers a self-contained HTML document for printing or saving as a PDF. */
+  printHtml(html: string, documentName: string): Promise<void>;
   /** Returns a URL under which `EditorView` can show the raster image at `uri`. */
   getEditorImageUrl(uri: string): Promise<string>;
   /** Renders a local PDF on the device and fills its parent. It may suspend. */
