@@ -31,6 +31,7 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(async () => [{error: null}]),
 }));
 jest.mock('react-native-blob-util', () => require('./mocks/blobUtil'));
+jest.mock('react-native-html-to-pdf', () => ({generatePDF: jest.fn()}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

@@ -7,7 +7,7 @@ import {trackSystemDialogs} from '../trackSystemDialogs';
 import {backgroundScheduler} from './backgroundScheduler';
 import {billing} from './billing';
 import {EditorView} from './EditorView';
-import {openFileExternally, saveFile} from './fileSharing';
+import {openFileExternally, saveDownload, saveFile} from './fileSharing';
 import {createFileSystem, getEditorImageUrl} from './fileSystem';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {openKeychainStore} from './keychainStore';
@@ -17,6 +17,7 @@ import {createNetworkMonitor} from './networkMonitor';
 import {PdfView} from './PdfView';
 import {permissions} from './permissions';
 import {pickers} from './pickers';
+import {printHtml} from './printHtml';
 import {RootProvider} from './RootProvider';
 import {shareInbox} from './shareInbox';
 import {createSystemNotifier} from './systemNotifier';
@@ -47,6 +48,8 @@ export function createNativePlatform(
     },
     fileSystem: createFileSystem(),
     ...trackSystemDialogs({pickers, permissions, saveFile}),
+    saveDownload,
+    printHtml,
     media,
     shareInbox,
     openFileExternally,

@@ -1,4 +1,5 @@
-import type {LocalFile} from '@inkleaf/sync/files/ports';
+import {NetworkError} from '@inkleaf/sync/errors';
+import type {FileDescription, LocalFile} from '@inkleaf/sync/files/ports';
 import {saveDocuments} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -7,6 +8,7 @@ import {
   convertPathToUri,
   convertUriToPath,
   createTemporaryPath,
+  removePath,
 } from './filePaths';
 import {ignoreCancellation} from './pickers';
 
@@ -35,13 +37,36 @@ export async function openFileExternally(file: LocalFile): Promise<void> {
   });
 }
 
-export async function saveFile(file: LocalFile): Promise<void> {
+async function savePath(path: string, file: FileDescription): Promise<void> {
   const [result] = await saveDocuments({
-    sourceUris: [convertPathToUri(await createNamedCopy(file))],
+    sourceUris: [convertPathToUri(path)],
     fileName: file.fileName,
     mimeType: file.mime,
   }).catch(ignoreCancellation);
   if (result?.error) {
     throw new Error(`saveDocuments failed: ${result.error}`);
+  }
+}
+
+export async function saveFile(file: LocalFile): Promise<void> {
+  await savePath(await createNamedCopy(file), file);
+}
+
+export async function saveDownload(
+  url: string,
+  file: FileDescription,
+): Promise<void> {
+  const path = await createTemporaryPath(file.fileName);
+  try {
+    const response = await BlobUtil.config({path})
+      .fetch('GET', url)
+      .catch(error => Promise.reject(new NetworkError(url, error)));
+    const {status} = response.info();
+    if (status !== 200) {
+      throw new Error(`download ended with status ${status}`);
+    }
+    await savePath(path, file);
+  } finally {
+    await removePath(path);
   }
 }

@@ -4,13 +4,14 @@ import type {PlatformServices} from '../PlatformServices';
 import {trackSystemDialogs} from '../trackSystemDialogs';
 import {billing} from './billing';
 import {EditorView} from './EditorView';
-import {createFileSystem, saveFile} from './fileSystem';
+import {createFileSystem, saveDownload, saveFile} from './fileSystem';
 import {openIndexedDbStore} from './indexedDbStore';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {media} from './media/media';
 import {networkMonitor} from './networkMonitor';
 import {permissions} from './permissions';
 import {pickers} from './pickers';
+import {printHtml} from './printHtml';
 import {openSecureStore} from './secureStore';
 import {openShareInbox} from './shareInbox';
 import {registerShortcut} from './shortcuts';
@@ -37,6 +38,8 @@ export function createWebPlatform(): PlatformServices {
     },
     fileSystem: createFileSystem(),
     ...trackSystemDialogs({pickers, permissions, saveFile}),
+    saveDownload,
+    printHtml,
     media,
     shareInbox: openShareInbox(),
     openFileExternally: saveFile,

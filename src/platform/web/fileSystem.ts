@@ -1,5 +1,6 @@
 import {
   UNKNOWN_MIME,
+  type FileDescription,
   type FileStore,
   type FileSystem,
   type LocalFile,
@@ -136,9 +137,16 @@ export function createFileSystem(): FileSystem {
   };
 }
 
-export async function saveFile({uri, fileName}: LocalFile): Promise<void> {
+export async function saveDownload(
+  url: string,
+  {fileName}: FileDescription,
+): Promise<void> {
   Object.assign(document.createElement('a'), {
-    href: uri,
+    href: url,
     download: fileName,
   }).click();
+}
+
+export function saveFile(file: LocalFile): Promise<void> {
+  return saveDownload(file.uri, file);
 }
