@@ -2,7 +2,7 @@ import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {openRecorder} from '../../components/media/openRecorder';
 import {confirmAction} from '../../components/overlay/confirmAction';
 import {openActionMenu} from '../../components/overlay/openActionMenu';
-import {getErrorMessage} from '../../utils/errorMessages';
+import {getErrorMessage, UserFacingError} from '../../utils/errorMessages';
 import {captureWithPermission} from '../Attachment/captureWithPermission';
 import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from '../Note/NoteContext';
@@ -13,12 +13,18 @@ interface MediaSources {
   picker: {label: string; pickFiles(): Promise<LocalFile[]>};
 }
 
-/** Returns the recordings if the plan has room. They exist nowhere else, so otherwise it offers to save them. */
-async function checkRecordingQuota(
+/** Returns the recordings if the note can take them. They exist nowhere else, so otherwise it offers to save them. */
+async function checkRecordings(
+  {editor}: OpenNote,
   {attachmentService, platform}: ActionContext,
   recordings: LocalFile[],
 ): Promise<LocalFile[]> {
   try {
+    if (!editor.hasView()) {
+      throw new UserFacingError(
+        'The note was closed or locked while you recorded.',
+      );
+    }
     attachmentService.assertWithinQuota(recordings);
     return recordings;
   } catch (error) {
@@ -74,7 +80,7 @@ export function insertAudio(openNote: OpenNote, context: ActionContext): void {
           openRecorder({
             title: 'Record audio',
             startRecording: media.startAudioRecording,
-          }).then(files => checkRecordingQuota(context, files)),
+          }).then(files => checkRecordings(openNote, context, files)),
       }),
   });
 }
@@ -90,7 +96,7 @@ export function insertVideo(openNote: OpenNote, context: ActionContext): void {
       permissionName: 'microphone',
       fallback: picker,
       captureFiles: async () =>
-        checkRecordingQuota(context, await pickers.recordVideo()),
+        checkRecordings(openNote, context, await pickers.recordVideo()),
     });
   openSourceMenu(openNote, {
     kind: 'video',

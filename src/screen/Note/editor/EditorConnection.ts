@@ -53,6 +53,11 @@ export class EditorConnection {
     return () => this.listeners.delete(listener);
   };
 
+  /** False once the note has closed or locked, after which commands have no effect. */
+  hasView(): boolean {
+    return this.view !== null;
+  }
+
   runCommand(command: EditorCommand): void {
     this.host.runCommand(command);
   }
