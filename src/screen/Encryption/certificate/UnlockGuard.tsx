@@ -1,5 +1,7 @@
 import type {PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../utils/metrics';
 import {useLockStatus} from '../useEncryption';
 import {SetupForm} from './SetupForm';
 import {UnlockForm} from './UnlockForm';
@@ -9,13 +11,13 @@ export function UnlockGuard({children}: PropsWithChildren) {
   switch (useLockStatus()) {
     case 'noCertificate':
       return (
-        <>
+        <View style={styles.setup}>
           <Text color="textSecondary">
             First set a certificate password. It opens all your encrypted notes,
             on any device.
           </Text>
           <SetupForm />
-        </>
+        </View>
       );
     case 'locked':
       return <UnlockForm />;
@@ -23,3 +25,5 @@ export function UnlockGuard({children}: PropsWithChildren) {
       return children;
   }
 }
+
+const styles = StyleSheet.create({setup: {gap: spacing.md}});

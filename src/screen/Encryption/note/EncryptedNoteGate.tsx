@@ -10,6 +10,7 @@ import {OwnFingerprint} from '../access/OwnFingerprint';
 import {SetupForm} from '../certificate/SetupForm';
 import {UnlockForm} from '../certificate/UnlockForm';
 import {createCommentCodec} from '../commentEncryption';
+import {SealedTextCard} from '../SealedTextCard';
 import {
   useEncryptionService,
   useLockStatus,
@@ -37,6 +38,11 @@ function OpenFailure({error}: {error: unknown}) {
       }
     />
   );
+}
+
+function UnsentText({noteId}: {noteId: string}) {
+  const edits = useSealedEdits().filter(edit => edit.noteId === noteId);
+  return edits.length > 0 && <SealedTextCard noteId={noteId} edits={edits} />;
 }
 
 function LockedNote({noteId}: {noteId: string}) {
@@ -68,7 +74,12 @@ function UnlockedNote({note, renderNote, renderPlaceholder}: NoteGateProps) {
     [service, session],
   );
   if (result?.error) {
-    return renderPlaceholder(<OpenFailure error={result.error} />);
+    return renderPlaceholder(
+      <>
+        <OpenFailure error={result.error} />
+        <UnsentText noteId={note.id} />
+      </>,
+    );
   }
   if (!session) {
     return renderPlaceholder(

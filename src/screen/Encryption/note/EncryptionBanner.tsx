@@ -23,6 +23,7 @@ interface AccessPromptProps {
 
 function AccessPrompt({readers, onReview}: AccessPromptProps) {
   const grant = useGrantAccess(useNote().note.id);
+  const [isDismissed, setIsDismissed] = useState(false);
   const reviewAction = {label: 'Review', onPress: onReview};
   const changedReader = readers.find(({status}) => status === 'changedKey');
   const [waitingReader, ...otherWaitingReaders] = readers.filter(
@@ -37,26 +38,24 @@ function AccessPrompt({readers, onReview}: AccessPromptProps) {
       />
     );
   }
-  if (otherWaitingReaders.length > 0) {
-    return (
-      <Banner
-        icon="key-outline"
-        message={`${otherWaitingReaders.length + 1} people can’t open this note yet.`}
-        action={reviewAction}
-      />
-    );
+  if (!waitingReader || isDismissed) {
+    return null;
   }
+  const hasOthers = otherWaitingReaders.length > 0;
+  const subject = hasOthers
+    ? `${otherWaitingReaders.length + 1} people`
+    : waitingReader.displayName;
+  const grantAction = {
+    label: 'Grant access',
+    onPress: () => grant.mutate(waitingReader),
+  };
   return (
-    waitingReader && (
-      <Banner
-        icon="key-outline"
-        message={`${waitingReader.displayName} can’t open this note yet.`}
-        action={{
-          label: 'Grant access',
-          onPress: () => grant.mutate(waitingReader),
-        }}
-      />
-    )
+    <Banner
+      icon="key-outline"
+      message={`${subject} can’t open this yet.`}
+      action={hasOthers ? reviewAction : grantAction}
+      onDismiss={() => setIsDismissed(true)}
+    />
   );
 }
 
@@ -77,7 +76,7 @@ function UnlockedBanner({session}: {session: EncryptedSession}) {
       <View style={styles.statusRow}>
         <Icon name="shield-lock-outline" size={18} color="success" />
         <Text variant="caption" color="textSecondary" style={styles.status}>
-          Encrypted. The title and tags stay readable.
+          Encrypted, except title and tags
         </Text>
         {readers.length > 1 && (
           <IconButton

@@ -1,0 +1,148 @@
+import {createCertificate} from '@inkleaf/crypto/certificate';
+import {Keyring} from '@inkleaf/crypto/Keyring';
+import {createEncryptedBody} from '@inkleaf/crypto/noteBody';
+import {createId} from '@inkleaf/model/ids';
+import {createNoteState} from '@inkleaf/model/merge/noteState';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+import {launchCamera} from 'react-native-image-picker';
+import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
+import {webCrypto} from '../../platform/native/webCrypto';
+import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
+import {renderApp} from '../../testing/renderApp';
+import {IDLE_TIMEOUT_MINUTES} from './useAutoLock';
+
+const PASSWORD = 'violet tulip lantern';
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => {
+      appStateListeners.add(listener);
+      return {remove: () => appStateListeners.delete(listener)};
+    });
+});
+
+function enterBackground() {
+  return act(async () =>
+    [...appStateListeners].forEach(listener => listener('background')),
+  );
+}
+
+async function submitForm(fields: Record<string, string>, buttonName: string) {
+  for (const [label, text] of Object.entries(fields)) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+  await userEvent.press(screen.getByRole('button', {name: buttonName}));
+}
+
+async function unlockNote() {
+  await submitForm({'Certificate password': PASSWORD}, 'Unlock');
+  await emitEditorEvent({type: 'ready'});
+}
+
+/** Opens a locked note on a device that has gone offline. */
+async function renderLockedNote() {
+  const server = new InMemoryServer();
+  Object.assign(server.user, await createCertificate(webCrypto, PASSWORD));
+  const id = createId();
+  const content = {title: 'Diary', format: 'rich'};
+  const blocks = [{id: 'first', type: 'paragraph', fields: {text: 'Gate 14'}}];
+  const keyring = await Keyring.createKeyring(webCrypto, id, [server.user]);
+  const cipher = await keyring.createCipher(
+    createEncryptedBody(createNoteState({...content, blocks})),
+  );
+  server.handleRequest({
+    method: 'POST',
+    path: '/notes',
+    body: {...content, id, cipher, spaceId: server.user.personalSpaceId},
+  });
+  const device = await renderApp({
+    server,
+    deepLink: `inkleaf://app/notes/${id}`,
+  });
+  await screen.findByText('This note is locked');
+  await act(async () => device.setOnline(false));
+  return device;
+}
+
+it('sets up a certificate, keeps it wrapped in the keychain and changes its password', async () => {
+  const server = new InMemoryServer();
+  const {platform} = await renderApp({
+    server,
+    deepLink: 'inkleaf://app/settings/encryption',
+    routes: {
+      'PUT /account/certificate': ({body}) => Object.assign(server.user, body),
+    },
+  });
+  await screen.findByText(/A forgotten password cannot be recovered/);
+  await submitForm(
+    {'Certificate password': PASSWORD, 'Repeat password': 'mistyped'},
+    'Set password',
+  );
+  await screen.findByText('The passwords don’t match');
+  await submitForm({'Repeat password': PASSWORD}, 'Set password');
+  await screen.findByText('Encrypted notes are unlocked');
+
+  await submitForm(
+    {
+      'Current password': PASSWORD,
+      'New password': 'new password',
+      'Repeat password': 'new password',
+    },
+    'Change password',
+  );
+  await screen.findByText('Your certificate password is changed.');
+  const {id, encPublicKey, encPrivateKeyWrapped} = server.user;
+  expect(
+    JSON.parse(await platform.secureStore.getSecret(`certificate.${id}`)),
+  ).toEqual({encPublicKey, encPrivateKeyWrapped});
+});
+
+it('refuses an incorrect password, unlocks offline and locks when idle', async () => {
+  await renderLockedNote();
+  await submitForm({'Certificate password': 'incorrect'}, 'Unlock');
+  await screen.findByText('Incorrect password');
+  await unlockNote();
+  expect(JSON.stringify(getEditorMessages())).toContain('Gate 14');
+
+  const getTime = Date.now;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => getTime() + IDLE_TIMEOUT_MINUTES * 60_000);
+  await screen
+    .findByText('This note is locked')
+    .finally(() => clock.mockRestore());
+});
+
+it('locks in the background without losing the editor’s last text, but not for the camera', async () => {
+  const {platform} = await renderLockedNote();
+  await unlockNote();
+  const getFlushRequests = () =>
+    getEditorMessages().filter(({type}) => type === 'flush');
+  async function completeFlushes() {
+    for (const {requestId} of getFlushRequests()) {
+      await emitEditorEvent({type: 'flushed', requestId});
+    }
+  }
+
+  jest.mocked(launchCamera).mockImplementation(async () => {
+    await enterBackground();
+    await completeFlushes();
+    return {didCancel: true};
+  });
+  await platform.pickers.takePhoto();
+  expect(screen.queryByText('This note is locked')).toBeNull();
+
+  await enterBackground();
+  await emitEditorEvent({
+    type: 'change',
+    ops: [{type: 'updateBlock', blockId: 'first', fields: {text: 'Gate 15'}}],
+  });
+  await screen.findByText(/Unlock the note to sync them/);
+  await unlockNote();
+  await waitFor(() =>
+    expect(JSON.stringify(getEditorMessages())).toContain('Gate 15'),
+  );
+});
