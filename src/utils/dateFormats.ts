@@ -1,10 +1,8 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {format} from 'date-fns/format';
+import {isSameYear} from 'date-fns/isSameYear';
+import {parseISO} from 'date-fns/parseISO';
 
 /** Formats an ISO timestamp or date as "5 Jan", with the year when it is not that of `now`. */
 export function formatShortDate(isoDate: string, now = new Date()): string {

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 
 /** Returns `m:ss`, or `h:mm:ss` from one hour. */
 export function formatPlaybackTime(totalSeconds: number): string {

@@ -1,4 +1,5 @@
-import {isSameMonth, parseISO} from 'date-fns';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {parseISO} from 'date-fns/parseISO';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import MonthCalendar from '../../components/calendar/MonthCalendar';

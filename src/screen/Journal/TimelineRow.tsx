@@ -1,4 +1,6 @@
-import {format, isSameMonth, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {parseISO} from 'date-fns/parseISO';
 import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';

@@ -1,5 +1,9 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {endOfMonth, format, isSameMonth, isValid, parseISO} from 'date-fns';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import {formatIsoDate} from '../../utils/dateFormats';
 
 export type JournalEntry = NoteSummary & {journalDate: string};

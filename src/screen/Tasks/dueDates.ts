@@ -1,4 +1,6 @@
-import {addDays, isValid, parseISO} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import {formatIsoDate, formatShortDate} from '../../utils/dateFormats';
 
 /** Returns `value` if it is a YYYY-MM-DD date. An API caller can put any JSON in a block's `dueDate`. */

@@ -4,7 +4,8 @@ import {
   type TextBlockType,
 } from '@inkleaf/model/blocks';
 import {convertMarkdownToBlocks} from '@inkleaf/model/conversion/markdownToBlocks';
-import {format, startOfISOWeek} from 'date-fns';
+import {format} from 'date-fns/format';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import type {IconName} from '../../components/Icon';
 
 interface BuiltInTemplate {
