@@ -12,10 +12,33 @@ function findChromium(): string {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // These start renderers for each browser context, which doubles its CPU time.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables these too, but Chromium reads only the last `--disable-features`.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
+    `--disable-features=${DISABLED_FEATURES.join()}`,
     '--disable-gpu',
+    '--disable-software-rasterizer',
     '--disable-quic',
     '--use-fake-device-for-media-stream',
   ],
