@@ -59,7 +59,7 @@ export function AttachmentPlayer({
           message={
             uri.startsWith('http')
               ? 'This device can’t play this format, or the connection was lost.'
-              : 'This device can’t play this format. Another app may.'
+              : 'This device can’t play this format. Open it in another app.'
           }
           // A signed URL expires, so a retry requests a new one.
           onRetry={() => refetch().then(retryPlayback)}

@@ -120,11 +120,8 @@ export function AudioPlayer(options: PlaybackOptions) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   player: {
-    width: '100%',
-    maxWidth: sizes.content,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: 6,
     padding: spacing.gutter,
   },

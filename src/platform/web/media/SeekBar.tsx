@@ -1,5 +1,5 @@
 import {useTheme} from '../../../core/theme';
-import {sizes} from '../../../utils/metrics';
+import {radii, sizes} from '../../../utils/metrics';
 import type {SeekBarProps} from '../../mediaPorts';
 
 export function SeekBar({
@@ -24,6 +24,8 @@ export function SeekBar({
         height: sizes.touchTarget,
         margin: 0,
         accentColor: colors.primary,
+        outlineColor: colors.primary,
+        borderRadius: radii.tile,
         cursor: 'pointer',
       }}
     />
