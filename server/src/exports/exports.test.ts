@@ -180,6 +180,9 @@ it('writes Markdown whose relative links all lead to files in the zip', async ()
   expect(markdown).toMatch(
     /^---\ntitle: All\ncreated: .+\nupdated: .+\ntags:\n {2}- a b\n/,
   );
+  expect(String(files['工作 (2027)/Q1 100% #1.md'])).toMatch(
+    /\nupdated: .+\na: 1\n---\r\n\* #text\n$/,
+  );
   expect(files['All.assets/my map.png']).toEqual(PNG_BYTES);
   expect(String(files['All.assets/Flowchart.svg'])).toContain('Start');
   expect(

@@ -7,10 +7,11 @@ import type {Block} from '@inkleaf/model/blocks';
 import {convertBlocksToMarkdown} from '@inkleaf/model/conversion/blocksToMarkdown';
 import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
 import {formatLabel} from '@inkleaf/model/conversion/markdown/escape';
+import {countFrontMatterLines} from '@inkleaf/model/conversion/markdown/syntax';
 import type {Attachment, Comment, SyncedNote} from '@inkleaf/model/entities';
 import {createFileStem} from '@inkleaf/model/fileNames';
 import {parseAttachmentLink, parseNoteLink} from '@inkleaf/model/links';
-import {groupBy, pick} from 'es-toolkit';
+import {groupBy, omitBy, pick} from 'es-toolkit';
 import {stringify as formatYaml} from 'yaml';
 import {UniqueNames} from '../utils/UniqueNames';
 import {getAssetDirectory, getRecordPath, type NoteRecord} from './noteRecord';
@@ -107,6 +108,25 @@ function formatCiphertext(
   return JSON.stringify(ciphertext, null, 2);
 }
 
+/** Editors read only one block of front matter, so a note's own is extended, and its keys take precedence. */
+function addFrontMatter(
+  source: string,
+  values: Record<string, unknown>,
+): string {
+  const lines = source.split('\n');
+  const ownLines = lines.slice(0, countFrontMatterLines(lines));
+  const newValues = omitBy(
+    values,
+    (value, key) =>
+      value === undefined || ownLines.some(line => line.startsWith(`${key}:`)),
+  );
+  const yaml =
+    Object.keys(newValues).length > 0
+      ? formatYaml(newValues, {lineWidth: 0})
+      : '';
+  return `---\n${yaml}${ownLines.length > 0 ? lines.slice(1).join('\n') : `---\n\n${source}`}`;
+}
+
 function formatMarkdown(
   exported: ExportedNote,
   links: NoteRecord['links'],
@@ -134,7 +154,7 @@ function formatMarkdown(
       ? assets.addFile('Comments.md', {text: commentsText})
       : undefined,
   };
-  return `---\n${formatYaml(frontMatter, {lineWidth: 0})}---\n\n${body}${body.endsWith('\n') ? '' : '\n'}`;
+  return addFrontMatter(body.endsWith('\n') ? body : `${body}\n`, frontMatter);
 }
 
 function renderNote(exported: ExportedNote): ZipEntry[] {

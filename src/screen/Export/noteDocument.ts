@@ -36,7 +36,9 @@ th:not([align]) { text-align: start; }
 hr { border: 0; border-top: 1px solid #DDD; }
 mark { background: #FFF0A8; }
 .task-list-item { list-style: none; }
-.task-list-item input { margin-inline: -1.4em 0.2em; }
+.task-list-item input { appearance: none; width: 1em; height: 1em; margin-block: 0; margin-inline: -1.5em 0.2em;
+  border: 1px solid; border-radius: 3px; color: inherit; font: inherit; line-height: 0.9; text-align: center; vertical-align: middle; }
+.task-list-item input:checked::before { content: '✓'; }
 `;
 
 function getDiagramUrl(block: Block): string | undefined {

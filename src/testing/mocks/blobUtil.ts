@@ -78,7 +78,7 @@ function createClient({path}: {path?: string} = {}) {
         cancel = () => reject(new Error('canceled'));
         Promise.resolve(handleTransfer({method, url, headers, body})).then(
           ({status = 200, content}) => {
-            reportProgress(1, 2);
+            reportProgress?.(1, 2);
             if (path) {
               mockFiles.set(path, Buffer.from(content));
             }
