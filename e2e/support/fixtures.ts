@@ -6,9 +6,9 @@ import {
   type Page,
 } from '@playwright/test';
 import {type ApiClient, createApiClient} from './api';
-import {loadBrowserModule} from './browserModule';
 import type {ServerInfo} from './devServer';
 import {collectPageErrors} from './pageErrors';
+import {storeSession} from './storeSession';
 import {createTestUser, type TestUser, type UserOptions} from './users';
 
 interface TestFixtures {
@@ -23,18 +23,6 @@ interface TestFixtures {
     path?: string,
     options?: BrowserContextOptions,
   ): Promise<Page>;
-}
-
-async function storeSession(page: Page, session: object) {
-  await page.goto('/health');
-  const secureStoreModule = await loadBrowserModule(
-    page,
-    'src/platform/web/secureStore.ts',
-  );
-  await secureStoreModule.evaluate(
-    ({openSecureStore}, value) => openSecureStore().setSecret('session', value),
-    JSON.stringify(session),
-  );
 }
 
 /** The built-in `page` is a signed-out device. */
