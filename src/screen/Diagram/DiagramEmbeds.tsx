@@ -7,7 +7,7 @@ import type {DiagramPalette} from '@inkleaf/diagram/palette';
 import {createSvgDataUrl, renderDiagramSvg} from '@inkleaf/diagram/svg';
 import type {EmbedPresentation} from '@inkleaf/editor/protocol';
 import {memo, useMemo, useState} from 'react';
-import {useBlockAnnotations, useNoteView} from '../Note/NoteContext';
+import {useBlockAnnotations, useNoteBlocks} from '../Note/NoteContext';
 import {useDiagramPalette} from './useDiagramPalette';
 import {useDiagramRoute} from './useDiagramRoute';
 
@@ -43,14 +43,14 @@ const DiagramEmbed = memo(function DiagramEmbed({
 
 /** Supplies the note editor with the picture of each diagram. */
 export default function DiagramEmbeds() {
-  const blocks = useNoteView('blocks');
+  const blocks = useNoteBlocks(isDiagramBlock);
   const {diagramId} = useDiagramRoute();
   // An open diagram covers the note, so the pictures are not redrawn on each of its edits.
   const [drawnBlocks, setDrawnBlocks] = useState(blocks);
   if (!diagramId && drawnBlocks !== blocks) {
     setDrawnBlocks(blocks);
   }
-  return drawnBlocks
-    .filter(isDiagramBlock)
-    .map(block => <DiagramEmbed key={block.id} block={block} />);
+  return drawnBlocks.map(block => (
+    <DiagramEmbed key={block.id} block={block} />
+  ));
 }

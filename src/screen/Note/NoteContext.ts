@@ -3,9 +3,18 @@ import type {
   EditorEvent,
   ToolbarState,
 } from '@inkleaf/editor/protocol';
+import type {Block} from '@inkleaf/model/blocks';
 import type {NoteSummary} from '@inkleaf/model/entities';
 import type {NoteSession, NoteView} from '@inkleaf/sync/types';
-import {useEffect, useEffectEvent, useId, useSyncExternalStore} from 'react';
+import {lruMemoize} from '@reduxjs/toolkit';
+import {dequal} from 'dequal';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import {createRequiredContext} from '../../core/createRequiredContext';
 import type {EditorConnection} from './editor/EditorConnection';
 import type {NoteExtension} from './extensions';
@@ -32,6 +41,26 @@ export function useNoteView<Key extends keyof NoteView>(
 ): NoteView[Key] {
   const {session} = useNote();
   return useSessionValue(session, 'view', () => session.getView()[key]);
+}
+
+/** Returns the matching blocks, and renders again only when they change. `predicate` must keep its identity. */
+export function useNoteBlocks<Match extends Block = Block>(
+  predicate: ((block: Block) => block is Match) | ((block: Block) => boolean),
+): readonly Match[] {
+  const {session} = useNote();
+  const filterBlocks = useMemo(
+    () =>
+      lruMemoize(
+        (blocks: readonly Block[]) => blocks.filter(predicate) as Match[],
+        {
+          resultEqualityCheck: dequal,
+        },
+      ),
+    [predicate],
+  );
+  return useSessionValue(session, 'view', () =>
+    filterBlocks(session.getView().blocks),
+  );
 }
 
 export function useEditorEvent<Type extends EditorEvent['type']>(

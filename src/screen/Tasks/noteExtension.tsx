@@ -17,6 +17,7 @@ import {
   useBlockAnnotations,
   useEditorEvent,
   useNote,
+  useNoteBlocks,
   useNoteView,
   useToolbarState,
 } from '../Note/NoteContext';
@@ -55,9 +56,36 @@ function getTodoAnnotation(
   };
 }
 
+function hasTodoDetails({fields}: Block): boolean {
+  return Boolean(fields.assigneeId || fields.dueDate);
+}
+
+function BlockTodoSheet({
+  blockId,
+  onClose,
+}: {
+  blockId: string;
+  onClose(): void;
+}) {
+  const {note, session} = useNote();
+  const todo = getTodos(note.id, useNoteView('blocks')).find(
+    todo => todo.blockId === blockId,
+  );
+  return (
+    todo && (
+      <TodoDetailsSheet
+        note={note}
+        todo={todo}
+        onSubmitOps={ops => session.submitOps(ops)}
+        onClose={onClose}
+      />
+    )
+  );
+}
+
 function TodoDetails() {
-  const {note, session, isReadOnly} = useNote();
-  const blocks = useNoteView('blocks');
+  const {isReadOnly} = useNote();
+  const blocks = useNoteBlocks(hasTodoDetails);
   const profiles = useEntities('profiles');
   const today = useToday();
   const [editedBlockId, setEditedBlockId] = useState<string>();
@@ -65,9 +93,10 @@ function TodoDetails() {
   const annotations = useMemo(
     () =>
       Object.fromEntries(
-        blocks
-          .filter(({fields}) => fields.assigneeId || fields.dueDate)
-          .map(block => [block.id, getTodoAnnotation(block, profiles, today)]),
+        blocks.map(block => [
+          block.id,
+          getTodoAnnotation(block, profiles, today),
+        ]),
       ),
     [blocks, profiles, today],
   );
@@ -78,15 +107,9 @@ function TodoDetails() {
     }
   });
 
-  const todo =
-    editedBlockId &&
-    !isReadOnly &&
-    getTodos(note.id, blocks).find(({blockId}) => blockId === editedBlockId);
-  return todo ? (
-    <TodoDetailsSheet
-      note={note}
-      todo={todo}
-      onSubmitOps={ops => session.submitOps(ops)}
+  return editedBlockId && !isReadOnly ? (
+    <BlockTodoSheet
+      blockId={editedBlockId}
       onClose={() => setEditedBlockId(undefined)}
     />
   ) : null;

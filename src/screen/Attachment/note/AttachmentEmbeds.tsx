@@ -6,7 +6,7 @@ import {useQuery} from '@tanstack/react-query';
 import {memo, useMemo} from 'react';
 import {useAttachment} from '../../../hooks/useAttachments';
 import {usePlatform} from '../../../hooks/usePlatform';
-import {useBlockAnnotations, useNoteView} from '../../Note/NoteContext';
+import {useBlockAnnotations, useNoteBlocks} from '../../Note/NoteContext';
 import {FILE_BADGES} from '../attachmentLabels';
 import {useContentQuery} from '../useContentQuery';
 import {getEmbedPresentation} from './getEmbedPresentation';
@@ -77,10 +77,14 @@ const BlockEmbed = memo(function BlockEmbed({block}: {block: Block}) {
   );
 });
 
+function isFileBlock({type, fields}: Block): boolean {
+  return type === 'image' || Boolean(fields.attachmentId);
+}
+
 /** Tells the editor how to draw each image and file block. */
 export function AttachmentEmbeds() {
   useAttachmentEvents();
-  return useNoteView('blocks')
-    .filter(({type, fields}) => type === 'image' || fields.attachmentId)
-    .map(block => <BlockEmbed key={block.id} block={block} />);
+  return useNoteBlocks(isFileBlock).map(block => (
+    <BlockEmbed key={block.id} block={block} />
+  ));
 }

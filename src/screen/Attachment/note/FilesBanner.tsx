@@ -4,13 +4,13 @@ import {StyleSheet} from 'react-native';
 import {Banner} from '../../../components/Banner';
 import {spacing} from '../../../utils/metrics';
 import {formatCount} from '../../../utils/textFormats';
-import {useNote, useNoteView} from '../../Note/NoteContext';
+import {useNote} from '../../Note/NoteContext';
+import {useSessionValue} from '../../Note/useSessionValue';
 import {useNoteAttachments} from './useNoteAttachments';
 
 /** Points to the attachments that never had a block, such as those uploaded through the API. */
 export function FilesBanner() {
-  const {route} = useNote();
-  const blocks = useNoteView('blocks');
+  const {route, session} = useNote();
   // The server sets `removedAt` only some seconds after a block is deleted.
   const [onceReferencedIds, setOnceReferencedIds] = useState<
     ReadonlySet<string>
@@ -20,7 +20,13 @@ export function FilesBanner() {
       !removedAt && !upload && !onceReferencedIds.has(id),
   );
   const [firstAttachment] = attachments;
-  if (!firstAttachment) {
+  // Without such an attachment, edits cause no render.
+  const blocks = useSessionValue(
+    session,
+    'view',
+    () => firstAttachment && session.getView().blocks,
+  );
+  if (!firstAttachment || !blocks) {
     return null;
   }
   const referencedIds = new Set(getAttachmentIds(blocks));

@@ -12,7 +12,8 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../core/theme';
 import {radii, spacing} from '../../../utils/metrics';
-import {useNote, useNoteView} from '../NoteContext';
+import {useNote} from '../NoteContext';
+import {useSessionValue} from '../useSessionValue';
 
 interface PreviewEmbedProps {
   blockId: string;
@@ -87,8 +88,10 @@ function AnnotatedEmbed({block}: {block: Block}) {
 }
 
 export function PreviewEmbed({blockId}: PreviewEmbedProps) {
-  const {extensions} = useNote();
-  const block = useNoteView('blocks').find(({id}) => id === blockId);
+  const {extensions, session} = useNote();
+  const block = useSessionValue(session, 'view', () =>
+    session.getView().blocks.find(({id}) => id === blockId),
+  );
   if (!block || !isEmbedBlockType(block.type)) {
     return null;
   }
