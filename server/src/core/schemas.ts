@@ -1,9 +1,9 @@
 import Type, {type TSchema} from 'typebox';
 
-/** Lower case only, so that an id has one spelling in caches and on the bus. */
-export const UuidSchema = Type.String({
-  pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
-});
+export const UUID_PATTERN = '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$';
+
+/** `normalizeInput` converts upper case, so that an id has one spelling in caches and on the bus. */
+export const UuidSchema = Type.String({pattern: UUID_PATTERN});
 
 export const IdParamsSchema = Type.Object({id: UuidSchema});
 

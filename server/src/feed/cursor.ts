@@ -35,9 +35,9 @@ export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
-/** Returns undefined for a first sync, which is an empty `text` or `0`. Throws 400 for any other non-cursor. */
-export function decodeCursor(text = ''): Cursor | undefined {
-  if (text === '' || text === '0') {
+/** Returns undefined for a first sync, which has no `text` or `0`. Throws 400 for any other non-cursor. */
+export function decodeCursor(text = '0'): Cursor | undefined {
+  if (text === '0') {
     return undefined;
   }
   const [, cursor] = attempt((): unknown =>

@@ -1,4 +1,5 @@
-import Type from 'typebox';
+import Type, {type TSchema} from 'typebox';
+import {normalizeInput} from '../core/http/normalizeInput';
 import {createNullableSchema, UuidSchema} from '../core/schemas';
 import {
   BlockIdSchema,
@@ -20,11 +21,17 @@ const PositionSchema = Type.Object(
   EXACT_OBJECT,
 );
 
-export const validateParams = createMessageValidator(
+function createNormalizingValidator<Schema extends TSchema>(schema: Schema) {
+  const validateMessage = createMessageValidator(schema);
+  return (message: unknown) =>
+    validateMessage(normalizeInput(schema, message, null));
+}
+
+export const validateParams = createNormalizingValidator(
   Type.Object({noteId: UuidSchema}),
 );
 
-export const validateJoin = createMessageValidator(
+export const validateJoin = createNormalizingValidator(
   Type.Object(REPLICA_PROPERTIES),
 );
 

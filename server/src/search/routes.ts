@@ -20,9 +20,7 @@ const MAX_PAGE_SIZE = 100;
 
 const SearchQuerySchema = Type.Object({
   q: Type.String(),
-  space: Type.Optional(
-    Type.Union([UuidSchema, Type.Literal(''), Type.Literal('all')]),
-  ),
+  space: Type.Optional(Type.Union([UuidSchema, Type.Literal('all')])),
   folder: Type.Optional(UuidSchema),
   tag: Type.Optional(Type.String()),
   limit: Type.Optional(Type.Integer({minimum: 1, maximum: MAX_PAGE_SIZE})),

@@ -2,6 +2,7 @@ import AjvCompiler from '@fastify/ajv-compiler';
 import type {FastifyRequest, FastifySchemaCompiler} from 'fastify';
 import type {HttpServer} from '../feature';
 import {parseJson, sanitizeValue} from '../json';
+import {normalizeInput} from './normalizeInput';
 
 const PUBLIC_BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -13,7 +14,7 @@ function createSchemaCompiler(coerceTypes: false | 'array') {
   ) as unknown as FastifySchemaCompiler<unknown>;
 }
 
-/** Parses, sanitizes and validates the input of every route. */
+/** Parses, sanitizes, normalizes and validates the input of every route. */
 export function registerInputHandling(server: HttpServer): void {
   // Coercion suits URLs only: in a body it would turn null into an empty string.
   const compileBodySchema = createSchemaCompiler(false);
@@ -38,10 +39,15 @@ export function registerInputHandling(server: HttpServer): void {
   });
 
   server.addHook('preValidation', async request => {
-    request.query = sanitizeValue(request.query);
-    request.params = sanitizeValue(request.params);
-    if (request.routeOptions.schema?.body) {
-      request.body ??= {};
+    const {querystring, params, body} = request.routeOptions.schema ?? {};
+    request.query = normalizeInput(
+      querystring,
+      sanitizeValue(request.query),
+      '',
+    );
+    request.params = normalizeInput(params, sanitizeValue(request.params), '');
+    if (body) {
+      request.body = normalizeInput(body, request.body ?? {}, null);
     }
   });
 }
