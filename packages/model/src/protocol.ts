@@ -62,7 +62,14 @@ export type SyncResponse = {[Name in CollectionName]: FeedEntities[Name][]} & {
   hasMore: boolean;
   user: User;
   removals: Removal[];
+  /** Replaces entries of `notes`, in answer to the parameter `known`. */
+  noteDeltas?: FeedNoteDelta[];
 };
+
+/** A changed note with, in place of its state, the ops after the version that the device has. */
+export type FeedNoteDelta = Omit<SyncedNote, 'state'> & {ops: CommittedOp[]};
+
+export const MAX_KNOWN_NOTE_COUNT = 20;
 
 /** On a clash with a sibling's name, `reject` (the default) answers 409; `rename` appends a number. */
 export type NameConflictPolicy = 'reject' | 'rename';

@@ -4,6 +4,7 @@ import type {
 } from '@inkleaf/model/protocol';
 import type {SyncContext} from './context';
 import {ApiError, hasStatus} from './errors';
+import {FeedPageFetcher} from './feed/FeedPageFetcher';
 import {pullFeed} from './feed/pullFeed';
 import {ReconnectingSocket} from './live/ReconnectingSocket';
 import type {NetworkMonitor, Unsubscribe} from './ports';
@@ -20,6 +21,7 @@ const TAKEOVER_DELAY_MS = 4_000;
 /** Decides when to pull and when to send. After any failure it pulls before it sends again. */
 export class SyncScheduler extends Emitter<{connectionChanged: []}> {
   private readonly sender: QueueSender;
+  private readonly fetcher: FeedPageFetcher;
   private readonly eventsSocket: ReconnectingSocket<
     EventsClientMessage,
     EventsServerMessage
@@ -45,6 +47,7 @@ export class SyncScheduler extends Emitter<{connectionChanged: []}> {
   ) {
     super();
     this.sender = new QueueSender(context, this);
+    this.fetcher = new FeedPageFetcher(context);
     this.eventsSocket = new ReconnectingSocket<
       EventsClientMessage,
       EventsServerMessage
@@ -125,7 +128,7 @@ export class SyncScheduler extends Emitter<{connectionChanged: []}> {
     if (!this.canSendRequests()) {
       return;
     }
-    const hasPulled = await pullFeed(this.context, () => {
+    const hasPulled = await pullFeed(this.context, this.fetcher, () => {
       this.setConnection({isReachable: true, hasPulled: this.hasPulled});
       return this.canSendRequests();
     });

@@ -175,3 +175,23 @@ it('S4: uploads a note that a restored database lacks, with its queued edit', as
   expect(getTexts(body)).toEqual(['committed', 'queued']);
   expect(first.notices).toEqual([]);
 });
+
+it('pulls a note that keeps changing as ops, without its unchanged text', async () => {
+  const {first, second, noteId} = await startRealDevicePair(['0', 'unchanged']);
+  async function syncText(text) {
+    await first.client.submitOps(noteId, [createTextOp('b0', text)]);
+    await first.waitForStatus('saved');
+    await second.client.syncNow();
+  }
+  await syncText('1');
+  const sendRequest = vi.spyOn(second.transport, 'sendRequest');
+  await syncText('2');
+
+  expect(getTexts(await second.client.readNote(noteId))).toEqual([
+    '2',
+    'unchanged',
+  ]);
+  expect(JSON.stringify(sendRequest.mock.settledResults)).not.toContain(
+    'unchanged',
+  );
+});

@@ -1,16 +1,7 @@
-import type {SyncResponse} from '@inkleaf/model/protocol';
 import type {SyncContext} from '../context';
 import type {MutationEntry} from '../queue/Queue';
 import {applyFeedPage} from './applyFeedPage';
-
-function fetchPage({transport, replica}: SyncContext): Promise<SyncResponse> {
-  const {cursor} = replica.feedState;
-  const since = cursor ? `&since=${encodeURIComponent(cursor)}` : '';
-  return transport.sendRequest({
-    method: 'GET',
-    path: `/sync?projections=false${since}`,
-  });
-}
+import type {FeedPageFetcher} from './FeedPageFetcher';
 
 /**
  * Applies the feed up to its end and returns true. `acceptResponse` runs after each response, and
@@ -18,6 +9,7 @@ function fetchPage({transport, replica}: SyncContext): Promise<SyncResponse> {
  */
 export function pullFeed(
   context: SyncContext,
+  fetcher: FeedPageFetcher,
   acceptResponse: () => boolean,
 ): Promise<boolean> {
   const {store, replica, queue} = context;
@@ -31,7 +23,7 @@ export function pullFeed(
           entry => entry.isAcknowledged,
         );
       }
-      const page = await fetchPage(context);
+      const page = await fetcher.fetchPage();
       if (!acceptResponse()) {
         return false;
       }

@@ -47,6 +47,10 @@ export class DocumentCache {
     return this.documents.get(noteId);
   }
 
+  listNoteIds(): string[] {
+    return [...this.documents.keys()];
+  }
+
   /** Returns the note's view without keeping the note in memory. */
   async readView(noteId: string): Promise<NoteView | undefined> {
     const body = await this.readBody(noteId);
