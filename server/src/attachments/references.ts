@@ -1,11 +1,9 @@
-import type {SyncedNote} from '@inkleaf/model/entities';
-import {getBlocks} from '@inkleaf/model/merge/noteState';
-import {getAttachmentIds} from '@inkleaf/model/projections';
 import {groupBy} from 'es-toolkit';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {loadNotes, type LoadedNote} from '../notes/loadNotes';
+import {listReferencedAttachmentIds} from '../notes/projectNote';
 import {isAnyOf} from '../utils/sqlConditions';
 
 // An attachment is referenced by a block, or removed, or neither: it never had a block, and is kept.
@@ -24,10 +22,6 @@ function createRemovedState({clock}: ServerContext, noteVersion: number) {
   };
 }
 
-function getReferencedIds(note: SyncedNote): Set<string> {
-  return new Set(getAttachmentIds(getBlocks(note.state)));
-}
-
 /** A device inserts the block first, and can remove it again before the upload ends. */
 export async function getInitialReferenceState(
   context: ServerContext,
@@ -38,7 +32,7 @@ export async function getInitialReferenceState(
   if (!loadedNote || loadedNote.note.encrypted) {
     return undefined;
   }
-  if (getReferencedIds(loadedNote.note).has(id)) {
+  if ((await listReferencedAttachmentIds(context, loadedNote.note)).has(id)) {
     return REFERENCED_STATE;
   }
   const referringOp = await transaction
@@ -73,7 +67,7 @@ export async function updateReferences(
     if (!rows) {
       continue;
     }
-    const referencedIds = getReferencedIds(note);
+    const referencedIds = await listReferencedAttachmentIds(context, note);
     // Reveals a block that was both inserted and removed between two snapshots.
     const opsJson = JSON.stringify(tailOps);
     const changedRows = rows.filter(({id, isReferenced}) =>

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import {IMAGE_WIDTHS, type ImageSize} from '@inkleaf/model/attachmentProtocol';
-import {getAttachmentIds} from '@inkleaf/model/projections';
 import type {FastifyReply} from 'fastify';
 import type {ServerContext} from '../core/context';
 import {HttpError} from '../core/errors';
 import {getNote} from '../notes/loadNotes';
+import {listReferencedAttachmentIds} from '../notes/projectNote';
 import {createAttachmentNotFoundError} from './access';
 import {getImageKey, getOriginalKey} from './blobKeys';
 import {ensureDerivedBlob} from './derivedBlobs';
@@ -91,8 +91,8 @@ export async function sendPublicAttachment(
   reply: FastifyReply,
   {noteId, attachmentId}: {noteId: string; attachmentId: string},
 ): Promise<FastifyReply> {
-  const {blocks} = await getNote(context.db, noteId);
-  if (!getAttachmentIds(blocks).includes(attachmentId)) {
+  const note = await getNote(context.db, noteId);
+  if (!(await listReferencedAttachmentIds(context, note)).has(attachmentId)) {
     throw createAttachmentNotFoundError();
   }
   const version = await selectCurrentVersions(context.db)

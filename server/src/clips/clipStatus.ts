@@ -1,9 +1,9 @@
 import {createBlock, type Block} from '@inkleaf/model/blocks';
 import {findClipStatusBlock} from '@inkleaf/model/clips';
 import {convertBlocks} from '@inkleaf/model/conversion/convertBlocks';
-import type {Note} from '@inkleaf/model/entities';
 import type {BlockOp, Op} from '@inkleaf/model/ops';
 import type {Database, DatabaseTransaction} from '../core/database';
+import type {NoteWithBlocks} from '../notes/loadNotes';
 import {lockNote} from '../notes/lockNotes';
 
 type ClipStatus = Database['clips']['status'];
@@ -26,7 +26,7 @@ export async function changeClipStatus(
 
 /** Puts `richBlocks` in place of the status paragraph, or at the end if a user has edited or removed it. */
 export function createStatusReplacementOp(
-  note: Note,
+  note: NoteWithBlocks,
   richBlocks: readonly Block[],
 ): Op {
   const statusBlock = findClipStatusBlock(note.blocks);
@@ -46,6 +46,6 @@ export function createStatusReplacementOp(
   return {type: 'group', ops};
 }
 
-export function createStatusTextOp(note: Note, text: string): Op {
+export function createStatusTextOp(note: NoteWithBlocks, text: string): Op {
   return createStatusReplacementOp(note, [createBlock('paragraph', {text})]);
 }

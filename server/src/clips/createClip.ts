@@ -3,11 +3,11 @@ import {
   createClipContent,
   type SharedText,
 } from '@inkleaf/model/clips';
-import type {Note, NoteMetadata} from '@inkleaf/model/entities';
+import type {NoteMetadata} from '@inkleaf/model/entities';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {createNote} from '../notes/createNote';
-import {getNote} from '../notes/loadNotes';
+import {getNote, type NoteWithBlocks} from '../notes/loadNotes';
 import {lockNote} from '../notes/lockNotes';
 import {submitOps} from '../notes/submitOps';
 import {authorizeNote} from '../policy/authorization';
@@ -36,7 +36,7 @@ export async function createClip(
   transaction: DatabaseTransaction,
   userId: string,
   {id: noteId, spaceId, folderId, source, ...sharedText}: NewClip,
-): Promise<Note> {
+): Promise<NoteWithBlocks> {
   const note = await createNote(context, transaction, userId, {
     id: noteId,
     spaceId,
@@ -72,7 +72,7 @@ export async function retryClip(
   context: ServerContext,
   transaction: DatabaseTransaction,
   job: NoteJob,
-): Promise<Note> {
+): Promise<NoteWithBlocks> {
   const {noteId, userId} = job;
   await authorizeNote(transaction, userId, noteId, 'edit');
   if (

@@ -3,7 +3,7 @@ import {
   getSiteName,
   type ClipFailure,
 } from '@inkleaf/model/clips';
-import type {Note} from '@inkleaf/model/entities';
+import type {NoteMetadata} from '@inkleaf/model/entities';
 import {MAX_TITLE_LENGTH} from '@inkleaf/model/limits';
 import {truncateText} from '@inkleaf/model/names';
 import type {Op} from '@inkleaf/model/ops';
@@ -28,7 +28,10 @@ declare module '../core/jobs' {
 }
 
 /** A title that the user chose stays. */
-function createTitleOps({title, sourceUrl}: Note, pageTitle: string): Op[] {
+function createTitleOps(
+  {title, sourceUrl}: NoteMetadata,
+  pageTitle: string,
+): Op[] {
   const isPlaceholder = title === '' || title === getSiteName(sourceUrl ?? '');
   return isPlaceholder && pageTitle
     ? [{type: 'setTitle', title: truncateText(pageTitle, MAX_TITLE_LENGTH)}]

@@ -12,6 +12,7 @@ import {
   IdParamsSchema,
   UuidSchema,
 } from '../core/schemas';
+import {addProjections} from '../notes/projectNote';
 import {NoteSchema} from '../notes/schemas';
 import {createClip, retryClip} from './createClip';
 
@@ -69,11 +70,12 @@ export function registerClipRoutes(
       const spaceId =
         body.spaceId ?? (await getUser(context, db, userId)).personalSpaceId;
       const clip = {id, spaceId, folderId, title, url, text: url};
-      return db
+      const note = await db
         .transaction()
         .execute(transaction =>
           createClip(context, transaction, userId, {...clip, source: 'web'}),
         );
+      return addProjections(context, note);
     },
   );
 
@@ -88,11 +90,12 @@ export function registerClipRoutes(
     },
     async ({session: {userId}, params}) => {
       await countFetch(userId);
-      return db
+      const note = await db
         .transaction()
         .execute(transaction =>
           retryClip(context, transaction, {noteId: params.id, userId}),
         );
+      return addProjections(context, note);
     },
   );
 }

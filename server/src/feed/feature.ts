@@ -1,4 +1,8 @@
-import type {EventsServerMessage, SyncResponse} from '@inkleaf/model/protocol';
+import {
+  MAX_KNOWN_NOTE_COUNT,
+  type EventsServerMessage,
+  type SyncResponse,
+} from '@inkleaf/model/protocol';
 import {mapValues} from 'es-toolkit';
 import Type from 'typebox';
 import {UserSchema} from '../auth/schemas';
@@ -9,12 +13,19 @@ import {createEmptyCollections} from './collections';
 import {decodeCursor} from './cursor';
 import {regenerateEpoch, regenerateEpochIfRestored} from './epoch';
 import {EventsHub} from './EventsHub';
+import {extractNoteDeltas} from './noteDeltas';
 import {addPageProjections, readFeedPage} from './readFeedPage';
 import {feedMigration, removalsMigration} from './tables';
 
 const SyncQuerySchema = Type.Object({
   since: Type.Optional(
     Type.String({description: 'The version of the previous response'}),
+  ),
+  known: Type.Optional(
+    Type.String({
+      pattern: `^([\\da-f-]{36}:\\d{1,9}(,|$)){1,${MAX_KNOWN_NOTE_COUNT}}$`,
+      description: 'noteId:version pairs of notes to send as noteDeltas',
+    }),
   ),
   projections: Type.Optional(
     Type.Boolean({
@@ -32,6 +43,9 @@ const SyncResponseSchema = Type.Unsafe<SyncResponse>(
     user: UserSchema,
     removals: Type.Array(
       Type.Object({collection: Type.String(), id: Type.String()}),
+    ),
+    noteDeltas: Type.Optional(
+      Type.Array(Type.Unknown(), {description: 'Notes with ops and no state'}),
     ),
     ...mapValues(createEmptyCollections(), () =>
       Type.Array(Type.Unknown(), {description: 'New and changed entities'}),
@@ -78,10 +92,18 @@ export const feedFeature: ServerFeature = {
           .transaction()
           .setIsolationLevel('repeatable read')
           .setAccessMode('read only')
-          .execute(transaction =>
-            readFeedPage(context, transaction, session.userId, cursor),
-          );
-        return query.projections ? addPageProjections(page) : page;
+          .execute(async transaction => {
+            const fullPage = await readFeedPage(
+              context,
+              transaction,
+              session.userId,
+              cursor,
+            );
+            return query.known && cursor?.epoch === fullPage.epoch
+              ? extractNoteDeltas(transaction, fullPage, query.known)
+              : fullPage;
+          });
+        return query.projections ? addPageProjections(context, page) : page;
       },
     );
 

@@ -1,10 +1,11 @@
-import {getTodos} from '@inkleaf/model/projections';
 import type {SyncResponse} from '@inkleaf/model/protocol';
+import {flatMapAsync, mapAsync} from 'es-toolkit';
 import {sql} from 'kysely';
 import {getUser} from '../auth/users';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
-import {addProjections, loadNotes} from '../notes/loadNotes';
+import {loadNotes} from '../notes/loadNotes';
+import {addProjections, listNoteTodos} from '../notes/projectNote';
 import {selectActiveMemberships, selectActiveShares} from '../policy/grants';
 import {toSpace} from '../spaces/spaces';
 import {createEmptyCollections} from './collections';
@@ -126,11 +127,16 @@ export async function readFeedPage(
 }
 
 /** Adds `body`, `bodyText` and `todos`, which a replica can also derive from each note's `state`. */
-export function addPageProjections(page: SyncResponse): SyncResponse {
-  const notes = page.notes.map(addProjections);
+export async function addPageProjections(
+  context: ServerContext,
+  page: SyncResponse,
+): Promise<SyncResponse> {
+  const notes = await mapAsync(page.notes, note =>
+    addProjections(context, note),
+  );
   return {
     ...page,
     notes: notes.map(({blocks, ...note}) => note),
-    todos: notes.flatMap(note => getTodos(note.id, note.blocks)),
+    todos: await flatMapAsync(notes, note => listNoteTodos(context, note)),
   };
 }

@@ -1,4 +1,4 @@
-import type {Note, NoteMetadata, SyncedNote} from '@inkleaf/model/entities';
+import type {NoteMetadata, SyncedNote} from '@inkleaf/model/entities';
 import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -18,7 +18,7 @@ import type {DatabaseTransaction} from '../core/database';
 import {sanitizeValue} from '../core/json';
 import {lockTargetFolders} from '../folders/targetFolders';
 import {authorizeNote, authorizeSpace} from '../policy/authorization';
-import {getNote, loadNotes} from './loadNotes';
+import {getNote, loadNotes, type NoteWithBlocks} from './loadNotes';
 import {translateOpErrors} from './noteErrors';
 
 /** With `cipher` the note is encrypted, and `blocks` must be empty. */
@@ -134,7 +134,7 @@ export async function createNote(
   transaction: DatabaseTransaction,
   userId: string,
   newNote: NewNote,
-): Promise<Note> {
+): Promise<NoteWithBlocks> {
   const createdIds = await createNotes(context, transaction, userId, [newNote]);
   if (createdIds.length === 0) {
     await authorizeNote(transaction, userId, newNote.id, 'read');

@@ -39,6 +39,7 @@ function registerSnapshots(server: HttpServer, context: ServerContext): void {
   );
   context.hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
     projectTodos(
+      context,
       transaction,
       loadedNotes.map(({note}) => note),
     ),

@@ -2,12 +2,13 @@ import type {Note, SyncedNote} from '@inkleaf/model/entities';
 import {applyOps} from '@inkleaf/model/merge/applyOps';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import type {CommittedOp, ConflictCopy, NoteState} from '@inkleaf/model/ops';
-import {getBody, getBodyText} from '@inkleaf/model/projections';
 import {sql} from 'kysely';
 import type {Queryable} from '../core/database';
 import {isAnyOf} from '../utils/sqlConditions';
 import {createNoteNotFoundError} from '../policy/authorization';
 import {ACCESS_STAMP, parseOps, selectOpsJson} from './opLog';
+
+export type NoteWithBlocks = Omit<Note, 'body' | 'bodyText'>;
 
 export interface LoadedNote {
   /** The note at its newest version: `tailOps` applied to `snapshotState`. */
@@ -69,21 +70,14 @@ export async function loadNotes(
   });
 }
 
-/** Returns the note at its newest version with its projections. Throws 404; does not check access. */
-export async function getNote(db: Queryable, noteId: string): Promise<Note> {
+/** Returns the note at its newest version. Throws 404; does not check access. */
+export async function getNote(
+  db: Queryable,
+  noteId: string,
+): Promise<NoteWithBlocks> {
   const [loadedNote] = await loadNotes(db, [noteId]);
   if (!loadedNote) {
     throw createNoteNotFoundError();
   }
-  return addProjections(loadedNote.note);
-}
-
-export function addProjections(note: SyncedNote): Note {
-  const blocks = getBlocks(note.state);
-  return {
-    ...note,
-    blocks,
-    body: note.encrypted ? '' : getBody(note.format, blocks),
-    bodyText: getBodyText(blocks),
-  };
+  return {...loadedNote.note, blocks: getBlocks(loadedNote.note.state)};
 }

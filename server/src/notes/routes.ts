@@ -10,6 +10,7 @@ import {getNote} from './loadNotes';
 import {assertShallowJson} from './noteErrors';
 import {getNoteDelta} from './opLog';
 import {parseBody} from './parseBody';
+import {addProjections} from './projectNote';
 import {
   CreateNoteRequestSchema,
   NoteSchema,
@@ -68,11 +69,12 @@ export function registerNoteRoutes(
         journalDate,
         cipher,
       };
-      return db
+      const note = await db
         .transaction()
         .execute(transaction =>
           createNote(context, transaction, session.userId, newNote),
         );
+      return addProjections(context, note);
     },
   );
 
@@ -89,7 +91,7 @@ export function registerNoteRoutes(
       // Authorize last, so that the response holds no op that was committed after a revocation.
       const note = await getNote(db, params.id);
       await authorizeNote(db, session.userId, params.id, 'read');
-      return note;
+      return addProjections(context, note);
     },
   );
 
@@ -103,11 +105,13 @@ export function registerNoteRoutes(
         response: {200: NoteSchema},
       },
     },
-    ({session, params, body}) =>
-      db.transaction().execute(async transaction => {
+    async ({session, params, body}) => {
+      const note = await db.transaction().execute(async transaction => {
         await updateNote(context, transaction, session.userId, params.id, body);
         return getNote(transaction, params.id);
-      }),
+      });
+      return addProjections(context, note);
+    },
   );
 
   server.post(

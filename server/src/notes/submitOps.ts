@@ -1,11 +1,10 @@
-import type {Note} from '@inkleaf/model/entities';
 import {createShortId} from '@inkleaf/model/ids';
 import type {Op} from '@inkleaf/model/ops';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {sanitizeValue} from '../core/json';
 import {commitUnderLock} from './commit/commitUnderLock';
-import {getNote} from './loadNotes';
+import {getNote, type NoteWithBlocks} from './loadNotes';
 import {lockNote} from './lockNotes';
 import {writeSnapshots} from './snapshot/writeSnapshots';
 
@@ -21,8 +20,8 @@ export async function submitOps(
   context: ServerContext,
   transaction: DatabaseTransaction,
   {noteId, userId}: {noteId: string; userId: string},
-  createOps: (note: Note) => readonly Op[],
-): Promise<Note> {
+  createOps: (note: NoteWithBlocks) => readonly Op[],
+): Promise<NoteWithBlocks> {
   await lockNote(transaction, noteId);
   const note = await getNote(transaction, noteId);
   const ops = sanitizeValue(createOps(note)).map((op, opIndex) => ({

@@ -7,6 +7,7 @@ import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {isAnyOf} from '../utils/sqlConditions';
 import {getNote} from '../notes/loadNotes';
 import {lockNotes} from '../notes/lockNotes';
+import {addProjections} from '../notes/projectNote';
 import {NoteSchema} from '../notes/schemas';
 import {authorizeNote, authorizeSpace} from '../policy/authorization';
 import {purgeNoteBatch, purgeNotes} from './purge';
@@ -55,8 +56,8 @@ export function registerTrashRoutes(
         response: {200: NoteSchema},
       },
     },
-    ({session, params: {id}}) =>
-      db.transaction().execute(async transaction => {
+    async ({session, params: {id}}) => {
+      const note = await db.transaction().execute(async transaction => {
         await lockNotes(transaction, [id]);
         await authorizeNote(transaction, session.userId, id, 'restore');
         await transaction
@@ -65,7 +66,9 @@ export function registerTrashRoutes(
           .where('id', '=', id)
           .execute();
         return getNote(transaction, id);
-      }),
+      });
+      return addProjections(context, note);
+    },
   );
 
   server.delete(

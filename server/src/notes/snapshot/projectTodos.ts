@@ -1,19 +1,21 @@
 import type {SyncedNote} from '@inkleaf/model/entities';
-import {getBlocks} from '@inkleaf/model/merge/noteState';
-import {getTodos} from '@inkleaf/model/projections';
+import {flatMapAsync} from 'es-toolkit';
 import {sql} from 'kysely';
 import {Check} from 'typebox/value';
+import type {ServerContext} from '../../core/context';
 import type {DatabaseTransaction} from '../../core/database';
 import {UuidSchema} from '../../core/schemas';
 import {isAnyOf} from '../../utils/sqlConditions';
+import {listNoteTodos} from '../projectNote';
 import {DateSchema} from '../schemas';
 
 /** Makes the `todos` rows of `notes` match their blocks, writing only the rows that differ. */
 export async function projectTodos(
+  context: ServerContext,
   transaction: DatabaseTransaction,
   notes: readonly SyncedNote[],
 ): Promise<void> {
-  const todos = notes.flatMap(note => getTodos(note.id, getBlocks(note.state)));
+  const todos = await flatMapAsync(notes, note => listNoteTodos(context, note));
   // Block fields hold arbitrary JSON, which must not make the snapshot fail.
   const assigneeIds = todos.map(({assigneeId}) =>
     Check(UuidSchema, assigneeId) ? assigneeId : null,
