@@ -2,22 +2,22 @@ import {
   defaultHTMLElementModels,
   HTMLContentModel,
   HTMLElementModel,
-  RenderHTML,
+  RenderHTMLConfigProvider,
+  RenderHTMLSource,
+  TRenderEngineProvider,
   type CustomBlockRenderer,
   type MixedStyleDeclaration,
   type RenderHTMLProps,
   type TNodeDescriptor,
 } from '@native-html/render';
-import {memo, useMemo, useState, type ComponentType} from 'react';
-import {View, type Role} from 'react-native';
+import {memo, useMemo, type ComponentType, type PropsWithChildren} from 'react';
+import type {Role} from 'react-native';
 import {useTheme} from '../../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
 import {HTML_RENDERERS} from './htmlRenderers';
 import {BODY_FONT_FAMILY, createHtmlStyles} from './htmlStyles';
 
-interface NoteHtmlProps {
-  /** Sanitized HTML. */
-  html: string;
+interface NoteHtmlProviderProps extends PropsWithChildren {
   /** Draws each element that `createEmbedElement` wrote. */
   Embed: ComponentType<{blockId: string}>;
   onOpenLink(url: string): void;
@@ -66,15 +66,13 @@ export function createEmbedElement(blockId: string): string {
   return `<${EMBED_TAG_NAME} data-block-id="${encodeURIComponent(blockId)}"></${EMBED_TAG_NAME}>`;
 }
 
-/** Draws a note's HTML with native views. */
-export const NoteHtml = memo(function NoteHtml({
-  html,
+/** Shares one render engine between the `NoteHtml` fragments of a note. */
+export function NoteHtmlProvider({
   Embed,
   onOpenLink,
-}: NoteHtmlProps) {
+  children,
+}: NoteHtmlProviderProps) {
   const {colors} = useTheme();
-  const [contentWidth, setContentWidth] = useState(0);
-  const source = useMemo(() => ({html}), [html]);
   const styles = useMemo(() => createHtmlStyles(colors), [colors]);
   const rendering = useMemo((): Partial<RenderHTMLProps> => {
     const EmbedRenderer: CustomBlockRenderer = ({tnode}) => (
@@ -90,16 +88,25 @@ export const NoteHtml = memo(function NoteHtml({
     };
   }, [Embed, onOpenLink]);
   return (
-    <View onLayout={event => setContentWidth(event.nativeEvent.layout.width)}>
-      <RenderHTML
-        {...styles}
-        {...rendering}
-        source={source}
-        contentWidth={contentWidth}
-        customHTMLElementModels={ELEMENT_MODELS}
-        systemFonts={SYSTEM_FONTS}
-        defaultTextProps={TEXT_PROPS}
-      />
-    </View>
+    <TRenderEngineProvider
+      {...styles}
+      customHTMLElementModels={ELEMENT_MODELS}
+      systemFonts={SYSTEM_FONTS}>
+      <RenderHTMLConfigProvider {...rendering} defaultTextProps={TEXT_PROPS}>
+        {children}
+      </RenderHTMLConfigProvider>
+    </TRenderEngineProvider>
   );
+}
+
+/** Draws sanitized HTML with native views. */
+export const NoteHtml = memo(function NoteHtml({
+  html,
+  contentWidth,
+}: {
+  html: string;
+  contentWidth: number;
+}) {
+  const source = useMemo(() => ({html}), [html]);
+  return <RenderHTMLSource source={source} contentWidth={contentWidth} />;
 });

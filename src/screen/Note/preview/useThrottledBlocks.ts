@@ -1,0 +1,29 @@
+import type {Block} from '@inkleaf/model/blocks';
+import {Timer} from '@inkleaf/sync/util/timers';
+import {startTransition, useEffect, useState} from 'react';
+import {useNote} from '../NoteContext';
+
+const MIN_DELAY_MS = 100;
+const MAX_DELAY_MS = 2000;
+const DELAY_PER_BLOCK_MS = 0.25;
+
+/** Returns the note's blocks, at an interval that grows with the time that parsing them takes. */
+export function useThrottledBlocks(): readonly Block[] {
+  const {session} = useNote();
+  const [blocks, setBlocks] = useState(session.getView().blocks);
+  useEffect(() => {
+    const updateBlocks = () =>
+      startTransition(() => setBlocks(session.getView().blocks));
+    const timer = new Timer(updateBlocks);
+    const unsubscribe = session.subscribe('view', () => {
+      const extraDelayMs = session.getView().blocks.length * DELAY_PER_BLOCK_MS;
+      timer.schedule(Math.min(MIN_DELAY_MS + extraDelayMs, MAX_DELAY_MS));
+    });
+    updateBlocks();
+    return () => {
+      unsubscribe();
+      timer.cancel();
+    };
+  }, [session]);
+  return blocks;
+}
