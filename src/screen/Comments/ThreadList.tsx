@@ -1,5 +1,5 @@
-import {useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, type LayoutRectangle} from 'react-native';
+import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../utils/metrics';
 import {ThreadCard} from './ThreadCard';
 import type {Thread} from './threads';
@@ -10,6 +10,8 @@ interface ThreadListProps {
   selectedId: string | undefined;
   onReply(thread: Thread): void;
 }
+
+const INITIAL_THREAD_COUNT = 10;
 
 export function ThreadList({threads, selectedId, onReply}: ThreadListProps) {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -32,9 +34,28 @@ export function ThreadList({threads, selectedId, onReply}: ThreadListProps) {
     }
   }, [selectedBottom, viewportHeight]);
 
-  function recordHeight({root}: Thread, {height}: LayoutRectangle) {
-    setHeightsById(heights => ({...heights, [root.id]: height}));
-  }
+  // The threads after the first screenful render in the background.
+  const renderedCount = useDeferredValue(Infinity, INITIAL_THREAD_COUNT);
+  const cards = useMemo(
+    () =>
+      threads
+        .slice(0, renderedCount)
+        .map(thread => (
+          <ThreadCard
+            key={thread.root.id}
+            thread={thread}
+            isSelected={thread.root.id === selectedId}
+            onReply={() => onReply(thread)}
+            onLayout={({nativeEvent: {layout}}) =>
+              setHeightsById(heights => ({
+                ...heights,
+                [thread.root.id]: layout.height,
+              }))
+            }
+          />
+        )),
+    [threads, renderedCount, selectedId, onReply],
+  );
 
   return (
     <ScrollView
@@ -43,15 +64,7 @@ export function ThreadList({threads, selectedId, onReply}: ThreadListProps) {
       onLayout={({nativeEvent}) => setViewportHeight(nativeEvent.layout.height)}
       style={styles.scrollView}
       contentContainerStyle={styles.content}>
-      {threads.map(thread => (
-        <ThreadCard
-          key={thread.root.id}
-          thread={thread}
-          isSelected={thread.root.id === selectedId}
-          onReply={() => onReply(thread)}
-          onLayout={({nativeEvent}) => recordHeight(thread, nativeEvent.layout)}
-        />
-      ))}
+      {cards}
     </ScrollView>
   );
 }
