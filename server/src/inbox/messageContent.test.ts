@@ -1,5 +1,6 @@
 import {createTransport} from 'nodemailer';
 import {afterAll, expect, it} from 'vitest';
+import {replaceSender} from '../../../dev/capture/replaceSender';
 import {createPng, startTestSite} from '../clips/testing/testSite';
 import {createTestCipher} from '../encryption/testing/fixtures';
 import {pullPage, readNote, requestBody} from '../notes/testing/fixtures';
@@ -160,5 +161,29 @@ it('K1: keeps nothing of a message once its note is encrypted', async () => {
   expect(await pullPage(account)).toMatchObject({
     attachments: [],
     inboxImports: [{subject: '', fromAddress: ''}],
+  });
+});
+
+it('reads a saved or attached message whose lines end in CR', async () => {
+  const message = Buffer.from(
+    'From: billing@shop.test\rSubject: Invoice\r\rTotal 42\r',
+  );
+  const {account, note} = await importMail({
+    text: 'See the attachment',
+    attachments: [
+      {
+        filename: 'invoice.eml',
+        contentType: 'application/octet-stream',
+        content: message,
+      },
+    ],
+  });
+  expect(note.bodyText).toContain('Subject: Invoice\nTotal 42');
+
+  const {email: from, inboxAddress: to} = account.user;
+  await sendMail({envelope: {from, to}, raw: replaceSender(message, from)});
+  expect((await pullPage(account)).notes[0]).toMatchObject({
+    title: 'Invoice',
+    bodyText: 'Total 42',
   });
 });

@@ -4,6 +4,7 @@ import {buffer} from 'node:stream/consumers';
 import {normalizeName} from '@inkleaf/model/names';
 import {Splitter, type SplitterChunk} from '@zone-eu/mailsplit';
 import libmime from 'libmime';
+import {normalizeLineEndings} from './normalizeLineEndings';
 
 export type PartHead = Extract<SplitterChunk, {type: 'node'}>;
 
@@ -40,7 +41,7 @@ export async function readSubject(filePath: string): Promise<string> {
 export async function parseMime(message: Uint8Array): Promise<MimePart> {
   const chunks: AsyncIterable<SplitterChunk> = new Splitter({
     ignoreEmbedded: true,
-  }).end(message);
+  }).end(normalizeLineEndings(message));
   const partsByHead = new Map<PartHead | false, MimePart>();
   for await (const chunk of chunks) {
     if (chunk.type === 'node') {
