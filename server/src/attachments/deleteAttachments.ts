@@ -12,7 +12,7 @@ import {changeStorageUsage} from './quota';
 
 /**
  * Deletes the rows of `attachment_versions` that match `condition`, with their blobs, and releases
- * their uploaders' storage. The notes must be locked.
+ * the storage that they were charged to. The notes must be locked.
  */
 export async function deleteVersions(
   context: ServerContext,
@@ -22,12 +22,12 @@ export async function deleteVersions(
   const rows = await transaction
     .deleteFrom('attachmentVersions')
     .where(condition)
-    .returning(['storageKey', 'sizeBytes', 'uploadedBy'])
+    .returning(['storageKey', 'sizeBytes', 'chargedTo'])
     .execute();
   // Lock users in id order to prevent deadlock.
   const rowsByUserId = groupBy(
-    sortBy(rows, ['uploadedBy']),
-    row => row.uploadedBy,
+    sortBy(rows, ['chargedTo']),
+    row => row.chargedTo,
   );
   for (const [userId, userRows] of Object.entries(rowsByUserId)) {
     const releasedBytes = sumBy(userRows, row => row.sizeBytes);

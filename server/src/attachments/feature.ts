@@ -12,6 +12,7 @@ import {selectCurrentVersions, toAttachment} from './queries';
 import {updateReferences} from './references';
 import {backdateReplacedVersions} from './replaceAttachment';
 import {attachmentsMigration} from './tables';
+import {registerChargeTransfers} from './transferCharges';
 import {registerUploadRoutes} from './uploadRoutes';
 
 declare module '../core/jobs' {
@@ -58,6 +59,7 @@ export const attachmentsFeature: ServerFeature = {
     registerDownloadRoutes(server, context);
     registerManagementRoutes(server, context);
     registerAttachmentFeed(context);
+    registerChargeTransfers(context);
 
     hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
       updateReferences(context, transaction, loadedNotes),

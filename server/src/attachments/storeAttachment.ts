@@ -60,6 +60,7 @@ export async function insertVersion(
     .values({
       ...file,
       ...version,
+      chargedTo: version.uploadedBy,
       previewStatus: isDocumentKind(file.kind) ? 'pending' : null,
       updatedAt: getTimestamp(context.clock),
     })

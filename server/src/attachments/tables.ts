@@ -18,6 +18,8 @@ interface AttachmentVersionsTable extends Omit<
   'id' | 'noteId' | 'removedAt' | 'previewKeys'
 > {
   attachmentId: string;
+  /** The user whose storage includes the version: its uploader, until they lose access to the note. */
+  chargedTo: string;
   /** The idempotency key of the Replace call that added the version. */
   uploadId: string | null;
   previewFailure: PreviewFailure | null;
@@ -41,7 +43,7 @@ declare module '../core/hooks' {
   }
 }
 
-// No foreign key cascades: deleteAttachments must release the blobs and the uploader's storage.
+// No foreign key cascades: deleteAttachments must release the blobs and the charged storage.
 export const attachmentsMigration = createSqlMigration(`
   CREATE TABLE attachments (
     id uuid PRIMARY KEY,
@@ -70,10 +72,11 @@ export const attachmentsMigration = createSqlMigration(`
     preview_failure text,
     page_count integer,
     uploaded_by uuid NOT NULL,
+    charged_to uuid NOT NULL,
     updated_at timestamptz NOT NULL,
     replaced_at timestamptz,
     replaced_at_note_version integer,
     PRIMARY KEY (attachment_id, version)
   );
-  CREATE INDEX ON attachment_versions (uploaded_by, size_bytes);
+  CREATE INDEX ON attachment_versions (charged_to, size_bytes);
 `);

@@ -1,9 +1,10 @@
 import multipart from '@fastify/multipart';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
+import {createFormError} from '../core/http/multipart';
 import {IdParamsSchema} from '../core/schemas';
 import {authorizeAttachment} from './access';
-import {createFormError, receiveUpload} from './receiveUpload';
+import {receiveUpload} from './receiveUpload';
 import {checkReplacement, replaceAttachment} from './replaceAttachment';
 import {AttachmentSchema} from './schemas';
 import {checkNewAttachment, insertAttachment} from './storeAttachment';

@@ -50,15 +50,13 @@ export function registerMemberRoutes(
       },
     },
     ({session, params: {id: spaceId, userId}, body: {role}}) =>
-      db
-        .transaction()
-        .execute(transaction =>
-          changeMemberRole(context, transaction, session.userId, {
-            spaceId,
-            userId,
-            role,
-          }),
-        ),
+      db.transaction().execute(transaction =>
+        changeMemberRole(context, transaction, session.userId, {
+          spaceId,
+          userId,
+          role,
+        }),
+      ),
   );
 
   server.delete(
@@ -74,7 +72,7 @@ export function registerMemberRoutes(
       await db
         .transaction()
         .execute(transaction =>
-          removeMember(transaction, session.userId, {spaceId, userId}),
+          removeMember(context, transaction, session.userId, {spaceId, userId}),
         );
       return {};
     },

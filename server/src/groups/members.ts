@@ -4,17 +4,15 @@ import type {Selectable} from 'kysely';
 import type {ServerContext} from '../core/context';
 import type {Database, DatabaseTransaction, Queryable} from '../core/database';
 import {createForbiddenError, createNotFoundError} from '../core/errors';
-import type {NewGrant} from '../invitations/grantHooks';
 import {authorizeSpace} from '../policy/authorization';
 import {lockSpace} from '../spaces/lockSpace';
 import {
   MEMBERSHIP_COLUMNS,
   revokeMembership,
   setMemberRole,
+  type Member,
 } from '../spaces/memberships';
-import {revokeShare} from '../spaces/noteShares';
-
-type Member = Pick<Membership, 'spaceId' | 'userId'>;
+import {revokeShares} from '../spaces/noteShares';
 
 /** Locks the group, so that the role of `userId` cannot change. Throws 403 unless it allows `action`. */
 export async function lockGroup(
@@ -51,22 +49,6 @@ export function findMembership(
     .executeTakeFirst();
 }
 
-/** The caller authorizes the change. */
-export async function addMember(
-  context: ServerContext,
-  transaction: DatabaseTransaction,
-  spaceId: string,
-  grant: NewGrant,
-): Promise<Membership> {
-  const isNew = !(await findMembership(transaction, spaceId, grant.userId));
-  const member = {...grant, spaceId};
-  const membership = await setMemberRole(context, transaction, member);
-  if (isNew) {
-    await context.hooks.runHandlers(transaction, 'memberAdded', member);
-  }
-  return membership;
-}
-
 export async function changeMemberRole(
   context: ServerContext,
   transaction: DatabaseTransaction,
@@ -82,6 +64,7 @@ export async function changeMemberRole(
 
 /** Anyone may remove themselves. Shares of the group's notes end with the membership. */
 export async function removeMember(
+  {hooks}: ServerContext,
   transaction: DatabaseTransaction,
   actorId: string,
   {spaceId, userId}: Member,
@@ -89,14 +72,6 @@ export async function removeMember(
   const action = actorId === userId ? 'read' : 'manageMembers';
   await lockGroup(transaction, actorId, spaceId, action);
   await revokeMembership(transaction, {spaceId, userId});
-  const shares = await transaction
-    .selectFrom('noteShares')
-    .select(['noteId', 'userId'])
-    .where('spaceId', '=', spaceId)
-    .where('userId', '=', userId)
-    .orderBy('noteId')
-    .execute();
-  for (const share of shares) {
-    await revokeShare(transaction, share);
-  }
+  await revokeShares(transaction, ({and}) => and({spaceId, userId}));
+  await hooks.runHandlers(transaction, 'accessRevoked', {userId});
 }

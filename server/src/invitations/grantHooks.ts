@@ -9,8 +9,8 @@ export interface NewGrant {
 
 declare module '../core/hooks' {
   interface HookEvents {
-    /** `userId` joined a group by invitation. A role change does not run it. */
-    memberAdded: NewGrant & {spaceId: string};
+    /** `userId` lost a membership or a share. */
+    accessRevoked: {userId: string};
     /** `userId` gained access to one note by invitation. A role change does not run it. */
     noteShared: NewGrant & {noteId: string};
   }

@@ -15,16 +15,7 @@ import {
   useTestServer,
 } from '../testing/testServer';
 
-const hookCalls = [];
-const server = useTestServer({
-  extendServer({context}) {
-    for (const name of ['memberAdded', 'noteShared']) {
-      context.hooks.addHandler(name, async (_transaction, payload) =>
-        hookCalls.push({name, ...payload}),
-      );
-    }
-  },
-});
+const server = useTestServer();
 
 async function confirmAddress({user: {email}, request}) {
   const code = await requestCode(server, email);
@@ -51,19 +42,19 @@ describe.each([
     type: 'space',
     grantPath: 'members',
     collection: 'memberships',
-    hookName: 'memberAdded',
+    expectedNotificationKinds: [],
     targetName: 'Team',
   },
   {
     type: 'note',
     grantPath: 'shares',
     collection: 'noteShares',
-    hookName: 'noteShared',
+    expectedNotificationKinds: ['share'],
     targetName: 'Plan',
   },
 ])(
   'an invitation to a $type',
-  ({type, grantPath, collection, hookName, targetName}) => {
+  ({type, grantPath, collection, expectedNotificationKinds, targetName}) => {
     async function createTarget() {
       const group = await createTestGroup(server);
       const path = `/${type}s/${group[`${type}Id`]}`;
@@ -80,7 +71,7 @@ describe.each([
       };
     }
 
-    it('applies at once to a confirmed account, with one mail and one hook call', async () => {
+    it('applies at once to a confirmed account, and notifies it once', async () => {
       const {noteId, owner, inviteAddress} = await createTarget();
       const guest = await createTestUser(server);
       const {id: userId, email} = guest.user;
@@ -94,9 +85,9 @@ describe.each([
       });
 
       expect(await listNoteIds(guest)).toEqual([noteId]);
-      expect(hookCalls.filter(call => call.userId === userId)).toMatchObject([
-        {name: hookName, actorId: owner.user.id},
-      ]);
+      expect((await pullPage(guest)).notifications).toMatchObject(
+        expectedNotificationKinds.map(kind => ({kind, actorId: owner.user.id})),
+      );
       await server.runJobs();
       expect(server.outbox.listMails(email)).toMatchObject([
         {

@@ -3,10 +3,11 @@ import {canActOnNote, canActOnSpace} from '@inkleaf/model/permissions';
 import type {InvitationTarget} from '@inkleaf/model/teamProtocol';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
-import {addMember, findMembership, lockGroup} from '../groups/members';
+import {findMembership, lockGroup} from '../groups/members';
 import {getNote} from '../notes/loadNotes';
 import {listNoteAccess} from '../policy/authorization';
 import {addShare, findShare, lockShareableNote} from '../sharing/shares';
+import {setMemberRole} from '../spaces/memberships';
 import type {NewGrant} from './grantHooks';
 
 /** What differs between an invitation to a group and one to a note. */
@@ -52,7 +53,8 @@ const spaceHandler: TargetHandler<Membership> = {
     };
   },
   findGrant: findMembership,
-  addGrant: addMember,
+  addGrant: (context, transaction, spaceId, {userId, role}) =>
+    setMemberRole(context, transaction, {spaceId, userId, role}),
 };
 
 const noteHandler: TargetHandler<NoteShare> = {

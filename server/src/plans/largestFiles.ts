@@ -8,13 +8,13 @@ import {isNoteReadable} from '../policy/grants';
 
 const LISTED_FILE_COUNT = 20;
 
-/** Returns the largest versions that `userId` uploaded and can still see. */
+/** Returns the largest versions that are charged to `userId` and visible to them. */
 export async function listLargestFiles(
   db: Queryable,
   userId: string,
 ): Promise<StoredFile[]> {
   const query = selectVersions(db)
-    .where('uploadedBy', '=', userId)
+    .where('chargedTo', '=', userId)
     .orderBy('sizeBytes', 'desc')
     .orderBy('storageKey')
     .limit(LISTED_FILE_COUNT);

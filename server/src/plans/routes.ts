@@ -76,7 +76,7 @@ export function registerPlanRoutes(
     '/plan/files',
     {
       schema: {
-        summary: 'List the largest files that the user uploaded',
+        summary: 'List the largest files in the storage of the user',
         response: {200: Type.Object({files: Type.Array(StoredFileSchema)})},
       },
     },

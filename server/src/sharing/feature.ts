@@ -47,15 +47,13 @@ function registerShareRoutes(server: HttpServer, context: ServerContext) {
       },
     },
     ({session, params: {id: noteId, userId}, body: {role}}) =>
-      db
-        .transaction()
-        .execute(transaction =>
-          changeShareRole(context, transaction, session.userId, {
-            noteId,
-            userId,
-            role,
-          }),
-        ),
+      db.transaction().execute(transaction =>
+        changeShareRole(context, transaction, session.userId, {
+          noteId,
+          userId,
+          role,
+        }),
+      ),
   );
 
   server.delete(
@@ -71,7 +69,7 @@ function registerShareRoutes(server: HttpServer, context: ServerContext) {
       await db
         .transaction()
         .execute(transaction =>
-          removeShare(transaction, session.userId, {noteId, userId}),
+          removeShare(context, transaction, session.userId, {noteId, userId}),
         );
       return {};
     },

@@ -9,9 +9,8 @@ import {
   NOTE_SHARE_COLUMNS,
   revokeShare,
   setShareRole,
+  type Invitee,
 } from '../spaces/noteShares';
-
-type Invitee = Pick<NoteShare, 'noteId' | 'userId'>;
 
 /** Locks the note. Throws unless `userId` may take `action` on it and it is not in Trash. */
 export async function lockShareableNote(
@@ -88,6 +87,7 @@ export async function changeShareRole(
 
 /** An invitee may remove their own share. */
 export async function removeShare(
+  {hooks}: ServerContext,
   transaction: DatabaseTransaction,
   actorId: string,
   invitee: Invitee,
@@ -95,4 +95,5 @@ export async function removeShare(
   const action = actorId === invitee.userId ? 'read' : 'invite';
   await authorizeNote(transaction, actorId, invitee.noteId, action);
   await revokeShare(transaction, invitee);
+  await hooks.runHandlers(transaction, 'accessRevoked', invitee);
 }

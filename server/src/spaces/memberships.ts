@@ -15,7 +15,7 @@ export const MEMBERSHIP_COLUMNS = [
   'joinedAt',
 ] as const;
 
-type Member = Pick<Membership, 'spaceId' | 'userId'>;
+export type Member = Pick<Membership, 'spaceId' | 'userId'>;
 
 /** Hands `Space.ownerId` to another owner. Throws 409 `last_owner` when the member is the only one. */
 async function releaseOwnership(

@@ -1,8 +1,9 @@
 import type {NoteShare} from '@inkleaf/model/entities';
 import {createId} from '@inkleaf/model/ids';
+import type {ExpressionOrFactory, SqlBool} from 'kysely';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
-import type {DatabaseTransaction} from '../core/database';
+import type {Database, DatabaseTransaction} from '../core/database';
 import {recordRemovals} from '../feed/removals';
 import {lockNote} from '../notes/lockNotes';
 import {writeSnapshots} from '../notes/snapshot/writeSnapshots';
@@ -15,7 +16,7 @@ export const NOTE_SHARE_COLUMNS = [
   'createdAt',
 ] as const;
 
-type Invitee = Pick<NoteShare, 'noteId' | 'userId'>;
+export type Invitee = Pick<NoteShare, 'noteId' | 'userId'>;
 
 /** Grants a share, with history from the current version on, or changes its role. The caller authorizes the change. */
 export async function setShareRole(
@@ -61,5 +62,21 @@ export async function revokeShare(
       {entityId: share.id, noteId},
     ]);
     await recordRemovals(transaction, 'notes', [{entityId: noteId, userId}]);
+  }
+}
+
+/** Removes the shares that match `condition`, in note id order to prevent deadlock. */
+export async function revokeShares(
+  transaction: DatabaseTransaction,
+  condition: ExpressionOrFactory<Database, 'noteShares', SqlBool>,
+): Promise<void> {
+  const shares = await transaction
+    .selectFrom('noteShares')
+    .select(['noteId', 'userId'])
+    .where(condition)
+    .orderBy('noteId')
+    .execute();
+  for (const share of shares) {
+    await revokeShare(transaction, share);
   }
 }

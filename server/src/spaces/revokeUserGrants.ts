@@ -5,7 +5,7 @@ import {HttpError} from '../core/errors';
 import {selectActiveMemberships} from '../policy/grants';
 import {lockSpace} from './lockSpace';
 import {revokeMembership, setMemberRole} from './memberships';
-import {revokeShare} from './noteShares';
+import {revokeShares} from './noteShares';
 import {createInboxLocalPart, deleteSpace} from './spaces';
 
 /** Throws 409 `sole_owner` when the user is the only owner of a group that has other members. */
@@ -30,7 +30,10 @@ export async function assertNotSoleOwner(
   }
 }
 
-/** Removes a member even as the last owner: the most senior other member becomes owner. */
+/**
+ * Removes a member even as the last owner: the most senior other member becomes owner. Nobody is
+ * promoted in a deleted group, since an owner could recover it.
+ */
 async function removeFromGroup(
   context: ServerContext,
   transaction: DatabaseTransaction,
@@ -40,9 +43,11 @@ async function removeFromGroup(
   await lockSpace(transaction, spaceId);
   const successor = await transaction
     .selectFrom('memberships')
+    .innerJoin('spaces', 'spaces.id', 'spaceId')
     .select('userId')
     .where('spaceId', '=', spaceId)
     .where('userId', '!=', userId)
+    .where(({or}) => or({role: 'owner', deletedAt: null}))
     .orderBy(sql`array_position(ARRAY['owner', 'editor', 'reader'], role)`)
     .orderBy('joinedAt')
     .executeTakeFirst();
@@ -90,19 +95,14 @@ export async function revokeUserGrants(
     await removeFromGroup(context, transaction, spaceId, userId);
   }
 
-  const shares = await transaction
-    .selectFrom('noteShares')
-    .select(['noteId', 'userId'])
-    .where(builder => builder.or({userId, spaceId: personalSpaceId}))
-    .orderBy('noteId')
-    .execute();
-  for (const share of shares) {
-    await revokeShare(transaction, share);
-  }
+  await revokeShares(transaction, ({or}) =>
+    or({userId, spaceId: personalSpaceId}),
+  );
   await transaction
     .updateTable('notes')
     .set({publicLink: null})
     .where('spaceId', '=', personalSpaceId)
     .where('publicLink', 'is not', null)
     .execute();
+  await context.hooks.runHandlers(transaction, 'accessRevoked', {userId});
 }

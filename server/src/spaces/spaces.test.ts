@@ -4,6 +4,7 @@ import {
   createTestNote,
   pullPage,
   readNote,
+  requestBody,
   runTransaction,
   setTestRole,
   shareTestNote,
@@ -84,6 +85,17 @@ describe('revoked credentials', () => {
 });
 
 describe('account deletion', () => {
+  it('purges a group that its only owner had deleted', async () => {
+    const {spaceId, noteId, owner, editor} = await createTestGroup(server);
+    await requestBody(owner, 'DELETE', `/spaces/${spaceId}`);
+    await runUserHook('userDeleting', owner);
+
+    expect(
+      (await editor.request('POST', `/spaces/${spaceId}/restore`)).status,
+    ).toBe(403);
+    expect((await editor.request('GET', `/notes/${noteId}`)).status).toBe(404);
+  });
+
   it('is refused for a sole owner, and otherwise purges only the personal space', async () => {
     const {spaceId, noteId, owner, editor, reader} =
       await createTestGroup(server);
