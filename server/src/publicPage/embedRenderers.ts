@@ -1,11 +1,7 @@
 import {isDiagramBlock, isEmptyDiagram} from '@inkleaf/diagram/fields';
 import {createAdaptivePalette} from '@inkleaf/diagram/palette';
 import {renderDiagramSvg} from '@inkleaf/diagram/svg';
-import {
-  getStringField,
-  type Block,
-  type BlockType,
-} from '@inkleaf/model/blocks';
+import {type Block, type BlockType} from '@inkleaf/model/blocks';
 import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
 import {escapeHtml} from '@inkleaf/model/conversion/html/renderElements';
 import {renderFrameHtml} from '@inkleaf/model/embedLinks/framePolicy';

@@ -1,0 +1,144 @@
+import type {Locator, Page, Route} from '@playwright/test';
+import {
+  chooseFile,
+  createTestFile,
+  downloadFile,
+  listAttachments,
+} from '../files/support';
+import {
+  chooseMenuItem,
+  getButton,
+  NotePage,
+  submitDialogField,
+} from '../library/pages';
+import {expect, test} from '../support/fixtures';
+import {chooseComponent, getPlayer, publishNote} from './support';
+
+async function recordClip(page: Page, tileName: 'Audio' | 'Video') {
+  await chooseComponent(page, tileName);
+  await chooseMenuItem(page, `Record ${tileName.toLowerCase()}`);
+  await getButton(page, 'Start recording').click();
+  await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Add to note').click();
+}
+
+async function expectSeekableVideo(video: Locator) {
+  await expect
+    .poll(() =>
+      video.evaluate(
+        ({duration}: HTMLVideoElement) =>
+          Number.isFinite(duration) && duration > 1,
+      ),
+    )
+    .toBe(true);
+  const positionSeconds = await video.evaluate(
+    async (element: HTMLVideoElement) => {
+      element.pause();
+      element.currentTime = 1;
+      await new Promise(resolve => element.addEventListener('seeked', resolve));
+      return element.currentTime;
+    },
+  );
+  expect(positionSeconds).toBeCloseTo(1);
+}
+
+test('a denied microphone offers the file picker; an allowed one records audio that plays while typing @phone', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  const page = await openDevice(
+    user,
+    `/app/notes/${(await user.createNote()).id}`,
+  );
+  const note = new NotePage(page);
+  const player = getPlayer(page);
+
+  await chooseComponent(page, 'Audio');
+  await chooseMenuItem(page, 'Record audio');
+  await expect(page.getByText('allow it for this site')).toBeVisible();
+  await chooseFile(
+    page,
+    'Choose a file',
+    createTestFile('Memo.amr', '#!AMR\n', 'audio/amr'),
+  );
+  await getButton(page, 'Open Memo.amr').click();
+  await expect(player.getByRole('alert')).toContainText(
+    'can’t play this format',
+  );
+  await note.expectStatus('Saved');
+  expect((await downloadFile(page, 'Open in…')).name).toBe('Memo.amr');
+
+  await page.context().grantPermissions(['microphone']);
+  // The upload waits, so playback starts from the queue and continues from the cache.
+  const uploadRoute = new Promise<Route>(resolve =>
+    page.context().route('**/attachments', resolve),
+  );
+  await recordClip(page, 'Audio');
+  await page.getByRole('button', {name: /^Open Recording/}).click();
+  const seekBar = player.getByRole('slider', {name: 'Position'});
+  await expect(seekBar).toHaveAttribute(
+    'aria-valuetext',
+    /^0:(?!00)\d\d of 0:\d\d$/,
+  );
+  await (await uploadRoute).continue();
+  await note.appendText('Heard while typing');
+  await expect(note.body).toContainText('Heard while typing');
+  await note.expectStatus('Saved');
+  await expect(getButton(player, 'Play')).toBeVisible();
+  await seekBar.fill('1');
+  await expect(seekBar).toHaveAttribute('aria-valuetext', /^0:01 of/);
+  expect((await listAttachments(user)).map(({kind}) => kind)).toEqual([
+    'audio',
+    'audio',
+  ]);
+});
+
+test('a recorded video streams and seeks on another device, in the viewer, as a link and on the public page', async ({
+  createUser,
+  openDevice,
+  page: visitorPage,
+}) => {
+  const user = await createUser();
+  const {id: noteId} = await user.createNote();
+  const page = await openDevice(user, `/app/notes/${noteId}`, {
+    permissions: ['camera', 'microphone'],
+  });
+  await recordClip(page, 'Video');
+  await expect
+    .poll(() => listAttachments(user))
+    .toMatchObject([{kind: 'video'}]);
+
+  const otherPage = await openDevice(user, `/app/notes/${noteId}`);
+  await otherPage.getByRole('button', {name: /^Open Video/}).click();
+  const video = otherPage.locator('video');
+  await expect(video).toHaveAttribute('src', /^http/);
+  await expectSeekableVideo(video);
+
+  await getButton(otherPage, 'File details').click();
+  await expect(getButton(otherPage, 'Save a copy')).toBeVisible();
+  await expectSeekableVideo(video);
+
+  const [{id: attachmentId}] = await listAttachments(user);
+  const body = await user.api.get(`/attachments/${attachmentId}`);
+  expect(body.includes('Mediabunny'), 'remuxed container').toBe(true);
+  const linkUrl = 'https://cdn.test/clip.webm';
+  await page
+    .context()
+    .route(linkUrl, route =>
+      route.fulfill({
+        body,
+        contentType: 'video/webm',
+        headers: {'accept-ranges': 'bytes'},
+      }),
+    );
+  await chooseComponent(page, 'Video link');
+  await submitDialogField(page, 'Link', linkUrl);
+  await getButton(page, 'Open Video on cdn.test').click();
+  await expectSeekableVideo(page.locator('video'));
+
+  await visitorPage.route(linkUrl, route => route.abort());
+  await visitorPage.goto(await publishNote(user, noteId));
+  await expectSeekableVideo(visitorPage.locator('video').first());
+});
