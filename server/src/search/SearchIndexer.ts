@@ -59,10 +59,10 @@ export class SearchIndexer {
   }
 
   private async sweepIdleNotes(): Promise<void> {
-    const {db, logger} = this.context;
+    const {logger} = this.context;
     this.sweepTimer = undefined;
     await this.indexListedNotes(() =>
-      listIdleStaleIds(db, MAX_BATCH_NOTE_COUNT),
+      listIdleStaleIds(this.context, MAX_BATCH_NOTE_COUNT),
     ).catch(error => logger.error({err: error}, 'search index sweep failed'));
   }
 

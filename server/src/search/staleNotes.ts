@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
+import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
+import {SNAPSHOT_IDLE_DELAY_MS} from '../notes/snapshot/SnapshotScheduler';
 import {isNoteReadable} from '../policy/grants';
 import {runPreparedQuery} from './runPreparedQuery';
 
@@ -47,15 +49,18 @@ export async function listReadableStaleIds(
 
 /** Returns outdated notes that nobody is editing. */
 export async function listIdleStaleIds(
-  db: Queryable,
+  {db, clock}: ServerContext,
   limit: number,
 ): Promise<string[]> {
+  const idleSince = getTimestamp(clock, -SNAPSHOT_IDLE_DELAY_MS);
   const rows = await db
     .selectFrom('searchStates')
     .innerJoin('noteHeads', 'id', 'noteId')
     .select('id')
     .where('isStale', '=', true)
     .where('needsSnapshot', '=', false)
+    // A note that is being edited also needs no snapshot for a moment after each one.
+    .where(eb => eb('updatedAt', '<=', idleSince).or('version', '=', 0))
     .limit(limit)
     .execute();
   return rows.map(row => row.id);
