@@ -1,6 +1,6 @@
 import {EventEmitter} from 'node:events';
 import type {EventsServerMessage} from '@inkleaf/model/protocol';
-import {throttle} from 'es-toolkit/compat';
+import throttle from 'es-toolkit/compat/throttle';
 import {BatchQueue} from '../utils/BatchQueue';
 import type {ServerContext} from '../core/context';
 import {listSpaceIds} from '../policy/grants';

@@ -1,7 +1,7 @@
 import {createReadStream} from 'node:fs';
 import {domainToASCII} from 'node:url';
 import {normalizeEmail} from '@inkleaf/model/names';
-import {dkimVerify, spf, type DNSResolver} from 'mailauth';
+import type {DNSResolver} from 'mailauth';
 import {getDomain} from 'tldts';
 import type {ServerContext} from '../core/context';
 import {SmtpRefusal} from './SmtpRefusal';
@@ -53,6 +53,8 @@ export async function authenticateSender(
   filePath: string,
   origin: SmtpOrigin,
 ): Promise<SenderVerdict> {
+  // Imported on first use: a process that receives no mail saves its memory.
+  const {dkimVerify, spf} = await import('mailauth');
   const resolver = ((name, recordType) =>
     dnsResolver.resolveRecords(name, recordType)) as DNSResolver;
   const [dkim, spfResult] = await Promise.all([
