@@ -26,6 +26,7 @@ export interface JobAttempt {
 interface JobOptions {
   /** A five-field schedule in UTC. One of the processes runs each occurrence. */
   cron?: string;
+  cronPayload?: Record<string, unknown>;
   /** Long-running jobs have their own workers, so that they never delay a sign-in code. */
   isLongRunning?: boolean;
 }
@@ -93,8 +94,8 @@ export class JobQueue {
     ];
     for (const jobs of jobGroups.filter(group => group.length > 0)) {
       const parsedCronItems = parseCronItems(
-        jobs.flatMap(({name, cron}) =>
-          cron ? [{task: name, match: cron}] : [],
+        jobs.flatMap(({name, cron, cronPayload: payload}) =>
+          cron ? [{task: name, match: cron, payload}] : [],
         ),
       );
       const runner = new JobRunner(

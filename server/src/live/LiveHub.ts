@@ -37,9 +37,8 @@ export class LiveHub {
     this.relay = new PresenceRelay(context, update =>
       channels.get(update.noteId)?.presence.applyRemoteUpdate(update),
     );
-    opWriter.on(
-      'committed',
-      tail => void channels.get(tail.noteId)?.room.deliverTail(tail),
+    opWriter.on('committed', tail =>
+      channels.get(tail.noteId)?.room.deliverTail(tail),
     );
     context.bus.subscribe('accessChanged', ({id}) =>
       this.accessChanges.addItem(id),
@@ -125,8 +124,6 @@ export class LiveHub {
       },
     );
     const tailsByNoteId = new Map(tails.map(tail => [tail.noteId, tail]));
-    rooms.forEach(
-      room => void room.deliverTail(tailsByNoteId.get(room.noteId)),
-    );
+    rooms.forEach(room => room.deliverTail(tailsByNoteId.get(room.noteId)));
   }
 }

@@ -27,6 +27,7 @@ export class Room {
   private accessStamp?: string;
   private readonly accessByMember = new Map<Member, NoteAccess>();
   private lastTask: Promise<unknown> = Promise.resolve();
+  private pendingTaskCount = 0;
 
   constructor(
     private readonly db: Queryable,
@@ -73,25 +74,24 @@ export class Room {
     this.accessByMember.delete(member);
   }
 
-  /** Resolves once the members have been sent everything up to `tail`. Without `tail`, rereads the note. */
-  async deliverTail(tail: LogTail | undefined): Promise<void> {
-    try {
-      await this.enqueueTask(async () => {
-        if (
-          this.accessByMember.size > 0 &&
-          !(tail && this.tryBroadcastTail(tail))
-        ) {
+  /** Sends the members everything up to `tail`, at once if no task is pending. Without `tail`, rereads the note. */
+  deliverTail(tail: LogTail | undefined): void {
+    const tryBroadcast = () =>
+      this.accessByMember.size === 0 || (tail && this.tryBroadcastTail(tail));
+    if (this.pendingTaskCount > 0 || !tryBroadcast()) {
+      this.enqueueTask(async () => {
+        if (!tryBroadcast()) {
           await this.reloadNote();
         }
-      });
-    } catch (error) {
-      this.members.forEach(member => member.socket.closeWithError(error));
+      }).catch(error =>
+        this.members.forEach(({socket}) => socket.closeWithError(error)),
+      );
     }
   }
 
   /** Resolves once the tails that were delivered so far have been sent. */
-  async waitForDeliveries(): Promise<void> {
-    await this.lastTask.catch(noop);
+  waitForDeliveries(): Promise<unknown> {
+    return this.lastTask;
   }
 
   broadcastMessage(message: LiveServerMessage, exceptClientId?: string): void {
@@ -105,8 +105,9 @@ export class Room {
 
   /** Runs tasks one at a time, so that deltas are sent in order and after the access checks before them. */
   private enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = this.lastTask.then(task, task);
-    this.lastTask = result;
+    this.pendingTaskCount++;
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(noop).then(() => this.pendingTaskCount--);
     return result;
   }
 

@@ -46,7 +46,7 @@ async function joinNote(
   async function commitOps(requestId: string, message: unknown): Promise<void> {
     try {
       const {clientId, ops} = validateOps(message);
-      const {state, conflictCount, deletedAt} = await opWriter.commitOps({
+      const {state, conflictCopies, deletedAt} = await opWriter.commitOps({
         noteId,
         userId,
         clientId,
@@ -58,7 +58,7 @@ async function joinNote(
         type: 'ack',
         requestId,
         version: state.version,
-        conflictCount,
+        conflictCount: conflictCopies.length,
         deletedAt,
       });
     } catch (error) {

@@ -17,15 +17,15 @@ declare module 'fastify' {
 
 declare module '../core/jobs' {
   interface JobPayloads {
-    resumeSnapshots: object;
+    resumeSnapshots: {skipsActiveNotes?: boolean};
     compactIdleLogs: object;
   }
 }
 
 function registerSnapshots(server: HttpServer, context: ServerContext): void {
   const scheduler = new SnapshotScheduler(context);
-  server.opWriter.on('committed', ({noteId}) =>
-    scheduler.scheduleSnapshot(noteId),
+  server.opWriter.on('committed', mergedOps =>
+    scheduler.scheduleSnapshot(mergedOps),
   );
   server.addHook('onListen', () => scheduler.resumeSnapshots());
   server.addHook('onClose', async () => {
@@ -34,8 +34,8 @@ function registerSnapshots(server: HttpServer, context: ServerContext): void {
   });
   context.jobs.registerJob(
     'resumeSnapshots',
-    () => scheduler.resumeSnapshots(),
-    {cron: '* * * * *'},
+    ({skipsActiveNotes}) => scheduler.resumeSnapshots(skipsActiveNotes),
+    {cron: '* * * * *', cronPayload: {skipsActiveNotes: true}},
   );
   context.hooks.addHandler('snapshotsWritten', (transaction, {loadedNotes}) =>
     projectTodos(

@@ -21,15 +21,9 @@ export interface LoadedNote {
   epoch: string;
 }
 
-/** Loads the notes that exist, most recently updated first. Does not check access. */
-export async function loadNotes(
-  db: Queryable,
-  noteIds: readonly string[],
-): Promise<LoadedNote[]> {
-  if (noteIds.length === 0) {
-    return [];
-  }
-  const rows = await db
+/** Starts a query for everything about the notes but their content. */
+export function selectNotes(db: Queryable, noteIds: readonly string[]) {
+  return db
     .selectFrom('noteHeads as head')
     .innerJoin('notes', 'notes.id', 'head.id')
     .innerJoin('noteSnapshots', 'noteSnapshots.noteId', 'head.id')
@@ -51,12 +45,33 @@ export async function loadNotes(
       'journalDate',
       'encrypted',
       'cipher',
-      'state as stateJson',
-      selectOpsJson(sql`head.snapshot_version`).as('opsJson'),
       ACCESS_STAMP.as('accessStamp'),
       sql<string>`(SELECT epoch FROM sync_epoch)`.as('epoch'),
     ])
-    .where(isAnyOf('head.id', noteIds))
+    .where(isAnyOf('head.id', noteIds));
+}
+
+export function attachState(
+  metadata: Omit<SyncedNote, keyof NoteState | 'state'>,
+  state: NoteState,
+): SyncedNote {
+  const {title, format, tags, version} = state;
+  return {...metadata, title, format, tags, version, state};
+}
+
+/** Loads the notes that exist, most recently updated first. Does not check access. */
+export async function loadNotes(
+  db: Queryable,
+  noteIds: readonly string[],
+): Promise<LoadedNote[]> {
+  if (noteIds.length === 0) {
+    return [];
+  }
+  const rows = await selectNotes(db, noteIds)
+    .select([
+      'state as stateJson',
+      selectOpsJson(sql`head.snapshot_version`).as('opsJson'),
+    ])
     .orderBy('updatedAt', 'desc')
     .execute();
 
@@ -64,8 +79,7 @@ export async function loadNotes(
     const snapshotState: NoteState = JSON.parse(stateJson);
     const tailOps = parseOps(opsJson);
     const {state, conflictCopies} = applyOps(snapshotState, tailOps);
-    const {title, format, tags, version} = state;
-    const note = {...metadata, title, format, tags, version, state};
+    const note = attachState(metadata, state);
     return {note, snapshotState, tailOps, conflictCopies, accessStamp, epoch};
   });
 }

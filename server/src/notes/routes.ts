@@ -133,7 +133,8 @@ export function registerNoteRoutes(
         state,
         ops: recentOps,
         historyFloor,
-        ...outcome
+        conflictCopies,
+        deletedAt,
       } = await server.opWriter.commitOps({
         noteId,
         userId,
@@ -151,7 +152,7 @@ export function registerNoteRoutes(
               historyFloor,
               recentOps,
             });
-      return {...delta, ...outcome};
+      return {...delta, conflictCount: conflictCopies.length, deletedAt};
     },
   );
 }

@@ -107,13 +107,25 @@ export const notesMigration = createSqlMigration(`
     title text NOT NULL,
     state text NOT NULL
   );
+  DO $$ BEGIN
+    ALTER TABLE note_snapshots ALTER state SET COMPRESSION lz4;
+  EXCEPTION WHEN feature_not_supported THEN NULL; -- A build without LZ4 keeps the slower default.
+  END $$;
 
+  -- No foreign key, whose check would run for each op: ops are inserted under their head's row lock.
   CREATE TABLE note_ops (
-    note_id uuid REFERENCES note_heads ON DELETE CASCADE,
+    note_id uuid,
     version integer,
     payload text NOT NULL,
     PRIMARY KEY (note_id, version)
   );
+  CREATE FUNCTION delete_note_ops() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    DELETE FROM note_ops WHERE note_id = OLD.id;
+    RETURN NULL;
+  END $$;
+  CREATE TRIGGER delete_ops AFTER DELETE ON note_heads
+    FOR EACH ROW EXECUTE FUNCTION delete_note_ops();
 
   CREATE TABLE note_op_receipts (
     note_id uuid REFERENCES note_heads ON DELETE CASCADE,

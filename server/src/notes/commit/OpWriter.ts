@@ -5,7 +5,8 @@ import {LRUCache} from 'lru-cache';
 import {getTimestamp} from '../../core/clock';
 import type {ServerContext} from '../../core/context';
 import {createNoteNotFoundError} from '../../policy/authorization';
-import {includesFormatChange, type LogTail} from '../opLog';
+import {includesFormatChange} from '../opLog';
+import type {MergedOps} from '../snapshot/mergedOps';
 import {commitUnderLock, type NoteBatch} from './commitUnderLock';
 import {
   planCommit,
@@ -41,7 +42,7 @@ function rejectBatches(batches: readonly PendingBatch[], error: unknown): void {
  * is committed under row locks instead, without delaying the others.
  */
 export class OpWriter extends EventEmitter<{
-  committed: [LogTail];
+  committed: [MergedOps];
   flushed: [];
 }> {
   readonly id = createShortId();
@@ -167,6 +168,7 @@ export class OpWriter extends EventEmitter<{
   }
 
   private settlePlan({
+    baseState,
     note,
     ops,
     accepted,
@@ -180,6 +182,9 @@ export class OpWriter extends EventEmitter<{
         version: state.version,
         accessStamp,
         ops,
+        baseState,
+        state,
+        conflictCopies: accepted.flatMap(({result}) => result.conflictCopies),
       });
     }
     accepted.forEach(({submission, result}) => submission.resolve(result));

@@ -1,6 +1,11 @@
 import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import {applyOps} from '@inkleaf/model/merge/applyOps';
-import type {CommittedOp, NoteState, SubmittedOp} from '@inkleaf/model/ops';
+import type {
+  CommittedOp,
+  ConflictCopy,
+  NoteState,
+  SubmittedOp,
+} from '@inkleaf/model/ops';
 import {assertNoteAction, type NoteAccess} from '../../policy/authorization';
 import {
   assertAcceptsOps,
@@ -33,12 +38,13 @@ export interface SubmissionResult {
   state: NoteState;
   /** The ops that were not duplicates. */
   ops: CommittedOp[];
-  conflictCount: number;
+  conflictCopies: ConflictCopy[];
   deletedAt: string | null;
   historyFloor: number;
 }
 
 export interface CommitPlan<Item extends Submission = Submission> {
+  baseState: NoteState;
   /** The note after `ops`. */
   note: WritableNote;
   ops: CommittedOp[];
@@ -97,7 +103,7 @@ function mergeSubmission(
   return {
     state,
     ops: appliedOps,
-    conflictCount: conflictCopies.length,
+    conflictCopies,
     deletedAt: note.deletedAt,
     historyFloor: access.historyFloor,
   };
@@ -111,6 +117,7 @@ export function planCommit<Item extends Submission>(
   committedReceiptIds: readonly string[] = [],
 ): CommitPlan<Item> {
   const plan: CommitPlan<Item> = {
+    baseState: baseNote.state,
     note: {...baseNote},
     ops: [],
     accepted: [],

@@ -1,9 +1,11 @@
+import {difference} from 'es-toolkit';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {DatabaseTransaction} from '../../core/database';
 import {loadNotes, type LoadedNote} from '../loadNotes';
 import {lockNoteRows} from '../lockNotes';
 import {RETAINED_OP_COUNT} from '../opLog';
+import {loadMergedNotes, type MergedOps} from './mergedOps';
 
 declare module '../../core/hooks' {
   interface HookEvents {
@@ -20,9 +22,18 @@ export async function writeSnapshots(
   {hooks}: ServerContext,
   transaction: DatabaseTransaction,
   noteIds: readonly string[],
+  mergedOpsByNoteId: ReadonlyMap<string, MergedOps> = new Map(),
 ): Promise<void> {
   await lockNoteRows(transaction, noteIds);
-  const loadedNotes = (await loadNotes(transaction, noteIds)).filter(
+  const mergedNotes = await loadMergedNotes(transaction, mergedOpsByNoteId);
+  const otherNotes = await loadNotes(
+    transaction,
+    difference(
+      noteIds,
+      mergedNotes.map(({note}) => note.id),
+    ),
+  );
+  const loadedNotes = [...mergedNotes, ...otherNotes].filter(
     ({tailOps}) => tailOps.length > 0,
   );
   if (loadedNotes.length === 0) {
