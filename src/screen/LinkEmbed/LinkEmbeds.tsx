@@ -9,7 +9,7 @@ import {
   useBlockAnnotations,
   useEditorEvent,
   useNote,
-  useNoteView,
+  useNoteBlocks,
 } from '../Note/NoteContext';
 import {editLink} from './linkPrompts';
 
@@ -57,7 +57,7 @@ const LinkEmbed = memo(function LinkEmbed({block}: {block: Block}) {
 
 /** Tells the editor how to draw each video and prototype link, and handles their buttons. */
 export function LinkEmbeds() {
-  return useNoteView('blocks')
-    .filter(isLinkBlock)
-    .map(block => <LinkEmbed key={block.id} block={block} />);
+  return useNoteBlocks(isLinkBlock).map(block => (
+    <LinkEmbed key={block.id} block={block} />
+  ));
 }

@@ -33,6 +33,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   card: {
     marginTop: spacing.xs,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.track,
     borderRadius: radii.inset,
     backgroundColor: colors.inset,
   },
