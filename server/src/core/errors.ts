@@ -37,9 +37,25 @@ export function isUniqueViolation(error: unknown): error is pg.DatabaseError {
 
 /** SQLSTATE classes: data exception, program limit exceeded. */
 const INVALID_DATA_CODE = /^(22|54)/;
-/** SQLSTATE classes for connection, rollback, resource and shutdown errors, and their system equivalents. */
-const TRANSIENT_CODE =
-  /^((08|40|53|57)\w{3}|ECONNREFUSED|ECONNRESET|ETIMEDOUT|ENOSPC|EDQUOT)$/;
+/** SQLSTATE classes for connection, rollback, resource, shutdown and I/O errors, and the code of a read-only standby. */
+const TRANSIENT_SQLSTATE = /^((08|40|53|57|58)\w{3}|25006)$/;
+const TRANSIENT_SYSTEM_CODE =
+  /^E(CONN\w+|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN|NOSPC|DQUOT)$/;
+/** node-postgres reports lost connections and pool timeouts without a code. */
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|^timeout exceeded when trying to connect$|^Client .* is not queryable$/;
+
+function isTransientError(error: unknown): boolean {
+  if (!(error instanceof Error)) {
+    return false;
+  }
+  const {code = '', message, syscall}: NodeJS.ErrnoException = error;
+  return error instanceof pg.DatabaseError
+    ? error.severity === 'FATAL' || TRANSIENT_SQLSTATE.test(code)
+    : syscall === 'connect' ||
+        TRANSIENT_SYSTEM_CODE.test(code) ||
+        CONNECTION_ERROR_MESSAGE.test(message);
+}
 
 /** Maps any thrown value to the response for it. Internal messages never reach the client. */
 export function toHttpError(error: unknown): HttpError {
@@ -68,7 +84,7 @@ export function toHttpError(error: unknown): HttpError {
       "The request has a value that can't be saved",
     );
   }
-  if (TRANSIENT_CODE.test(code)) {
+  if (isTransientError(error)) {
     return new HttpError(
       503,
       'unavailable',
