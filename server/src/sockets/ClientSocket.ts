@@ -10,6 +10,8 @@ const HEARTBEAT_INTERVAL_MS = 60_000;
 const MAX_BACKLOG_BYTES = 4 * 1024 * 1024;
 /** Reading stops while more than this is received but not yet handled. */
 const MAX_PENDING_BYTES = 256 * 1024;
+/** Covers the reads of 64 KiB that are in progress when the `join` message pauses the socket. */
+const MAX_UNAUTHENTICATED_BYTES = 256 * 1024;
 
 type MessageHandler = (text: string) => void | Promise<void>;
 
@@ -22,6 +24,8 @@ export function encodeMessage(message: object): Buffer {
 export class ClientSocket<ServerMessage extends object> {
   private largestFrameBytes = 0;
   private pendingBytes = 0;
+  private unauthenticatedBytes = 0;
+  private isAuthenticated = false;
 
   constructor(
     private readonly webSocket: WebSocket,
@@ -39,6 +43,13 @@ export class ClientSocket<ServerMessage extends object> {
       }
     }, HEARTBEAT_INTERVAL_MS);
     this.onClose(() => clearInterval(heartbeatTimer));
+    tcpSocket.on('data', this.limitUnauthenticatedBytes);
+  }
+
+  /** Lifts the limit on received bytes. */
+  markAuthenticated(): void {
+    this.isAuthenticated = true;
+    this.tcpSocket.off('data', this.limitUnauthenticatedBytes);
   }
 
   get isOpen(): boolean {
@@ -108,6 +119,14 @@ export class ClientSocket<ServerMessage extends object> {
     this.webSocket.close(TRY_AGAIN_CLOSE_CODE);
   }
 
+  /** Counts at the TCP level, because `ws` buffers a whole message before it reports it. */
+  private readonly limitUnauthenticatedBytes = (chunk: Buffer): void => {
+    this.unauthenticatedBytes += chunk.length;
+    if (this.unauthenticatedBytes > MAX_UNAUTHENTICATED_BYTES) {
+      this.webSocket.terminate();
+    }
+  };
+
   private async receiveFrame(
     frame: Buffer,
     handleMessage: MessageHandler,
@@ -126,7 +145,7 @@ export class ClientSocket<ServerMessage extends object> {
 
   private addPendingBytes(byteCount: number): void {
     this.pendingBytes += byteCount;
-    if (this.pendingBytes > MAX_PENDING_BYTES) {
+    if (this.pendingBytes > (this.isAuthenticated ? MAX_PENDING_BYTES : 0)) {
       this.webSocket.pause();
     } else if (this.webSocket.isPaused) {
       this.webSocket.resume();

@@ -77,7 +77,9 @@ async function authenticateSocket(
   );
   // Ops and revocations may have been missed. A new connection checks everything again.
   socket.onClose(context.bus.onReconnect(() => socket.requestReconnect()));
-  return {session: await authentication, message};
+  const session = await authentication;
+  socket.markAuthenticated();
+  return {session, message};
 }
 
 /** Registers a WebSocket route whose first message is `{type: 'join', token}`. */

@@ -1,10 +1,12 @@
+import {once} from 'node:events';
 import {sql} from 'kysely';
 import {describe, expect, it} from 'vitest';
+import {WebSocket} from 'ws';
 import {requestBody, waitUntil} from '../notes/testing/fixtures';
 import {createTestUser, useTestServer} from '../testing/testServer';
 import type {ClientSocket} from './ClientSocket';
 import {registerSocketRoute} from './registerSocketRoute';
-import {openSocket} from './testing/TestSocket';
+import {openSocket, TestSocket} from './testing/TestSocket';
 
 const serverSocketsByUserId = new Map<string, ClientSocket<object>>();
 const server = useTestServer({
@@ -46,6 +48,15 @@ describe('a socket route', () => {
         'third',
       ]),
     );
+  });
+
+  it('drops an unauthenticated socket before a large message is complete', async () => {
+    const {webSocket, closeCode} = new TestSocket(
+      new WebSocket(`${server.url.replace('http', 'ws')}/echo`),
+    );
+    await once(webSocket, 'open');
+    webSocket.send('x'.repeat(1_000_000), {fin: false});
+    expect(await closeCode).toBe(1006);
   });
 
   it('closes with 4400 on a frame that is not JSON', async () => {
