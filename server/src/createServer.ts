@@ -1,3 +1,4 @@
+import {DAY_MS, getTimestamp} from './core/clock';
 import type {Config} from './core/config';
 import {
   createContext,
@@ -9,6 +10,7 @@ import {StartupError} from './core/errors';
 import type {HttpServer} from './core/feature';
 import {createHttpServer} from './core/http/createHttpServer';
 import {migrateDatabase} from './core/migrations';
+import {deleteAbandonedDirectories} from './core/temporaryDirectories';
 import {FEATURES} from './features';
 
 export interface Server {
@@ -24,6 +26,8 @@ export interface Server {
 }
 
 function registerCoreJobs({
+  blobStore,
+  clock,
   jobs,
   mailTransport,
   rateLimiter,
@@ -34,12 +38,19 @@ function registerCoreJobs({
     () => rateLimiter.purgeExpiredCounters(),
     {cron: '7 * * * *'},
   );
+  jobs.registerJob(
+    'deleteAbandonedWrites',
+    () =>
+      blobStore.deleteAbandonedWrites(new Date(getTimestamp(clock, -DAY_MS))),
+    {cron: '37 4 * * *'},
+  );
 }
 
 async function startServer(
   httpServer: HttpServer,
   {config, bus, jobs}: ServerContext,
 ): Promise<void> {
+  await deleteAbandonedDirectories();
   await bus.start();
   await httpServer.ready();
   if (config.jobConcurrency > 0) {

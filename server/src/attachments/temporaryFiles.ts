@@ -1,13 +1,13 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import type {BlobStore} from '../core/blobStore/BlobStore';
+import {createTemporaryDirectory} from '../core/temporaryDirectories';
 
 /** Runs `callback` with an unused path in a private directory, which is deleted afterwards. */
 export async function withTemporaryFile<Result>(
   callback: (filePath: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'inkleaf-file-'));
+  const directory = await createTemporaryDirectory();
   try {
     return await callback(path.join(directory, 'content'));
   } finally {

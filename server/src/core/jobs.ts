@@ -14,6 +14,7 @@ import {createJobLogger} from './logger';
 /** Payloads by job name. Features add theirs with `declare module '../core/jobs'`. */
 export interface JobPayloads {
   purgeRateLimits: object;
+  deleteAbandonedWrites: object;
 }
 
 export interface JobAttempt {

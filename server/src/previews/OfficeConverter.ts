@@ -1,10 +1,10 @@
 import {existsSync} from 'node:fs';
-import {mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {mkdir, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {setTimeout} from 'node:timers/promises';
 import {pathToFileURL} from 'node:url';
 import PQueue from 'p-queue';
+import {createTemporaryDirectory} from '../core/temporaryDirectories';
 import {isPasswordProtected} from './passwordProtection';
 import {PreviewError} from './PreviewError';
 import {spawnProcessGroup, type ProcessGroup} from './programs';
@@ -59,7 +59,7 @@ async function waitForExit(
 }
 
 async function createProfile(): Promise<string> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'inkleaf-office-'));
+  const directory = await createTemporaryDirectory();
   await mkdir(path.join(directory, 'user'));
   await writeFile(
     path.join(directory, 'user/registrymodifications.xcu'),

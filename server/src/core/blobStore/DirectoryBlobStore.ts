@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createWriteStream, mkdirSync} from 'node:fs';
+import {createWriteStream, mkdirSync, statSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {Readable} from 'node:stream';
@@ -78,6 +78,16 @@ export class DirectoryBlobStore implements BlobStore {
 
   async deleteByPrefix(prefix: string): Promise<void> {
     await fs.rm(this.getFilePath(prefix), {force: true, recursive: true});
+  }
+
+  async deleteAbandonedWrites(cutoffTime: Date): Promise<void> {
+    for (const fileName of await fs.readdir(this.temporaryDirectory)) {
+      const filePath = path.join(this.temporaryDirectory, fileName);
+      const stats = statSync(filePath, {throwIfNoEntry: false});
+      if (stats && stats.mtime < cutoffTime) {
+        await fs.rm(filePath, {force: true});
+      }
+    }
   }
 
   private getFilePath(key: string): string {
