@@ -98,6 +98,7 @@ export class InMemoryDatabase extends Emitter<{
       version: `${this.epoch}:${rows.at(-1)?.changeNumber ?? since}`,
       epoch: this.epoch,
       hasMore: changedRows.length > rows.length,
+      isCursorExpired: false,
       removals: rows
         .filter(row => !row.entity)
         .map(({collection, id}) => ({collection, id})),

@@ -12,6 +12,7 @@ import {OpError} from '@inkleaf/model/merge/validation';
 import type {
   CreateFolderRequest,
   CreateNoteRequest,
+  ReplayNoteRequest,
   SubmitOpsRequest,
   SubmitOpsResponse,
   UpdateFolderRequest,
@@ -151,6 +152,15 @@ const ROUTES: Record<string, (context: RouteContext<never>) => unknown> = {
   'POST /notes/:id/ops': submitOps,
   'PATCH /notes/:id': ({database, id, body}: RouteContext<UpdateNoteRequest>) =>
     patchNote(database, id, body),
+  'PUT /notes/:id/properties': ({
+    database,
+    id,
+    body: {changedAt, isTrashed, ...changes},
+  }: RouteContext<ReplayNoteRequest>) =>
+    patchNote(database, id, {
+      ...changes,
+      deletedAt: isTrashed ? changedAt : null,
+    }),
   'DELETE /notes/:id': trashNote,
   'POST /notes/:id/restore': ({database, id}) =>
     patchNote(database, id, {deletedAt: null}),

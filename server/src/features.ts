@@ -18,6 +18,8 @@ import {notesFeature} from './notes/feature';
 import {notificationsFeature} from './notifications/feature';
 import {officialAccountFeature} from './officialAccount/feature';
 import {publicPageFeature} from './publicPage/feature';
+import {restoreFeature} from './restore/feature';
+import {retentionFeature} from './retention/feature';
 import {searchFeature} from './search/feature';
 import {sharingFeature} from './sharing/feature';
 import {plansFeature} from './plans/feature';
@@ -38,6 +40,8 @@ export const FEATURES: readonly ServerFeature[] = [
   feedFeature,
   liveFeature,
   trashFeature,
+  restoreFeature,
+  retentionFeature,
   groupsFeature,
   sharingFeature,
   invitationsFeature,

@@ -67,6 +67,8 @@ export interface Folder {
   /** 1 for a folder at the root of its space. */
   depth: number;
   sort: number;
+  /** When `parentId`, `name` or `sort` last changed. Orders the copies of devices after a restore. */
+  propertiesChangedAt?: string | null;
 }
 
 export interface NoteMetadata {
@@ -90,6 +92,8 @@ export interface NoteMetadata {
   isTemplate: boolean;
   /** The day of a journal entry, in its writer's time zone. */
   journalDate: string | null;
+  /** When the note was last moved, pinned, marked, trashed or restored. Orders copies after a restore. */
+  propertiesChangedAt?: string | null;
 }
 
 /** A note as lists show it. */

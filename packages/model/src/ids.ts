@@ -15,3 +15,12 @@ const generateShortId = customAlphabet(
 export function createShortId(): string {
   return generateShortId();
 }
+
+/** The end of a UUID is random, and only the server generates the ids of users. */
+const USER_ID_SUFFIX_LENGTH = 8;
+
+/** Returns `clientId` in the namespace of `userId`, in which no other user can write. Idempotent. */
+export function scopeClientId(userId: string, clientId: string): string {
+  const prefix = `${userId.slice(-USER_ID_SUFFIX_LENGTH)}:`;
+  return clientId.startsWith(prefix) ? clientId : prefix + clientId;
+}

@@ -23,6 +23,7 @@ export const MAX_NOTE_SIZE = 10_000_000;
 export const MAX_BLOCK_COUNT = 100_000;
 export const MAX_TABLE_CELL_COUNT = 200_000;
 export const MAX_OPS_PER_REQUEST = 5_000;
+export const MAX_DISPLACED_WRITE_COUNT = 100;
 export const MAX_REQUEST_BYTES = 48 * MEGABYTE;
 
 export const PLAN_LIMITS: Record<

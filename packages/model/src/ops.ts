@@ -30,12 +30,18 @@ export type Op =
   /** Changes nothing, but keeps the content before it as a version in history. */
   | {type: 'startVersion'};
 
+export type WriteId = Pick<LocalOp, 'clientId' | 'sequence'>;
+
 /** What the author's editor showed when an op was written. */
 export interface EditBase {
   baseVersion: number;
   baseFormat?: NoteFormat;
   /** By `clientId`: the last `sequence` of the device's other uncommitted ops that were shown. */
   observedSequences?: Record<string, number>;
+  /** The device's uncommitted writes that a concurrent one had hidden. The server may order them last. */
+  displacedWrites?: WriteId[];
+  /** The epoch of `baseVersion`. Stays on the device. */
+  epoch?: string;
 }
 
 export interface SubmittedOp extends EditBase {
@@ -43,10 +49,14 @@ export interface SubmittedOp extends EditBase {
   op: Op;
   /** Increases with each op of one client. De-duplicates retries after the log is compacted. */
   sequence?: number;
+  /** Repeats a write that a restore has removed, under its original `clientId` and `sequence`. */
+  isReplay?: boolean;
 }
 
 export interface ClientOp extends SubmittedOp {
   clientId: string;
+  /** The authenticated sender. Set by the server. */
+  userId?: string;
 }
 
 /** An op in the device's queue. */
@@ -93,6 +103,8 @@ export interface NoteState {
   readonly formatStamp?: WriteStamp;
   /** By `clientId`: the last applied `sequence`. */
   readonly sequences: Readonly<Record<string, number>>;
+  /** Like `sequences`, for replays. Any editor can raise these, so they de-duplicate only replays. */
+  readonly replayedSequences?: Readonly<Record<string, number>>;
 }
 
 /** Text that a concurrent op displaced from the note. */

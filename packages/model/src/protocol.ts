@@ -60,6 +60,8 @@ export type SyncResponse = {[Name in CollectionName]: FeedEntities[Name][]} & {
   /** Changes when the database is restored. Note versions are comparable only within an epoch. */
   epoch: string;
   hasMore: boolean;
+  /** The cursor predates the retained removals, so the feed restarts. What it does not deliver by its end is removed. */
+  isCursorExpired: boolean;
   user: User;
   removals: Removal[];
   /** Replaces entries of `notes`, in answer to the parameter `known`. */
@@ -111,6 +113,17 @@ export interface CreateNoteRequest {
 export type UpdateNoteRequest = Partial<
   Pick<NoteMetadata, 'spaceId' | 'folderId' | 'pinned' | 'isTemplate'>
 >;
+
+/** `PUT /notes/:id/properties` repeats changes that a restore has removed, unless the note has later ones. */
+export type ReplayNoteRequest = Required<UpdateNoteRequest> & {
+  isTrashed: boolean;
+  changedAt: string;
+};
+
+/** `PUT /folders/:id/properties`, the same for a folder. */
+export type ReplayFolderRequest = Pick<Folder, 'parentId' | 'name' | 'sort'> & {
+  changedAt: string;
+};
 
 /**
  * `POST /notes/:id/ops` commits all ops or none. Error codes: 403 `forbidden`, 404 `not_found`,

@@ -106,14 +106,8 @@ async function runScenario(steps) {
   const server = new InMemoryServer();
   const {devices, noteId} = await startClients(server);
   const expectedTexts = new Set(['first', 'second']);
-  let focusedTab;
   for (const [stepIndex, step] of steps.entries()) {
     const device = devices[step.clientIndex];
-    if (device.tabs && device !== focusedTab) {
-      // Switching tabs takes a person longer than a message between tabs.
-      focusedTab = device;
-      await runTicks(2);
-    }
     const {session} = device;
     await (step.action in FAULTS
       ? FAULTS[step.action](device)

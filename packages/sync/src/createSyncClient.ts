@@ -17,6 +17,8 @@ import {
   buildTrashPurge,
   createNote,
 } from './queue/noteMutations';
+import {discardLostAttachments} from './restore/lostAttachments';
+import {translateToEpoch} from './restore/translateToEpoch';
 import {SyncScheduler} from './SyncScheduler';
 import type {Mutation, NoteView, SyncClient, SyncClientOptions} from './types';
 
@@ -64,7 +66,7 @@ export async function createSyncClient(
     sealedEdits,
   } = context;
   const {scheduler, stopSync} = await startSync(context, options);
-  const author = new OpAuthor();
+  const author = new OpAuthor(options.user.id);
 
   async function writeDurably<Result>(write: () => Result): Promise<Result> {
     const result = write();
@@ -116,8 +118,14 @@ export async function createSyncClient(
       const record = replica.getEntities('notes').get(noteId);
       return record !== undefined && record.epoch === replica.feedState.epoch;
     },
+    getLostAttachments: () => replica.feedState.lostAttachments ?? [],
+    discardLostAttachments: attachments =>
+      discardLostAttachments(replica, attachments),
     sealedEdits,
-    getHeldOps: noteId => getHeldEntries(noteId).map(entry => entry.op),
+    getHeldOps: noteId =>
+      getHeldEntries(noteId).map(({op}) =>
+        translateToEpoch(op, replica.feedState.epoch),
+      ),
     discardHeldOps: (noteId, opIds) =>
       writeDurably(() => {
         const discardedIds = new Set(opIds);

@@ -61,6 +61,13 @@ export async function reloadStoredKeys(
     keys.includes(MANIFEST_KEY) && replica.reloadEntities(),
   ]);
   recoveredEdits.loadEdits(edits);
+  // The tab that saw the restore has replayed only the ops that its own body included.
+  changedDocuments
+    .filter(
+      ({noteId, body}) =>
+        (bodies.get(getBodyKey(noteId)) ?? body).epoch !== body.epoch,
+    )
+    .forEach(document => document.requeueCommittedOps());
   const noteIds = queue.loadEntries(entries);
   for (const document of changedDocuments) {
     const body = bodies.get(getBodyKey(document.noteId));

@@ -1,5 +1,10 @@
 import type {Block, NoteFormat} from '@inkleaf/model/blocks';
-import type {Folder, NoteSummary, User} from '@inkleaf/model/entities';
+import type {
+  Attachment,
+  Folder,
+  NoteSummary,
+  User,
+} from '@inkleaf/model/entities';
 import type {EditBase, LocalOp, Op} from '@inkleaf/model/ops';
 import type {
   CollectionName,
@@ -84,6 +89,8 @@ export interface Mutation {
   recoverableText?: string;
   /** In an encrypted note: that text, sealed. It becomes a refused sealed edit. */
   sealedText?: string;
+  /** Repeats a change after a restore. The user did not ask for it, and is not told of a refusal. */
+  isReplay?: boolean;
 }
 
 /** Unsent text that the server refused. It stays on the device until the user discards it. */
@@ -151,6 +158,9 @@ export interface SyncClient {
   readCipher(noteId: string): Promise<string | null>;
   /** False until the feed of the current epoch has delivered the note. */
   isNoteOnServer(noteId: string): boolean;
+  /** The attachment versions that a restored server lacks, until they are discarded. Topic: `attachments`. */
+  getLostAttachments(): readonly Attachment[];
+  discardLostAttachments(attachments: readonly Attachment[]): Promise<void>;
   readonly sealedEdits: SealedEdits;
   /** Plaintext ops that were queued when the note became encrypted. They are never sent. */
   getHeldOps(noteId: string): LocalOp[];

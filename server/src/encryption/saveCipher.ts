@@ -26,7 +26,7 @@ export async function commitEmptyOp(
   const op: Op = startsVersion
     ? {type: 'startVersion'}
     : {type: 'group', ops: []};
-  const sequence = (state.sequences[CIPHER_CLIENT_ID] ?? 0) + 1;
+  const sequence = state.version;
   const ops = [{id: createShortId(), op, baseVersion: state.version, sequence}];
   const submissions = [{noteId, userId, clientId: CIPHER_CLIENT_ID, ops}];
   const [plan] = await commitUnderLock(

@@ -31,6 +31,17 @@ const cursorValidator = Compile(CursorSchema);
 export type PagePosition = Static<typeof PagePositionSchema>;
 export type Cursor = Static<typeof CursorSchema>;
 
+/** True when the device has rows, but may not have seen the transaction `xid`. */
+export function precedesTransaction(
+  {since}: Cursor,
+  xid: string | null,
+): boolean {
+  const xmin = since.slice(0, since.indexOf(':'));
+  return (
+    xid !== null && since !== EMPTY_SNAPSHOT && BigInt(xmin) <= BigInt(xid)
+  );
+}
+
 export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }

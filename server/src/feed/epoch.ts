@@ -32,7 +32,7 @@ export async function regenerateEpoch(
   const epoch = randomUUID();
   await transaction
     .updateTable('syncEpoch')
-    .set({epoch, clusterIdentity: CLUSTER_IDENTITY})
+    .set({epoch, clusterIdentity: CLUSTER_IDENTITY, prunedXid: null})
     .execute();
   await resetTransactionIds(transaction);
   // Changes every access stamp, which invalidates the caches and live channels of running processes.

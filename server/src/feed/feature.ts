@@ -40,6 +40,10 @@ const SyncResponseSchema = Type.Unsafe<SyncResponse>(
     version: Type.String({description: 'The opaque cursor for the next call'}),
     epoch: Type.String({description: 'Changes when the database is restored'}),
     hasMore: Type.Boolean(),
+    isCursorExpired: Type.Boolean({
+      description:
+        'The feed restarts: remove what it does not deliver by its end',
+    }),
     user: UserSchema,
     removals: Type.Array(
       Type.Object({collection: Type.String(), id: Type.String()}),

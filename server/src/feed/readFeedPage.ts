@@ -9,7 +9,12 @@ import {addProjections, listNoteTodos} from '../notes/projectNote';
 import {selectActiveMemberships, selectActiveShares} from '../policy/grants';
 import {toSpace} from '../spaces/spaces';
 import {createEmptyCollections} from './collections';
-import {EMPTY_SNAPSHOT, encodeCursor, type Cursor} from './cursor';
+import {
+  EMPTY_SNAPSHOT,
+  encodeCursor,
+  precedesTransaction,
+  type Cursor,
+} from './cursor';
 import {selectNotePage, type PageEntry} from './notePage';
 import {listProfiles} from './profiles';
 import {listRemovals} from './removals';
@@ -72,12 +77,19 @@ export async function readFeedPage(
   userId: string,
   requestCursor: Cursor | undefined,
 ): Promise<SyncResponse> {
-  const {epoch, snapshot} = await transaction
+  const {epoch, prunedXid, snapshot} = await transaction
     .selectFrom('syncEpoch')
-    .select(['epoch', sql<string>`pg_current_snapshot()`.as('snapshot')])
+    .select([
+      'epoch',
+      'prunedXid',
+      sql<string>`pg_current_snapshot()`.as('snapshot'),
+    ])
     .executeTakeFirstOrThrow();
+  const isCursorExpired =
+    requestCursor?.epoch === epoch &&
+    precedesTransaction(requestCursor, prunedXid);
   const cursor: Cursor =
-    requestCursor?.epoch === epoch
+    requestCursor?.epoch === epoch && !isCursorExpired
       ? requestCursor
       : {epoch, since: EMPTY_SNAPSHOT};
   const {access, changedSpaces} = await readAccess(
@@ -119,6 +131,7 @@ export async function readFeedPage(
     ),
     epoch,
     hasMore,
+    isCursorExpired,
     user: await getUser(context, transaction, userId),
     // A device without a cursor has nothing to remove.
     removals: requestCursor ? await listRemovals(transaction, scope) : [],

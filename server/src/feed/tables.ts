@@ -11,8 +11,12 @@ export interface FeedColumns {
 
 declare module '../core/database' {
   interface Database {
-    /** Has one row. */
-    syncEpoch: {epoch: Generated<string>; clusterIdentity: string};
+    /** Has one row. `prunedXid` is the newest transaction whose removals have been deleted. */
+    syncEpoch: {
+      epoch: Generated<string>;
+      clusterIdentity: string;
+      prunedXid: string | null;
+    };
     /** Exactly one of the three audience columns is set. */
     removals: FeedColumns & {
       collection: CollectionName;

@@ -3,7 +3,7 @@ import Type from 'typebox';
 import type {ServerFeature} from '../core/feature';
 import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {registerFeedCollection} from '../feed/collections';
-import {NullableIdSchema} from '../notes/schemas';
+import {NullableIdSchema, NullableStringSchema} from '../notes/schemas';
 import {
   createFolder,
   deleteFolder,
@@ -22,6 +22,7 @@ const FolderSchema = Type.Object({
   name: Type.String(),
   depth: Type.Integer(),
   sort: SortSchema,
+  propertiesChangedAt: Type.Optional(NullableStringSchema),
 });
 
 const CreateFolderSchema = Type.Object({
@@ -67,15 +68,13 @@ export const foldersFeature: ServerFeature = {
         },
       },
       ({session, body}) =>
-        db
-          .transaction()
-          .execute(transaction =>
-            createFolder(transaction, session.userId, {
-              id: createId(),
-              parentId: null,
-              ...body,
-            }),
-          ),
+        db.transaction().execute(transaction =>
+          createFolder(transaction, session.userId, {
+            id: createId(),
+            parentId: null,
+            ...body,
+          }),
+        ),
     );
 
     server.patch(

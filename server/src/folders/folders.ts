@@ -28,6 +28,7 @@ export const FOLDER_COLUMNS = [
   'name',
   'depth',
   'sort',
+  'propertiesChangedAt',
 ] as const;
 
 function createFolderNotFoundError(): HttpError {
@@ -51,7 +52,7 @@ async function lockFolderTree(
 }
 
 /** Locks the tree around `folderId` for a change by an owner. Returns no folders when it does not exist. */
-async function lockEnclosingTree(
+export async function lockEnclosingTree(
   transaction: DatabaseTransaction,
   userId: string,
   folderId: string,
@@ -169,12 +170,12 @@ export async function updateFolder(
       .where(isAnyOf('id', [...getSubtreeLevels(folders, folderId).keys()]))
       .execute();
   }
-  await transaction
+  return transaction
     .updateTable('folders')
     .set(folder)
     .where('id', '=', folderId)
-    .execute();
-  return folder;
+    .returning(FOLDER_COLUMNS)
+    .executeTakeFirstOrThrow();
 }
 
 /** Deletes a folder with its subtree as `userId`, and moves their notes to Trash. Idempotent. */

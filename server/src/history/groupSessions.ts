@@ -2,7 +2,7 @@ import {
   isVersionBoundary,
   type VersionContent,
 } from '@inkleaf/model/historyProtocol';
-import {applyOps} from '@inkleaf/model/merge/applyOps';
+import {applyOps, scopeToSender} from '@inkleaf/model/merge/applyOps';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import type {CommittedOp, NoteState} from '@inkleaf/model/ops';
 import {union} from 'es-toolkit';
@@ -74,10 +74,9 @@ function shouldStartSession(session: EditSession, op: CommittedOp): boolean {
   );
 }
 
-function extendSession(
-  session: EditSession,
-  {version, createdAt, userId, clientId}: CommittedOp,
-): void {
+function extendSession(session: EditSession, op: CommittedOp): void {
+  const {version, createdAt, userId} = op;
+  const {clientId} = scopeToSender(op);
   session.version = version;
   session.endedAt = createdAt;
   if (!session.authorIds.includes(userId)) {

@@ -43,6 +43,7 @@ export function selectNotes(db: Queryable, noteIds: readonly string[]) {
       'pinned',
       'isTemplate',
       'journalDate',
+      'propertiesChangedAt',
       'encrypted',
       'cipher',
       ACCESS_STAMP.as('accessStamp'),

@@ -5,6 +5,7 @@ import {
 } from '@inkleaf/model/blocks';
 import type {Note} from '@inkleaf/model/entities';
 import {
+  MAX_DISPLACED_WRITE_COUNT,
   MAX_OPS_PER_REQUEST,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -17,8 +18,9 @@ import {createNullableSchema, UuidSchema} from '../core/schemas';
 const MAX_INTEGER = 2 ** 31 - 1;
 
 export const VersionSchema = Type.Integer({minimum: 0, maximum: MAX_INTEGER});
+/** A replay names its client as `scopeClientId` does, and that client can be the server. */
 export const ClientIdSchema = Type.String({
-  pattern: '^(?!__proto__$)[\\w.:@+-]{1,128}$',
+  pattern: '^(?!__proto__$)([\\w.:@+-]{1,128}|\\w{8}:[\\w.:@+()-]{1,128})$',
 });
 export const BlockIdSchema = Type.String({pattern: '^[ -~]{1,256}$'});
 export const DateSchema = Type.String({format: 'date', pattern: '^(?!0000)'});
@@ -80,6 +82,13 @@ export const SubmittedOpsSchema = Type.Array(
     observedSequences: Type.Optional(
       Type.Record(Type.String(), SequenceSchema),
     ),
+    displacedWrites: Type.Optional(
+      Type.Array(
+        Type.Object({clientId: ClientIdSchema, sequence: SequenceSchema}),
+        {maxItems: MAX_DISPLACED_WRITE_COUNT},
+      ),
+    ),
+    isReplay: Type.Optional(Type.Boolean()),
   }),
   {maxItems: MAX_OPS_PER_REQUEST},
 );
@@ -162,6 +171,7 @@ const SYNCED_NOTE_PROPERTIES = {
   pinned: Type.Boolean(),
   isTemplate: Type.Boolean(),
   journalDate: NullableStringSchema,
+  propertiesChangedAt: NullableStringSchema,
   state: StateResponseSchema,
 };
 

@@ -14,6 +14,7 @@ interface NotesTable extends Pick<
   | 'publicLink'
   | 'sourceUrl'
   | 'journalDate'
+  | 'propertiesChangedAt'
 > {
   source: Generated<NoteMetadata['source']>;
   pinned: Generated<boolean>;
@@ -54,7 +55,11 @@ declare module '../core/database' {
     /** `payload` is the JSON of a `CommittedOp`. */
     noteOps: {noteId: string; version: number; payload: string};
     /** The ids of committed ops that have no `sequence`. Outlives log compaction. */
-    noteOpReceipts: {noteId: string; opId: string};
+    noteOpReceipts: {
+      noteId: string;
+      opId: string;
+      createdAt: Generated<string>;
+    };
     todos: Omit<Todo, 'id' | 'state'>;
   }
 }

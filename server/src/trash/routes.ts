@@ -11,7 +11,7 @@ import {addProjections} from '../notes/projectNote';
 import {NoteSchema} from '../notes/schemas';
 import {authorizeNote, authorizeSpace} from '../policy/authorization';
 import {purgeNoteBatch, purgeNotes} from './purge';
-import {trashNotes} from './trashNotes';
+import {restoreNote, trashNotes} from './trashNotes';
 
 const DELETION_SCHEMA = {
   params: IdParamsSchema,
@@ -60,11 +60,7 @@ export function registerTrashRoutes(
       const note = await db.transaction().execute(async transaction => {
         await lockNotes(transaction, [id]);
         await authorizeNote(transaction, session.userId, id, 'restore');
-        await transaction
-          .updateTable('notes')
-          .set({deletedAt: null})
-          .where('id', '=', id)
-          .execute();
+        await restoreNote(transaction, id);
         return getNote(transaction, id);
       });
       return addProjections(context, note);

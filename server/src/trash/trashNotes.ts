@@ -22,3 +22,14 @@ export async function trashNotes(
     .where('deletedAt', 'is', null)
     .execute();
 }
+
+export async function restoreNote(
+  transaction: DatabaseTransaction,
+  noteId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('notes')
+    .set({deletedAt: null})
+    .where('id', '=', noteId)
+    .execute();
+}

@@ -18,6 +18,8 @@ export class NoteDraft {
   readonly properties: NoteProperties;
   readonly conflictCopies: ConflictCopy[] = [];
   entries: GapBuffer<BlockEntry>;
+  /** The sequence maps that this draft has copied and can therefore change. */
+  private readonly copiedMaps = new Set<object>();
 
   constructor({entries, ...properties}: NoteState) {
     this.properties = properties;
@@ -43,10 +45,26 @@ export class NoteDraft {
     this.insertEntry(entry);
   }
 
+  /** Does not update the totals. */
+  setEntries(entries: readonly BlockEntry[]): void {
+    this.entries = new GapBuffer(entries, getEntryId);
+  }
+
   clearEntries(): void {
-    this.entries = new GapBuffer([], getEntryId);
+    this.setEntries([]);
     this.properties.size = 0;
     this.properties.blockCount = 0;
+  }
+
+  setSequence({clientId, isReplay}: ClientOp, sequence: number): void {
+    const mapName = isReplay ? 'replayedSequences' : 'sequences';
+    let sequences: Record<string, number> = this.properties[mapName] ?? {};
+    if (!this.copiedMaps.has(sequences)) {
+      sequences = {...sequences};
+      this.copiedMaps.add(sequences);
+      this.properties[mapName] = sequences;
+    }
+    sequences[clientId] = sequence;
   }
 
   toState(): NoteState {
@@ -83,12 +101,13 @@ export function isConcurrent(
     return false;
   }
   const [version, clientId, sequence = Infinity] = stamp;
-  const isObserved = sequence <= (clientOp.observedSequences?.[clientId] ?? -1);
-  return (
-    version > clientOp.baseVersion &&
-    clientId !== clientOp.clientId &&
-    !isObserved
+  const isObserved =
+    clientId === clientOp.clientId ||
+    sequence <= (clientOp.observedSequences?.[clientId] ?? -1);
+  const isDisplaced = clientOp.displacedWrites?.some(
+    write => write.clientId === clientId && write.sequence === sequence,
   );
+  return version > clientOp.baseVersion && (isDisplaced || !isObserved);
 }
 
 /** Saves `value`, which the write `sourceStamp` stored, unless it has no text. */

@@ -1,7 +1,9 @@
 import type {NoteFormat} from '../blocks';
+import {scopeClientId} from '../ids';
 import {MAX_TAG_COUNT, MAX_TAG_LENGTH, MAX_TITLE_LENGTH} from '../limits';
 import type {ClientOp, ConflictCopy, NoteState, WriteStamp} from '../ops';
 import {getNameKey, normalizeName} from '../names';
+import {compactDraft} from './compactDraft';
 import {mergeBlockOp} from './mergeBlockOp';
 import {applySetFormat} from './mergeFormat';
 import {
@@ -21,10 +23,23 @@ export interface ApplyResult<Op> {
 
 /** True when `state` already includes the op. An op without `sequence` is de-duplicated by its id in the log. */
 export function isOpApplied(
-  state: Pick<NoteState, 'sequences'>,
-  {clientId, sequence = Infinity}: ClientOp,
+  state: Pick<NoteState, 'sequences' | 'replayedSequences'>,
+  {clientId, sequence = Infinity, isReplay = false}: ClientOp,
 ): boolean {
-  return sequence <= (state.sequences[clientId] ?? -1);
+  return (
+    sequence <= (state.sequences[clientId] ?? -1) ||
+    (isReplay && sequence <= (state.replayedSequences?.[clientId] ?? -1))
+  );
+}
+
+/** Prevents a user from raising the sequence of another user's client, whose ops would then be skipped. */
+export function scopeToSender(clientOp: ClientOp): ClientOp {
+  const {userId, isReplay} = clientOp;
+  const clientId =
+    userId === undefined || isReplay
+      ? clientOp.clientId
+      : scopeClientId(userId, clientOp.clientId);
+  return clientId === clientOp.clientId ? clientOp : {...clientOp, clientId};
 }
 
 /**
@@ -38,10 +53,9 @@ export function applyOps<Op extends ClientOp>(
 ): ApplyResult<Op> {
   const draft = new NoteDraft(state);
   const {properties} = draft;
-  const sequences = {...state.sequences};
-  properties.sequences = sequences;
   const appliedOps: ApplyResult<Op>['appliedOps'] = [];
-  for (const clientOp of clientOps) {
+  for (const submittedOp of clientOps) {
+    const clientOp = scopeToSender(submittedOp);
     if (isOpApplied(properties, clientOp)) {
       continue;
     }
@@ -56,11 +70,12 @@ export function applyOps<Op extends ClientOp>(
     let stamp: WriteStamp = [version, clientId];
     if (sequence !== undefined) {
       stamp = [version, clientId, sequence];
-      sequences[clientId] = sequence;
+      draft.setSequence(clientOp, sequence);
     }
     mergeOp({draft, clientOp, stamp, opFormat: getOpFormat(draft, clientOp)});
     assertWithinNoteLimits(properties.size, properties.blockCount);
-    appliedOps.push({...clientOp, version});
+    compactDraft(draft, clientId);
+    appliedOps.push({...submittedOp, version});
   }
   return {
     state: appliedOps.length > 0 ? draft.toState() : state,

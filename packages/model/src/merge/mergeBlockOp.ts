@@ -10,7 +10,7 @@ import {isBlockTypeOfFormat} from './validation';
 type UpdateOp = Extract<BlockOp, {type: 'updateBlock'}>;
 
 /** The key in `fieldStamps` that records a block's last move. No field can have this name. */
-const POSITION_STAMP_NAME = '_position';
+export const POSITION_STAMP_NAME = '_position';
 
 /** Moves the cursor to where a block belongs after `afterBlockId`. */
 function seekInsertionPoint(

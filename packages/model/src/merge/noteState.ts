@@ -1,5 +1,5 @@
 import type {Block, NoteFormat} from '../blocks';
-import type {NoteState} from '../ops';
+import type {NoteState, WriteStamp} from '../ops';
 import {
   assertValidBlock,
   assertWithinNoteLimits,
@@ -54,4 +54,30 @@ export function getBlocks({entries}: Pick<NoteState, 'entries'>): Block[] {
     }
   }
   return blocks;
+}
+
+export function getStamps(state: NoteState): WriteStamp[] {
+  const entryStamps = state.entries.flatMap(entry => [
+    entry.insertStamp,
+    entry.deleteStamp,
+    ...Object.values(entry.fieldStamps ?? {}),
+  ]);
+  return [state.titleStamp, state.formatStamp, ...entryStamps].filter(
+    stamp => stamp !== undefined,
+  );
+}
+
+/** Returns, by `clientId`, the last sequence that the state includes, from its author or as a replay. */
+export function getIncludedSequences({
+  sequences,
+  replayedSequences,
+}: NoteState): NoteState['sequences'] {
+  if (!replayedSequences) {
+    return sequences;
+  }
+  const includedSequences = {...sequences};
+  for (const [clientId, sequence] of Object.entries(replayedSequences)) {
+    includedSequences[clientId] = Math.max(sequence, sequences[clientId] ?? 0);
+  }
+  return includedSequences;
 }

@@ -10,7 +10,8 @@ import type {
   NoteState,
   Op,
 } from '@inkleaf/model/ops';
-import {applyValidOps, createNoteView} from '../notes/NoteDocument';
+import {applyPendingOps, getDisplacedWrites} from '../notes/applyPendingOps';
+import {createNoteView} from '../notes/NoteDocument';
 import {OpAuthor, supersedesOp} from '../notes/OpAuthor';
 import type {Unsubscribe} from '../ports';
 import type {NoteSession, NoteView, SyncClient} from '../types';
@@ -58,7 +59,7 @@ export class EncryptedSession
   readonly noteId: string;
   /** Why the newest cipher cannot be opened. The view then stays at the previous one. */
   error: unknown;
-  private readonly author = new OpAuthor();
+  private readonly author: OpAuthor;
   private readonly subscriptions: Unsubscribe[];
   private readonly metadataBases = new WeakMap<EditBase, EditBase>();
   /** The edits of this session that the last reload may have missed. */
@@ -66,6 +67,7 @@ export class EncryptedSession
   private lastEdit: OwnEdit | undefined;
   private state: NoteState;
   private pendingSequences: Record<string, number> = {};
+  private displacedWrites: EditBase['displacedWrites'];
   private view: NoteView | undefined;
 
   constructor(
@@ -75,6 +77,7 @@ export class EncryptedSession
     super();
     const {client, metadataSession} = options;
     this.noteId = metadataSession.noteId;
+    this.author = new OpAuthor(client.getUser().id);
     this.state = note.body.state;
     this.rebaseEdits();
     const reloadTask = new RerunnableTask(() => this.reloadNote());
@@ -98,6 +101,7 @@ export class EncryptedSession
       const bodyBase = {
         baseVersion: this.note.body.state.version,
         observedSequences: {...this.pendingSequences},
+        displacedWrites: this.displacedWrites,
       };
       this.view = {...createNoteView(this.state, bodyBase), title, tags};
       this.metadataBases.set(this.view.base, base);
@@ -199,7 +203,9 @@ export class EncryptedSession
     const ops = [...this.note.edits, ...this.ownEdits]
       .flatMap(edit => edit.ops ?? [])
       .filter(op => !isOpApplied(state, op));
-    this.state = applyValidOps(state, ops);
+    const result = applyPendingOps(state, ops);
+    this.state = result.state;
+    this.displacedWrites = getDisplacedWrites(result);
     this.pendingSequences = {};
     this.recordPendingOps(ops);
   }

@@ -113,10 +113,7 @@ export class NoteDecryptor {
     const lostNote = await this.decryptCipher(noteId, payload);
     const {state} = lostNote.body;
     return lostNote.keyring.getRootKeyId() === rootKeyId
-      ? rebuildLostOps(state, body.state).map(op => ({
-          ...op,
-          observedSequences: state.sequences,
-        }))
+      ? rebuildLostOps(state, body.state)
       : undefined;
   }
 

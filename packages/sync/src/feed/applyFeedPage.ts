@@ -6,13 +6,12 @@ import {
   projectNoteState,
   type NoteBody,
 } from '../replica/noteRecord';
+import {findLostAttachments} from '../restore/lostAttachments';
 import {hasOpsMissingFrom} from '../restore/rebuildLostOps';
 import {requeueLostOps} from '../restore/requeueLostOps';
-import {
-  getUnconfirmedFolderIds,
-  uploadLostEntities,
-} from '../restore/uploadLostEntities';
+import {uploadLostEntities} from '../restore/uploadLostEntities';
 import {applyRemovals} from './applyRemovals';
+import {advanceResync, getResyncRemovals, type Resync} from './resync';
 
 /** The collections that are stored as the feed delivers them. To-dos derive from the notes. */
 const PLAIN_COLLECTIONS = Object.keys({
@@ -102,7 +101,7 @@ function applyNote(
       // A restore never reverts an encrypted note to plaintext.
       return;
     }
-    requeueLostOps(context.queue, document, state);
+    requeueLostOps(context.queue, document, {epoch, state, cipher});
   }
   storeNote(context, note, epoch);
   document?.adoptBody({epoch, state, cipher});
@@ -126,6 +125,31 @@ function compactReplacedComments(
   }
 }
 
+function completeResync(
+  context: SyncContext,
+  page: SyncResponse,
+  resync: Resync,
+): void {
+  const removals = getResyncRemovals(resync);
+  if (resync.isRestore) {
+    uploadLostEntities(context, resync);
+    removals.forEach(({collection, id}) =>
+      context.replica.removeEntity(collection, id),
+    );
+  } else {
+    applyRemovals(context, {...page, removals});
+  }
+}
+
+function applyEntities(context: SyncContext, page: SyncResponse): void {
+  applyRemovals(context, page);
+  compactReplacedComments(context, page);
+  for (const name of PLAIN_COLLECTIONS) {
+    page[name].forEach(entity => context.replica.putEntity(name, entity));
+  }
+  page.notes.forEach(note => applyNote(context, note, page.epoch));
+}
+
 /** Applies `page` within a replica transaction. */
 export async function applyFeedPage(
   context: SyncContext,
@@ -133,34 +157,35 @@ export async function applyFeedPage(
 ): Promise<void> {
   const {replica, documents, queue} = context;
   const {epoch, hasMore, user} = page;
-  let unconfirmedFolderIds = getUnconfirmedFolderIds(context, page);
+  const resync = advanceResync(context, page);
   const restoredNoteIds = page.notes
     .map(note => note.id)
     .filter(
       id => (replica.getEntities('notes').get(id)?.epoch ?? epoch) !== epoch,
     );
+  const lostNoteIds =
+    resync?.isRestore && !hasMore ? resync.unconfirmedIds.notes : [];
+  const lostAttachments = [
+    ...(replica.feedState.lostAttachments ?? []),
+    ...(resync?.isRestore ? findLostAttachments(replica, page, resync) : []),
+  ];
 
   await documents.runWithDocuments(
-    [...restoredNoteIds, ...queue.opsByNoteId.keys()],
+    [...restoredNoteIds, ...lostNoteIds, ...queue.opsByNoteId.keys()],
     () => {
-      applyRemovals(context, page);
-      compactReplacedComments(context, page);
-      for (const name of PLAIN_COLLECTIONS) {
-        page[name].forEach(entity => replica.putEntity(name, entity));
+      applyEntities(context, page);
+      if (resync && !hasMore) {
+        completeResync(context, page, resync);
       }
-      page.notes.forEach(note => applyNote(context, note, epoch));
       documents.projectSummaries();
+      replica.setFeedState({
+        user,
+        epoch,
+        hasMore,
+        cursor: page.version,
+        lostAttachments,
+        ...(resync && hasMore && {resync}),
+      });
     },
   );
-  if (unconfirmedFolderIds && !hasMore) {
-    await uploadLostEntities(context, epoch, unconfirmedFolderIds);
-    unconfirmedFolderIds = undefined;
-  }
-  replica.setFeedState({
-    user,
-    epoch,
-    hasMore,
-    cursor: page.version,
-    ...(unconfirmedFolderIds && {unconfirmedFolderIds}),
-  });
 }

@@ -11,6 +11,7 @@ import {FileCache} from './FileCache';
 import type {FileTransport} from './FileTransport';
 import {mergeAttachments} from './mergeAttachments';
 import type {FileSystem, LocalFile} from './ports';
+import {requeueLostFiles} from './requeueLostFiles';
 import type {
   AttachmentStores,
   DeviceAttachment,
@@ -56,8 +57,13 @@ export class AttachmentService {
     const sender = new UploadSender({...this.options, queue, cache});
     // The next change repeats an eviction that failed.
     const eviction = new RerunnableTask(() =>
-      cache
-        .evictStaleFiles(() => client.getEntities('attachments'))
+      requeueLostFiles(client, cache, queue)
+        .then(() =>
+          cache.evictStaleFiles(() => [
+            ...client.getEntities('attachments'),
+            ...client.getLostAttachments(),
+          ]),
+        )
         .catch(() => {}),
     );
     const unsubscribers = [

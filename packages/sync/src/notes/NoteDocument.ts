@@ -1,14 +1,15 @@
 import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import {applyOps, isOpApplied} from '@inkleaf/model/merge/applyOps';
-import {getBlocks} from '@inkleaf/model/merge/noteState';
-import {OpError} from '@inkleaf/model/merge/validation';
-import type {ClientOp, EditBase, LocalOp, NoteState} from '@inkleaf/model/ops';
+import {getBlocks, getIncludedSequences} from '@inkleaf/model/merge/noteState';
+import type {EditBase, LocalOp, NoteState} from '@inkleaf/model/ops';
 import type {NoteDelta} from '@inkleaf/model/protocol';
 import type {LiveChannel} from '../live/LiveChannel';
 import type {OpEntry, Queue} from '../queue/Queue';
 import type {NoteBody} from '../replica/noteRecord';
+import {translateToEpoch} from '../restore/translateToEpoch';
 import type {NoteView} from '../types';
 import {Emitter} from '../util/Emitter';
+import {applyPendingOps, getDisplacedWrites} from './applyPendingOps';
 import {supersedesOp} from './OpAuthor';
 
 export function createNoteView(
@@ -18,23 +19,6 @@ export function createNoteView(
   const {title, tags, format} = state;
   const blocks = getBlocks(state);
   return {title, tags, format, blocks, base: {...base, baseFormat: format}};
-}
-
-/** Skips the ops that remote changes have made invalid. They stay queued until the server refuses them. */
-export function applyValidOps(
-  state: NoteState,
-  ops: readonly ClientOp[],
-): NoteState {
-  try {
-    return applyOps(state, ops).state;
-  } catch (error) {
-    if (!(error instanceof OpError)) {
-      throw error;
-    }
-    return ops.length === 1
-      ? state
-      : ops.reduce((result, op) => applyValidOps(result, [op]), state);
-  }
 }
 
 /** A note in memory: its committed body, and the local state that the queued ops make of it. */
@@ -51,6 +35,7 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
   /** The `deletedAt` for which the user was told that the edited note is in Trash. */
   reportedDeletedAt: string | undefined;
   private queuedSequences: Record<string, number> = {};
+  private displacedWrites: EditBase['displacedWrites'];
   private view: NoteView | undefined;
 
   constructor(
@@ -76,6 +61,8 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
       baseVersion: this.body.state.version,
       baseFormat: this.localState.format,
       observedSequences: {...this.queuedSequences},
+      displacedWrites: this.displacedWrites,
+      epoch: this.body.epoch,
     };
   }
 
@@ -151,7 +138,7 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
 
   /** Recomputes the local state after a change to the body or to the note's queue. */
   rebaseOps(): void {
-    const {state} = this.body;
+    const {state, epoch} = this.body;
     const committedEntries = this.queue
       .getOpEntries(this.noteId)
       .filter(entry => isOpApplied(state, entry.op));
@@ -160,9 +147,10 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
 
     const ops = this.queue
       .getOps(this.noteId)
-      .filter(({op}) => !this.isEncrypted() || !isContentOp(op));
+      .filter(({op}) => !this.isEncrypted() || !isContentOp(op))
+      .map(op => translateToEpoch(op, epoch));
     // After a restart, or in another tab, the body can be older than the one that an op was written for.
-    this.localState = applyValidOps(
+    const result = applyPendingOps(
       state,
       ops.map(op =>
         op.baseVersion > state.version
@@ -170,7 +158,9 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
           : op,
       ),
     );
-    const {sequences} = this.localState;
+    this.localState = result.state;
+    this.displacedWrites = getDisplacedWrites(result);
+    const sequences = getIncludedSequences(result.state);
     this.queuedSequences = Object.fromEntries(
       ops.map(({clientId}) => [clientId, sequences[clientId] ?? 0]),
     );
@@ -179,6 +169,12 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
 
   deleteCommittedOps(): void {
     this.queue.deleteEntries(this.committedEntries.splice(0));
+  }
+
+  /** Queues again the ops that were committed in an earlier epoch. */
+  requeueCommittedOps(): void {
+    const entries = this.committedEntries.splice(0);
+    this.queue.loadEntries(new Map(entries.map(entry => [entry.key, entry])));
   }
 
   private emitChange(): void {

@@ -1,11 +1,15 @@
-import {createShortId} from '@inkleaf/model/ids';
+import {createShortId, scopeClientId} from '@inkleaf/model/ids';
 import type {EditBase, LocalOp, Op} from '@inkleaf/model/ops';
 import {dequal} from 'dequal/lite';
 
 /** Gives the ops of one editor instance its `clientId` and increasing sequence numbers. */
 export class OpAuthor {
-  readonly clientId = createShortId();
+  readonly clientId: string;
   private lastSequence = 0;
+
+  constructor(userId: string) {
+    this.clientId = scopeClientId(userId, createShortId());
+  }
 
   createLocalOp(noteId: string, op: Op, base: EditBase): LocalOp {
     const {[this.clientId]: _ownSequence, ...observedSequences} =
@@ -18,6 +22,8 @@ export class OpAuthor {
       op: (op.type === 'group' && op.ops.length === 1 && op.ops[0]) || op,
       baseVersion: base.baseVersion,
       baseFormat: base.baseFormat,
+      epoch: base.epoch,
+      displacedWrites: base.displacedWrites,
       ...(Object.keys(observedSequences).length > 0 && {observedSequences}),
       createdAt: new Date().toISOString(),
     };
@@ -47,7 +53,9 @@ export function supersedesOp(localOp: LocalOp, previousOp: LocalOp): boolean {
     localOp.clientId === previousOp.clientId &&
     localOp.baseVersion === previousOp.baseVersion &&
     localOp.baseFormat === previousOp.baseFormat &&
+    localOp.epoch === previousOp.epoch &&
     dequal(localOp.observedSequences, previousOp.observedSequences) &&
+    dequal(localOp.displacedWrites, previousOp.displacedWrites) &&
     overwritesOp(localOp.op, previousOp.op)
   );
 }

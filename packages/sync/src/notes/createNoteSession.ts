@@ -13,7 +13,7 @@ export function createNoteSession(
   document: NoteDocument,
 ): NoteSession {
   const {events, documents, replica, transport} = context;
-  const author = new OpAuthor();
+  const author = new OpAuthor(replica.feedState.user.id);
   const channel = new LiveChannel(transport, document, author.clientId);
   const sessionEvents = new Emitter<{view: []; peers: []; access: []}>();
   const isReadOnly = () =>

@@ -4,6 +4,7 @@ import type {SyncContext} from '../context';
 import type {OpEntry} from '../queue/Queue';
 import {getRecoveryReason, type RecoveryReason} from '../queue/RecoveredEdits';
 import {getBodyKey} from '../replica/noteRecord';
+import {translateToEpoch} from '../restore/translateToEpoch';
 import {getWrittenContent} from './getWrittenContent';
 import type {NoteDocument} from './NoteDocument';
 import type {OpAuthor} from './OpAuthor';
@@ -85,14 +86,11 @@ export function submitOps(
     recoverOps(context, document, ops, readOnlyReason);
     return;
   }
-  // A later version belongs to the epoch before a restore. Version 0 treats every write as unseen.
-  const baseVersion =
-    base.baseVersion > document.body.state.version ? 0 : base.baseVersion;
+  const {epoch} = document.body;
+  const currentBase = {...translateToEpoch(base, epoch), epoch};
   try {
     document.appendOps(
-      ops.map(op =>
-        author.createLocalOp(document.noteId, op, {...base, baseVersion}),
-      ),
+      ops.map(op => author.createLocalOp(document.noteId, op, currentBase)),
     );
   } catch (error) {
     recoverOps(context, document, ops, getRecoveryReason(error));

@@ -8,6 +8,8 @@ import {getOrInsert} from '../util/getOrInsert';
 
 export const QUEUE_KEY_PREFIX = 'queue/';
 const POSITION_DIGIT_COUNT = 12;
+/** Appended entries count up from here, and prepended entries down. */
+const INITIAL_POSITION = 10 ** POSITION_DIGIT_COUNT / 2;
 
 export interface OpEntry {
   key: string;
@@ -23,15 +25,25 @@ export interface MutationEntry {
 
 export type QueueEntry = OpEntry | MutationEntry;
 
+function createKey(position: number): string {
+  return `${QUEUE_KEY_PREFIX}${String(position).padStart(POSITION_DIGIT_COUNT, '0')}-${createShortId()}`;
+}
+
+/** Replaces an entry with the same key. */
 function insertSorted<Entry extends QueueEntry>(
   entries: Entry[],
   entry: Entry,
 ): void {
-  let index = entries.length;
-  while ((entries[index - 1]?.key ?? '') > entry.key) {
-    index--;
+  let index = 0;
+  for (let endIndex = entries.length; index < endIndex;) {
+    const middleIndex = (index + endIndex) >> 1;
+    if ((entries[middleIndex]?.key ?? '') < entry.key) {
+      index = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
   }
-  entries.splice(index, 0, entry);
+  entries.splice(index, entries[index]?.key === entry.key ? 1 : 0, entry);
 }
 
 /**
@@ -44,7 +56,8 @@ export class Queue extends Emitter<{changed: []; appended: []}> {
   /** In key order. */
   mutations: MutationEntry[] = [];
   private readonly entriesByKey = new Map<string, QueueEntry>();
-  private lastPosition = 0;
+  private firstPosition = INITIAL_POSITION;
+  private lastPosition = INITIAL_POSITION;
 
   constructor(
     private readonly store: DeviceStore,
@@ -79,13 +92,27 @@ export class Queue extends Emitter<{changed: []; appended: []}> {
   }
 
   appendOp(op: LocalOp): void {
-    this.writeEntry({key: this.createKey(), op});
+    this.writeEntry({key: createKey(this.lastPosition + 1), op});
     this.emit('appended');
   }
 
   appendMutation(mutation: Mutation): void {
-    this.writeEntry({key: this.createKey(), mutation});
+    this.writeEntry({key: createKey(this.lastPosition + 1), mutation});
     this.emit('appended');
+  }
+
+  /** Puts `contents` ahead of every entry, also of those that another tab is appending now. */
+  prependEntries(
+    contents: readonly ({op: LocalOp} | {mutation: Mutation})[],
+  ): void {
+    const startPosition = this.firstPosition - contents.length;
+    contents.forEach((content, index) =>
+      this.writeEntry({key: createKey(startPosition + index), ...content}),
+    );
+  }
+
+  replaceOp({key}: OpEntry, op: LocalOp): void {
+    this.writeEntry({key, op});
   }
 
   acknowledgeMutation({key, mutation}: MutationEntry): void {
@@ -157,11 +184,6 @@ export class Queue extends Emitter<{changed: []; appended: []}> {
     return noteIds;
   }
 
-  private createKey(): string {
-    const position = String(this.lastPosition + 1);
-    return `${QUEUE_KEY_PREFIX}${position.padStart(POSITION_DIGIT_COUNT, '0')}-${createShortId()}`;
-  }
-
   private writeEntry(entry: QueueEntry): void {
     this.store.writeValue(entry.key, entry);
     this.insertEntry(entry);
@@ -171,17 +193,15 @@ export class Queue extends Emitter<{changed: []; appended: []}> {
   private insertEntry(entry: QueueEntry): void {
     const {key} = entry;
     if ('mutation' in entry) {
-      if (this.hasEntry(entry)) {
-        this.mutations = this.mutations.filter(other => other.key !== key);
-      }
       insertSorted(this.mutations, entry);
       this.entities.setLayer(key, entry.mutation.changes);
-    } else if (!this.hasEntry(entry)) {
+    } else {
       const ops = getOrInsert(this.opsByNoteId, entry.op.noteId, () => []);
       insertSorted(ops, entry);
     }
     this.entriesByKey.set(key, entry);
     const position = parseInt(key.slice(QUEUE_KEY_PREFIX.length), 10);
+    this.firstPosition = Math.min(this.firstPosition, position);
     this.lastPosition = Math.max(this.lastPosition, position);
   }
 }

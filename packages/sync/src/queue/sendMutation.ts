@@ -34,12 +34,20 @@ function recoverRefusedNote(
   noteId: string,
   error: ApiError,
 ): Promise<void> {
-  const {replica, documents, recoveredEdits, queue} = context;
+  const {replica, documents, recoveredEdits, sealedEdits, queue} = context;
   return replica.runTransaction(() =>
     documents.runWithDocuments([noteId], () => {
-      const view = documents.getDocument(noteId)?.getView();
-      if (view) {
-        const {title, format, blocks} = view;
+      const document = documents.getDocument(noteId);
+      if (document?.body.cipher && document.body.epoch) {
+        const payload = document.body.cipher;
+        sealedEdits.addEdit({
+          noteId,
+          type: 'lostCipher',
+          payload,
+          isRefused: true,
+        });
+      } else if (document) {
+        const {title, format, blocks} = document.getView();
         const reason = getRecoveryReason(error);
         recoveredEdits.saveEdit({noteId, title, format, blocks, reason});
       }
@@ -64,7 +72,8 @@ async function handleRefusal(
   error: ApiError,
 ): Promise<void> {
   const {entities, recoveredEdits, queue, events} = context;
-  const {noteId, recoverableText, sealedText, request} = entry.mutation;
+  const {noteId, recoverableText, sealedText, request, isReplay} =
+    entry.mutation;
   if (noteId && isNoteCreation(entry.mutation)) {
     await recoverRefusedNote(context, noteId, error);
   } else if (noteId && sealedText) {
@@ -84,7 +93,7 @@ async function handleRefusal(
     });
   }
   queue.deleteEntries([entry]);
-  if (request.method !== 'DELETE' || error.status !== 404) {
+  if (!isReplay && (request.method !== 'DELETE' || error.status !== 404)) {
     events.emit('notice', {type: 'mutationRefused', message: error.message});
   }
 }

@@ -1,5 +1,5 @@
 import {MAX_OPS_PER_REQUEST} from '@inkleaf/model/limits';
-import type {SubmittedOp} from '@inkleaf/model/ops';
+import type {LocalOp, SubmittedOp} from '@inkleaf/model/ops';
 import type {
   SubmitOpsRequest,
   SubmitOpsResponse,
@@ -8,6 +8,7 @@ import type {SyncContext} from '../context';
 import {isRefusal} from '../errors';
 import {recoverQueuedOps} from '../notes/editing';
 import type {NoteDocument} from '../notes/NoteDocument';
+import {translateToEpoch} from '../restore/translateToEpoch';
 import type {OpEntry} from './Queue';
 import {getRecoveryReason} from './RecoveredEdits';
 
@@ -39,8 +40,8 @@ function takeBatch(queuedEntries: readonly OpEntry[], clientId: string): Batch {
   return batch;
 }
 
-function toSubmittedOp({op: localOp}: OpEntry): SubmittedOp {
-  const {noteId, clientId, createdAt, ...submittedOp} = localOp;
+function toSubmittedOp(localOp: LocalOp): SubmittedOp {
+  const {noteId, clientId, createdAt, epoch, ...submittedOp} = localOp;
   return submittedOp;
 }
 
@@ -54,7 +55,7 @@ async function commitBatch(
     clientId,
     epoch: body.epoch,
     knownVersion: body.state.version,
-    ops: entries.map(toSubmittedOp),
+    ops: entries.map(({op}) => toSubmittedOp(translateToEpoch(op, body.epoch))),
   };
   const [channel] = size <= MAX_LIVE_BATCH_SIZE ? document.channels : [];
   const response =

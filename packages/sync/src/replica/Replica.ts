@@ -1,7 +1,8 @@
-import type {User} from '@inkleaf/model/entities';
+import type {Attachment, User} from '@inkleaf/model/entities';
 import {createShortId} from '@inkleaf/model/ids';
 import type {CollectionName} from '@inkleaf/model/protocol';
 import {dequal} from 'dequal/lite';
+import type {Resync} from '../feed/resync';
 import type {ReplicaEntities} from '../types';
 import {Emitter} from '../util/Emitter';
 import {getOrInsert} from '../util/getOrInsert';
@@ -21,8 +22,8 @@ export interface FeedState {
   cursor?: string;
   epoch?: string;
   hasMore?: boolean;
-  /** Present from a change of epoch until the feed's end: the folders that it has not delivered yet. */
-  unconfirmedFolderIds?: string[];
+  resync?: Resync;
+  lostAttachments?: readonly Attachment[];
 }
 
 interface Manifest {

@@ -1,5 +1,6 @@
 import {diffFields} from '@inkleaf/model/blockDiff';
 import type {BlockFields} from '@inkleaf/model/blocks';
+import {getIncludedSequences, getStamps} from '@inkleaf/model/merge/noteState';
 import type {
   BlockEntry,
   BlockOp,
@@ -16,39 +17,27 @@ interface LostWrite {
 
 export type StampFilter = (stamp?: WriteStamp) => WriteStamp | undefined;
 
-export function getStamps(state: NoteState): WriteStamp[] {
-  const entryStamps = state.entries.flatMap(entry => [
-    entry.insertStamp,
-    entry.deleteStamp,
-    ...Object.values(entry.fieldStamps ?? {}),
-  ]);
-  return [state.titleStamp, state.formatStamp, ...entryStamps].filter(
-    stamp => stamp !== undefined,
-  );
-}
-
 /** The filter returns a stamp only when `serverState` lacks its op. Sequences compare across epochs. */
 export function createLostStampFilter(serverState: NoteState): StampFilter {
   const serverStamps = new Set(getStamps(serverState).map(String));
+  const serverSequences = getIncludedSequences(serverState);
   return stamp => {
     if (!stamp || serverStamps.has(String(stamp))) {
       return undefined;
     }
     const [, clientId, sequence = Infinity] = stamp;
-    return sequence > (serverState.sequences[clientId] ?? -1)
-      ? stamp
-      : undefined;
+    return sequence > (serverSequences[clientId] ?? -1) ? stamp : undefined;
   };
 }
 
 function findLostFieldWrites(
   entry: BlockEntry,
-  serverEntry: BlockEntry,
+  serverFields: BlockFields,
   filterLostStamp: StampFilter,
 ): LostWrite[] {
   const {block, fieldStamps, insertStamp} = entry;
   const writesByVersion = new Map<number, [WriteStamp, BlockFields]>();
-  const changes = diffFields(serverEntry.block.fields, block.fields);
+  const changes = diffFields(serverFields, block.fields);
   for (const [fieldName, value] of Object.entries(changes)) {
     const stamp = filterLostStamp(fieldStamps?.[fieldName] ?? insertStamp);
     if (stamp) {
@@ -89,23 +78,37 @@ export function findLostWrites(
     const {block, insertStamp, deleteStamp, fieldStamps = {}} = entry;
     const blockId = block.id;
     const serverEntry = serverEntries.get(blockId);
-    if (!serverEntry || serverEntry.deleteStamp) {
+    // A device with an older copy can replay the insertion first, so the later writes are replayed too.
+    if (deleteStamp) {
+      if (filterLostStamp(deleteStamp)) {
+        writes.push({stamp: deleteStamp, op: {type: 'deleteBlock', blockId}});
+      }
+    } else if (!serverEntry || serverEntry.deleteStamp) {
       const stamp = [insertStamp, ...Object.values(fieldStamps)].find(
         filterLostStamp,
       );
-      if (stamp && !deleteStamp) {
+      if (stamp) {
         const afterBlockId = pushAnchor(blockId, stamp[0]);
-        writes.push({stamp, op: {type: 'insertBlock', afterBlockId, block}});
+        writes.push(
+          {stamp, op: {type: 'insertBlock', afterBlockId, block}},
+          ...findLostFieldWrites(entry, {}, filterLostStamp).filter(
+            write => write.stamp[0] > stamp[0],
+          ),
+        );
       }
-    } else if (!deleteStamp) {
+    } else {
       const stamp = filterLostStamp(fieldStamps._position);
       const afterBlockId = pushAnchor(blockId, stamp?.[0]);
       if (stamp) {
         writes.push({stamp, op: {type: 'moveBlock', blockId, afterBlockId}});
       }
-      writes.push(...findLostFieldWrites(entry, serverEntry, filterLostStamp));
-    } else if (filterLostStamp(deleteStamp)) {
-      writes.push({stamp: deleteStamp, op: {type: 'deleteBlock', blockId}});
+      writes.push(
+        ...findLostFieldWrites(
+          entry,
+          serverEntry.block.fields,
+          filterLostStamp,
+        ),
+      );
     }
   }
   return writes;

@@ -1,6 +1,10 @@
 import {diffBlocks} from '@inkleaf/model/blockDiff';
 import {createShortId} from '@inkleaf/model/ids';
-import {getBlocks} from '@inkleaf/model/merge/noteState';
+import {
+  getBlocks,
+  getIncludedSequences,
+  getStamps,
+} from '@inkleaf/model/merge/noteState';
 import type {
   BlockOp,
   ClientOp,
@@ -8,13 +12,9 @@ import type {
   Op,
   WriteStamp,
 } from '@inkleaf/model/ops';
-import {applyValidOps} from '../notes/NoteDocument';
+import {applyPendingOps} from '../notes/applyPendingOps';
 import {getOrInsert} from '../util/getOrInsert';
-import {
-  createLostStampFilter,
-  findLostWrites,
-  getStamps,
-} from './findLostWrites';
+import {createLostStampFilter, findLostWrites} from './findLostWrites';
 
 type StampedOp = [stamp: WriteStamp, op: Op];
 type ReplayOp = ClientOp & {sequence: number};
@@ -32,6 +32,7 @@ function createReplayOp(
     op,
     baseVersion: 0,
     baseFormat: state.format,
+    isReplay: true,
   };
 }
 
@@ -46,7 +47,7 @@ function rebuildStampedOps(
     format !== serverState.format && filterLostStamp(formatStamp)
       ? [createReplayOp(state, {type: 'setFormat', format})]
       : [];
-  const convertedState = applyValidOps(serverState, formatOps);
+  const convertedState = applyPendingOps(serverState, formatOps).state;
 
   const groups = new Map<number, [WriteStamp, BlockOp[]]>();
   for (const {stamp, op} of findLostWrites(
@@ -77,10 +78,10 @@ function createSequenceOps(
   state: NoteState,
   replayedState: NoteState,
 ): ReplayOp[] {
-  return Object.entries(state.sequences)
+  const replayedSequences = getIncludedSequences(replayedState);
+  return Object.entries(getIncludedSequences(state))
     .filter(
-      ([clientId, sequence]) =>
-        sequence > (replayedState.sequences[clientId] ?? -1),
+      ([clientId, sequence]) => sequence > (replayedSequences[clientId] ?? -1),
     )
     .map(([clientId, sequence]) =>
       createReplayOp(state, {type: 'group', ops: []}, [0, clientId, sequence]),
@@ -130,14 +131,15 @@ export function rebuildLostOps(
     return [];
   }
   const stampedOps = rebuildStampedOps(state, serverState);
-  const replayedState = applyValidOps(serverState, stampedOps);
+  const replayedState = applyPendingOps(serverState, stampedOps).state;
   const isServerEdited = hasOpsMissingFrom(serverState, state);
   const clientId = createShortId();
+  const observedSequences = getIncludedSequences(state);
   return [
     ...stampedOps,
     ...createSequenceOps(state, replayedState),
     ...diffUnstampedValues(state, replayedState, isServerEdited).map(
       (op, index) => createReplayOp(state, op, [0, clientId, index + 1]),
     ),
-  ];
+  ].map(op => ({...op, observedSequences}));
 }

@@ -1,9 +1,11 @@
-import type {LocalOp, NoteState} from '@inkleaf/model/ops';
+import {getIncludedSequences, getStamps} from '@inkleaf/model/merge/noteState';
+import type {NoteState} from '@inkleaf/model/ops';
 import type {NoteDocument} from '../notes/NoteDocument';
 import type {Queue} from '../queue/Queue';
+import type {NoteBody} from '../replica/noteRecord';
 import {getOrInsert} from '../util/getOrInsert';
-import {getStamps} from './findLostWrites';
 import {rebuildLostOps} from './rebuildLostOps';
+import {translateToEpoch} from './translateToEpoch';
 
 type Sequences = Record<string, number>;
 
@@ -25,26 +27,26 @@ function getSequencesAtVersion(state: NoteState, version: number): Sequences {
 export function requeueLostOps(
   queue: Queue,
   document: NoteDocument,
-  serverState: NoteState,
+  {state: serverState, epoch}: NoteBody,
 ): void {
   const {noteId} = document;
   const {state} = document.body;
-  const createdAt = new Date().toISOString();
-  const lostOps = rebuildLostOps(state, serverState).map((op): LocalOp => ({
-    ...op,
-    noteId,
-    createdAt,
-    baseVersion: state.version,
-  }));
-  const queuedEntries = [...queue.getOpEntries(noteId)];
-  const sequencesByVersion = new Map([[state.version, state.sequences]]);
-  for (const op of [...lostOps, ...queuedEntries.map(entry => entry.op)]) {
+  const sequencesByVersion = new Map([
+    [state.version, getIncludedSequences(state)],
+  ]);
+  for (const entry of queue.getOpEntries(noteId)) {
+    const op = translateToEpoch(entry.op, document.body.epoch);
     const sequences = getOrInsert(sequencesByVersion, op.baseVersion, () =>
       getSequencesAtVersion(state, op.baseVersion),
     );
     const observedSequences = {...sequences, ...op.observedSequences};
-    queue.appendOp({...op, baseVersion: 0, observedSequences});
+    queue.replaceOp(entry, {...op, epoch, baseVersion: 0, observedSequences});
   }
-  queue.deleteEntries(queuedEntries);
+  const createdAt = new Date().toISOString();
+  queue.prependEntries(
+    rebuildLostOps(state, serverState).map(op => ({
+      op: {...op, noteId, createdAt},
+    })),
+  );
   document.deleteCommittedOps();
 }

@@ -1,70 +1,80 @@
-import type {SyncResponse} from '@inkleaf/model/protocol';
+import {isCommentDeleted} from '@inkleaf/model/commentProtocol';
+import type {Space} from '@inkleaf/model/entities';
+import type {CreateGroupRequest} from '@inkleaf/model/teamProtocol';
 import type {SyncContext} from '../context';
+import type {Resync, ResyncedCollection} from '../feed/resync';
 import {buildFolderCreation} from '../queue/folderMutations';
-import {
-  buildNoteCreation,
-  buildNoteDeletion,
-  buildNoteUpdate,
-  isNoteCreation,
-} from '../queue/noteMutations';
+import {buildNoteCreation} from '../queue/noteMutations';
 import type {NoteRecord} from '../replica/noteRecord';
+import type {StoredEntities} from '../replica/Replica';
+import type {Mutation} from '../types';
+import {
+  buildCommentCreation,
+  buildFolderReplays,
+  buildNoteReplays,
+} from './replayMutations';
 
-/** Returns the folders that the new epoch's feed has not delivered, or undefined outside a restore. */
-export function getUnconfirmedFolderIds(
-  {replica, entities}: SyncContext,
-  page: SyncResponse,
-): string[] | undefined {
-  const {epoch = page.epoch, unconfirmedFolderIds} = replica.feedState;
-  const folderIds =
-    epoch === page.epoch
-      ? unconfirmedFolderIds
-      : entities.getEntities('folders').map(folder => folder.id);
-  const deliveredIds = new Set(page.folders.map(folder => folder.id));
-  return folderIds?.filter(id => !deliveredIds.has(id));
+function buildGroupCreation(space: Space): Mutation {
+  const {id, name, theme} = space;
+  const body: CreateGroupRequest = {id, name, theme};
+  return {
+    request: {method: 'POST', path: '/spaces', body},
+    changes: [{type: 'put', collection: 'spaces', entity: space}],
+  };
 }
 
-function uploadNote({documents, queue}: SyncContext, note: NoteRecord): void {
-  const {id, pinned, isTemplate, deletedAt} = note;
-  const document = documents.getDocument(id);
-  if (!document) {
-    return;
-  }
-  queue.appendMutation(buildNoteCreation(note, document.body));
-  if (pinned || isTemplate) {
-    queue.appendMutation(buildNoteUpdate(id, {pinned, isTemplate}));
-  }
-  if (deletedAt) {
-    queue.appendMutation(buildNoteDeletion(id));
-  }
+function buildNoteUpload(
+  {documents}: SyncContext,
+  note: NoteRecord,
+): Mutation[] {
+  const document = documents.getDocument(note.id);
+  return document
+    ? [buildNoteCreation(note, document.body), ...buildNoteReplays(note)]
+    : [];
 }
 
 /**
- * Queues the creation of the folders and notes that the restored server lacks. A note keeps its old
+ * Queues what the restored server lacks ahead of the user's unsent changes. A note keeps its old
  * epoch, so it is still compared with the server's copy if another device creates it first.
  */
 export function uploadLostEntities(
   context: SyncContext,
-  epoch: string,
-  folderIds: readonly string[],
-): Promise<void> {
-  const {entities, documents, queue} = context;
-  const unsentNoteIds = new Set(
-    queue
-      .getUnsentMutations()
-      .filter(entry => isNoteCreation(entry.mutation))
-      .map(entry => entry.mutation.noteId),
+  {unconfirmedIds, lostChanges}: Resync,
+): void {
+  const {entities, replica, queue} = context;
+  const userId = replica.feedState.user.id;
+  // An entity whose deletion is queued is uploaded too, so that the deletion reaches other devices.
+  const listLostEntities = <Name extends ResyncedCollection>(
+    name: Name,
+  ): StoredEntities[Name][] =>
+    unconfirmedIds[name]
+      .map(
+        id => entities.getEntity(name, id) ?? replica.getEntities(name).get(id),
+      )
+      .filter(entity => entity !== undefined);
+
+  const mutations = [
+    ...listLostEntities('spaces')
+      .filter(space => space.ownerId === userId)
+      .map(buildGroupCreation),
+    ...listLostEntities('folders')
+      .sort((first, second) => first.depth - second.depth)
+      .flatMap(folder => [
+        buildFolderCreation(folder),
+        ...buildFolderReplays(folder),
+      ]),
+    ...listLostEntities('notes').flatMap(note =>
+      buildNoteUpload(context, note),
+    ),
+    ...lostChanges,
+    ...listLostEntities('comments')
+      .filter(
+        comment => comment.authorId === userId && !isCommentDeleted(comment),
+      )
+      .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1))
+      .flatMap(buildCommentCreation),
+  ];
+  queue.prependEntries(
+    mutations.map(mutation => ({mutation: {...mutation, isReplay: true}})),
   );
-  const notes = entities
-    .getEntities('notes')
-    .filter(note => note.epoch !== epoch && !unsentNoteIds.has(note.id));
-  const folders = folderIds
-    .flatMap(id => entities.getEntity('folders', id) ?? [])
-    .sort((first, second) => first.depth - second.depth);
-  const noteIds = notes.map(note => note.id);
-  return documents.runWithDocuments(noteIds, () => {
-    folders.forEach(folder =>
-      queue.appendMutation(buildFolderCreation(folder)),
-    );
-    notes.forEach(note => uploadNote(context, note));
-  });
 }

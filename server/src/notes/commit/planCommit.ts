@@ -78,6 +78,8 @@ function mergeSubmission(
     baseVersion,
     baseFormat,
     observedSequences,
+    displacedWrites,
+    isReplay,
   } of ops) {
     if (
       sequence !== undefined ||
@@ -91,6 +93,8 @@ function mergeSubmission(
         baseVersion,
         baseFormat,
         observedSequences,
+        displacedWrites,
+        isReplay,
         clientId,
         userId,
         createdAt,

@@ -1,0 +1,69 @@
+import Type from 'typebox';
+import type {ServerFeature} from '../core/feature';
+import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
+import {NullableIdSchema} from '../notes/schemas';
+import {replayFolderProperties, replayNoteProperties} from './replayProperties';
+import {restoreMigration} from './tables';
+
+const ChangedAtSchema = Type.String({
+  format: 'date-time',
+  description: 'The propertiesChangedAt of the copy. An older copy is ignored.',
+});
+
+const ReplayNoteSchema = Type.Object({
+  spaceId: UuidSchema,
+  folderId: NullableIdSchema,
+  pinned: Type.Boolean(),
+  isTemplate: Type.Boolean(),
+  isTrashed: Type.Boolean(),
+  changedAt: ChangedAtSchema,
+});
+
+const ReplayFolderSchema = Type.Object({
+  parentId: NullableIdSchema,
+  name: Type.String(),
+  sort: Type.Integer({format: 'int32'}),
+  changedAt: ChangedAtSchema,
+});
+
+/** Lets devices repeat the moves, renames and trashing that a restored backup lacks. */
+export const restoreFeature: ServerFeature = {
+  migrations: {'017_restore': restoreMigration},
+  registerFeature(server, context) {
+    const {db} = context;
+
+    server.put(
+      '/notes/:id/properties',
+      {
+        schema: {
+          summary: 'Replay the location and state of a note after a restore',
+          params: IdParamsSchema,
+          body: ReplayNoteSchema,
+          response: {200: EmptyResponseSchema},
+        },
+      },
+      ({session: {userId}, params: {id}, body}) =>
+        db.transaction().execute(async transaction => {
+          await replayNoteProperties(context, transaction, {userId, id}, body);
+          return {};
+        }),
+    );
+
+    server.put(
+      '/folders/:id/properties',
+      {
+        schema: {
+          summary: 'Replay the name and location of a folder after a restore',
+          params: IdParamsSchema,
+          body: ReplayFolderSchema,
+          response: {200: EmptyResponseSchema},
+        },
+      },
+      ({session: {userId}, params: {id}, body}) =>
+        db.transaction().execute(async transaction => {
+          await replayFolderProperties(transaction, {userId, id}, body);
+          return {};
+        }),
+    );
+  },
+};
