@@ -1,6 +1,6 @@
 import type {Profile} from '@inkleaf/model/entities';
 import {StyleSheet, View} from 'react-native';
-import {getUserColor} from '../utils/colors';
+import {useUserColors} from '../hooks/useUserColors';
 import {radii} from '../utils/metrics';
 import {Text} from './Text';
 
@@ -12,6 +12,7 @@ interface AvatarProps {
 }
 
 export function Avatar({user, size = 28}: AvatarProps) {
+  const getUserColor = useUserColors();
   const [initial = '?'] = user.displayName.trim();
   return (
     <View

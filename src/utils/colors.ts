@@ -120,11 +120,11 @@ export const GRADIENT_STOPS: Record<
   ],
 };
 
-/** Each has a contrast of at least 4.5:1 with white. */
-const USER_COLORS = [
+/** For avatars and cursors, the most distinct first. Each has a contrast of at least 4.5:1 with white. */
+export const USER_COLORS = [
+  '#0F6DB6',
   '#C6168D',
   '#00796B',
-  '#0F6DB6',
   '#B4500A',
   '#6A3DB8',
   '#3B7A1E',
@@ -133,6 +133,8 @@ const USER_COLORS = [
   '#8A6100',
   '#00748F',
 ] as const;
+
+export const UNKNOWN_USER_COLOR = '#6B6B6B';
 
 export function getPalette(themeName: ThemeName, colorScheme: ColorScheme) {
   return {
@@ -144,12 +146,3 @@ export function getPalette(themeName: ThemeName, colorScheme: ColorScheme) {
 
 export type Palette = ReturnType<typeof getPalette>;
 export type ColorName = keyof Palette;
-
-/** Returns the colour of a user's avatar and cursor, which is the same on every device. */
-export function getUserColor(userId: string): string {
-  const hash = [...userId].reduce(
-    (sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0,
-    0,
-  );
-  return USER_COLORS[hash % USER_COLORS.length] ?? USER_COLORS[0];
-}

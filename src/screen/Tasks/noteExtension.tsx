@@ -11,7 +11,8 @@ import {useMemo, useState} from 'react';
 import {IconButton} from '../../components/IconButton';
 import {useEntities} from '../../hooks/useEntities';
 import {useToday} from '../../hooks/useToday';
-import {getUserColor} from '../../utils/colors';
+import {useUserColors} from '../../hooks/useUserColors';
+import type {UserColorGetter} from '../../utils/userColors';
 import type {NoteExtension} from '../Note/extensions';
 import {
   useBlockAnnotations,
@@ -37,6 +38,7 @@ function getTodoAnnotation(
   block: Block,
   profiles: readonly Profile[],
   today: string,
+  getUserColor: UserColorGetter,
 ): BlockAnnotation {
   const assignee = profiles.find(({id}) => id === block.fields.assigneeId);
   const dueDate = parseDueDate(block.fields.dueDate);
@@ -88,6 +90,7 @@ function TodoDetails() {
   const blocks = useNoteBlocks(hasTodoDetails);
   const profiles = useEntities('profiles');
   const today = useToday();
+  const getUserColor = useUserColors();
   const [editedBlockId, setEditedBlockId] = useState<string>();
 
   const annotations = useMemo(
@@ -95,10 +98,10 @@ function TodoDetails() {
       Object.fromEntries(
         blocks.map(block => [
           block.id,
-          getTodoAnnotation(block, profiles, today),
+          getTodoAnnotation(block, profiles, today, getUserColor),
         ]),
       ),
-    [blocks, profiles, today],
+    [blocks, profiles, today, getUserColor],
   );
   useBlockAnnotations(annotations);
   useEditorEvent('blockAction', ({action, blockId}) => {

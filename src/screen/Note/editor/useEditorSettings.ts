@@ -4,12 +4,14 @@ import {useEffect, useLayoutEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useTheme} from '../../../core/theme';
 import {useUser} from '../../../hooks/useUser';
-import {getUserColor} from '../../../utils/colors';
+import {useUserColors} from '../../../hooks/useUserColors';
+import type {UserColorGetter} from '../../../utils/userColors';
 import {useNote} from '../NoteContext';
 
 function getRemoteCursors(
   peers: readonly Peer[],
   ownUserId: string,
+  getUserColor: UserColorGetter,
 ): RemoteCursor[] {
   return peers.flatMap(({clientId, userId, displayName, selection}) =>
     selection && userId !== ownUserId
@@ -28,6 +30,7 @@ export function useEditorSettings(): void {
   const {colorScheme, colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   const userId = useUser().id;
+  const getUserColor = useUserColors();
 
   // Layout effects run before the editor's `ready`, so that its first frame has these settings.
   useLayoutEffect(() => host.setReadOnly(isReadOnly), [host, isReadOnly]);
@@ -51,8 +54,10 @@ export function useEditorSettings(): void {
 
   useEffect(() => {
     const sendCursors = () =>
-      host.setCursors(getRemoteCursors(session.getPeers(), userId));
+      host.setCursors(
+        getRemoteCursors(session.getPeers(), userId, getUserColor),
+      );
     sendCursors();
     return session.subscribe('peers', sendCursors);
-  }, [host, session, userId]);
+  }, [host, session, userId, getUserColor]);
 }
