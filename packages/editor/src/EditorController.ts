@@ -23,7 +23,9 @@ export class EditorController {
   constructor(
     private readonly root: HTMLElement,
     private readonly emitEvent: (event: EditorEvent) => void,
-  ) {}
+  ) {
+    root.addEventListener('scroll', () => this.emitScrollRatio());
+  }
 
   handleMessage(message: HostMessage): void {
     switch (message.type) {
@@ -108,6 +110,14 @@ export class EditorController {
       this.renderCursors();
     } else {
       this.loadNote(format, blocks);
+    }
+  }
+
+  private emitScrollRatio(): void {
+    if (this.editor?.format === 'markdown') {
+      const {scrollTop, scrollHeight, clientHeight} = this.root;
+      const ratio = scrollTop / Math.max(1, scrollHeight - clientHeight);
+      this.emitEvent({type: 'scroll', ratio});
     }
   }
 

@@ -148,6 +148,8 @@ export type EditorEvent =
   | {type: 'selection'; selection: TextSelection | null}
   | {type: 'toolbarState'; state: ToolbarState}
   | {type: 'focusChange'; focused: boolean}
+  /** Markdown only. `ratio` is 0 at the top and 1 at the bottom. */
+  | {type: 'scroll'; ratio: number}
   | {type: 'openLink'; url: string}
   /** `action` is `open` (an embed), `comments`, `editTodo`, or one of the embed's `actions`. */
   | {type: 'blockAction'; blockId: string; action: string}

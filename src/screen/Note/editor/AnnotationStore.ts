@@ -12,6 +12,7 @@ export class AnnotationStore {
     BlockAnnotation | null
   >();
   private readonly listeners = new Set<ChangeListener>();
+  private annotatedBlockIds: ReadonlySet<string> | undefined;
 
   readonly subscribe = (listener: ChangeListener): (() => void) => {
     this.listeners.add(listener);
@@ -21,6 +22,12 @@ export class AnnotationStore {
   getAnnotation(blockId: string): BlockAnnotation | null {
     return this.mergedAnnotations.get(blockId) ?? null;
   }
+
+  /** Returns the same set until an annotation changes. */
+  readonly getAnnotatedBlockIds = (): ReadonlySet<string> =>
+    (this.annotatedBlockIds ??= new Set(
+      [...this.mergedAnnotations.keys()].filter(id => this.getAnnotation(id)),
+    ));
 
   /** Replaces everything that `sourceId` supplied before. */
   setSource(sourceId: string, annotations: Annotations): void {
@@ -39,6 +46,7 @@ export class AnnotationStore {
       this.mergedAnnotations.set(blockId, annotation);
     }
     if (changes.length > 0) {
+      this.annotatedBlockIds = undefined;
       this.listeners.forEach(listener => listener(Object.fromEntries(changes)));
     }
   }

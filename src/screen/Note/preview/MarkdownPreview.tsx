@@ -1,27 +1,19 @@
-import type {Block} from '@inkleaf/model/blocks';
 import {splitHtml} from '@inkleaf/model/conversion/html/splitHtml';
-import {convertMarkdownNoteToHtml} from '@inkleaf/model/conversion/markdownToHtml';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState, useSyncExternalStore} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {sizes, spacing} from '../../../utils/metrics';
 import {useNote} from '../NoteContext';
 import {NOTE_PADDING} from '../NoteFrame';
-import {createEmbedElement, NoteHtml, NoteHtmlProvider} from './NoteHtml';
-import {PreviewEmbed} from './PreviewEmbed';
+import {NoteHtml, NoteHtmlProvider} from './NoteHtml';
+import {createPreviewHtml} from './previewHtml';
+import {useScrollSync} from './useScrollSync';
 import {useThrottledBlocks} from './useThrottledBlocks';
 
-function renderEmbedElement(block: Block): string | undefined {
-  const isLinkedImage = block.type === 'image' && !block.fields.attachmentId;
-  return isLinkedImage ? undefined : createEmbedElement(block.id);
-}
-
 /** A fragment's key derives from its content, so that an edit renders only the fragments that it changed. */
-function createFragments(blocks: readonly Block[]) {
+function createFragments(noteHtml: string) {
   const occurrenceCounts = new Map<string, number>();
-  return splitHtml(
-    convertMarkdownNoteToHtml(blocks, {renderEmbed: renderEmbedElement}),
-  ).map(html => {
+  return splitHtml(noteHtml).map(html => {
     const occurrenceCount = (occurrenceCounts.get(html) ?? 0) + 1;
     occurrenceCounts.set(html, occurrenceCount);
     return {html, key: `${occurrenceCount}:${html}`};
@@ -31,15 +23,24 @@ function createFragments(blocks: readonly Block[]) {
 export default function MarkdownPreview() {
   const {editor} = useNote();
   const blocks = useThrottledBlocks();
-  const fragments = useMemo(() => createFragments(blocks), [blocks]);
+  const annotatedBlockIds = useSyncExternalStore(
+    editor.blockAnnotations.subscribe,
+    editor.blockAnnotations.getAnnotatedBlockIds,
+  );
+  const fragments = useMemo(
+    () => createFragments(createPreviewHtml(blocks, annotatedBlockIds)),
+    [blocks, annotatedBlockIds],
+  );
+  const {listProps, setContentHeight} = useScrollSync();
   const [contentWidth, setContentWidth] = useState(0);
   const openLink = useCallback(
     (url: string) => editor.dispatchEvent({type: 'openLink', url}),
     [editor],
   );
   return (
-    <NoteHtmlProvider Embed={PreviewEmbed} onOpenLink={openLink}>
+    <NoteHtmlProvider onOpenLink={openLink}>
       <FlatList
+        {...listProps}
         role="region"
         aria-label="Markdown preview"
         tabIndex={0}
@@ -49,7 +50,10 @@ export default function MarkdownPreview() {
         )}
         initialNumToRender={25}
         ListEmptyComponent={<EmptyState message="Nothing to preview yet" />}
-        onContentSizeChange={width => setContentWidth(width - 2 * NOTE_PADDING)}
+        onContentSizeChange={(width, height) => {
+          setContentWidth(width - 2 * NOTE_PADDING);
+          setContentHeight(height);
+        }}
         contentContainerStyle={styles.content}
       />
     </NoteHtmlProvider>

@@ -5,25 +5,21 @@ import {
   RenderHTMLConfigProvider,
   RenderHTMLSource,
   TRenderEngineProvider,
-  type CustomBlockRenderer,
   type MixedStyleDeclaration,
   type RenderHTMLProps,
   type TNodeDescriptor,
 } from '@native-html/render';
-import {memo, useMemo, type ComponentType, type PropsWithChildren} from 'react';
+import {memo, useMemo, type PropsWithChildren} from 'react';
 import type {Role} from 'react-native';
 import {useTheme} from '../../../core/theme';
 import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
 import {HTML_RENDERERS} from './htmlRenderers';
 import {BODY_FONT_FAMILY, createHtmlStyles} from './htmlStyles';
+import {ASIDE_TAG_NAME, EMBED_TAG_NAME} from './previewHtml';
 
 interface NoteHtmlProviderProps extends PropsWithChildren {
-  /** Draws each element that `createEmbedElement` wrote. */
-  Embed: ComponentType<{blockId: string}>;
   onOpenLink(url: string): void;
 }
-
-const EMBED_TAG_NAME = 'note-embed';
 
 function getCellStyle({
   attributes: {align},
@@ -52,6 +48,11 @@ const ELEMENT_MODELS = {
     tagName: EMBED_TAG_NAME,
     contentModel: HTMLContentModel.block,
   }),
+  [ASIDE_TAG_NAME]: HTMLElementModel.fromCustomModel({
+    tagName: ASIDE_TAG_NAME,
+    contentModel: HTMLContentModel.textual,
+    isVoid: true,
+  }),
   input: HTMLElementModel.fromCustomModel({
     tagName: 'input' as string,
     contentModel: HTMLContentModel.textual,
@@ -62,37 +63,28 @@ const ELEMENT_MODELS = {
 const SYSTEM_FONTS = [BODY_FONT_FAMILY, MONOSPACE_FONT_FAMILY];
 const TEXT_PROPS = {selectable: true};
 
-export function createEmbedElement(blockId: string): string {
-  return `<${EMBED_TAG_NAME} data-block-id="${encodeURIComponent(blockId)}"></${EMBED_TAG_NAME}>`;
-}
-
 /** Shares one render engine between the `NoteHtml` fragments of a note. */
 export function NoteHtmlProvider({
-  Embed,
   onOpenLink,
   children,
 }: NoteHtmlProviderProps) {
   const {colors} = useTheme();
   const styles = useMemo(() => createHtmlStyles(colors), [colors]);
-  const rendering = useMemo((): Partial<RenderHTMLProps> => {
-    const EmbedRenderer: CustomBlockRenderer = ({tnode}) => (
-      <Embed
-        blockId={decodeURIComponent(tnode.attributes['data-block-id'] ?? '')}
-      />
-    );
-    return {
-      renderers: {...HTML_RENDERERS, [EMBED_TAG_NAME]: EmbedRenderer},
-      renderersProps: {
-        a: {onPress: (_event, _url, {href = ''}) => onOpenLink(href)},
-      },
-    };
-  }, [Embed, onOpenLink]);
+  const renderersProps = useMemo(
+    (): RenderHTMLProps['renderersProps'] => ({
+      a: {onPress: (_event, _url, {href = ''}) => onOpenLink(href)},
+    }),
+    [onOpenLink],
+  );
   return (
     <TRenderEngineProvider
       {...styles}
       customHTMLElementModels={ELEMENT_MODELS}
       systemFonts={SYSTEM_FONTS}>
-      <RenderHTMLConfigProvider {...rendering} defaultTextProps={TEXT_PROPS}>
+      <RenderHTMLConfigProvider
+        renderers={HTML_RENDERERS}
+        renderersProps={renderersProps}
+        defaultTextProps={TEXT_PROPS}>
         {children}
       </RenderHTMLConfigProvider>
     </TRenderEngineProvider>

@@ -4,7 +4,6 @@ import {
   isEmbedBlockType,
   type Block,
 } from '@inkleaf/model/blocks';
-import {useSyncExternalStore} from 'react';
 import {Image, View} from 'react-native';
 import {SvgUri} from 'react-native-svg';
 import {Icon} from '../../../components/Icon';
@@ -14,6 +13,8 @@ import {createThemedStyles} from '../../../core/theme';
 import {radii, spacing} from '../../../utils/metrics';
 import {useNote} from '../NoteContext';
 import {useSessionValue} from '../useSessionValue';
+import {PreviewAside} from './PreviewAside';
+import {useBlockAnnotation} from './useBlockAnnotation';
 
 interface PreviewEmbedProps {
   blockId: string;
@@ -45,11 +46,8 @@ function EmbedPicture({imageUrl, imageWidth, imageHeight}: EmbedPresentation) {
 
 function AnnotatedEmbed({block}: {block: Block}) {
   const styles = useStyles();
-  const {blockAnnotations, dispatchEvent} = useNote().editor;
-  const embed =
-    useSyncExternalStore(blockAnnotations.subscribe, () =>
-      blockAnnotations.getAnnotation(block.id),
-    )?.embed ?? {};
+  const {dispatchEvent} = useNote().editor;
+  const {embed = {}} = useBlockAnnotation(block.id);
   const title =
     embed.title ??
     ['fileName', 'alt', 'url']
@@ -99,7 +97,12 @@ export function PreviewEmbed({blockId}: PreviewEmbedProps) {
   const [Embed = AnnotatedEmbed] = extensions.flatMap(
     ({previewEmbeds}) => previewEmbeds?.[type] ?? [],
   );
-  return <Embed block={block} />;
+  return (
+    <>
+      <Embed block={block} />
+      <PreviewAside blockId={blockId} />
+    </>
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

@@ -2,12 +2,17 @@ import {
   TNodeChildrenRenderer,
   useContentWidth,
   type CustomBlockRenderer,
+  type CustomTextualRenderer,
   type TNode,
 } from '@native-html/render';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {BODY_LINE_HEIGHT} from './htmlStyles';
+import {ImageRenderer} from './ImageRenderer';
+import {PreviewAside} from './PreviewAside';
+import {PreviewEmbed} from './PreviewEmbed';
+import {ASIDE_TAG_NAME, EMBED_TAG_NAME, getBlockId} from './previewHtml';
 
 const MIN_COLUMN_WIDTH = 104;
 
@@ -86,11 +91,22 @@ const CodeBlockRenderer: CustomBlockRenderer = ({
   </ScrollView>
 );
 
+const EmbedRenderer: CustomBlockRenderer = ({tnode}) => (
+  <PreviewEmbed blockId={getBlockId(tnode.attributes)} />
+);
+
+const AsideRenderer: CustomTextualRenderer = ({tnode}) => (
+  <PreviewAside blockId={getBlockId(tnode.attributes)} />
+);
+
 export const HTML_RENDERERS = {
   ul: ListRenderer,
   ol: ListRenderer,
   table: TableRenderer,
   pre: CodeBlockRenderer,
+  img: ImageRenderer,
+  [EMBED_TAG_NAME]: EmbedRenderer,
+  [ASIDE_TAG_NAME]: AsideRenderer,
 };
 
 const styles = StyleSheet.create({
