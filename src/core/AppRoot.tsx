@@ -28,12 +28,15 @@ function FatalError({
 
 function SessionSwitch() {
   const styles = useStyles();
+  const platform = usePlatform();
   const sessionManager = useSessionManager();
   const state = useSyncExternalStore(
     sessionManager.subscribe,
     sessionManager.getState,
   );
-  const [pendingLink] = useState(() => new PendingLink());
+  const [pendingLink] = useState(
+    () => new PendingLink(platform.openStore('navigation')),
+  );
   useEffect(() => sessionManager.start(), [sessionManager]);
   return (
     <View style={styles.page}>

@@ -4,7 +4,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {AppOverlays} from '../core/AppOverlays';
 import type {SignedOutState} from '../core/session/SessionManager';
 import {usePlatform} from '../hooks/usePlatform';
@@ -69,6 +69,12 @@ export default function AuthStack({
   const [linking] = useState(() => createAuthLinking(pendingLink));
   const [email, setEmail] = useState(expiredSession?.user.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  useEffect(() => {
+    void pendingLink.restorePath();
+    // Sign-in unmounts the stack; a reload does not run the clean-up.
+    return () => pendingLink.deleteStoredPath();
+  }, [pendingLink]);
 
   function discardPreviousScreen() {
     if (isAfterSignOut) {
