@@ -33,3 +33,8 @@ body {
 #page-list {
   touch-action: pan-x pan-y;
 }
+
+/* A modal's focus trap starts on the bottom sheet's backdrop, which accepts no style. */
+[aria-modal] div[tabindex]:empty {
+  outline: none;
+}

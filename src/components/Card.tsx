@@ -19,7 +19,9 @@ export function Card({
 }: CardProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]} {...viewProps}>
+    <View
+      style={[styles.card, title !== undefined && styles.titledCard, style]}
+      {...viewProps}>
       {title !== undefined && (
         <View style={styles.titleRow}>
           <Text
@@ -43,6 +45,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
+  // The title stands where a FormCard's does.
+  titledCard: {paddingHorizontal: 20, paddingTop: spacing.gutter},
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

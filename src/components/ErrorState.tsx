@@ -1,3 +1,4 @@
+import {usePlatform} from '../hooks/usePlatform';
 import {getErrorMessage} from '../utils/errorMessages';
 import {EmptyState} from './EmptyState';
 
@@ -7,10 +8,17 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({error, onRetry}: ErrorStateProps) {
+  const platform = usePlatform();
+
+  function retryLoading() {
+    platform.reloadAfterImportError(error);
+    onRetry();
+  }
+
   return (
     <EmptyState
       message={getErrorMessage(error)}
-      action={{label: 'Try again', icon: 'refresh', onPress: () => onRetry()}}
+      action={{label: 'Try again', icon: 'refresh', onPress: retryLoading}}
     />
   );
 }

@@ -86,6 +86,8 @@ export interface PlatformServices {
   registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
   /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */
   subscribeToUpdates(listener: (applyUpdate: () => void) => void): Unsubscribe;
+  /** Restarts the app if `error` is a failed module download, which React and browsers cache. */
+  reloadAfterImportError(error: unknown): void;
   systemNotifier: SystemNotifier;
   backgroundScheduler: BackgroundScheduler;
   hideSplashScreen(): void;

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {sizes, spacing} from '../../utils/metrics';
 import {IconButton} from '../IconButton';
 import {NavigationRow} from '../NavigationRow';
 import {Text} from '../Text';
@@ -16,7 +17,6 @@ interface FolderTreeRowProps {
   onContextMenu?: PressHandler;
 }
 
-const TOGGLE_WIDTH = 32;
 const FULLY_INDENTED_LEVEL_COUNT = 3;
 
 /** Deep levels are indented less, so that a name at level 10 still has room. */
@@ -41,7 +41,6 @@ export function FolderTreeRow({
       aria-expanded={isExpanded}
       size={20}
       color={isSelected ? 'primary' : 'text'}
-      hitSlop={{left: 6, right: 6}}
       onPress={onToggle}
       style={styles.toggle}
     />
@@ -71,4 +70,7 @@ export function FolderTreeRow({
   );
 }
 
-const styles = StyleSheet.create({toggle: {width: TOGGLE_WIDTH}});
+const styles = StyleSheet.create({
+  // The touch target overlaps the row's padding, so that it takes little room from the name.
+  toggle: {width: sizes.touchTarget, marginHorizontal: -spacing.xs, zIndex: 1},
+});

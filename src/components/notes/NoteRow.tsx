@@ -36,16 +36,22 @@ const SOURCE_LABELS: Record<NoteSource, string | undefined> = {
 };
 
 const MAX_FONT_SCALE = 2;
-/** The room that a chip's padding and the gap above it add to the last line. */
-const METADATA_SPACING = 6;
+const CHIP_PADDING = 4;
+const METADATA_MARGIN = 2;
+
+function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
 
 /** Every row has this height, so a list can place 10,000 rows without measuring them. */
 export function useNoteRowHeight(): number {
   const {title, small, caption} = typography;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const textHeight =
     (title.lineHeight + small.lineHeight + caption.lineHeight) * fontScale;
-  return Math.ceil(textHeight) + METADATA_SPACING + 2 * spacing.gutter;
+  return (
+    Math.ceil(textHeight) + CHIP_PADDING + METADATA_MARGIN + 2 * spacing.gutter
+  );
 }
 
 function useByline(note: NoteSummary): string {
@@ -76,6 +82,8 @@ export function NoteRow({
 }: NoteRowProps) {
   const styles = useStyles();
   const height = useNoteRowHeight();
+  const metadataHeight =
+    typography.caption.lineHeight * useFontScale() + CHIP_PADDING;
   const byline = useByline(note);
   const folder = useEntity('folders', isFolderShown ? note.folderId : null);
   const title = getNoteTitle(note);
@@ -123,7 +131,7 @@ export function NoteRow({
         <Text variant="small" color="textSecondary" numberOfLines={1}>
           {excerpt}
         </Text>
-        <View style={[styles.line, styles.metadata]}>
+        <View style={[styles.line, styles.metadata, {height: metadataHeight}]}>
           <Text
             variant="caption"
             color="textSecondary"
@@ -161,6 +169,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   lines: {flex: 1},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   title: {flex: 1},
-  metadata: {minHeight: 22, marginTop: 2},
-  byline: {maxWidth: '70%'},
+  // A chip that does not fit wraps out of view, instead of truncating every item.
+  metadata: {flexWrap: 'wrap', overflow: 'hidden', marginTop: METADATA_MARGIN},
+  byline: {paddingVertical: CHIP_PADDING / 2},
 }));

@@ -1,5 +1,7 @@
-import {useEffect, useRef} from 'react';
-import {View, type GestureResponderEvent} from 'react-native';
+import {Fragment, useEffect, useRef} from 'react';
+import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import {spacing} from '../../utils/metrics';
+import {Divider} from '../Divider';
 import {Icon, type IconName} from '../Icon';
 import {NavigationRow} from '../NavigationRow';
 import {presentOverlay} from './OverlayHost';
@@ -14,6 +16,7 @@ export interface MenuAction {
   isDestructive?: boolean;
   /** Marks the current value in a menu of choices. */
   isSelected?: boolean;
+  hasDividerAbove?: boolean;
 }
 
 interface MenuOptions {
@@ -68,27 +71,33 @@ function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
         onLayout={() => itemsRef.current[focusedIndexRef.current]?.focus()}
         {...domHandlers}>
         {actions.map((action, index) => (
-          <NavigationRow
-            key={index}
-            ref={item => {
-              itemsRef.current[index] = item;
-            }}
-            role="menuitem"
-            label={action.label}
-            icon={action.icon}
-            color={action.isDestructive ? 'destructive' : 'text'}
-            isSelected={action.isSelected}
-            onFocus={() => {
-              focusedIndexRef.current = index;
-            }}
-            onPress={() => {
-              chosenActionRef.current = action;
-              onClose();
-            }}>
-            {action.isSelected && (
-              <Icon name="check" size={18} color="primary" />
+          <Fragment key={index}>
+            {action.hasDividerAbove && (
+              <View style={styles.divider}>
+                <Divider />
+              </View>
             )}
-          </NavigationRow>
+            <NavigationRow
+              ref={item => {
+                itemsRef.current[index] = item;
+              }}
+              role="menuitem"
+              label={action.label}
+              icon={action.icon}
+              color={action.isDestructive ? 'destructive' : 'text'}
+              isSelected={action.isSelected}
+              onFocus={() => {
+                focusedIndexRef.current = index;
+              }}
+              onPress={() => {
+                chosenActionRef.current = action;
+                onClose();
+              }}>
+              {action.isSelected && (
+                <Icon name="check" size={18} color="primary" />
+              )}
+            </NavigationRow>
+          </Fragment>
         ))}
       </View>
     </Popover>
@@ -105,3 +114,7 @@ export function openActionMenu(
     <ActionMenu {...options} anchor={anchor} onClose={close} />
   ));
 }
+
+const styles = StyleSheet.create({
+  divider: {marginVertical: spacing.xs, marginHorizontal: spacing.gutter},
+});

@@ -13,7 +13,7 @@ export interface ToastOptions {
   message: string;
   type?: keyof typeof STRIPE_COLORS;
   action?: {label: string; onPress(): void};
-  /** Keeps the toast until it is dismissed or replaced. */
+  /** Keeps the toast until it is dismissed. It returns after a toast that replaced it. */
   isPersistent?: boolean;
 }
 
@@ -26,6 +26,15 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
 let visibleToast: {options: ToastOptions; expiresAt: number} | undefined;
+let persistentToast: typeof visibleToast;
+
+function handleToastHide(): void {
+  if (visibleToast === persistentToast) {
+    persistentToast = undefined;
+  }
+  visibleToast = persistentToast;
+  renderVisibleToast();
+}
 
 /** Shows `visibleToast` in the topmost host for the rest of its duration. */
 function renderVisibleToast(): void {
@@ -35,9 +44,7 @@ function renderVisibleToast(): void {
       position: Keyboard.isVisible() ? 'top' : undefined,
       autoHide: !visibleToast.options.isPersistent,
       visibilityTime: visibleToast.expiresAt - Date.now(),
-      onHide: () => {
-        visibleToast = undefined;
-      },
+      onHide: handleToastHide,
     });
   }
 }
@@ -51,6 +58,9 @@ export function showToast(options: ToastOptions): void {
     options,
     expiresAt: options.isPersistent ? Infinity : Date.now() + durationMs,
   };
+  if (options.isPersistent) {
+    persistentToast = visibleToast;
+  }
   AccessibilityInfo.announceForAccessibility(options.message);
   renderVisibleToast();
 }

@@ -58,6 +58,8 @@ export function createNativePlatform(
     // React Native has no global key events, and the app stores deliver updates.
     registerShortcut: () => () => {},
     subscribeToUpdates: () => () => {},
+    // The bundle contains every module.
+    reloadAfterImportError: () => {},
     systemNotifier: createSystemNotifier(),
     backgroundScheduler,
     hideSplashScreen: () => void BootSplash.hide({fade: true}),

@@ -5,6 +5,7 @@ import {trackSystemDialogs} from '../trackSystemDialogs';
 import {billing} from './billing';
 import {EditorView} from './EditorView';
 import {createFileSystem, saveDownload, saveFile} from './fileSystem';
+import {trackImportErrors} from './importErrors';
 import {openIndexedDbStore} from './indexedDbStore';
 import {KeyboardAvoidingView} from './KeyboardAvoidingView';
 import {media} from './media/media';
@@ -47,6 +48,7 @@ export function createWebPlatform(): PlatformServices {
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,
     subscribeToUpdates: createUpdateSubscriber(),
+    reloadAfterImportError: trackImportErrors(),
     systemNotifier: createSystemNotifier(),
     // A hidden tab keeps its socket open, so it needs no periodic task.
     backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},

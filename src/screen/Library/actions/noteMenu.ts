@@ -28,7 +28,7 @@ interface BatchCallbacks {
 
 interface NoteMenuOptions extends BatchCallbacks {
   openNote(noteId: string): void;
-  /** Items that follow the built-in ones. */
+  /** The items of the open editor, which come first. */
   extraActions?: readonly MenuAction[];
 }
 
@@ -92,7 +92,7 @@ function getSingleNoteActions(
   context: ActionContext,
   note: NoteSummary,
   {openNote}: NoteMenuOptions,
-): MenuAction[] {
+): GuardedAction[] {
   const {client} = context;
   const actions: GuardedAction[] = [
     {
@@ -120,28 +120,42 @@ function getSingleNoteActions(
   return filterAllowedActions(client, [note], actions);
 }
 
-/** Returns the menu of one note, with the destructive items last. */
+function joinSections(sections: readonly MenuAction[][]): MenuAction[] {
+  return sections
+    .filter(actions => actions.length > 0)
+    .flatMap((actions, sectionIndex) =>
+      actions.map((action, index) => ({
+        ...action,
+        hasDividerAbove: sectionIndex > 0 && index === 0,
+      })),
+    );
+}
+
+/** Returns the menu of one note in sections, with the destructive items last. */
 export function getNoteMenuActions(
   context: ActionContext,
   note: NoteSummary,
   options: NoteMenuOptions,
 ): MenuAction[] {
   const {client, libraryExtensions} = context;
-  const commonActions = [
-    ...getBatchActions(client, [note], options),
-    ...(options.extraActions ?? []),
-  ];
-  const actions = note.deletedAt
-    ? commonActions
-    : [
-        ...getSingleNoteActions(context, note, options),
-        ...commonActions,
-        ...libraryExtensions.flatMap(
+  const batchActions = getBatchActions(client, [note], options);
+  const builtInActions = note.deletedAt
+    ? batchActions
+    : [...getSingleNoteActions(context, note, options), ...batchActions];
+  const sections: (readonly MenuAction[])[] = [
+    options.extraActions ?? [],
+    // The open editor has its own controls for the title and tags.
+    builtInActions.filter(
+      ({permission}) => !options.extraActions || permission !== 'edit',
+    ),
+    note.deletedAt
+      ? []
+      : libraryExtensions.flatMap(
           extension => extension.getNoteActions?.(note, context) ?? [],
         ),
-      ];
-  return [
-    ...actions.filter(action => !action.isDestructive),
-    ...actions.filter(action => action.isDestructive),
   ];
+  return joinSections([
+    ...sections.map(actions => actions.filter(action => !action.isDestructive)),
+    sections.flat().filter(action => action.isDestructive),
+  ]);
 }

@@ -129,6 +129,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   breadcrumbs: {
+    flexDirection: 'row',
     marginTop: -spacing.gutter,
     marginBottom: -spacing.sm,
     paddingEnd: spacing.lg,
