@@ -262,7 +262,7 @@ it('exports a note, a folder or an account, without Trash or inaccessible notes'
   ).toEqual(['Outside.md', 'Plan.md', 'Shared.md', 'Work/Inside.md']);
 });
 
-it('exports an encrypted note as ciphertext with its wrapped keys', async () => {
+it('exports an encrypted note as ciphertext that only its own account can import', async () => {
   const user = await createTestUser(server);
   const id = createId();
   const cipher = await createTestCipher(id, [user]);
@@ -271,6 +271,11 @@ it('exports an encrypted note as ciphertext with its wrapped keys', async () => 
     spaceId: user.user.personalSpaceId,
     title: 'Diary',
     cipher,
+  });
+  const file = await uploadTestFile(user, {
+    noteId: id,
+    cipher: 'file key',
+    content: 'ciphertext',
   });
   const {files, bytes} = await downloadExport(user);
   expect(JSON.parse(files['Diary.assets/Encrypted.json'])).toMatchObject({
@@ -290,6 +295,21 @@ it('exports an encrypted note as ciphertext with its wrapped keys', async () => 
     importedCount: 0,
     failures: [{title: 'Diary', reason: expect.stringContaining('encrypted')}],
   });
+
+  expect(
+    (await importTestFile(server, user, 'a.zip', bytes)).summary.skippedCount,
+  ).toBe(1);
+  await requestBody(user, 'DELETE', `/notes/${id}`);
+  await requestBody(user, 'DELETE', `/trash/${id}`);
+  const {notes} = await importTestFile(server, user, 'a.zip', bytes);
+  expect(notes).toMatchObject([
+    {
+      id,
+      cipher,
+      encrypted: true,
+      files: [{id: file.id, cipher: 'file key', fileName: ''}],
+    },
+  ]);
 });
 
 it('returns 403 for a URL that was used, has expired or outlived its session', async () => {

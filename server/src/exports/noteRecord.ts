@@ -4,6 +4,7 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
 } from '@inkleaf/model/limits';
 import Type, {type Static} from 'typebox';
+import {MAX_CIPHER_LENGTH} from '../attachments/schemas';
 import {createNullableSchema, UuidSchema} from '../core/schemas';
 import {
   BlockIdSchema,
@@ -25,6 +26,9 @@ const CommentRecordSchema = Type.Object({
   authorName: Type.String({maxLength: MAX_DISPLAY_NAME_LENGTH}),
   // An imported comment starts with its author's name.
   text: Type.String({maxLength: 2 * MAX_COMMENT_LENGTH}),
+  cipher: createNullableSchema(
+    Type.String({maxLength: 10 * MAX_COMMENT_LENGTH}),
+  ),
   resolved: Type.Boolean(),
   createdAt: Type.String({format: 'date-time'}),
 });
@@ -33,6 +37,7 @@ const CommentRecordSchema = Type.Object({
 export const NoteRecordSchema = Type.Object({
   recordVersion: Type.Literal(1),
   markdownSha256: Type.String(),
+  id: UuidSchema,
   title: Type.String(),
   tags: Type.Array(Type.String()),
   format: FormatSchema,
@@ -43,7 +48,7 @@ export const NoteRecordSchema = Type.Object({
   journalDate: createNullableSchema(DateSchema),
   pinned: Type.Boolean(),
   isTemplate: Type.Boolean(),
-  encrypted: Type.Boolean(),
+  cipher: NullableStringSchema,
   blocks: BlocksSchema,
   /** The attachments and linked notes in the export. `url` is relative to the note. */
   links: Type.Array(
@@ -51,6 +56,7 @@ export const NoteRecordSchema = Type.Object({
       id: UuidSchema,
       url: Type.String(),
       fileName: Type.Optional(Type.String()),
+      cipher: Type.Optional(Type.String({maxLength: MAX_CIPHER_LENGTH})),
     }),
   ),
   comments: Type.Array(CommentRecordSchema),

@@ -16,6 +16,7 @@ export interface PlannedNote {
   id: string;
   path: string;
   sizeBytes: number;
+  encrypted: boolean;
 }
 
 /** The paths in an export, fixed before any note is written so that links can point forward. */
@@ -92,6 +93,7 @@ class ExportPlanner implements ExportPlan {
         'folderId',
         'title',
         'needsSnapshot',
+        'encrypted',
         sql<number>`octet_length(state)`.as('sizeBytes'),
       ])
       .where(condition)
@@ -103,6 +105,7 @@ class ExportPlanner implements ExportPlan {
       folderId,
       sizeBytes,
       needsSnapshot,
+      encrypted,
       title: snapshotTitle,
     } of rows) {
       const directory = getDirectory(folderId);
@@ -113,6 +116,7 @@ class ExportPlanner implements ExportPlan {
         this.notes.push({
           id,
           sizeBytes,
+          encrypted,
           path:
             directory +
             this.names.claimName(directory, createFileStem(title), '.md'),

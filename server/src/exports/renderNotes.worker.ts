@@ -15,6 +15,7 @@ import {groupBy, omitBy, pick} from 'es-toolkit';
 import {stringify as formatYaml} from 'yaml';
 import {UniqueNames} from '../utils/UniqueNames';
 import {getAssetDirectory, getRecordPath, type NoteRecord} from './noteRecord';
+import type {PlannedNote} from './planExport';
 
 export interface ExportedNote {
   path: string;
@@ -23,7 +24,7 @@ export interface ExportedNote {
   attachments: Attachment[];
   comments: (Comment & {authorName: string})[];
   /** The notes in the export that this one links to. */
-  linkedNotes: {id: string; path: string}[];
+  linkedNotes: PlannedNote[];
 }
 
 type EntryContent = {text: string} | {storageKey: string};
@@ -175,14 +176,19 @@ function renderNote(exported: ExportedNote): ZipEntry[] {
     ...attachments.map(({id, fileName, storageKey, cipher}) => ({
       id,
       fileName,
+      cipher: cipher ?? undefined,
       url: assets.addFile(cipher ? `${id}.encrypted` : fileName, {storageKey}),
     })),
   ];
   const markdown = formatMarkdown(exported, links, assets);
+  const encryptedIds = new Set(
+    linkedNotes.filter(linked => linked.encrypted).map(({id}) => id),
+  );
   const record: NoteRecord = {
     recordVersion: 1,
     markdownSha256: hash('sha256', markdown),
     ...pick(note, [
+      'id',
       'title',
       'format',
       'createdAt',
@@ -192,11 +198,12 @@ function renderNote(exported: ExportedNote): ZipEntry[] {
       'journalDate',
       'pinned',
       'isTemplate',
-      'encrypted',
+      'cipher',
     ]),
     tags: [...note.tags],
     blocks,
-    links,
+    // An encrypted note keeps its id in an import, so a link to it needs no rewriting.
+    links: links.filter(({id}) => !encryptedIds.has(id)),
     comments,
   };
   return [

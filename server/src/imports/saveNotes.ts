@@ -11,6 +11,7 @@ import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {createNotes, type NewNote} from '../notes/createNote';
 import {isAnyOf} from '../utils/sqlConditions';
+import {adoptEncryptedNote} from './adoptEncryptedNote';
 import {getFailureReason} from './failureReason';
 import type {FolderMapper} from './FolderMapper';
 import type {ImportReport} from './ImportReport';
@@ -28,7 +29,7 @@ function createNewNote(
   {context, row, folders}: ImportJob,
   {id, source, note}: PreparedNote,
 ): NewNote {
-  const {comments, fileNames, ...content} = note;
+  const {original, ...content} = note;
   // A zip stores local time without a zone, which can lie in the server's future.
   const now = getTimestamp(context.clock);
   const limitToNow = (timestamp?: string) =>
@@ -70,7 +71,7 @@ async function insertComments(
   {id: noteId, note}: PreparedNote,
 ): Promise<void> {
   const newIds = new Map<string | null, string>();
-  const rows = (note.comments ?? []).map(
+  const rows = (note.original?.comments ?? []).map(
     ({
       id,
       parentId,
@@ -78,6 +79,7 @@ async function insertComments(
       authorId,
       authorName,
       text,
+      cipher,
       resolved,
       createdAt,
     }) => {
@@ -89,6 +91,7 @@ async function insertComments(
         authorId: userId,
         text:
           authorId === userId || text === '' ? text : `${authorName}: ${text}`,
+        cipher,
         mentions: [],
         resolved,
         createdAt,
@@ -102,13 +105,15 @@ async function insertComments(
   }
 }
 
+/** Returns the number of notes that did not exist yet. */
 async function insertNotes(
   job: ImportJob,
   transaction: DatabaseTransaction,
-  notes: readonly PreparedNote[],
-): Promise<void> {
+  preparedNotes: readonly PreparedNote[],
+): Promise<number> {
   const {context, report} = job;
   const {userId, id: importId} = job.row;
+  const notes = preparedNotes.map(note => adoptEncryptedNote(note, userId));
   const createdIds = await createNotes(
     context,
     transaction,
@@ -118,7 +123,10 @@ async function insertNotes(
   for (const prepared of notes.filter(({id}) => createdIds.includes(id))) {
     const {id: noteId, note, attachments} = prepared;
     for (const {id, file} of attachments) {
-      const fileName = normalizeFileName(note.fileNames?.[id] ?? file.fileName);
+      const originalName = note.original?.linksByNewId.get(id)?.fileName;
+      const fileName = originalName
+        ? normalizeFileName(originalName)
+        : file.fileName;
       await insertAttachment(
         context,
         transaction,
@@ -140,6 +148,7 @@ async function insertNotes(
     .where(isAnyOf('noteId', createdIds))
     .execute();
   await report.addImportedCount(transaction, createdIds.length);
+  return createdIds.length;
 }
 
 /** Commits `notes` with their files in one transaction or, if that is refused, one by one. */
@@ -149,9 +158,10 @@ export async function saveNotes(
 ): Promise<void> {
   const {context, report} = job;
   try {
-    await context.db
+    const createdCount = await context.db
       .transaction()
       .execute(transaction => insertNotes(job, transaction, notes));
+    report.skippedCount += notes.length - createdCount;
     notes.forEach(note => reportTruncation(report, note));
   } catch (error) {
     const reason = getFailureReason(error);

@@ -23,9 +23,10 @@ export interface ConversionInput {
 }
 
 export type ConvertedNote = Omit<NewNote, 'id' | 'spaceId' | 'folderId'> & {
-  comments?: NoteRecord['comments'];
-  /** By attachment id: the name that a file had before an export made it portable. */
-  fileNames?: Record<string, string>;
+  /** What Inkleaf's own export recorded. `linksByNewId` has the files' former ids and names. */
+  original?: Pick<NoteRecord, 'id' | 'comments'> & {
+    linksByNewId: Map<string, NoteRecord['links'][number]>;
+  };
 };
 
 export function getTargetUrl({kind, id}: LinkTarget): string {

@@ -2,9 +2,9 @@ import {hash} from 'node:crypto';
 import {attempt, pick} from 'es-toolkit';
 import {Compile} from 'typebox/compile';
 import {parseJson} from '../../core/json';
-import {NoteRecordSchema} from '../../exports/noteRecord';
+import {NoteRecordSchema, type NoteRecord} from '../../exports/noteRecord';
 import {assertShallowJson} from '../../notes/noteErrors';
-import {createSourceError, parseTimestamp, parseWebUrl} from '../source';
+import {parseTimestamp, parseWebUrl} from '../source';
 import type {ConversionInput, ConvertedNote} from './conversion';
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -23,19 +23,14 @@ export function convertRecord(
   ) {
     return undefined;
   }
-  if (record.encrypted) {
-    throw createSourceError(
-      'This note is encrypted. Unlock it in the account it came from and save it as Markdown.',
-    );
-  }
   assertShallowJson(record.blocks);
   const newIds = new Map<string, string>();
-  const fileNames: Record<string, string> = {};
-  for (const {id, url, fileName} of record.links) {
-    const target = findTarget(`./${url}`);
+  const linksByNewId = new Map<string, NoteRecord['links'][number]>();
+  for (const link of record.links) {
+    const target = findTarget(`./${link.url}`);
     if (target) {
-      newIds.set(id, target.id);
-      Object.assign(fileNames, fileName && {[target.id]: fileName});
+      newIds.set(link.id, target.id);
+      linksByNewId.set(target.id, link);
     }
   }
   return {
@@ -47,7 +42,7 @@ export function convertRecord(
       'isTemplate',
       'journalDate',
       'source',
-      'comments',
+      'cipher',
     ]),
     createdAt: parseTimestamp(record.createdAt),
     updatedAt: parseTimestamp(record.updatedAt),
@@ -62,6 +57,6 @@ export function convertRecord(
         ),
       ),
     })),
-    fileNames,
+    original: {id: record.id, comments: record.comments, linksByNewId},
   };
 }
