@@ -13,10 +13,6 @@ import {
   deleteVersions,
 } from '../attachments/deleteAttachments';
 import {listNoteAttachments} from '../attachments/queries';
-import {
-  createFormError,
-  translateFormErrors,
-} from '../attachments/receiveUpload';
 import {MAX_CIPHER_LENGTH} from '../attachments/schemas';
 import {stageFile, type StagedFile} from '../attachments/stageFile';
 import {insertVersion} from '../attachments/storeAttachment';
@@ -24,6 +20,12 @@ import {getTimestamp, HOUR_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import type {HttpServer} from '../core/feature';
+import {
+  createFormError,
+  discardRequestBody,
+  getPartFileName,
+  translateFormErrors,
+} from '../core/http/multipart';
 import {IdParamsSchema} from '../core/schemas';
 import {lockNoteRows} from '../notes/lockNotes';
 import {authorizeNote} from '../policy/authorization';
@@ -61,7 +63,7 @@ async function receiveFile(
   return stageFile(context, {
     userId: request.session.userId,
     content: translateFormErrors(part.file),
-    fileName: part.filename ?? '',
+    fileName: getPartFileName(part),
     mime: part.mimetype,
     cipher: cipherField && String(cipherField.value),
   });
@@ -123,7 +125,10 @@ export async function registerStagingRoute(
         response: {200: Type.Object({storageKey: Type.String()})},
       },
     },
-    request => stageConvertedFile(context, request, request.params.id),
+    request =>
+      stageConvertedFile(context, request, request.params.id).finally(() =>
+        discardRequestBody(request),
+      ),
   );
 }
 
