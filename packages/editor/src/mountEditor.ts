@@ -11,21 +11,31 @@ export interface MountedEditor {
   destroy(): void;
 }
 
+const STYLE_SHEET_ID = 'inkleaf-editor-styles';
+
+/** The sheet outlives the editor, because adding or removing it restyles the whole page. */
+function addStyleSheet(): void {
+  if (!document.getElementById(STYLE_SHEET_ID)) {
+    document.head.append(
+      createElement(
+        'style',
+        {id: STYLE_SHEET_ID},
+        BASE_STYLES,
+        RICH_STYLES,
+        MARKDOWN_STYLES,
+      ),
+    );
+  }
+}
+
 /** Mounts an editor that fills `element`. The first event, `ready`, follows asynchronously. */
 export function mountEditor(
   element: HTMLElement,
   onEvent: (event: EditorEvent) => void,
   createFileUrl: (file: File) => string | Promise<string> = URL.createObjectURL,
 ): MountedEditor {
-  const style = createElement(
-    'style',
-    {},
-    BASE_STYLES,
-    RICH_STYLES,
-    MARKDOWN_STYLES,
-  );
   const root = createElement('div', {class: 'inkleaf-editor'});
-  document.head.append(style);
+  addStyleSheet();
   element.append(root);
 
   let isDestroyed = false;
@@ -50,7 +60,6 @@ export function mountEditor(
       isDestroyed = true;
       controller.destroy();
       root.remove();
-      style.remove();
     },
   };
 }

@@ -1,9 +1,13 @@
 import {BLOCK_TYPES, type Block} from '@inkleaf/model/blocks';
-import {Editor, Extension} from '@tiptap/core';
+import {
+  Editor,
+  Extension,
+  Node,
+  type Extensions,
+  type NodeViewRenderer,
+} from '@tiptap/core';
 import {Dropcursor, Gapcursor} from '@tiptap/extensions';
 import {history} from '@tiptap/pm/history';
-import {Plugin} from '@tiptap/pm/state';
-import type {NodeViewConstructor} from '@tiptap/pm/view';
 import {
   SCROLL_MARGIN_PX,
   TEXTBOX_ATTRIBUTES,
@@ -21,19 +25,20 @@ import {createKeymapPlugin} from './keymap';
 import {SCHEMA_EXTENSIONS} from './schema';
 import {createRemoteRangesPlugin} from './undo';
 
-function createBlockViewPlugin(
+const BLOCK_NODE_NAMES = new Set(BLOCK_TYPES.map(getNodeName));
+
+/** Node views from a plugin would make Tiptap draw the document twice. */
+function addBlockViews(
   context: SurfaceContext,
   blockViews: Set<BlockView>,
-): Plugin {
-  const createView: NodeViewConstructor = (node, view, getPosition) =>
-    new BlockView(node, view, getPosition, context, blockViews);
-  return new Plugin({
-    props: {
-      nodeViews: Object.fromEntries(
-        BLOCK_TYPES.map(type => [getNodeName(type), createView]),
-      ),
-    },
-  });
+): Extensions {
+  const createView: NodeViewRenderer = ({node, view, getPos}) =>
+    new BlockView(node, view, getPos, context, blockViews);
+  return SCHEMA_EXTENSIONS.map(extension =>
+    extension instanceof Node && BLOCK_NODE_NAMES.has(extension.name)
+      ? extension.extend({addNodeView: () => createView})
+      : extension,
+  );
 }
 
 /** `blockViews` receives the view of each block that is drawn. */
@@ -50,7 +55,6 @@ export function createTiptapEditor(
       createKeymapPlugin(),
       createInteractionPlugin(context),
       createClipboardPlugin(context),
-      createBlockViewPlugin(context, blockViews),
       createDragHandlePlugin(context.parent),
       createIdPlugin(),
       createRemoteRangesPlugin(),
@@ -62,7 +66,7 @@ export function createTiptapEditor(
     element: context.parent,
     content: {type: 'doc', content: blocks.map(createNodeJson)},
     extensions: [
-      ...SCHEMA_EXTENSIONS,
+      ...addBlockViews(context, blockViews),
       BlockEditing,
       BlockInputRules,
       Gapcursor,

@@ -72,6 +72,7 @@ export const BASE_STYLES = `
 .ink-flash { animation: ink-flash 2s; }
 @keyframes ink-flash { 0%, 60% { background: var(--primaryTint); } }
 
+.ink-peer-block { position: relative; }
 .ink-peer-block::after {
   content: '';
   position: absolute;

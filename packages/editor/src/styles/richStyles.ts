@@ -29,6 +29,7 @@ ${resetSelector} { counter-reset: ${counterName} ${deeperCounters}; }
 .ink-bulletItem-block${selector}::before { content: '${BULLETS[indent % BULLETS.length]}'; }`;
 }
 
+/** Common blocks are not positioned: each positioned element is a paint layer that every keystroke visits. */
 const TEXT_STYLES = `
 .inkleaf-editor .ProseMirror {
   box-sizing: border-box;
@@ -37,7 +38,7 @@ const TEXT_STYLES = `
   outline: none;
   caret-color: var(--primary);
 }
-.ink-block { position: relative; margin: 0.5em 0; }
+.ink-block { margin: 0.5em 0; }
 .ink-block > :is(p, h1, h2, h3, h4, h5, h6, blockquote, pre) { flex: 1; min-width: 0; margin: 0; }
 .ink-block[data-aside] { display: flex; align-items: flex-start; }
 .ink-nested {
@@ -71,7 +72,16 @@ const TEXT_STYLES = `
 }
 .ink-todo-block { margin: 0.4em 0; }
 .ink-checkbox-wrapper { flex: none; order: -1; -webkit-user-select: none; user-select: none; }
-.ink-checkbox { position: relative; display: block; width: 1.9em; height: 1.6em; }
+.ink-checkbox {
+  display: block;
+  box-sizing: content-box;
+  width: 1.9em;
+  height: 1.6em;
+  margin-block: -0.2em;
+  margin-inline-start: -14px;
+  padding-block: 0.2em;
+  padding-inline-start: 14px;
+}
 .ink-checkbox::before {
   content: '';
   display: block;
@@ -81,7 +91,6 @@ const TEXT_STYLES = `
   border: 2px solid var(--secondaryText);
   border-radius: 50%;
 }
-.ink-checkbox::after { content: ''; position: absolute; inset-block: -0.2em; inset-inline: -14px 0; }
 .ink-checkbox[aria-checked='true']::before {
   --check: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 20 20'%3E%3Cpath fill-rule='evenodd' d='M0 0h20v20H0zM8.3 14.6l7-7-1.4-1.4-5.6 5.6-2.5-2.5-1.4 1.4z'/%3E%3C/svg%3E");
   border: 0;
@@ -94,7 +103,7 @@ const TEXT_STYLES = `
 .ink-todo-block:not(:hover, .ink-current) .ink-todo-prompt { visibility: hidden; }
 @media (pointer: coarse) {
   .ink-todo-block { margin: 18px 0; }
-  .ink-checkbox::after { inset-block: -9px; }
+  .ink-checkbox { margin-block: -9px; padding-block: 9px; }
 }
 
 .ink-block > blockquote { padding-inline-start: calc(1em - 3px); border-inline-start: 3px solid var(--primary); }
