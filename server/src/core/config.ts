@@ -1,73 +1,25 @@
 import path from 'node:path';
 import {StartupError} from './errors';
+import {
+  createIntegerParser,
+  parseAesKeys,
+  parseAppleEnvironment,
+  parseDatabaseUrl,
+  parseDigits,
+  parseDomain,
+  parseHttpUrl,
+  parseList,
+  parseLogLevel,
+  parsePort,
+  parseSmtpUrl,
+  parseToken,
+  type SettingParser,
+} from './settingParsers';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Converts the text of a setting, or throws an error that completes "NAME must be …". */
-type SettingParser<Value> = (text: string) => Value;
-
-function createIntegerParser(min: number, max: number): SettingParser<number> {
-  return text => {
-    if (!/^\d+$/.test(text) || Number(text) < min || Number(text) > max) {
-      throw new Error(`an integer from ${min} to ${max}`);
-    }
-    return Number(text);
-  };
-}
-
-function createPatternParser(
-  pattern: RegExp,
-  description: string,
-): SettingParser<string> {
-  return text => {
-    if (!pattern.test(text)) {
-      throw new Error(description);
-    }
-    return text;
-  };
-}
-
-function createUrlParser(...schemes: string[]): SettingParser<string> {
-  return text => {
-    const prefixes = schemes.map(scheme => `${scheme}://`);
-    if (
-      !URL.canParse(text) ||
-      !prefixes.some(prefix => text.startsWith(prefix))
-    ) {
-      throw new Error(`a URL that starts with ${prefixes.join(' or ')}`);
-    }
-    return text.replace(/\/+$/, '');
-  };
-}
-
-function parseList(text: string): string[] {
-  return text
-    .split(',')
-    .map(item => item.trim().toLowerCase())
-    .filter(Boolean);
-}
-
-const parsePort = createIntegerParser(0, 65_535);
-const parseHttpUrl = createUrlParser('http', 'https');
-const parseDomain = createPatternParser(
-  /^[a-z\d-]+(\.[a-z\d-]+)*$/,
-  'a lower-case domain name',
-);
-const parseDatabaseUrl = createPatternParser(
-  /^postgres(ql)?:\/\//,
-  'a URL that starts with postgres://',
-);
-const parseLogLevel = createPatternParser(
-  /^(debug|info|warn|error|silent)$/,
-  'debug, info, warn, error or silent',
-);
-const parseAesKeys = createPatternParser(
-  /^[a-z\d+/]{43}(,[a-z\d+/]{43})?$/i,
-  'a 43-character EncodingAESKey, or the current and the previous one separated by a comma',
-);
-
-/** Validates the settings of .env.example, and reports every invalid one in a single error. */
-export function loadConfig(environment: Environment) {
+/** Collects the invalid settings in `problems` instead of throwing at the first. */
+function createSettingsReader(environment: Environment) {
   const problems: string[] = [];
 
   function readSetting<Value>(
@@ -93,11 +45,63 @@ export function loadConfig(environment: Environment) {
     return readSetting(name, parseText) ?? '';
   }
 
+  return {readSetting, readRequiredSetting, problems};
+}
+
+type SettingsReader = ReturnType<typeof createSettingsReader>;
+
+function readCaptureSettings(
+  {readSetting, readRequiredSetting}: SettingsReader,
+  publicHostname: string,
+) {
+  return {
+    inboxSmtpHost: readSetting('INBOX_SMTP_HOST', String),
+    inboxSmtpPort: readSetting('INBOX_SMTP_PORT', parsePort) ?? 2525,
+    inboxDomain: readSetting('INBOX_DOMAIN', parseDomain) ?? publicHostname,
+    inboxTls: readSetting('INBOX_TLS_CERTIFICATE_FILE', certificateFile => ({
+      certificateFile,
+      keyFile: readRequiredSetting('INBOX_TLS_KEY_FILE', String),
+    })),
+    officialAccount: readSetting('OFFICIAL_ACCOUNT_TOKEN', token => ({
+      token,
+      name: readRequiredSetting('OFFICIAL_ACCOUNT_NAME', String),
+      safeMode: readSetting('OFFICIAL_ACCOUNT_AES_KEYS', keys => ({
+        encodingAesKeys: parseAesKeys(keys).split(','),
+        appId: readRequiredSetting('OFFICIAL_ACCOUNT_APP_ID', String),
+      })),
+    })),
+    clipAllowedHosts: readSetting('CLIP_ALLOWED_HOSTS', parseList) ?? [],
+  };
+}
+
+function readStoreSettings({readSetting, readRequiredSetting}: SettingsReader) {
+  return {
+    storeBundleId: readSetting('STORE_BUNDLE_ID', String) ?? 'app.inkleaf',
+    appStore: readSetting('APPLE_KEY_FILE', keyFile => ({
+      keyFile: path.resolve(keyFile),
+      keyId: readRequiredSetting('APPLE_KEY_ID', String),
+      issuerId: readRequiredSetting('APPLE_ISSUER_ID', String),
+      appId: Number(readRequiredSetting('APPLE_APP_ID', parseDigits)),
+      rootCertificateFile: readRequiredSetting(
+        'APPLE_ROOT_CERTIFICATE_FILE',
+        path.resolve,
+      ),
+      isSandbox:
+        readSetting('APPLE_ENVIRONMENT', parseAppleEnvironment) === 'sandbox',
+    })),
+    googlePlayKeyFile: readSetting('GOOGLE_PLAY_KEY_FILE', path.resolve),
+  };
+}
+
+/** Validates the settings of .env.example, and reports every invalid one in a single error. */
+export function loadConfig(environment: Environment) {
+  const reader = createSettingsReader(environment);
+  const {readSetting, readRequiredSetting, problems} = reader;
   const port = readSetting('PORT', parsePort) ?? 3000;
   const publicUrl =
     readSetting('PUBLIC_URL', parseHttpUrl) ?? `http://localhost:${port}`;
   const publicHostname = new URL(publicUrl).hostname;
-  const appleKeyFile = readSetting('APPLE_KEY_FILE', path.resolve);
+
   const config = {
     databaseUrl: readRequiredSetting('DATABASE_URL', parseDatabaseUrl),
     databasePoolSize:
@@ -115,61 +119,15 @@ export function loadConfig(environment: Environment) {
     s3Bucket: readSetting('S3_BUCKET', String),
     s3Endpoint: readSetting('S3_ENDPOINT', parseHttpUrl),
     s3Region: readSetting('S3_REGION', String) ?? 'us-east-1',
-    smtpUrl:
-      readSetting('SMTP_URL', createUrlParser('smtp', 'smtps')) ??
-      'smtp://localhost:25',
+    smtpUrl: readSetting('SMTP_URL', parseSmtpUrl) ?? 'smtp://localhost:25',
     mailFrom:
       readSetting('MAIL_FROM', String) ??
       `Inkleaf <no-reply@${publicHostname}>`,
-    inboxSmtpHost: readSetting('INBOX_SMTP_HOST', String),
-    inboxSmtpPort: readSetting('INBOX_SMTP_PORT', parsePort) ?? 2525,
-    inboxDomain: readSetting('INBOX_DOMAIN', parseDomain) ?? publicHostname,
-    inboxTls: readSetting('INBOX_TLS_CERTIFICATE_FILE', certificateFile => ({
-      certificateFile,
-      keyFile: readRequiredSetting('INBOX_TLS_KEY_FILE', String),
-    })),
-    officialAccount: readSetting('OFFICIAL_ACCOUNT_TOKEN', token => ({
-      token,
-      name: readRequiredSetting('OFFICIAL_ACCOUNT_NAME', String),
-      safeMode: readSetting('OFFICIAL_ACCOUNT_AES_KEYS', keys => ({
-        encodingAesKeys: parseAesKeys(keys).split(','),
-        appId: readRequiredSetting('OFFICIAL_ACCOUNT_APP_ID', String),
-      })),
-    })),
-    clipAllowedHosts: readSetting('CLIP_ALLOWED_HOSTS', parseList) ?? [],
-    storeBundleId: readSetting('STORE_BUNDLE_ID', String) ?? 'app.inkleaf',
-    appStore: appleKeyFile
-      ? {
-          keyFile: appleKeyFile,
-          keyId: readRequiredSetting('APPLE_KEY_ID', String),
-          issuerId: readRequiredSetting('APPLE_ISSUER_ID', String),
-          appId: Number(
-            readRequiredSetting(
-              'APPLE_APP_ID',
-              createPatternParser(/^\d+$/, 'a number'),
-            ),
-          ),
-          rootCertificateFile: readRequiredSetting(
-            'APPLE_ROOT_CERTIFICATE_FILE',
-            path.resolve,
-          ),
-          isSandbox:
-            readSetting(
-              'APPLE_ENVIRONMENT',
-              createPatternParser(
-                /^(production|sandbox)$/,
-                'production or sandbox',
-              ),
-            ) === 'sandbox',
-        }
-      : undefined,
-    googlePlayKeyFile: readSetting('GOOGLE_PLAY_KEY_FILE', path.resolve),
+    ...readCaptureSettings(reader, publicHostname),
+    ...readStoreSettings(reader),
     jobConcurrency:
       readSetting('JOB_CONCURRENCY', createIntegerParser(0, 100)) ?? 4,
-    metricsToken: readSetting(
-      'METRICS_TOKEN',
-      createPatternParser(/^\S{16,}$/, 'at least 16 characters without spaces'),
-    ),
+    metricsToken: readSetting('METRICS_TOKEN', parseToken),
     logLevel: readSetting('LOG_LEVEL', parseLogLevel) ?? 'info',
   };
   if (problems.length > 0) {
