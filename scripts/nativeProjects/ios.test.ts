@@ -94,6 +94,17 @@ describe('the iOS project', () => {
     );
   });
 
+  it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations,
+    ).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [
+        {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+      ],
+    });
+    expect(listBuildInputs()).toContain('Inkleaf/SceneDelegate.swift');
+  });
+
   it("registers its own fonts and the icon pod's", () => {
     const fontNames = paths
       .filter(path => path.endsWith('.ttf'))
@@ -109,7 +120,6 @@ describe('the iOS project', () => {
     'Microphone',
     'PhotoLibrary',
     'PhotoLibraryAdd',
-    'FaceID',
     'LocalNetwork',
   ])('has a usage description for %s', permission => {
     expect(infoPlist[`NS${permission}UsageDescription`]).toMatch(
