@@ -17,7 +17,7 @@ import {useTabBadge} from './useTabBadge';
 
 function TabLink({tab}: {tab: RegisteredTab}) {
   const {navigate} = useAppNavigation();
-  const currentRoute = useCurrentRoute();
+  const routeName = useCurrentRoute(route => route.name);
   const {count, label} = useTabBadge(tab);
   // The root screen of a tab has no required params.
   const rootRoute = [tab.stack[0]?.name] as RouteArguments;
@@ -26,7 +26,7 @@ function TabLink({tab}: {tab: RegisteredTab}) {
       label={tab.name}
       aria-label={label}
       icon={tab.icon}
-      isSelected={tab.stack.some(({name}) => name === currentRoute?.name)}
+      isSelected={tab.stack.some(({name}) => name === routeName)}
       onPress={() => navigate(...rootRoute)}>
       <Badge count={count} />
     </NavigationRow>

@@ -48,7 +48,7 @@ function DrawerNavigator() {
   const styles = useStyles();
   const {colors} = useTheme();
   const {isDesktop} = useLayout();
-  const routeName = useCurrentRoute()?.name;
+  const routeName = useCurrentRoute(route => route.name);
   // Elsewhere, a swipe from the edge is the Back gesture.
   const isAtTabRoot = isTabRoot(useFeatures(), routeName);
   return (

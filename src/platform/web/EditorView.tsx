@@ -1,14 +1,52 @@
-import {lazy, Suspense} from 'react';
+import type {MountedEditor} from '@inkleaf/editor/mountEditor';
+import {
+  type CSSProperties,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
 import type {EditorViewProps} from '../PlatformServices';
 
-const MountedEditor = lazy(async () => ({
-  default: (await import('./MountedEditor')).MountedEditor,
-}));
+export function EditorView({ref, onEvent}: EditorViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const editorRef = useRef<MountedEditor>(null);
+  const {showBoundary} = useErrorBoundary();
+  const handleEvent = useEffectEvent(onEvent);
 
-export function EditorView(props: EditorViewProps) {
-  return (
-    <Suspense>
-      <MountedEditor {...props} />
-    </Suspense>
+  useImperativeHandle(
+    ref,
+    () => ({postMessage: message => editorRef.current?.postMessage(message)}),
+    [],
   );
+
+  // Imported here, because a Suspense fallback would delay the first note by up to 300 ms.
+  useEffect(() => {
+    let isCurrent = true;
+    import('@inkleaf/editor/mountEditor')
+      .then(({mountEditor}) => {
+        if (isCurrent && containerRef.current) {
+          editorRef.current = mountEditor(containerRef.current, event =>
+            handleEvent(event),
+          );
+        }
+      })
+      .catch(showBoundary);
+    return () => {
+      isCurrent = false;
+      editorRef.current?.destroy();
+      editorRef.current = null;
+    };
+  }, [showBoundary]);
+
+  return <div ref={containerRef} style={containerStyle} />;
 }
+
+const containerStyle: CSSProperties = {
+  position: 'relative',
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+};

@@ -9,6 +9,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import type {AvatarUser} from '../../components/Avatar';
+import {useEntity} from '../../hooks/useEntity';
 import {useNote} from '../Note/NoteContext';
 import {useHistorySource} from './useHistorySource';
 
@@ -39,6 +40,7 @@ function joinPages({pages}: {pages: HistoryResponse[]}): NoteHistory {
 /** Loads the open note's history, and again while the note is ahead of it. */
 export function useHistoryQuery() {
   const {note} = useNote();
+  const noteVersion = useEntity('notes', note.id)?.version ?? 0;
   const source = useHistorySource();
   return useInfiniteQuery({
     ...UNCACHED_QUERY_OPTIONS,
@@ -50,7 +52,7 @@ export function useHistoryQuery() {
     refetchInterval({state}) {
       const newestVersion =
         state.data?.pages[0]?.versions[0]?.version ?? Infinity;
-      return newestVersion < note.version && REFRESH_INTERVAL_MS;
+      return newestVersion < noteVersion && REFRESH_INTERVAL_MS;
     },
   });
 }

@@ -1,7 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {lazy, Suspense, useCallback, useEffect, useMemo} from 'react';
+import {lazy, useCallback, useEffect, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
+import {DeferredSuspense} from '../../components/DeferredSuspense';
 import {EmptyState} from '../../components/EmptyState';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import type {ScreenProps} from '../../core/AppFeature';
@@ -47,10 +48,17 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
     () => navigation.setParams(CLOSED_NOTE_PARAMS),
     [navigation],
   );
+  // Reads the params when called: a new identity would render every row again.
   const showNotePane = useCallback(
-    (noteParams: NoteParams) =>
-      navigate('Library', {...params, ...CLOSED_NOTE_PARAMS, ...noteParams}),
-    [navigate, params],
+    (noteParams: NoteParams) => {
+      const [libraryRoute] = navigation.getState().routes;
+      navigate('Library', {
+        ...libraryRoute?.params,
+        ...CLOSED_NOTE_PARAMS,
+        ...noteParams,
+      });
+    },
+    [navigate, navigation],
   );
   const openNote = useCallback(
     (nextNoteId: string) =>
@@ -108,11 +116,11 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
       </View>
       {isSplit &&
         (noteRoute ? (
-          <Suspense fallback={<Card style={styles.fill} />}>
+          <DeferredSuspense fallback={<Card style={styles.fill} />}>
             <NoteThemeProvider noteId={noteRoute.params.noteId}>
               <NotePane route={noteRoute} />
             </NoteThemeProvider>
-          </Suspense>
+          </DeferredSuspense>
         ) : (
           <Card style={styles.fill}>
             <EmptyState message="Open a note to read or write it here." />

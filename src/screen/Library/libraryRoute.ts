@@ -18,8 +18,6 @@ declare module '../../utils/routes' {
   }
 }
 
-const NO_PARAMS: LibraryParams = {};
-
 export function showLocation(
   navigation: AppNavigation,
   {spaceId, folderId}: NoteLocation,
@@ -27,8 +25,11 @@ export function showLocation(
   navigation.navigate('Library', folderId ? {spaceId, folderId} : {spaceId});
 }
 
-/** Returns the Library's params while it is the focused screen, also outside that screen. */
-export function useLibraryParams(): LibraryParams | undefined {
-  const route = useCurrentRoute();
-  return route?.name === 'Library' ? (route.params ?? NO_PARAMS) : undefined;
+/** Returns a value of the Library's params while it is the focused screen, also outside that screen. */
+export function useLibraryParams<Value>(
+  selectValue: (params: LibraryParams) => Value,
+): Value | undefined {
+  return useCurrentRoute(({name, params = {}}) =>
+    name === 'Library' ? selectValue(params) : undefined,
+  );
 }

@@ -22,6 +22,7 @@ import type {NoteRoute} from './noteRoute';
 import {useSessionValue} from './useSessionValue';
 
 export interface OpenNote {
+  /** Edits of the body do not refresh it: read `version`, `updatedAt` or `excerpt` with `useEntity`. */
   note: NoteSummary;
   session: NoteSession;
   /** True for a reader, after a 403 and in Trash. */

@@ -26,16 +26,13 @@ const SHORT_CARD_HEIGHT = 460;
 export function NoteLayout() {
   const {editor, isReadOnly} = useNote();
   const {isDesktop} = useLayout();
-  const [cardWidth, setCardWidth] = useState(
-    isDesktop ? FULL_TOOLBAR_CARD_WIDTH : 0,
-  );
+  const [isWide, setIsWide] = useState(isDesktop);
+  const [isToolbarWide, setIsToolbarWide] = useState(isDesktop);
   const [isShort, setIsShort] = useState(false);
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const [isFormatBarOpen, setIsFormatBarOpen] = useState(false);
   useEditorEvent('focusChange', ({focused}) => setIsBodyFocused(focused));
 
-  const isWide = cardWidth >= WIDE_CARD_WIDTH;
-  const isToolbarWide = cardWidth >= FULL_TOOLBAR_CARD_WIDTH;
   const isPreviewShown = useIsPreviewShown();
   const isSourceShown = isWide
     ? !(isPreviewShown && isReadOnly)
@@ -60,7 +57,8 @@ export function NoteLayout() {
       actions={<NoteHeaderActions />}
       onBeforeClose={() => editor.flush()}
       onLayout={({nativeEvent: {layout}}) => {
-        setCardWidth(layout.width);
+        setIsWide(layout.width >= WIDE_CARD_WIDTH);
+        setIsToolbarWide(layout.width >= FULL_TOOLBAR_CARD_WIDTH);
         setIsShort(layout.height < SHORT_CARD_HEIGHT);
       }}>
       {isToolbarInHeader && formatBar && (

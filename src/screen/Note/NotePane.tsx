@@ -3,13 +3,13 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {ErrorState} from '../../components/ErrorState';
 import {Skeleton} from '../../components/Skeleton';
-import {useEntity} from '../../hooks/useEntity';
 import {useFeatures} from '../../hooks/useFeatures';
 import {MissingNote} from './MissingNote';
 import {NotePlaceholder} from './NotePlaceholder';
 import {NoteRouteContext, type NoteRoute} from './noteRoute';
 import {NoteWorkspace} from './NoteWorkspace';
 import {ReplicaNoteGate} from './ReplicaNoteGate';
+import {useStableNote} from './useStableNote';
 
 interface NotePaneProps {
   route: NoteRoute;
@@ -33,7 +33,7 @@ function useNoteExtensions() {
 }
 
 function GatedNote({noteId}: {noteId: string}) {
-  const note = useEntity('notes', noteId);
+  const note = useStableNote(noteId);
   const {data: extensions, error, refetch} = useNoteExtensions();
   const renderPlaceholder = (content: ReactNode) => (
     <NotePlaceholder note={note}>{content}</NotePlaceholder>

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {Suspense} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {DeferredSuspense} from '../../components/DeferredSuspense';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/overlay/Sheet';
 import {Skeleton} from '../../components/Skeleton';
@@ -24,9 +24,9 @@ export function NotePanelHost() {
   const closePanel = () =>
     route.setParams({panel: undefined, itemId: undefined});
   const content = (
-    <Suspense fallback={<Skeleton />}>
+    <DeferredSuspense key={route.params.panel} fallback={<Skeleton />}>
       <panel.Component />
-    </Suspense>
+    </DeferredSuspense>
   );
   if (!isDesktop) {
     return (

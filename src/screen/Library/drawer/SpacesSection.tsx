@@ -12,7 +12,9 @@ import {SectionHint} from './SectionHint';
 export function SpacesSection() {
   const {navigate} = useAppNavigation();
   const {spaceId, selectSpace} = useCurrentSpace();
-  const params = useLibraryParams();
+  const isSpaceListed =
+    useLibraryParams(({view, tag}) => !view && !tag) ?? false;
+  const view = useLibraryParams(params => params.view);
   const spaces = sortSpaces(useEntities('spaces'));
   const hasSharedNotes = useSharedNoteIds().size > 0;
 
@@ -24,12 +26,7 @@ export function SpacesSection() {
           key={space.id}
           label={getSpaceLabel(space)}
           icon={getSpaceIcon(space)}
-          isSelected={
-            space.id === spaceId &&
-            params !== undefined &&
-            !params.view &&
-            !params.tag
-          }
+          isSelected={space.id === spaceId && isSpaceListed}
           onPress={() => {
             selectSpace(space.id);
             navigate('Library', {spaceId: space.id});
@@ -44,7 +41,7 @@ export function SpacesSection() {
         <NavigationRow
           label="Shared with me"
           icon="account-arrow-left-outline"
-          isSelected={params?.view === 'shared'}
+          isSelected={view === 'shared'}
           onPress={() => navigate('Library', {view: 'shared'})}
         />
       )}

@@ -13,7 +13,7 @@ const COLLAPSED_TAG_COUNT = 5;
 export function TagsSection() {
   const {navigate} = useAppNavigation();
   const {spaceId} = useCurrentSpace();
-  const selectedTag = useLibraryParams()?.tag;
+  const selectedTag = useLibraryParams(({tag}) => tag);
   const notes = useLibraryNotes();
   const tags = useMemo(() => listSpaceTags(notes, spaceId), [notes, spaceId]);
   const [isExpanded, setIsExpanded] = useState(false);

@@ -11,8 +11,8 @@ import {useLibraryParams} from '../libraryRoute';
 export function TrashSection() {
   const {navigate} = useAppNavigation();
   const {spaceId} = useCurrentSpace();
-  const routeName = useCurrentRoute()?.name;
-  const isTrashShown = useLibraryParams()?.view === 'trash';
+  const routeName = useCurrentRoute(route => route.name);
+  const isTrashShown = useLibraryParams(({view}) => view) === 'trash';
   const recoveredEditCount = useSyncValue(
     'recoveredEdits',
     client => client.getRecoveredEdits().length,

@@ -22,7 +22,7 @@ export function FolderCard() {
   const {spaceId, role} = useCurrentSpace();
   const folders = useSpaceFolders(spaceId);
   const isCollapsed = useSelector(selectIsFolderCardCollapsed);
-  const selectedFolderId = useLibraryParams()?.folderId;
+  const selectedFolderId = useLibraryParams(({folderId}) => folderId);
   const scrollViewRef = useRef<ScrollView>(null);
   // Keeps one row above the selected one in view. Newly expanded rows are laid out a frame later.
   const revealRow = useCallback((rowIndex: number) => {

@@ -87,7 +87,7 @@ const FolderItem = memo(function FolderItem({
 
 export function FolderTree({folders, onRevealRow}: FolderTreeProps) {
   const dispatch = useDispatch();
-  const selectedFolderId = useLibraryParams()?.folderId ?? null;
+  const selectedFolderId = useLibraryParams(({folderId}) => folderId) ?? null;
   const expansionByFolderId = useSelector(selectFolderExpansion);
   const notes = useLibraryNotes();
   const noteCounts = useMemo(

@@ -11,7 +11,10 @@ export function NewFolderButton() {
   const context = useActionContext();
   const {spaceId, role} = useCurrentSpace();
   const folderId =
-    useEntity('folders', useLibraryParams()?.folderId)?.id ?? null;
+    useEntity(
+      'folders',
+      useLibraryParams(({folderId}) => folderId),
+    )?.id ?? null;
   return (
     canActOnSpace(role, 'createFolder') && (
       <IconButton

@@ -1,5 +1,6 @@
-import {lazy, Suspense} from 'react';
+import {lazy} from 'react';
 import {View} from 'react-native';
+import {DeferredSuspense} from '../../../components/DeferredSuspense';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useNote} from '../NoteContext';
@@ -27,9 +28,9 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
       </View>
       {isPreviewShown && (
         <View style={[styles.column, isSourceShown && styles.sidePreview]}>
-          <Suspense>
+          <DeferredSuspense>
             <MarkdownPreview />
-          </Suspense>
+          </DeferredSuspense>
         </View>
       )}
     </View>

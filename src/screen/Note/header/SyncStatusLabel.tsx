@@ -5,10 +5,10 @@ import {Icon, type IconName} from '../../../components/Icon';
 import {IconColorContext} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useUploads} from '../../../hooks/useAttachments';
-import {useSyncStatus} from '../../../hooks/useSyncStatus';
 import type {ColorName} from '../../../utils/colors';
 import {spacing} from '../../../utils/metrics';
 import {useNote} from '../NoteContext';
+import {useDebouncedStatus} from './useDebouncedStatus';
 
 interface StatusAppearance {
   label: string;
@@ -48,7 +48,7 @@ const STATUS_APPEARANCES: Record<NoteStatus, StatusAppearance> = {
 
 /** A note with an unsent file is not saved. */
 function useNoteStatus(noteId: string): NoteStatus {
-  const status = useSyncStatus(noteId);
+  const status = useDebouncedStatus(noteId);
   const uploads = useUploads().filter(upload => upload.noteId === noteId);
   if (status === 'offline' || uploads.length === 0) {
     return status;
@@ -63,7 +63,7 @@ export function SyncStatusLabel() {
     STATUS_APPEARANCES[useNoteStatus(useNote().note.id)];
   const isOnHeader = useContext(IconColorContext) === 'onHeader';
   return (
-    // "Syncing" and "Saved" alternate with every keystroke, so only "Offline" is announced.
+    // "Syncing" and "Saved" alternate with every pause in typing, so only "Offline" is announced.
     <View
       role="status"
       aria-label="Sync status"
