@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {findFreePorts} from '@inkleaf/server/testing/findFreePorts';
 import {spawnServerProcess} from '@inkleaf/server/testing/serverProcess';
 import {reserveTestDatabase} from '@inkleaf/server/testing/testDatabase';
-import {sendRequest} from '@inkleaf/server/testing/testServer';
+import {sendRequest} from '@inkleaf/server/testing/sendRequest';
 import {expect, it} from 'vitest';
 
 const spawnDevServer = databaseUrl =>

@@ -10,11 +10,11 @@ import {
 } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
+import {sendRequest} from '@inkleaf/server/testing/sendRequest';
 import {spawnServerProcess} from '@inkleaf/server/testing/serverProcess';
 import {createTestDatabase} from '@inkleaf/server/testing/testDatabase';
 import {
   createTestEmail,
-  sendRequest,
   TEST_PASSWORD,
 } from '@inkleaf/server/testing/testServer';
 import {afterAll, beforeAll, expect, it} from 'vitest';

@@ -71,3 +71,17 @@ export async function createSeedNote(
     api.sendRequest('POST', '/notes', request),
   );
 }
+
+/** Creates a rich note at the root of the account's personal space. */
+export function createRichNote(
+  {api, user}: SeedAccount,
+  ageInDays: number,
+  content: Pick<CreateNoteRequest, 'title' | 'blocks' | 'journalDate'>,
+): Promise<Note> {
+  return api.backdateRequests(ageInDays, () =>
+    api.sendRequest('POST', '/notes', {
+      spaceId: user.personalSpaceId,
+      ...content,
+    }),
+  );
+}

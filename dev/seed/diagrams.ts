@@ -5,9 +5,8 @@ import {ROOT_ID} from '@inkleaf/diagram/mindMap/mindMap';
 import {setTopicLabel} from '@inkleaf/diagram/mindMap/edits';
 import {applyFieldChanges} from '@inkleaf/model/blockDiff';
 import {createBlock, type BlockFields} from '@inkleaf/model/blocks';
-import {createId} from '@inkleaf/model/ids';
-import type {CreateNoteRequest} from '@inkleaf/model/protocol';
 import type {SeedAccounts} from './accounts';
+import {createRichNote} from './createSeedNote';
 
 // prettier-ignore
 const NODES: FlowNode[] = [
@@ -73,15 +72,9 @@ function createMindMapFields(): BlockFields {
   ]);
 }
 
-export async function seedDiagrams({
-  ana: {api, user},
-}: SeedAccounts): Promise<void> {
-  const request: CreateNoteRequest = {
-    id: createId(),
-    spaceId: user.personalSpaceId,
-    folderId: null,
+export async function seedDiagrams({ana}: SeedAccounts): Promise<void> {
+  await createRichNote(ana, 1, {
     title: 'Launch playbook',
-    format: 'rich',
     blocks: [
       createBlock('paragraph', {
         text: 'Every feature goes through the beta group before it reaches everyone.',
@@ -90,8 +83,5 @@ export async function seedDiagrams({
       createBlock('heading', {text: 'What to settle first', level: 2}),
       createBlock('mindmap', createMindMapFields()),
     ],
-  };
-  await api.backdateRequests(1, () =>
-    api.sendRequest('POST', '/notes', request),
-  );
+  });
 }

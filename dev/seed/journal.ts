@@ -1,9 +1,9 @@
 import {convertMarkdownToBlocks} from '@inkleaf/model/conversion/markdownToBlocks';
-import {createId} from '@inkleaf/model/ids';
 import {createNoteLink} from '@inkleaf/model/links';
 import type {SyncResponse} from '@inkleaf/model/protocol';
 import {format, subDays} from 'date-fns';
 import type {SeedAccounts} from './accounts';
+import {createRichNote} from './createSeedNote';
 
 /** By age in days. `[[Words]]` links to the note whose title contains them. */
 const ENTRIES = new Map([
@@ -27,10 +27,8 @@ const ENTRIES = new Map([
 ]);
 
 /** Gives one account a journal whose entries link to its other notes. */
-export async function seedJournal({
-  ana: {api, user},
-}: SeedAccounts): Promise<void> {
-  const {notes} = await api.sendRequest<SyncResponse>('GET', '/sync');
+export async function seedJournal({ana}: SeedAccounts): Promise<void> {
+  const {notes} = await ana.api.sendRequest<SyncResponse>('GET', '/sync');
 
   function formatLink(_match: string, text: string): string {
     const note = notes.find(({title}) => title.includes(text));
@@ -42,18 +40,12 @@ export async function seedJournal({
 
   for (const [ageInDays, text] of ENTRIES) {
     const date = subDays(new Date(), ageInDays);
-    await api.backdateRequests(ageInDays, () =>
-      api.sendRequest('POST', '/notes', {
-        id: createId(),
-        spaceId: user.personalSpaceId,
-        folderId: null,
-        title: format(date, 'EEEE d MMMM yyyy'),
-        format: 'rich',
-        journalDate: format(date, 'yyyy-MM-dd'),
-        blocks: convertMarkdownToBlocks(
-          text.replace(/\[\[(.+?)\]\]/g, formatLink),
-        ),
-      }),
-    );
+    await createRichNote(ana, ageInDays, {
+      title: format(date, 'EEEE d MMMM yyyy'),
+      journalDate: format(date, 'yyyy-MM-dd'),
+      blocks: convertMarkdownToBlocks(
+        text.replace(/\[\[(.+?)\]\]/g, formatLink),
+      ),
+    });
   }
 }

@@ -2,25 +2,6 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_DEVICE_NAME_LENGTH = 100;
 
-/** Values of `ErrorBody.code` that the account calls return, with their HTTP status. */
-export type AccountErrorCode =
-  /** 401: the bearer token is missing, revoked or expired. The only 401 that ends a session. */
-  | 'unauthorized'
-  /** 401: `POST /auth/signin` refused the e-mail address and password. */
-  | 'invalid_credentials'
-  /** 401 under `/auth`, 403 under `/account`: the code is wrong, used or expired. */
-  | 'invalid_code'
-  /** 401: see `VerifyCodeRequest`. */
-  | 'password_required'
-  /** 401 under `/auth`, 403 under `/account`. */
-  | 'incorrect_password'
-  /** 400 */
-  | 'invalid_email'
-  /** 409 */
-  | 'email_taken'
-  /** 429 */
-  | 'rate_limited';
-
 interface NewSessionRequest {
   email: string;
   /** Shown under signed-in devices. Defaults to the browser and system of the User-Agent. */

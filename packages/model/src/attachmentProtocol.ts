@@ -31,13 +31,7 @@ export interface CopyAttachmentRequest {
   noteId: string;
 }
 
-/** Selects the content of `GET /attachments/:id`: by default the original of the newest version. */
-export interface ContentQuery {
-  version?: number;
-  size?: ImageSize;
-}
-
-/** `POST /attachments/:id/signed-url`, whose body is a `ContentQuery`. */
+/** `POST /attachments/:id/signed-url`, whose body can select a `version` and an image `size`. */
 export interface SignedUrlResponse {
   /** A path on the server that needs no bearer token. */
   url: string;

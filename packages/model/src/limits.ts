@@ -1,6 +1,6 @@
 import type {Plan} from './entities';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 const GIGABYTE = 1024 * MEGABYTE;
 
 export const MIN_PASSWORD_LENGTH = 8;

@@ -4,7 +4,7 @@ import {getNameKey} from './names';
 export type Mentionable = Pick<Profile, 'id' | 'displayName' | 'email'>;
 
 /** `start` is the index of the `@`. People with the same name share a mention. */
-export interface Mention {
+interface Mention {
   userIds: string[];
   start: number;
   end: number;

@@ -1,10 +1,8 @@
 import type {User} from './entities';
-import {PLAN_LIMITS} from './limits';
+import {MEGABYTE, PLAN_LIMITS} from './limits';
 import type {ErrorBody} from './protocol';
 
 export type Quota = Pick<User, 'plan' | 'storageUsedBytes'>;
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Returns the body of the 413 response for one more file of `sizeBytes`, or undefined if it fits. */
 export function getQuotaRefusal(
@@ -15,7 +13,7 @@ export function getQuotaRefusal(
   if (sizeBytes > fileBytes) {
     return {
       code: 'file_too_large',
-      message: `This file is too large. Your plan's limit is ${fileBytes / BYTES_PER_MEGABYTE} MB per file.`,
+      message: `This file is too large. Your plan's limit is ${fileBytes / MEGABYTE} MB per file.`,
     };
   }
   return storageUsedBytes + sizeBytes > storageBytes

@@ -1,7 +1,5 @@
-import {normalizeEmail} from '@inkleaf/model/names';
 import {replacePassword} from '../auth/passwords';
-import {findCredentials} from '../auth/users';
-import {StartupError} from '../core/errors';
+import {getCommandAccount} from '../auth/users';
 import type {AdminCommand, ServerFeature} from '../core/feature';
 import {registerAccountRoutes} from './routes';
 import {registerSessionRoutes} from './sessionRoutes';
@@ -9,13 +7,7 @@ import {registerSessionRoutes} from './sessionRoutes';
 const resetCredentialsCommand: AdminCommand = {
   usage: 'reset-credentials EMAIL',
   async runCommand(context, [email = '']) {
-    const credentials = await findCredentials(
-      context.db,
-      normalizeEmail(email),
-    );
-    if (!credentials) {
-      throw new StartupError(`No account has the address "${email}".`);
-    }
+    const credentials = await getCommandAccount(context.db, email);
     await context.db
       .transaction()
       .execute(transaction =>

@@ -1,6 +1,7 @@
 import {createId} from '@inkleaf/model/ids';
 import {describe, expect, it} from 'vitest';
 import {DAY_MS} from '../core/clock';
+import {editNote} from '../notes/testing/editNote';
 import {
   createTestGroup,
   createTestNote,
@@ -8,10 +9,8 @@ import {
   postOps,
   pullPage,
   requestBody,
-  runTransaction,
   shareTestNote,
 } from '../notes/testing/fixtures';
-import {writeSnapshots} from '../notes/snapshot/writeSnapshots';
 import {TEST_PASSWORD, useTestServer} from '../testing/testServer';
 import {
   createUserWithNote,
@@ -30,13 +29,6 @@ function createInsertOp(attachmentId, blockId = 'file') {
   };
 }
 const DELETE_OP = {type: 'deleteBlock', blockId: 'file'};
-
-async function editAndSnapshot(user, noteId, ops) {
-  expect((await postOps(user, noteId, ops)).status).toBe(200);
-  await runTransaction(server, transaction =>
-    writeSnapshots(server.context, transaction, [noteId]),
-  );
-}
 
 async function hasBlobs({storageKey}) {
   await server.runJobs();
@@ -143,7 +135,7 @@ describe('an attachment whose block was removed', () => {
     const {user, noteId} = await createUserWithNote(server);
     const removedFile = await uploadTestFile(user, {noteId});
     const fileWithoutBlock = await uploadTestFile(user, {noteId});
-    await editAndSnapshot(user, noteId, [
+    await editNote(server, user, noteId, [
       createInsertOp(removedFile.id),
       DELETE_OP,
     ]);
@@ -162,7 +154,7 @@ describe('an attachment whose block was removed', () => {
   it('is marked when its upload ends later, and kept when the block is restored', async () => {
     const {user, noteId} = await createUserWithNote(server);
     const id = createId();
-    await editAndSnapshot(user, noteId, [createInsertOp(id), DELETE_OP]);
+    await editNote(server, user, noteId, [createInsertOp(id), DELETE_OP]);
     expect((await uploadTestFile(user, {id, noteId})).removedAt).not.toBeNull();
     await purgeAfterDays(29);
     await postOps(user, noteId, [
@@ -193,7 +185,7 @@ describe('an attachment whose block was removed', () => {
       const {id: noteId} = await createTestNote(owner);
       const removedFile = await uploadTestFile(owner, {noteId});
       const replacedFile = await uploadTestFile(owner, {noteId});
-      await editAndSnapshot(owner, noteId, [createInsertOp(removedFile.id)]);
+      await editNote(server, owner, noteId, [createInsertOp(removedFile.id)]);
       await postOps(owner, noteId, [DELETE_OP]);
       await uploadTestFile(
         owner,

@@ -9,7 +9,7 @@ import {toAttachment} from './queries';
 import type {StagedFile} from './stageFile';
 import {insertVersion} from './storeAttachment';
 
-export interface Replacement {
+interface Replacement {
   id: string;
   noteId: string;
   userId: string;

@@ -21,12 +21,10 @@ import {getInitialReferenceState} from './references';
 import {
   commitStagedFiles,
   reserveStorageKey,
-  stageFile,
-  type IncomingFile,
   type StagedFile,
 } from './stageFile';
 
-export interface AttachmentTarget {
+interface AttachmentTarget {
   userId: string;
   noteId: string;
   /** If the note already has an attachment with this id, that one is returned. */
@@ -132,18 +130,6 @@ export async function insertAttachment(
     transaction,
     {attachmentId: id, version: 1, uploadedBy: userId},
     file,
-  );
-}
-
-/** Adds a file to an existing note, but no block for it. Throws 403, 404, 409 or 413. */
-export async function storeAttachment(
-  context: ServerContext,
-  upload: AttachmentTarget & IncomingFile,
-): Promise<Attachment> {
-  await authorizeUpload(context.db, upload, upload.cipher);
-  const file = await stageFile(context, upload);
-  return commitStagedFiles(context, [file], transaction =>
-    insertAttachment(context, transaction, upload, file),
   );
 }
 

@@ -1,8 +1,7 @@
 import {once} from 'node:events';
 import http from 'node:http';
-import {Readable} from 'node:stream';
 import {createId} from '@inkleaf/model/ids';
-import {PLAN_LIMITS} from '@inkleaf/model/limits';
+import {MEGABYTE, PLAN_LIMITS} from '@inkleaf/model/limits';
 import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {
   createTestGroup,
@@ -12,7 +11,6 @@ import {
 } from '../notes/testing/fixtures';
 import {useTestServer} from '../testing/testServer';
 import {stageFile} from './stageFile';
-import {storeAttachment} from './storeAttachment';
 import {
   createUserWithNote,
   getStorageUsedBytes,
@@ -22,7 +20,6 @@ import {
   uploadTestFile,
 } from './testing/fixtures';
 
-const MEGABYTE = 1024 * 1024;
 const server = useTestServer();
 
 function setFreeBytes({user}, freeBytes) {
@@ -216,20 +213,7 @@ describe('plan limits', () => {
   });
 });
 
-describe('storeAttachment', () => {
-  it('stores a stream', async () => {
-    const {user, noteId} = await createUserWithNote(server);
-    const {id} = await storeAttachment(server.context, {
-      userId: user.user.id,
-      noteId,
-      fileName: 'mail.txt',
-      content: Readable.from([Buffer.from('one '), Buffer.from('two')]),
-    });
-    expect((await user.request('GET', `/attachments/${id}`)).body).toBe(
-      'one two',
-    );
-  });
-
+describe('stageFile', () => {
   it('deletes a staged file that was never committed', async () => {
     const {user} = await createUserWithNote(server);
     const blobKeys = await listBlobKeys(server);

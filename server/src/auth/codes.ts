@@ -98,7 +98,7 @@ export async function sendCodeMail(
   }
 }
 
-export type CodeConsumer = (transaction: DatabaseTransaction) => Promise<void>;
+type CodeConsumer = (transaction: DatabaseTransaction) => Promise<void>;
 
 /** Throws unless `enteredCode` is valid. It stays valid until the returned function consumes it. */
 export async function verifyCode(

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {createId} from '@inkleaf/model/ids';
+import {chunk} from 'es-toolkit';
 import {DAY_MS, getTimestamp, MINUTE_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
@@ -106,10 +107,8 @@ export async function revokeSessions(
     query = query.where('id', '!=', exceptId);
   }
   const rows = await query.returning('id').execute();
-  for (let index = 0; index < rows.length; index += SESSION_IDS_PER_MESSAGE) {
-    const sessionIds = rows
-      .slice(index, index + SESSION_IDS_PER_MESSAGE)
-      .map(row => row.id);
+  const revokedIds = rows.map(row => row.id);
+  for (const sessionIds of chunk(revokedIds, SESSION_IDS_PER_MESSAGE)) {
     await bus.publish(transaction, 'sessionsRevoked', {userId, sessionIds});
   }
   return rows.length;

@@ -1,11 +1,16 @@
 import type {User} from '@inkleaf/model/entities';
 import {createId} from '@inkleaf/model/ids';
 import {MAX_DISPLAY_NAME_LENGTH} from '@inkleaf/model/limits';
-import {normalizeName, truncateText} from '@inkleaf/model/names';
+import {
+  normalizeEmail,
+  normalizeName,
+  truncateText,
+} from '@inkleaf/model/names';
 import {sql, type Updateable} from 'kysely';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction, Queryable} from '../core/database';
+import {StartupError} from '../core/errors';
 import {createUnauthorizedError} from './sessions';
 import type {UsersTable} from './tables';
 
@@ -118,4 +123,16 @@ export async function confirmEmail(
     userId,
     email,
   });
+}
+
+/** Returns the account that an admin command names, or throws a `StartupError`. */
+export function getCommandAccount(
+  queryable: Queryable,
+  email: string,
+): Promise<Credentials> {
+  return selectCredentials(queryable)
+    .where('email', '=', normalizeEmail(email))
+    .executeTakeFirstOrThrow(
+      () => new StartupError(`No account has the address "${email}".`),
+    );
 }

@@ -1,12 +1,13 @@
 import Type from 'typebox';
 import {parseEmail} from '../auth/emailAddress';
+import {CodeSchema, EmailSchema} from '../auth/schemas';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
 import {EmptyResponseSchema, IdParamsSchema} from '../core/schemas';
 import {regenerateInboxAddress} from './inboxes';
 import {confirmSender, listSenders, requestSenderCode} from './senders';
 
-const SenderSchema = Type.Object({email: Type.String({maxLength: 1000})});
+const SenderSchema = Type.Object({email: EmailSchema});
 
 export function registerInboxRoutes(
   server: HttpServer,
@@ -62,7 +63,7 @@ export function registerInboxRoutes(
         summary: 'Add a sender address with its code',
         body: Type.Object({
           ...SenderSchema.properties,
-          code: Type.String({maxLength: 100}),
+          code: CodeSchema,
         }),
         response: {200: EmptyResponseSchema},
       },

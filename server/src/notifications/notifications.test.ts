@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {DAY_MS, MINUTE_MS} from '../core/clock';
+import {editNote} from '../notes/testing/editNote';
 import {
   createTestGroup,
   createTestNote,
@@ -13,7 +14,7 @@ import {
 } from '../notes/testing/fixtures';
 import {useServerPair} from '../notes/testing/serverPair';
 import {revokeMembership} from '../spaces/memberships';
-import {editNote, listNotifications, postComment} from './testing/fixtures';
+import {listNotifications, postComment} from './testing/fixtures';
 
 const [server, otherServer] = useServerPair();
 

@@ -1,12 +1,13 @@
 import {expect, it} from 'vitest';
 import {DAY_MS, HOUR_MS} from '../core/clock';
+import {editNote} from '../notes/testing/editNote';
 import {
   createTestGroup,
   createTestNote,
   requestBody,
 } from '../notes/testing/fixtures';
 import {createTestUser, useTestServer} from '../testing/testServer';
-import {editNote, listNotifications} from './testing/fixtures';
+import {listNotifications} from './testing/fixtures';
 
 const server = useTestServer();
 

@@ -14,7 +14,7 @@ import {
 
 export type AccountSettings = NonNullable<Config['officialAccount']>;
 
-export interface CallbackQuery {
+interface CallbackQuery {
   signature: string;
   timestamp: string;
   nonce: string;

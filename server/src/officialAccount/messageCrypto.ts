@@ -8,7 +8,7 @@ import {
 import {computeSha256} from '../core/hash';
 
 /** The platform's safe mode: AES-256-CBC over 16 random bytes, the XML's length, the XML and the app id. */
-export interface SafeModeKey {
+interface SafeModeKey {
   appId: string;
   encodingAesKey: string;
 }

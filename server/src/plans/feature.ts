@@ -1,5 +1,4 @@
-import {normalizeEmail} from '@inkleaf/model/names';
-import {findCredentials} from '../auth/users';
+import {getCommandAccount} from '../auth/users';
 import {StartupError} from '../core/errors';
 import type {AdminCommand, ServerFeature} from '../core/feature';
 import {refreshSubscriptions} from './refreshSubscriptions';
@@ -21,10 +20,7 @@ const setPlanCommand: AdminCommand = {
         `The plan must be free or premium, not "${plan}".`,
       );
     }
-    const account = await findCredentials(context.db, normalizeEmail(email));
-    if (!account) {
-      throw new StartupError(`No account has the address "${email}".`);
-    }
+    const account = await getCommandAccount(context.db, email);
     await setOperatorPlan(context, account.id, plan);
     return (await getPlan(context, account.id)).plan === plan
       ? `${account.email} is on the ${plan} plan.`

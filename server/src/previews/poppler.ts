@@ -9,7 +9,7 @@ import {PreviewError} from './PreviewError';
 import {createProgramEnvironment, type POPPLER_PROGRAMS} from './programs';
 
 /** In points. */
-export interface PageSize {
+interface PageSize {
   width: number;
   height: number;
 }

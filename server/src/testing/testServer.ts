@@ -16,6 +16,7 @@ import {createPool} from '../core/database';
 import type {JobPayloads} from '../core/jobs';
 import {createLogger} from '../core/logger';
 import {createServer, type Server} from '../createServer';
+import {sendRequest, type RequestOptions} from './sendRequest';
 import {createTestDatabase} from './testDatabase';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -29,41 +30,6 @@ interface TestServerOptions {
   dependencies?: Partial<ServerDependencies>;
   /** Adds routes, jobs or hook handlers before the server starts. */
   extendServer?(server: Server): unknown;
-}
-
-interface RequestOptions {
-  token?: string;
-  /** Sent as JSON, unless it is `FormData`. */
-  body?: unknown;
-  headers?: Record<string, string>;
-}
-
-export async function sendRequest(
-  url: string,
-  method: string,
-  {token, body, headers}: RequestOptions = {},
-) {
-  const isJson = body !== undefined && !(body instanceof FormData);
-  const response = await fetch(url, {
-    method,
-    redirect: 'manual',
-    headers: {
-      ...(token && {authorization: `Bearer ${token}`}),
-      ...(isJson && {'content-type': 'application/json'}),
-      ...headers,
-    },
-    body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-  });
-  const bytes = Buffer.from(await response.arrayBuffer());
-  const text = bytes.toString();
-  const hasJson =
-    text && response.headers.get('content-type')?.includes('json');
-  return {
-    status: response.status,
-    headers: response.headers,
-    body: hasJson ? JSON.parse(text) : text,
-    bytes,
-  };
 }
 
 async function rejectDnsQuery(name: string): Promise<never> {

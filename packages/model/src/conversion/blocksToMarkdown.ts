@@ -4,7 +4,7 @@ import {formatDestination} from './markdown/escape';
 import {INTERNAL_LINK_DESTINATION} from './markdown/syntax';
 import {getSourceLine} from './sourceBlocks';
 
-export interface MarkdownOptions {
+interface MarkdownOptions {
   /** Returns the Markdown of an embed block, or undefined for its reference line. */
   formatEmbed?(block: Block): string | undefined;
   /** Returns the replacement of an `inkleaf://` link, such as a relative path, or undefined to keep it. */

@@ -141,7 +141,7 @@ function isOmitted(
 ): boolean {
   return (
     DISCARDED_ELEMENTS.has(element.name) ||
-    (!context.options.includeHidden && isHidden(element, style)) ||
+    isHidden(element, style) ||
     // Word for the web ends each paragraph with a space in an `EOP` element.
     getClassNames(element).includes('EOP') ||
     // A numbered heading keeps its number as text.

@@ -14,8 +14,7 @@ type ElementConversion = BlockContent[] | {checked: boolean};
 export interface HtmlConversionOptions {
   /** Resolves relative URLs, before `resolveImage` and `resolveLink` receive them. */
   baseUrl?: string;
-  /** Converts hidden elements too, such as an article body that a script would reveal. */
-  includeHidden?: boolean;
+
   /** Returns the block for an image, or undefined to omit it. By default, http(s) images are kept. */
   resolveImage?(source: string, alt: string): BlockContent | undefined;
   /** Returns a replacement for a link's URL. A link whose final URL is unsafe keeps only its text. */

@@ -20,7 +20,7 @@ import {getInlineStyle, isHidden} from './styles';
 /** A position that a merged cell covers, other than its first, is undefined. */
 type GridRow = (HtmlElement | undefined)[];
 
-export interface DataTable {
+interface DataTable {
   grid: GridRow[];
   /** The caption, and any content that malformed markup leaves outside the cells. */
   outerNodes: HtmlNode[];

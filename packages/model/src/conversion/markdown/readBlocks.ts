@@ -13,7 +13,7 @@ import {
 } from './readLeafBlocks';
 import {getTrailingSpaces, removeContainerMarkers} from './syntax';
 
-export interface PositionedContent {
+interface PositionedContent {
   content: BlockContent;
   /** The source line on which the block starts. */
   lineIndex: number;

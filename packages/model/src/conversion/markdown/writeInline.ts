@@ -19,7 +19,7 @@ import {
 import {readInline} from './readInline';
 
 /** Where the text stands. Only a paragraph can continue on another source line. */
-export type InlineContext = 'paragraph' | 'heading' | 'cell';
+type InlineContext = 'paragraph' | 'heading' | 'cell';
 
 interface Notation {
   escapeText(text: string): string;
