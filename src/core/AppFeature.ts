@@ -66,6 +66,8 @@ export interface AppFeature {
   /** Wraps the Settings tile grid in place of the plain card, to put a summary above it. */
   SettingsCard?: ComponentType<PropsWithChildren>;
   drawerSections?: readonly SlotItem[];
+  /** Rows that stay visible below the drawer's scrolling sections. */
+  drawerFooterItems?: readonly SlotItem[];
   /** Rows below the list of spaces. `onClose` closes the switcher. */
   spaceSwitcherActions?: readonly SlotItem<{onClose(): void}>[];
   /** Shown in the middle of the desktop header. */

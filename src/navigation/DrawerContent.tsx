@@ -39,14 +39,21 @@ function TabLinks({position}: {position: RegisteredTab['drawerPosition']}) {
     .map(tab => <TabLink key={tab.name} tab={tab} />);
 }
 
+function DrawerSlot({name}: {name: 'drawerSections' | 'drawerFooterItems'}) {
+  const items = collectOrderedItems(useFeatures(), feature => feature[name]);
+  return (
+    <Suspense>
+      {items.map(({Component}, index) => (
+        <Component key={index} />
+      ))}
+    </Suspense>
+  );
+}
+
 export function DrawerContent() {
   const styles = useStyles();
   const {isDesktop} = useLayout();
   const {top, bottom, left} = useSafeAreaInsets();
-  const sections = collectOrderedItems(
-    useFeatures(),
-    feature => feature.drawerSections,
-  );
   return (
     <View
       role="navigation"
@@ -59,13 +66,12 @@ export function DrawerContent() {
       <ScrollView contentContainerStyle={styles.content}>
         {!isDesktop && <Wordmark color="text" style={styles.wordmark} />}
         <TabLinks position="top" />
-        <Suspense>
-          {sections.map(({Component}, index) => (
-            <Component key={index} />
-          ))}
-        </Suspense>
-        <TabLinks position="bottom" />
+        <DrawerSlot name="drawerSections" />
       </ScrollView>
+      <View style={styles.footer}>
+        <DrawerSlot name="drawerFooterItems" />
+        <TabLinks position="bottom" />
+      </View>
     </View>
   );
 }
@@ -80,5 +86,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   content: {padding: spacing.md},
+  footer: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.track,
+  },
   wordmark: {padding: spacing.md},
 }));

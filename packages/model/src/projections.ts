@@ -1,6 +1,7 @@
 import {
   COMPONENT_TYPES,
   getStringField,
+  isTextBlockType,
   type Block,
   type NoteFormat,
 } from './blocks';
@@ -173,4 +174,11 @@ export function getAttachmentIds(blocks: readonly Block[]): string[] {
 /** Returns the ids of the notes that a note links to. They are not validated. */
 export function getLinkedNoteIds(blocks: readonly Block[]): string[] {
   return collectLinkedIds(blocks, parseNoteLink);
+}
+
+export function isBodyEmpty(blocks: readonly Block[]): boolean {
+  return blocks.every(
+    ({type, fields}) =>
+      isTextBlockType(type) && getPlainText(fields.text) === '',
+  );
 }

@@ -1,3 +1,4 @@
+import {isBodyEmpty} from '@inkleaf/model/projections';
 import {sql, type SqlBool} from 'kysely';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
@@ -5,7 +6,7 @@ import {HttpError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {isAnyOf} from '../utils/sqlConditions';
-import {getNote} from '../notes/loadNotes';
+import {getNote, type NoteWithBlocks} from '../notes/loadNotes';
 import {lockNotes} from '../notes/lockNotes';
 import {addProjections} from '../notes/projectNote';
 import {NoteSchema} from '../notes/schemas';
@@ -26,6 +27,17 @@ const EmptyTrashSchema = Type.Object({
     }),
   ),
 });
+
+/** An editor may purge such a note, since it never had content. */
+function isBlankNoteOf(note: NoteWithBlocks, userId: string): boolean {
+  return (
+    note.createdBy === userId &&
+    note.version === 0 &&
+    !note.encrypted &&
+    note.title === '' &&
+    isBodyEmpty(note.blocks)
+  );
+}
 
 export function registerTrashRoutes(
   server: HttpServer,
@@ -79,7 +91,17 @@ export function registerTrashRoutes(
       db.transaction().execute(async transaction => {
         const [note] = await lockNotes(transaction, [id]);
         if (note) {
-          await authorizeNote(transaction, session.userId, id, 'purge');
+          const {userId} = session;
+          const isOwnBlankNote = isBlankNoteOf(
+            await getNote(transaction, id),
+            userId,
+          );
+          await authorizeNote(
+            transaction,
+            userId,
+            id,
+            isOwnBlankNote ? 'trash' : 'purge',
+          );
           if (note.deletedAt === null) {
             throw new HttpError(
               409,

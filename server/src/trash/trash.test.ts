@@ -31,6 +31,29 @@ describe('Trash', () => {
     ).toMatchObject({deletedAt: null, bodyText: 'result 42\ntwo'});
   });
 
+  it('lets an editor purge only an own note that never had content', async () => {
+    const {spaceId, owner, editor} = await createTestGroup(server);
+    for (const [author, fields, expectedStatus] of [
+      [editor, {}, 200],
+      [editor, {title: 'Plan'}, 403],
+      [
+        editor,
+        {blocks: [{id: 'a', type: 'paragraph', fields: {text: 'x'}}]},
+        403,
+      ],
+      [owner, {}, 403],
+    ]) {
+      const {id} = await requestBody(author, 'POST', '/notes', {
+        spaceId,
+        ...fields,
+      });
+      await requestBody(editor, 'DELETE', `/notes/${id}`);
+      expect((await editor.request('DELETE', `/trash/${id}`)).status).toBe(
+        expectedStatus,
+      );
+    }
+  });
+
   it('purges only a trashed note, runs the hook once and informs members and invitees', async () => {
     const {noteId, owner, reader} = await createTestGroup(server);
     const invitee = await createTestUser(server);

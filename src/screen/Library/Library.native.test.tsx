@@ -1,7 +1,7 @@
 import {createId} from '@inkleaf/model/ids';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
-import {renderApp} from '../../testing/renderApp';
+import {launchApp, renderApp} from '../../testing/renderApp';
 
 async function renderGroupLibrary(role: string) {
   const server = new InMemoryServer();
@@ -70,4 +70,18 @@ it.each([
 ])('offers the role %s the folder actions %j', async (role, expectedLabels) => {
   await renderGroupLibrary(role);
   expect(getOfferedLabels('Wiki', FOLDER_LABELS)).toEqual(expectedLabels);
+});
+
+it('discards a new note that is closed empty after a restart', async () => {
+  const device = await renderApp();
+  const listNotes = () => device.server.database.listEntities('notes');
+  fireEvent.press(await screen.findByRole('button', {name: 'New Note'}));
+  await waitFor(() => expect(listNotes()).toHaveLength(1));
+  await screen.findByLabelText('Title');
+
+  await act(async () => screen.unmount());
+  await launchApp(device, `inkleaf://app/notes/${listNotes()[0].id}`);
+  await screen.findByLabelText('Title');
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  await waitFor(() => expect(listNotes()).toEqual([]));
 });

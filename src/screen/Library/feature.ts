@@ -6,6 +6,8 @@ import {TagsSection} from './drawer/TagsSection';
 import {TrashSection} from './drawer/TrashSection';
 import {librarySlice} from './library.slice';
 import {LibraryScreen} from './LibraryScreen';
+import {NewNoteObserver} from './NewNoteObserver';
+import {newNotesSlice} from './newNotes.slice';
 
 export const libraryFeature: AppFeature = {
   tab: {
@@ -37,7 +39,8 @@ export const libraryFeature: AppFeature = {
     {order: 20, Component: SpacesSection},
     {order: 40, Component: FoldersSection},
     {order: 50, Component: TagsSection},
-    {order: 60, Component: TrashSection},
   ],
-  persistedSlices: [librarySlice],
+  drawerFooterItems: [{order: 10, Component: TrashSection}],
+  Background: NewNoteObserver,
+  persistedSlices: [librarySlice, newNotesSlice],
 };

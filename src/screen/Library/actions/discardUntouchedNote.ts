@@ -1,9 +1,7 @@
-import {isTextBlockType} from '@inkleaf/model/blocks';
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {getPlainText} from '@inkleaf/model/richText';
+import {isBodyEmpty} from '@inkleaf/model/projections';
 import type {SyncClient} from '@inkleaf/sync/types';
 import {dequal} from 'dequal';
-import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
 
 const USER_SET_PROPERTIES = [
   'title',
@@ -32,10 +30,7 @@ async function isNoteUntouched(
   const note = client.getEntity('notes', id);
   return (
     view !== undefined &&
-    view.blocks.every(
-      block =>
-        isTextBlockType(block.type) && getPlainText(block.fields.text) === '',
-    ) &&
+    isBodyEmpty(view.blocks) &&
     USER_SET_PROPERTIES.every(name =>
       dequal(note?.[name], createdNote[name]),
     ) &&
@@ -87,7 +82,7 @@ export async function discardUntouchedNote(
   }
   if (!isStillUntouched) {
     await client.restoreNote(id);
-  } else if (note.version === 0 && isNoteActionAllowed(client, note, 'purge')) {
+  } else if (note.version === 0) {
     // A later version stays in Trash, since its history may hold text that was typed and removed.
     await client.purgeNote(id);
   }

@@ -1,26 +1,11 @@
 import type {NoteFormat} from '@inkleaf/model/blocks';
 import type {NewNote} from '@inkleaf/sync/types';
-import {
-  NavigationContainerRefContext,
-  type NavigationState,
-  type PartialState,
-} from '@react-navigation/native';
-import {useContext, useRef} from 'react';
+import {useRef} from 'react';
+import {useDispatch} from 'react-redux';
 import {showErrorToast} from '../../../components/overlay/toast';
 import {useSyncClient} from '../../../hooks/useSyncClient';
 import type {NewNoteTarget} from '../extensions';
-import {discardUntouchedNote} from './discardUntouchedNote';
-
-function hasNoteRoute(
-  state: NavigationState | PartialState<NavigationState> | undefined,
-  noteId: string,
-): boolean {
-  return (state?.routes ?? []).some(
-    ({params = {}, state: childState}) =>
-      ('noteId' in params && params.noteId === noteId) ||
-      hasNoteRoute(childState, noteId),
-  );
-}
+import {addNewNote} from '../newNotes.slice';
 
 /** Returns the function that creates and opens an empty note, which is discarded if it is left empty. */
 export function useCreateNote(
@@ -28,20 +13,12 @@ export function useCreateNote(
   fields: Partial<NewNote>,
 ) {
   const client = useSyncClient();
-  const container = useContext(NavigationContainerRefContext);
+  const dispatch = useDispatch();
   const isCreatingRef = useRef(false);
 
   async function createAndOpenNote(format: NoteFormat) {
     const note = await client.createNote({...location, format, ...fields});
-    let hasOpened = false;
-    const unsubscribe = container?.addListener('state', () => {
-      if (hasNoteRoute(container.getRootState(), note.id)) {
-        hasOpened = true;
-      } else if (hasOpened) {
-        unsubscribe?.();
-        discardUntouchedNote(client, note).catch(showErrorToast);
-      }
-    });
+    dispatch(addNewNote(note));
     openNote(note.id);
   }
 

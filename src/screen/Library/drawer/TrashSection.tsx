@@ -1,11 +1,9 @@
-import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {NavigationRow} from '../../../components/NavigationRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentRoute} from '../../../hooks/useCurrentRoute';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {useSyncValue} from '../../../hooks/useSyncValue';
-import {spacing} from '../../../utils/metrics';
 import {useLibraryParams} from '../libraryRoute';
 
 export function TrashSection() {
@@ -18,7 +16,7 @@ export function TrashSection() {
     client => client.getRecoveredEdits().length,
   );
   return (
-    <View style={styles.section}>
+    <>
       {recoveredEditCount > 0 && (
         <NavigationRow
           label="Recovered edits"
@@ -34,8 +32,6 @@ export function TrashSection() {
         isSelected={isTrashShown}
         onPress={() => navigate('Library', {spaceId, view: 'trash'})}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({section: {marginTop: spacing.gutter}});
