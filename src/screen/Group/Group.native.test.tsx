@@ -64,3 +64,18 @@ it('lists current and recoverable groups', async () => {
   expect(await screen.findByText('Owner · 2 members')).toBeOnTheScreen();
   expect(await screen.findByText('30 days left')).toBeOnTheScreen();
 });
+
+it('announces a group that arrives after the first sync', async () => {
+  const {server} = await renderApp();
+  await screen.findByText('No notes yet');
+  server.database.putEntity('spaces', {
+    id: spaceId,
+    type: 'group',
+    name: 'Design',
+    ownerId: mei.id,
+    createdAt,
+  });
+  expect(
+    await screen.findByText('You were added to the group “Design”.'),
+  ).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
 import {lazy} from 'react';
 import {defineScreen, type AppFeature} from '../../core/AppFeature';
 import {GroupActionRows} from './GroupActionRows';
+import {groupsSlice} from './groups.slice';
+import {MembershipObserver} from './MembershipObserver';
 
 declare module '../../utils/routes' {
   interface RouteParams {
@@ -38,6 +40,8 @@ export const groupFeature: AppFeature = {
   ],
   drawerSections: [{order: 30, Component: GroupActionRows}],
   spaceSwitcherActions: [{order: 10, Component: GroupActionRows}],
+  persistedSlices: [groupsSlice],
+  Background: MembershipObserver,
   library: {
     getSpaceActions: (spaceId, {client, navigation}) =>
       client.getEntity('spaces', spaceId)?.type === 'group'
