@@ -1,6 +1,6 @@
 import type {Block} from '@inkleaf/model/blocks';
 import {convertBlocks} from '@inkleaf/model/conversion/convertBlocks';
 
-export default function parseMarkdown(blocks: readonly Block[]): Block[] {
-  return convertBlocks(blocks, 'rich');
+export default function parseMarkdown(blocksJson: string): Block[] {
+  return convertBlocks(JSON.parse(blocksJson), 'rich');
 }

@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import type {Block} from '@inkleaf/model/blocks';
 import type {Note, SyncedNote, Todo} from '@inkleaf/model/entities';
 import {getBlocks} from '@inkleaf/model/merge/noteState';
@@ -8,45 +9,59 @@ import {
   getBodyText,
   getTodos,
 } from '@inkleaf/model/projections';
+import {LRUCache} from 'lru-cache';
 import {MINUTE_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
-import parseMarkdown from './parseMarkdown.worker';
+import type parseMarkdown from './parseMarkdown.worker';
 
 /** Larger Markdown notes are parsed in a thread, so that they cannot stall live editing. */
-const MAX_INLINE_NOTE_SIZE = 100_000;
+const MAX_INLINE_NOTE_SIZE = 30_000;
 const WORKER_TIMEOUT_MS = 2 * MINUTE_MS;
+const MAX_CACHED_NOTE_COUNT = 8;
 
-const richBlocksByState = new WeakMap<NoteState, Block[]>();
+/** By a hash of the source, so an entry is never stale. A request often projects one note several times. */
+const parsedBlocksCache = new LRUCache<string, Block[], () => Promise<Block[]>>(
+  {
+    max: MAX_CACHED_NOTE_COUNT,
+    ttl: MINUTE_MS,
+    ttlAutopurge: true,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleBlocks, {context: parseBlocks}) => parseBlocks(),
+  },
+);
 
-async function loadRichBlocks(
+/** Returns blocks that are cheap to project: those of `state`, parsed first if it is large Markdown. */
+async function loadProjectableBlocks(
   {workers}: ServerContext,
   state: NoteState,
 ): Promise<Block[]> {
-  const richBlocks =
-    richBlocksByState.get(state) ??
-    (state.format === 'markdown' && state.size > MAX_INLINE_NOTE_SIZE
-      ? await workers.runTask<typeof parseMarkdown>(
-          'notes/parseMarkdown.worker',
-          getBlocks(state),
-          WORKER_TIMEOUT_MS,
-        )
-      : parseMarkdown(getBlocks(state)));
-  richBlocksByState.set(state, richBlocks);
-  return richBlocks;
+  const blocks = getBlocks(state);
+  if (state.format === 'rich' || state.size <= MAX_INLINE_NOTE_SIZE) {
+    return blocks;
+  }
+  const blocksJson = JSON.stringify(blocks);
+  return parsedBlocksCache.forceFetch(hash('sha256', blocksJson), {
+    context: () =>
+      workers.runTask<typeof parseMarkdown>(
+        'notes/parseMarkdown.worker',
+        blocksJson,
+        WORKER_TIMEOUT_MS,
+      ),
+  });
 }
 
 export async function listNoteTodos(
   context: ServerContext,
   {id, state}: SyncedNote,
 ): Promise<Todo[]> {
-  return getTodos(id, await loadRichBlocks(context, state));
+  return getTodos(id, await loadProjectableBlocks(context, state));
 }
 
 export async function listReferencedAttachmentIds(
   context: ServerContext,
   {state}: SyncedNote,
 ): Promise<Set<string>> {
-  return new Set(getAttachmentIds(await loadRichBlocks(context, state)));
+  return new Set(getAttachmentIds(await loadProjectableBlocks(context, state)));
 }
 
 /** Returns `note` as the API shows it. */
@@ -59,6 +74,6 @@ export async function addProjections(
     ...note,
     blocks,
     body: note.encrypted ? '' : getBody(note.format, blocks),
-    bodyText: getBodyText(await loadRichBlocks(context, note.state)),
+    bodyText: getBodyText(await loadProjectableBlocks(context, note.state)),
   };
 }
