@@ -5,8 +5,8 @@ import {getStamps} from './noteState';
 
 /** In versions. Nothing from the last interval is dropped. */
 export const COMPACTION_INTERVAL = 1_000;
-export const RETAINED_TOMBSTONE_COUNT = 1_000;
-export const RETAINED_CLIENT_COUNT = 1_000;
+const RETAINED_TOMBSTONE_COUNT = 1_000;
+const RETAINED_CLIENT_COUNT = 1_000;
 
 /** Returns the version of the newest tombstone that exceeds the retained count. */
 function getTombstoneCutoff(entries: readonly BlockEntry[]): number {
