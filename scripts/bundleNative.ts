@@ -1,6 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {join, relative} from 'node:path';
+import {assertNoDevSources} from './assertNoDevSources';
 
 const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin',
@@ -8,7 +9,6 @@ const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
-const DEV_ONLY_SOURCE = /^dev[\\/]|^(src|packages)[\\/](.*[\\/])?testing[\\/]/;
 
 function runMetro(platform: string, outputDirectory: string): string {
   const bundlePath = join(outputDirectory, 'index.bundle');
@@ -31,18 +31,11 @@ function runMetro(platform: string, outputDirectory: string): string {
   return bundlePath;
 }
 
-function assertNoDevSources(bundlePath: string): void {
+function listSourcePaths(bundlePath: string): string[] {
   const {sources}: {sources: string[]} = JSON.parse(
     readFileSync(`${bundlePath}.map`, 'utf8'),
   );
-  const devSources = sources
-    .map(source => relative('.', source))
-    .filter(source => DEV_ONLY_SOURCE.test(source));
-  if (devSources.length > 0) {
-    throw new Error(
-      `${bundlePath} contains development code: ${devSources.join(', ')}`,
-    );
-  }
+  return sources.map(source => relative('.', source));
 }
 
 function compileBytecode(bundlePath: string): string {
@@ -59,7 +52,7 @@ for (const platform of ['android', 'ios']) {
   const outputDirectory = join('dist/native', platform);
   mkdirSync(outputDirectory, {recursive: true});
   const bundlePath = runMetro(platform, outputDirectory);
-  assertNoDevSources(bundlePath);
+  assertNoDevSources(listSourcePaths(bundlePath));
   const bytecodePath = compileBytecode(bundlePath);
   console.log(
     `${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`,
