@@ -1,6 +1,6 @@
 import {dequal} from 'dequal/lite';
 import {isTextBlockType, type Block, type BlockFields} from './blocks';
-import {GapBuffer} from './merge/GapBuffer';
+import {CursorList} from './merge/CursorList';
 import type {BlockOp} from './ops';
 
 /** Returns `fields` with `changes` written; a `null` change removes the field. */
@@ -35,27 +35,27 @@ export function applyBlockOps(
   blocks: readonly Block[],
   ops: readonly BlockOp[],
 ): Block[] {
-  const buffer = new GapBuffer(blocks, block => block.id);
+  const list = new CursorList(blocks, block => block.id);
   for (const op of ops) {
     const block =
       op.type === 'insertBlock'
         ? op.block
-        : buffer.seekItem(op.blockId) && buffer.removeItem();
+        : list.seekItem(op.blockId) && list.removeItem();
     if (!block || op.type === 'deleteBlock') {
       continue;
     }
     if (op.type === 'updateBlock') {
-      buffer.insertItem({
+      list.insertItem({
         id: block.id,
         type: op.blockType ?? block.type,
         fields: applyFieldChanges(block.fields, op.fields),
       });
     } else {
-      buffer.seekAnchor(op.afterBlockId);
-      buffer.insertItem(block);
+      list.seekAnchor(op.afterBlockId);
+      list.insertItem(block);
     }
   }
-  return buffer.toArray();
+  return list.toArray();
 }
 
 /** Returns a longest increasing subsequence of `values`, in O(n log n). */

@@ -32,6 +32,10 @@ function readAxis(block: Block, prefix: string): TableAxisItem[] {
   );
 }
 
+export function isAxisField(fieldName: string): boolean {
+  return fieldName.startsWith('row:') || fieldName.startsWith('column:');
+}
+
 export function getCellFieldName(rowId: string, columnId: string): string {
   return `cell:${rowId}:${columnId}`;
 }

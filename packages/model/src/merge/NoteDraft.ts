@@ -1,4 +1,5 @@
-import type {Block, JsonValue, NoteFormat} from '../blocks';
+import {applyFieldChanges} from '../blockDiff';
+import type {Block, BlockFields, JsonValue, NoteFormat} from '../blocks';
 import type {
   BlockEntry,
   ClientOp,
@@ -7,7 +8,8 @@ import type {
   WriteStamp,
 } from '../ops';
 import {getPlainText, isRichText} from '../richText';
-import {GapBuffer} from './GapBuffer';
+import {isAxisField} from '../table';
+import {CursorList} from './CursorList';
 import {assertValidBlock, getBlockSize} from './validation';
 
 type Mutable<Value> = {-readonly [Name in keyof Value]: Value[Name]};
@@ -17,13 +19,16 @@ type NoteProperties = Mutable<Omit<NoteState, 'entries'>>;
 export class NoteDraft {
   readonly properties: NoteProperties;
   readonly conflictCopies: ConflictCopy[] = [];
-  entries: GapBuffer<BlockEntry>;
+  entries: CursorList<BlockEntry>;
   /** The sequence maps that this draft has copied and can therefore change. */
   private readonly copiedMaps = new Set<object>();
 
+  /** Consecutive ops on a block would otherwise measure each of its versions twice. */
+  private lastMeasurement?: {block: Block; size: number};
+
   constructor({entries, ...properties}: NoteState) {
     this.properties = properties;
-    this.entries = new GapBuffer(entries, getEntryId);
+    this.entries = new CursorList(entries, getEntryId);
   }
 
   /** Inserts `entry` at the cursor. */
@@ -45,9 +50,27 @@ export class NoteDraft {
     this.insertEntry(entry);
   }
 
+  /** Like `replaceEntry`, but validates only `changes`, so that a large table is not validated at each keystroke. */
+  updateEntry(entry: BlockEntry, changes: BlockFields): void {
+    const {block} = entry;
+    const previousEntry = this.entries.removeItem();
+    const isStructureUnchanged =
+      previousEntry?.block.type === block.type &&
+      !Object.keys(changes).some(isAxisField);
+    assertValidBlock(
+      isStructureUnchanged
+        ? {...block, fields: applyFieldChanges({}, changes)}
+        : block,
+      this.properties.format,
+    );
+    this.entries.insertItem(entry);
+    this.updateTotals(previousEntry, -1);
+    this.updateTotals(entry, 1);
+  }
+
   /** Does not update the totals. */
   setEntries(entries: readonly BlockEntry[]): void {
-    this.entries = new GapBuffer(entries, getEntryId);
+    this.entries = new CursorList(entries, getEntryId);
   }
 
   clearEntries(): void {
@@ -73,7 +96,11 @@ export class NoteDraft {
 
   private updateTotals(entry: BlockEntry | undefined, sign: 1 | -1): void {
     if (entry && !entry.deleteStamp) {
-      this.properties.size += sign * getBlockSize(entry.block);
+      const {block} = entry;
+      if (this.lastMeasurement?.block !== block) {
+        this.lastMeasurement = {block, size: getBlockSize(block)};
+      }
+      this.properties.size += sign * this.lastMeasurement.size;
       this.properties.blockCount += sign;
     }
   }

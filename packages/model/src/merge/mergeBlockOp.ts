@@ -37,13 +37,11 @@ function overwriteEntry(
   entry: BlockEntry,
   block: Block,
 ): void {
-  context.draft.replaceEntry(
-    mergeFields(
-      context,
-      entry,
-      diffFields(entry.block.fields, block.fields),
-      block.type,
-    ),
+  mergeFields(
+    context,
+    entry,
+    diffFields(entry.block.fields, block.fields),
+    block.type,
   );
 }
 
@@ -92,7 +90,7 @@ function tryUpdateBlock(context: OpContext, op: UpdateOp): boolean {
     ? (op.blockType ?? baseBlock.type)
     : baseBlock.type;
   if (!entry.deleteStamp && opFormat === format) {
-    draft.replaceEntry(mergeFields(context, entry, op.fields, type));
+    mergeFields(context, entry, op.fields, type);
     return true;
   }
   if (entry.deleteStamp && !('text' in op.fields)) {

@@ -41,19 +41,19 @@ function isOrphanField(fields: BlockFields, fieldName: string): boolean {
   );
 }
 
-/** Returns `entry` with `changes` written, and saves the text that they displace. */
+/** Writes `changes` to `entry`, which is at the cursor, and saves the text that they displace. */
 export function mergeFields(
   context: OpContext,
   entry: BlockEntry,
   changes: BlockFields,
   type: BlockType = entry.block.type,
-): BlockEntry {
+): void {
   const {block} = entry;
   const effectiveChanges = {...changes};
-  const changedFields = applyFieldChanges(block.fields, changes);
+  const fields = applyFieldChanges(block.fields, changes);
   const removesField = Object.values(changes).includes(null);
-  for (const fieldName of Object.keys(removesField ? changedFields : changes)) {
-    if (isOrphanField(changedFields, fieldName)) {
+  for (const fieldName of Object.keys(removesField ? fields : changes)) {
+    if (isOrphanField(fields, fieldName)) {
       saveConflictCopy(
         context,
         block,
@@ -62,6 +62,7 @@ export function mergeFields(
         context.stamp,
       );
       effectiveChanges[fieldName] = null;
+      delete fields[fieldName];
     }
   }
 
@@ -79,6 +80,8 @@ export function mergeFields(
       fieldStamps[fieldName] = context.stamp;
     }
   }
-  const fields = applyFieldChanges(block.fields, effectiveChanges);
-  return {...entry, block: {id: block.id, type, fields}, fieldStamps};
+  context.draft.updateEntry(
+    {...entry, block: {id: block.id, type, fields}, fieldStamps},
+    effectiveChanges,
+  );
 }
