@@ -3,11 +3,12 @@ import {
   createDatabaseIfMissing,
   replaceDatabaseName,
   runStatement,
-} from '../../dev/server/databases';
-import {MAINTENANCE_DATABASE_URL} from '../../server/src/testing/globalSetup';
+} from '../../../dev/server/databases';
+import {MAINTENANCE_DATABASE_URL} from './globalSetup';
 
+/** Creates an empty database for a run outside Vitest. */
 export async function createTemporaryDatabase() {
-  const databaseName = `inkleaf_bench_${randomBytes(6).toString('hex')}`;
+  const databaseName = `inkleaf_temporary_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(
     MAINTENANCE_DATABASE_URL,
     databaseName,
