@@ -3,20 +3,22 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {Suspense, useEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
+import {OverlayHost} from '../components/overlay/OverlayHost';
 import {showErrorToast} from '../components/overlay/toast';
 import {useCurrentSpace} from '../hooks/useCurrentSpace';
 import {useFeatures} from '../hooks/useFeatures';
 import {SyncClientContext} from '../hooks/useSyncClient';
+import {useSyncValue} from '../hooks/useSyncValue';
 import {TransportContext} from '../hooks/useTransport';
 import {createMainLinking} from '../navigation/linking';
 import {MainNavigator} from '../navigation/MainNavigator';
 import {MAIN_ROUTE} from '../navigation/navigationActions';
 import {NavigationRoot} from '../navigation/NavigationRoot';
-import {AppOverlays} from './AppOverlays';
 import {createQueryClient} from './queryClient';
 import type {ActiveSession} from './session/SessionManager';
 import {SyncObserver} from './SyncObserver';
 import {ThemeProvider} from './theme';
+import {UpdatePrompt} from './UpdatePrompt';
 
 interface WorkspaceProps {
   /** Opened in place of the URL that started the app. */
@@ -33,6 +35,13 @@ function FeatureBackgrounds() {
           </Suspense>
         </ErrorBoundary>
       ),
+  );
+}
+
+/** Waits for the first page of notes, which must not share the network with caching the app. */
+function SyncedUpdatePrompt() {
+  return (
+    useSyncValue('status', client => client.hasSynced()) && <UpdatePrompt />
   );
 }
 
@@ -60,7 +69,8 @@ function Workspace({initialPath}: WorkspaceProps) {
             Provider ? <Provider>{children}</Provider> : children,
           <>
             <MainNavigator />
-            <AppOverlays />
+            <OverlayHost />
+            <SyncedUpdatePrompt />
             <SyncObserver />
             {isReady && <FeatureBackgrounds />}
           </>,

@@ -5,7 +5,8 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, useState} from 'react';
-import {AppOverlays} from '../core/AppOverlays';
+import {OverlayHost} from '../components/overlay/OverlayHost';
+import {UpdatePrompt} from '../core/UpdatePrompt';
 import type {SignedOutState} from '../core/session/SessionManager';
 import {usePlatform} from '../hooks/usePlatform';
 import {useServerUrl} from '../hooks/useServerUrl';
@@ -110,7 +111,8 @@ export default function AuthStack({
               options={{title: 'Reset your password'}}
             />
           </Stack.Navigator>
-          <AppOverlays />
+          <OverlayHost />
+          <UpdatePrompt />
         </NavigationRoot>
       </AuthFlowContext>
     </TransportContext>

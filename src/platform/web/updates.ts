@@ -1,14 +1,15 @@
-import {registerSW} from 'virtual:pwa-register';
+import {registerSW, type RegisterSWOptions} from 'virtual:pwa-register';
 import type {PlatformServices} from '../PlatformServices';
 
 const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
-/** Registers the service worker and returns the `subscribeToUpdates` adapter. */
+/** Returns the `subscribeToUpdates` adapter. The first subscription registers the service worker. */
 export function createUpdateSubscriber(): PlatformServices['subscribeToUpdates'] {
   const listeners = new Set<(applyUpdate: () => void) => void>();
   let isUpdateReady = false;
+  let activateWaitingWorker: ReturnType<typeof registerSW> | undefined;
 
-  const activateWaitingWorker = registerSW({
+  const registrationOptions: RegisterSWOptions = {
     onNeedRefresh() {
       isUpdateReady = true;
       // The new worker deletes this version's chunks, so every tab must reload. `registerSW`
@@ -23,13 +24,14 @@ export function createUpdateSubscriber(): PlatformServices['subscribeToUpdates']
         UPDATE_CHECK_INTERVAL_MS,
       );
     },
-  });
+  };
 
   function applyUpdate() {
-    void activateWaitingWorker();
+    void activateWaitingWorker?.();
   }
 
   return listener => {
+    activateWaitingWorker ??= registerSW(registrationOptions);
     listeners.add(listener);
     if (isUpdateReady) {
       listener(applyUpdate);

@@ -1,10 +1,9 @@
 import {useEffect} from 'react';
-import {OverlayHost} from '../components/overlay/OverlayHost';
 import {showToast} from '../components/overlay/toast';
 import {usePlatform} from '../hooks/usePlatform';
 
-/** The app's overlay host, which also offers a new version when one is ready. */
-export function AppOverlays() {
+/** Offers a new version when one is ready. In a browser, mounting it starts caching the whole app. */
+export function UpdatePrompt() {
   const platform = usePlatform();
   useEffect(
     () =>
@@ -17,5 +16,5 @@ export function AppOverlays() {
       ),
     [platform],
   );
-  return <OverlayHost />;
+  return null;
 }
