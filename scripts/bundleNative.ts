@@ -1,6 +1,7 @@
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {join, relative} from 'node:path';
+import {promisify} from 'node:util';
 import {assertNoDevSources} from './assertNoDevSources';
 
 const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
@@ -10,24 +11,25 @@ const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
-function runMetro(platform: string, outputDirectory: string): string {
+const runCommand = promisify(execFile);
+
+async function runMetro(
+  platform: string,
+  outputDirectory: string,
+): Promise<string> {
   const bundlePath = join(outputDirectory, 'index.bundle');
-  execFileSync(
-    process.execPath,
-    [
-      'node_modules/react-native/cli.js',
-      'bundle',
-      `--platform=${platform}`,
-      '--entry-file=index.js',
-      '--dev=false',
-      // Gradle and Xcode also leave minification to hermesc.
-      '--minify=false',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
-      `--assets-dest=${outputDirectory}`,
-    ],
-    {stdio: 'inherit'},
-  );
+  await runCommand(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    `--platform=${platform}`,
+    '--entry-file=index.js',
+    '--dev=false',
+    // Gradle and Xcode also leave minification to hermesc.
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
   return bundlePath;
 }
 
@@ -38,23 +40,27 @@ function listSourcePaths(bundlePath: string): string[] {
   return sources.map(source => relative('.', source));
 }
 
-function compileBytecode(bundlePath: string): string {
+async function compileBytecode(bundlePath: string): Promise<string> {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    HERMESC_PATH,
-    ['-emit-binary', '-O', '-w', `-out=${bytecodePath}`, bundlePath],
-    {stdio: 'inherit'},
-  );
+  await runCommand(HERMESC_PATH, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
   return bytecodePath;
 }
 
-for (const platform of ['android', 'ios']) {
+async function bundlePlatform(platform: string): Promise<void> {
   const outputDirectory = join('dist/native', platform);
   mkdirSync(outputDirectory, {recursive: true});
-  const bundlePath = runMetro(platform, outputDirectory);
+  const bundlePath = await runMetro(platform, outputDirectory);
   assertNoDevSources(listSourcePaths(bundlePath));
-  const bytecodePath = compileBytecode(bundlePath);
+  const bytecodePath = await compileBytecode(bundlePath);
   console.log(
     `${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB`,
   );
 }
+
+await Promise.all(['android', 'ios'].map(bundlePlatform));
