@@ -61,6 +61,7 @@ export function TaskList({todos}: {todos: readonly Todo[]}) {
       {rows.length > 0 && (
         <SyncedList
           data={rows}
+          windowSize={5}
           keyExtractor={row => (typeof row === 'string' ? row : row.id)}
           renderItem={({item}) =>
             typeof item === 'string' ? (

@@ -1,10 +1,14 @@
 import type {Todo} from '@inkleaf/model/entities';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 import {compareNames} from '../../components/notes/noteLabels';
 import {useEntities} from '../../hooks/useEntities';
 import {useUser} from '../../hooks/useUser';
 import type {AssigneeChoice} from './AssigneeChip';
 import {selectSpaceTodos, UNASSIGNED} from './boardRows';
+
+/** Unlike `useMemo`, this cache survives a first render that React restarts. */
+const selectCachedSpaceTodos = weakMapMemoize(selectSpaceTodos);
 
 /** Lists the space's members, and the invitees who have one of `todos`. */
 function useAssigneeChoices(
@@ -38,10 +42,7 @@ export function useBoardTodos(
 ) {
   const allTodos = useEntities('todos');
   const notes = useEntities('notes');
-  const spaceTodos = useMemo(
-    () => selectSpaceTodos(allTodos, notes, spaceId),
-    [allTodos, notes, spaceId],
-  );
+  const spaceTodos = selectCachedSpaceTodos(allTodos, notes, spaceId);
   const assigneeChoices = useAssigneeChoices(spaceId, spaceTodos);
   const assignee =
     assigneeChoices.find(({value}) => value === requestedAssignee)?.value ??
