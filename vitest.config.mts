@@ -5,6 +5,8 @@ const S3_TESTS = '**/*.s3.test.ts';
 
 export default defineConfig({
   test: {
+    // The default leaves a core free, but workers spend much of their time waiting for PostgreSQL.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     globalSetup: 'server/src/testing/globalSetup.ts',
