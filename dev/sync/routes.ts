@@ -187,8 +187,8 @@ export function routeRequest(
   {method, path, body}: ApiRequest,
 ): unknown {
   if (path.startsWith('/sync')) {
-    const [, since = ''] = path.split('since=');
-    return {...database.getFeedPage(decodeURIComponent(since)), user};
+    const since = new URLSearchParams(path.split('?')[1]).get('since') ?? '';
+    return {...database.getFeedPage(since), user};
   }
   const id = path.split('/')[2] ?? '';
   const route = ROUTES[`${method} ${id ? path.replace(id, ':id') : path}`];
