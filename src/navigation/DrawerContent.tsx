@@ -1,4 +1,4 @@
-import {Suspense} from 'react';
+import {memo, Suspense} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Badge} from '../components/Badge';
@@ -50,7 +50,8 @@ function DrawerSlot({name}: {name: 'drawerSections' | 'drawerFooterItems'}) {
   );
 }
 
-export function DrawerContent() {
+/** Memoized, because the drawer navigator renders at every navigation. */
+export const DrawerContent = memo(function DrawerContent() {
   const styles = useStyles();
   const {isDesktop} = useLayout();
   const {top, bottom, left} = useSafeAreaInsets();
@@ -74,7 +75,7 @@ export function DrawerContent() {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors}) => ({
   drawer: {flex: 1},

@@ -1,7 +1,6 @@
 import type {NoteSession} from '@inkleaf/sync/types';
 import {useEffect, useState} from 'react';
 import {ErrorState} from '../../components/ErrorState';
-import {Skeleton} from '../../components/Skeleton';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import type {NoteGateProps} from './extensions';
 import {MissingNote} from './MissingNote';
@@ -37,7 +36,8 @@ export function ReplicaNoteGate({
   }, [client, note.id, retryCount]);
 
   if (!result) {
-    return renderPlaceholder(<Skeleton variant="text" />);
+    // The body is read from the device, so a skeleton would only flash.
+    return renderPlaceholder(null);
   }
   if (result.error) {
     return renderPlaceholder(
