@@ -29,7 +29,9 @@ interface BatchCallbacks {
 interface NoteMenuOptions extends BatchCallbacks {
   openNote(noteId: string): void;
   /** The items of the open editor, which come first. */
-  extraActions?: readonly MenuAction[];
+  editorActions?: readonly MenuAction[];
+  /** The items of a list's row, which come first. */
+  rowActions?: readonly MenuAction[];
 }
 
 function filterAllowedActions(
@@ -143,10 +145,10 @@ export function getNoteMenuActions(
     ? batchActions
     : [...getSingleNoteActions(context, note, options), ...batchActions];
   const sections: (readonly MenuAction[])[] = [
-    options.extraActions ?? [],
+    options.editorActions ?? options.rowActions ?? [],
     // The open editor has its own controls for the title and tags.
     builtInActions.filter(
-      ({permission}) => !options.extraActions || permission !== 'edit',
+      ({permission}) => !options.editorActions || permission !== 'edit',
     ),
     note.deletedAt
       ? []

@@ -49,7 +49,7 @@ function ScopeNotes({
       const actions = getNoteMenuActions(context, note, {
         openNote: onOpenNote,
         onDelete: () => isOpen && onCloseNote(),
-        extraActions: [
+        rowActions: [
           {
             label: 'Select',
             icon: 'checkbox-multiple-marked-circle-outline',

@@ -27,7 +27,7 @@ export function NoteMenuButton({
     getNoteMenuActions(context, note, {
       openNote: noteId => route.openNote({noteId}),
       onDelete: route.closeNote,
-      extraActions: getExtraActions?.(context),
+      editorActions: getExtraActions?.(context),
     });
   if (!getExtraActions && getActions().length === 0) {
     return null;
