@@ -151,7 +151,7 @@ export type EditorEvent =
   /** Markdown only. `ratio` is 0 at the top and 1 at the bottom. */
   | {type: 'scroll'; ratio: number}
   | {type: 'openLink'; url: string}
-  /** `action` is `open` (an embed), `comments`, `editTodo`, or one of the embed's `actions`. */
+  /** `action` is `open` or `removed` (an embed), `comments`, `editTodo`, or one of the embed's `actions`. */
   | {type: 'blockAction'; blockId: string; action: string}
   | {type: 'filesAdded'; files: EditorFile[]}
   /** The text typed after `[[`; null when the cursor has left it. */

@@ -65,6 +65,13 @@ export function showToast(options: ToastOptions): void {
   renderVisibleToast();
 }
 
+/** Hides the toast if it is still the one that was shown with `options`. */
+export function hideToast(options: ToastOptions): void {
+  if (visibleToast?.options === options) {
+    Toast.hide();
+  }
+}
+
 export function showErrorToast(error: unknown): void {
   showToast({type: 'error', message: getErrorMessage(error)});
 }

@@ -108,7 +108,10 @@ export function createEmbedElement(
     createEmbedStatus(presentation, onAction),
     createButton(
       {class: 'ink-embed-remove', 'aria-label': `Remove ${title}`},
-      onRemove,
+      () => {
+        onRemove();
+        onAction('removed');
+      },
       createIcon('remove'),
     ),
   );

@@ -6,6 +6,7 @@ import {usePlatform} from '../../../hooks/usePlatform';
 import {useNote} from '../NoteContext';
 import {useEditorSettings} from './useEditorSettings';
 import {useNoteNavigation} from './useNoteNavigation';
+import {useRemovalToast} from './useRemovalToast';
 
 interface NoteBodyProps {
   isSourceShown: boolean;
@@ -20,6 +21,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   const {attachView, dispatchEvent} = useNote().editor;
   useEditorSettings();
   useNoteNavigation();
+  useRemovalToast();
   return (
     <View style={styles.columns}>
       {/* A hidden editor stays mounted, to keep its selection and undo history. */}
