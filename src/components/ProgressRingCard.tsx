@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Circle} from 'react-native-progress';
 import {createThemedStyles, useTheme} from '../core/theme';
+import {useLayout} from '../hooks/useLayout';
 import {radii, spacing} from '../utils/metrics';
 import {Card} from './Card';
 import {Text} from './Text';
@@ -56,6 +57,19 @@ export function ProgressRingCard({
 }: ProgressRingCardProps) {
   const styles = useStyles();
   const {colors} = useTheme();
+  const {isLandscapePhone} = useLayout();
+  // The ring would leave no height for the card's content.
+  if (isLandscapePhone) {
+    return (
+      <Card style={[styles.compactCard, style]}>
+        <Text variant="caption" color="textSecondary" align="center">
+          {startFigure.label}: {startFigure.value} · {endFigure.label}:{' '}
+          {endFigure.value}
+        </Text>
+        {children}
+      </Card>
+    );
+  }
   const percentage = Math.round(progress * 100);
   return (
     <View style={styles.container}>
@@ -117,6 +131,7 @@ const useStyles = createThemedStyles(({colors}) => {
       width: CENTER_SIZE,
       backgroundColor: colors.header,
     },
+    compactCard: {paddingTop: spacing.sm},
     card: {paddingTop: CARD_OVERLAP + spacing.xs},
   };
 });

@@ -1,4 +1,4 @@
-import {useWindowDimensions} from 'react-native';
+import {Dimensions, useWindowDimensions} from 'react-native';
 import {breakpoints} from '../utils/metrics';
 
 interface Layout {
@@ -7,13 +7,31 @@ interface Layout {
   isWide: boolean;
   /** Three panes: the drawer is permanent and one header spans the window. */
   isDesktop: boolean;
+  /** Wide, but with little height for stacked cards. */
+  isLandscapePhone: boolean;
 }
+
+const MIN_TABLET_SCREEN_SIDE = 500;
 
 export function useLayout(): Layout {
   const {width} = useWindowDimensions();
   if (width >= breakpoints.threePanes) {
-    return {paneCount: 3, isWide: true, isDesktop: true};
+    return {
+      paneCount: 3,
+      isWide: true,
+      isDesktop: true,
+      isLandscapePhone: false,
+    };
   }
   const isWide = width >= breakpoints.twoPanes;
-  return {paneCount: isWide ? 2 : 1, isWide, isDesktop: false};
+  // Unlike the window, the screen does not shrink when a keyboard opens.
+  const screen = Dimensions.get('screen');
+  const isLandscapePhone =
+    isWide && Math.min(screen.width, screen.height) < MIN_TABLET_SCREEN_SIDE;
+  return {
+    paneCount: isWide ? 2 : 1,
+    isWide,
+    isDesktop: false,
+    isLandscapePhone,
+  };
 }

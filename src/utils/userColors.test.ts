@@ -8,7 +8,11 @@ const memberships = ['mei', 'ana', 'omar', 'ana'].map((userId, index) => ({
 }));
 
 it('gives members and invitees distinct colours', () => {
-  const getUserColor = assignUserColors(memberships, [{id: 'guest'}]);
+  const getUserColor = assignUserColors(
+    memberships,
+    [{id: 'guest'}],
+    'personal',
+  );
   expect(['mei', 'ana', 'omar', 'guest', 'removed'].map(getUserColor)).toEqual([
     ...USER_COLORS.slice(0, 4),
     UNKNOWN_USER_COLOR,
@@ -17,7 +21,11 @@ it('gives members and invitees distinct colours', () => {
 
 it('keeps the colours of members when another joins', () => {
   const newMembership = {userId: 'abe', joinedAt: '2027-02-01T00:00:00.000Z'};
-  const getUserColor = assignUserColors([newMembership, ...memberships], []);
+  const getUserColor = assignUserColors(
+    [newMembership, ...memberships],
+    [],
+    'personal',
+  );
   expect(['mei', 'ana', 'omar', 'abe'].map(getUserColor)).toEqual(
     USER_COLORS.slice(0, 4),
   );

@@ -10,12 +10,19 @@ export type UserColorGetter = (userId: string) => string;
 export function assignUserColors(
   memberships: readonly Membership[],
   profiles: readonly Profile[],
+  personalSpaceId: string,
 ): UserColorGetter {
   const memberIds = memberships
+    // Other members lack this membership, and should compute the same order.
+    .filter(({spaceId}) => spaceId !== personalSpaceId)
     .map(({joinedAt, userId}) => [joinedAt, userId] as const)
     .sort()
     .map(([, userId]) => userId);
-  const userIds = new Set([...memberIds, ...profiles.map(({id}) => id).sort()]);
+  const userIds = new Set([
+    ...memberIds,
+    ...profiles.map(({id}) => id).sort(),
+    ...memberships.map(({userId}) => userId),
+  ]);
   const colorsByUserId = new Map(
     [...userIds].map((id, index) => [
       id,

@@ -140,10 +140,14 @@ export function NoteRow({
             {byline}
           </Text>
           {folder && (
-            <Chip tone="neutral" icon="folder-outline" label={folder.name} />
+            <View style={styles.chip}>
+              <Chip tone="neutral" icon="folder-outline" label={folder.name} />
+            </View>
           )}
           {shownTags.map(tag => (
-            <Chip key={tag} label={tag} />
+            <View key={tag} style={styles.chip}>
+              <Chip label={tag} />
+            </View>
           ))}
           {note.tags.length > shownTags.length && (
             <Text variant="caption" color="textSecondary">
@@ -171,5 +175,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   title: {flex: 1},
   // A chip that does not fit wraps out of view, instead of truncating every item.
   metadata: {flexWrap: 'wrap', overflow: 'hidden', marginTop: METADATA_MARGIN},
+  chip: {maxWidth: '45%'},
   byline: {paddingVertical: CHIP_PADDING / 2},
 }));

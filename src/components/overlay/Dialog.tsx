@@ -1,6 +1,7 @@
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../core/theme';
+import {useLayout} from '../../hooks/useLayout';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {ModalLayer} from './ModalLayer';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
@@ -8,13 +9,16 @@ import {OverlayContent, type OverlayProps} from './OverlayContent';
 export function Dialog(props: OverlayProps) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const {isLandscapePhone} = useLayout();
+  const margin = isLandscapePhone ? spacing.sm : spacing.xl;
   return (
     <ModalLayer isDimmed label={props.title} onClose={props.onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
           style={[
             styles.dialog,
-            {marginTop: top + spacing.xl, marginBottom: bottom + spacing.xl},
+            isLandscapePhone && styles.wideDialog,
+            {marginTop: top + margin, marginBottom: bottom + margin},
           ]}>
           <OverlayContent {...props} />
         </View>
@@ -31,6 +35,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
+  wideDialog: {maxWidth: 640},
   dialog: {
     flexShrink: 1,
     width: '100%',

@@ -4,6 +4,7 @@ import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {showErrorToast} from '../../components/overlay/toast';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useLayout} from '../../hooks/useLayout';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {useSyncStatus} from '../../hooks/useSyncStatus';
 import {markNotificationsRead} from '../../services/notifications.api';
@@ -54,6 +55,7 @@ function OfflineBanner() {
 /** The route's `itemId` is the comment to show, or the block to comment on. */
 export default function CommentsPanel() {
   const {note, session, route} = useNote();
+  const {isLandscapePhone} = useLayout();
   const {itemId} = route.params;
   const threads = useThreads(note.id);
   const selectedRoot = findThread(threads, itemId)?.root;
@@ -82,43 +84,50 @@ export default function CommentsPanel() {
     resolved: threads.filter(thread => !isThreadOpen(thread)),
   };
   return (
-    <View style={styles.panel}>
-      {threads.length > 0 && (
-        <SegmentedControl
-          label="Threads"
-          options={[
-            {value: 'open', label: `Open (${threadsByFilter.open.length})`},
-            {
-              value: 'resolved',
-              label: `Resolved (${threadsByFilter.resolved.length})`,
-            },
-          ]}
-          value={filter}
-          onChange={value => setFilter(value)}
-        />
-      )}
-      <View style={styles.threads}>
-        {threadsByFilter[filter].length === 0 ? (
-          <EmptyState message={EMPTY_MESSAGES[filter]} />
-        ) : (
-          <ThreadList
-            threads={threadsByFilter[filter]}
-            selectedId={selectedRoot?.id}
-            onReply={startReply}
+    <View style={[styles.panel, isLandscapePhone && styles.columns]}>
+      <View style={styles.panel}>
+        {threads.length > 0 && (
+          <SegmentedControl
+            label="Threads"
+            options={[
+              {value: 'open', label: `Open (${threadsByFilter.open.length})`},
+              {
+                value: 'resolved',
+                label: `Resolved (${threadsByFilter.resolved.length})`,
+              },
+            ]}
+            value={filter}
+            onChange={value => setFilter(value)}
           />
         )}
+        <View style={styles.threads}>
+          {threadsByFilter[filter].length === 0 ? (
+            <EmptyState message={EMPTY_MESSAGES[filter]} />
+          ) : (
+            <ThreadList
+              threads={threadsByFilter[filter]}
+              selectedId={selectedRoot?.id}
+              onReply={startReply}
+            />
+          )}
+        </View>
+        <OfflineBanner />
       </View>
-      <OfflineBanner />
-      <CommentComposer
-        requestedTarget={requestedTarget}
-        autoFocus={threads.length === 0}
-        onSent={commentId => route.setParams({itemId: commentId})}
-      />
+      <View style={isLandscapePhone ? styles.sideComposer : styles.composer}>
+        <CommentComposer
+          requestedTarget={requestedTarget}
+          autoFocus={threads.length === 0}
+          onSent={commentId => route.setParams({itemId: commentId})}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {flex: 1, gap: spacing.sm},
+  columns: {flexDirection: 'row'},
+  composer: {flexShrink: 1},
+  sideComposer: {width: '45%', justifyContent: 'flex-end'},
   threads: {flex: 1, overflow: 'hidden'},
 });

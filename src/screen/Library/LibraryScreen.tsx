@@ -37,7 +37,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
   } = screenProps;
   const scope = useLibraryScope(screenProps);
   const {navigate} = useAppNavigation();
-  const {isDesktop} = useLayout();
+  const {isDesktop, isLandscapePhone} = useLayout();
   const isSplit = useIsSplit();
   const {width} = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -102,6 +102,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
         style={[
           styles.listPane,
           isSplit ? styles.sideListPane : styles.fill,
+          isLandscapePhone && styles.panes,
           isListHidden && styles.hidden,
         ]}>
         {!isDesktop && (scope.type === 'space' || scope.type === 'folder') && (

@@ -14,6 +14,7 @@ import {useSyncClient} from '../../hooks/useSyncClient';
 import {markNotificationsRead} from '../../services/notifications.api';
 import {formatRelativeTime} from '../../utils/dateFormats';
 import {radii, spacing} from '../../utils/metrics';
+import {isolateDirection} from '../../utils/textFormats';
 import {getHeadline} from './notificationLabels';
 import {useOpenNotification} from './useOpenNotification';
 
@@ -63,7 +64,9 @@ export function NotificationRow({notification}: {notification: Notification}) {
     <View role="listitem" style={[styles.item, !read && styles.unread]}>
       <ListRow
         title={getHeadline(kind, actor?.displayName)}
-        subtitle={note ? `${getNoteTitle(note)} · ${time}` : time}
+        subtitle={
+          note ? `${isolateDirection(getNoteTitle(note))} · ${time}` : time
+        }
         leading={<KindAvatar kind={kind} actor={actor} />}
         trailing={
           !read && (

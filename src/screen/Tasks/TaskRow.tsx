@@ -12,6 +12,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {radii, sizes, spacing} from '../../utils/metrics';
+import {isolateDirection} from '../../utils/textFormats';
 import {formatDueDate, parseDueDate} from './dueDates';
 import {setTodoDone} from './todoOps';
 
@@ -46,7 +47,7 @@ export function TaskRow({todo, note, today, onEdit}: TaskRowProps) {
         <ListRow
           title={title}
           subtitle={
-            getNoteTitle(note) +
+            isolateDirection(getNoteTitle(note)) +
             (dueDate ? ` · ${formatDueDate(dueDate, today)}` : '')
           }
           onPress={() =>

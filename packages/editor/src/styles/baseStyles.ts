@@ -117,6 +117,7 @@ export const BASE_STYLES = `
   padding-inline-start: 8px;
 }
 .ink-chip {
+  direction: ltr;
   display: inline-flex;
   align-items: center;
   gap: 4px;

@@ -5,6 +5,7 @@ import type {ScreenProps} from '../../../core/AppFeature';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAttachment} from '../../../hooks/useAttachments';
 import {useSyncValue} from '../../../hooks/useSyncValue';
+import {NoteThemeProvider} from '../../Note/NoteThemeProvider';
 import {AttachmentViewer} from './AttachmentViewer';
 import {InitialPageContext} from './ZoomFrame';
 
@@ -21,7 +22,9 @@ export default function AttachmentScreen({route}: ScreenProps<'Attachment'>) {
       <InitialPageContext
         key={`${attachmentId}.${page}`}
         value={Number(page) || 1}>
-        <AttachmentViewer attachment={attachment} />
+        <NoteThemeProvider noteId={attachment.noteId}>
+          <AttachmentViewer attachment={attachment} />
+        </NoteThemeProvider>
       </InitialPageContext>
     );
   }

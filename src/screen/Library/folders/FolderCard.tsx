@@ -8,14 +8,16 @@ import {IconButton} from '../../../components/IconButton';
 import {useSpaceFolders} from '../../../components/notes/useSpaceFolders';
 import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useBottomInset} from '../../../hooks/useBottomInset';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {useLayout} from '../../../hooks/useLayout';
 import {sizes, spacing} from '../../../utils/metrics';
 import {selectIsFolderCardCollapsed, toggleFolderCard} from '../library.slice';
 import {useLibraryParams} from '../libraryRoute';
 import {FolderTree} from './FolderTree';
 import {NewFolderButton} from './NewFolderButton';
 
-/** The folder tree above the list, for widths without a permanent drawer. */
+/** The folder tree above or beside the list, for widths without a permanent drawer. */
 export function FolderCard() {
   const dispatch = useDispatch();
   const {navigate} = useAppNavigation();
@@ -23,6 +25,8 @@ export function FolderCard() {
   const folders = useSpaceFolders(spaceId);
   const isCollapsed = useSelector(selectIsFolderCardCollapsed);
   const selectedFolderId = useLibraryParams(({folderId}) => folderId);
+  const {isLandscapePhone} = useLayout();
+  const marginBottom = useBottomInset() + spacing.gutter;
   const scrollViewRef = useRef<ScrollView>(null);
   // Keeps one row above the selected one in view. Newly expanded rows are laid out a frame later.
   const revealRow = useCallback((rowIndex: number) => {
@@ -37,7 +41,11 @@ export function FolderCard() {
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card
+      style={[
+        styles.card,
+        isLandscapePhone ? [styles.sideCard, {marginBottom}] : styles.topCard,
+      ]}>
       <View style={styles.titleRow}>
         <Text
           role="heading"
@@ -54,7 +62,7 @@ export function FolderCard() {
           />
         )}
         <NewFolderButton />
-        {folders.length > 0 && (
+        {folders.length > 0 && !isLandscapePhone && (
           <IconButton
             icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
             label={isCollapsed ? 'Show folders' : 'Hide folders'}
@@ -63,7 +71,7 @@ export function FolderCard() {
           />
         )}
       </View>
-      {folders.length > 0 && !isCollapsed && (
+      {folders.length > 0 && (isLandscapePhone || !isCollapsed) && (
         <ScrollView ref={scrollViewRef} style={styles.tree}>
           <FolderTree folders={folders} onRevealRow={revealRow} />
         </ScrollView>
@@ -73,7 +81,9 @@ export function FolderCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {maxHeight: '36%', paddingVertical: 6, paddingHorizontal: spacing.sm},
+  card: {paddingVertical: 6, paddingHorizontal: spacing.sm},
+  topCard: {maxHeight: '36%'},
+  sideCard: {width: '40%'},
   titleRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
