@@ -1,3 +1,5 @@
+import {sendRequest as sendHttpRequest} from '../../server/src/testing/sendRequest';
+
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** `get`, `post`, `put`, `patch` and `delete` return the response body and throw unless it is a 2xx. */
@@ -8,20 +10,13 @@ export function createApiClient(serverUrl: string, token?: string) {
     path: string,
     body?: unknown,
   ): Promise<{status: number; body: any}> {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(serverUrl + path, {
-      method,
-      headers: {
-        ...(token && {authorization: `Bearer ${token}`}),
-        ...(isJson && {'content-type': 'application/json'}),
-      },
-      body: isJson ? JSON.stringify(body) : (body as FormData),
+    const response = await sendHttpRequest(serverUrl + path, method, {
+      token,
+      body,
     });
     return {
       status: response.status,
-      body: response.headers.get('content-type')?.includes('json')
-        ? await response.json()
-        : Buffer.from(await response.arrayBuffer()),
+      body: typeof response.body === 'string' ? response.bytes : response.body,
     };
   }
 
