@@ -1,157 +1,192 @@
-import {createId} from '@inkleaf/model/ids';
+import {mapValues} from 'es-toolkit';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {createTestUser, useTestServer} from './testing/testServer';
+import {SubmitOpsRequestSchema} from './notes/schemas';
+import {
+  createTestFolder,
+  createTestGroup,
+  requestBody,
+} from './notes/testing/fixtures';
+import {openSocket} from './sockets/testing/TestSocket';
+import {recordRoutes} from './testing/recordRoutes';
+import {createArbitrary, EDGE_STRINGS} from './testing/schemaArbitrary';
+import {useTestServer} from './testing/testServer';
 
-const REQUESTS_PER_ROUTE = 25;
-const EDGE_STRINGS = [
-  '',
-  ' ',
-  '\0',
-  'a\0b',
-  '\ud800',
-  'a\udfffb',
-  '%',
-  '"\'\\',
-  '__proto__',
-  'constructor',
-  '😀'.repeat(40),
-  '2027-02-30',
-  'a'.repeat(3000),
-];
-const EDGE_NUMBERS = [0, 1, -1, 0.5, 2 ** 31, 2 ** 53, 1e300];
+const SAMPLE_OPTIONS = {seed: 1, numRuns: 25};
+const FILE_SIGNATURES = ['', '%PDF-1.7', 'PK\x03\x04', 'GIF89a', '<svg>'];
 
-const server = useTestServer();
+const routes = recordRoutes();
+const server = useTestServer({
+  environment: {
+    METRICS_TOKEN: 'm'.repeat(32),
+    OFFICIAL_ACCOUNT_NAME: 'Inkleaf',
+    OFFICIAL_ACCOUNT_TOKEN: 't'.repeat(32),
+  },
+});
+const edgeString = fc.constantFrom(...EDGE_STRINGS);
 
-/** Generates values that mostly satisfy `schema`, so that they reach the route's handler. */
-function createArbitrary(schema, knownValues, name = '') {
-  if (schema.const !== undefined || schema.enum) {
-    return fc.constantFrom(...(schema.enum ?? [schema.const]));
-  }
-  const variants = schema.anyOf ?? schema.oneOf;
-  if (variants) {
-    return fc.oneof(
-      ...variants.map(variant => createArbitrary(variant, knownValues, name)),
-    );
-  }
-  if (schema.properties) {
-    const properties = Object.entries(schema.properties).map(
-      ([key, property]) => [key, createArbitrary(property, knownValues, key)],
-    );
-    return fc.record(Object.fromEntries(properties), {
-      requiredKeys: schema.required ?? [],
-    });
-  }
-  const edgeString = fc.constantFrom(...EDGE_STRINGS);
-  switch (schema.type) {
-    case 'string':
-      return knownValues[name]
-        ? fc.oneof({weight: 9, arbitrary: knownValues[name]}, edgeString)
-        : edgeString;
-    case 'integer':
-    case 'number':
-      return fc.constantFrom(...EDGE_NUMBERS);
-    case 'boolean':
-      return fc.boolean();
-    case 'null':
-      return fc.constant(null);
-    case 'array':
-      return fc.array(createArbitrary(schema.items ?? {}, knownValues, name), {
-        maxLength: 2,
-      });
-    default:
-      return fc.anything({
-        key: edgeString,
-        values: [edgeString, fc.constantFrom(null, ...EDGE_NUMBERS)],
-        maxDepth: 2,
-      });
-  }
+function createForm({file, ...fields}) {
+  const form = new FormData();
+  Object.entries({...fields, ...(file && {file})}).forEach(([name, value]) =>
+    form.append(name, value),
+  );
+  return form;
 }
 
-async function createAccountWithContent() {
-  const {request, user} = await createTestUser(server);
-  const [spaceId, folderId, noteId] = [
-    user.personalSpaceId,
-    createId(),
-    createId(),
-  ];
-  await request('POST', '/folders', {
-    id: folderId,
-    spaceId,
-    parentId: null,
-    name: 'Folder',
-  });
-  await request('POST', '/notes', {
-    id: noteId,
+/** Returns a user, and arbitraries of the values that refer to that user's content. */
+async function createAccountWithContent({url}) {
+  const {owner, editor, spaceId, noteId} = await createTestGroup(server);
+  const postEntity = (path, body) => requestBody(owner, 'POST', path, body);
+  const folderId = (await createTestFolder(owner, 'Folder', {spaceId})).id;
+  const createResource = {
+    spaces: () => ({id: spaceId}),
+    folders: () => ({id: folderId}),
+    comments: () => postEntity(`/notes/${noteId}/comments`, {text: 'Comment'}),
+    attachments: () =>
+      postEntity(
+        '/attachments',
+        createForm({noteId, file: new File(['text'], 'notes.txt')}),
+      ),
+  }[url.split('/')[1]];
+  const values = {
+    id: (await createResource?.())?.id ?? noteId,
     spaceId,
     folderId,
-    title: 'Note',
-    format: 'markdown',
-    body: 'Text',
-  });
+    noteId,
+    userId: editor.user.id,
+    email: editor.user.email,
+    clientId: 'client',
+    blockId: 'first',
+  };
   return {
-    request,
-    values: {spaceId, folderId, noteId, userId: user.id, email: user.email},
+    user: owner,
+    noteId,
+    knownValues: mapValues(values, value => fc.constant(value)),
   };
 }
 
-/** Returns a description of each generated request that the route answered with 500. */
-async function findServerErrors(
-  method,
-  pathTemplate,
-  {parameters = [], requestBody},
-) {
-  const {request, values} = await createAccountWithContent();
-  const knownValues = Object.fromEntries(
-    Object.entries(values).map(([name, value]) => [name, fc.constant(value)]),
-  );
-  const resourceId =
-    knownValues[`${pathTemplate.split('/')[1].slice(0, -1)}Id`] ?? fc.uuid();
-  const bodySchema = requestBody?.content['application/json']?.schema;
-  const inputArbitrary = fc.record({
-    parameterValues: fc.tuple(
-      ...parameters.map(({name, schema}) =>
-        createArbitrary(schema, {...knownValues, id: resourceId}, name),
-      ),
-    ),
-    body: bodySchema
-      ? createArbitrary(bodySchema, {...knownValues, id: fc.uuid()})
-      : fc.constant(undefined),
-  });
-  const serverErrors = [];
-  for (const {parameterValues, body} of fc.sample(inputArbitrary, {
-    seed: 1,
-    numRuns: REQUESTS_PER_ROUTE,
-  })) {
-    let url = `${pathTemplate}?`;
-    parameters.forEach((parameter, index) => {
-      const value = encodeURIComponent(
-        String(parameterValues[index]).toWellFormed(),
+function createBodyArbitrary(schema, knownValues) {
+  if (/multipart/.test(schema.description)) {
+    const file = fc
+      .tuple(
+        fc.constantFrom(...FILE_SIGNATURES),
+        edgeString,
+        edgeString,
+        fc.constantFrom('', '.md', '.zip', '.docx'),
+      )
+      .map(
+        ([signature, text, name, extension]) =>
+          new File([signature, text], name + extension, {type: text}),
       );
-      url =
-        parameter.in === 'path'
-          ? url.replace(`{${parameter.name}}`, value)
-          : `${url}&${parameter.name}=${value}`;
-    });
-    if ((await request(method, url, body)).status === 500) {
-      serverErrors.push(
-        `${method} ${url} ${JSON.stringify(body)}`.slice(0, 500),
-      );
-    }
+    const createField = name =>
+      createArbitrary({type: 'string'}, knownValues, name);
+    const rareFields = fc.dictionary(
+      fc.constantFrom('id', 'cipher', 'folderId', 'file', 'constructor'),
+      edgeString,
+      {maxKeys: 1},
+    );
+    return fc
+      .tuple(
+        fc.record({
+          noteId: createField('noteId'),
+          spaceId: createField('spaceId'),
+          file,
+        }),
+        rareFields,
+      )
+      .map(([fields, overrides]) => createForm({...fields, ...overrides}));
   }
-  return serverErrors;
+  return schema.body
+    ? createArbitrary(schema.body, {...knownValues, id: fc.uuid()})
+    : fc.constant(undefined);
 }
 
-it('answers no generated input to any documented route with 500', async () => {
-  const {paths} = (await server.request('GET', '/openapi.json')).body;
-  expect(Object.keys(paths)).toContain('/notes/{id}/ops');
-  for (const [pathTemplate, operations] of Object.entries(paths)) {
-    for (const [method, operation] of Object.entries(operations)) {
+function formatUrl(urlPattern, {params, query}) {
+  const path = urlPattern.replace(/:(\w+)|\*/g, (_match, name = '*') =>
+    encodeURIComponent(String(params[name]).toWellFormed()),
+  );
+  return `${path}?${new URLSearchParams(query)}`;
+}
+
+async function sendGeneratedRequests({method, url, schema = {}}) {
+  const {user, knownValues} = await createAccountWithContent({url});
+  const createObject = (partSchema = {properties: {}}) =>
+    createArbitrary(partSchema, knownValues);
+  const inputArbitrary = fc.record({
+    params: createObject(schema.params),
+    query: createObject(schema.querystring),
+    body: createBodyArbitrary(schema, knownValues),
+  });
+  const results = [];
+  for (const input of fc.sample(inputArbitrary, SAMPLE_OPTIONS)) {
+    const {status} = await user.request(
+      method,
+      formatUrl(url, input),
+      input.body,
+    );
+    results.push({input, status});
+  }
+  return results;
+}
+
+async function sendGeneratedMessages({url}) {
+  const {user, noteId, knownValues} = await createAccountWithContent({url});
+  const opsRequest = createArbitrary(SubmitOpsRequestSchema, knownValues);
+  const inputArbitrary = fc.record({
+    joinFields: fc.oneof({weight: 4, arbitrary: fc.constant({})}, opsRequest),
+    message: fc.oneof(
+      opsRequest.map(request => ({type: 'ops', requestId: '1', ...request})),
+      createArbitrary({}, {}).map(selection => ({
+        type: 'selection',
+        selection,
+      })),
+      createArbitrary({}, {}),
+    ),
+  });
+  const results = [];
+  for (const input of fc.sample(inputArbitrary, {
+    ...SAMPLE_OPTIONS,
+    numRuns: 60,
+  })) {
+    const socket = await openSocket(
+      server,
+      url.replace(':noteId', noteId),
+      user,
+      input.joinFields,
+    );
+    socket.sendMessage(input.message);
+    if (input.message?.type !== 'ops' || !url.includes(':noteId')) {
+      socket.sendMessage({type: 'ping'});
+    }
+    const {status = 200} = await socket.takeMessage(({type}) =>
+      ['pong', 'ack', 'error'].includes(type),
+    );
+    socket.webSocket.terminate();
+    results.push({input, status});
+  }
+  return results;
+}
+
+it('answers no generated input to any route, form or socket with 500', async () => {
+  expect(routes.filter(route => route.websocket)).toHaveLength(2);
+  for (const route of routes) {
+    const results = await (route.websocket
+      ? sendGeneratedMessages(route)
+      : sendGeneratedRequests(route));
+    const routeName = `${route.method} ${route.url}`;
+    expect
+      .soft(
+        results.filter(({status}) => status === 500),
+        routeName,
+      )
+      .toEqual([]);
+    if (route.websocket || /multipart/.test(route.schema?.description)) {
       expect
         .soft(
-          await findServerErrors(method.toUpperCase(), pathTemplate, operation),
+          results.map(({status}) => status),
+          routeName,
         )
-        .toEqual([]);
+        .toContain(200);
     }
   }
-}, 180_000);
+}, 240_000);

@@ -1,5 +1,5 @@
-import {subscribe} from 'node:diagnostics_channel';
 import {expect, it} from 'vitest';
+import {recordRoutes} from '../testing/recordRoutes';
 import {useTestServer} from '../testing/testServer';
 import {
   ANYONE,
@@ -17,15 +17,7 @@ const rowFiles = import.meta.glob<AccessRows>('./testing/accessRows/*.ts', {
 });
 const rows = Object.values(rowFiles).flatMap(file => Object.entries(file));
 
-// Unlike the OpenAPI document, this hook also sees hidden routes.
-const registeredRoutes: string[] = [];
-subscribe('fastify.initialization', ({fastify}) =>
-  fastify.addHook('onRoute', ({method, url}) => {
-    const methods = [method].flat().filter(name => name !== 'HEAD');
-    registeredRoutes.push(...methods.map(name => `${name} ${url}`));
-  }),
-);
-
+const routes = recordRoutes();
 const server = useTestServer({environment: {METRICS_TOKEN: 'm'.repeat(32)}});
 
 function getExpectedStatuses(
@@ -39,7 +31,9 @@ function getExpectedStatuses(
 }
 
 it('has one entry in testing/accessRows for every route and socket', () => {
-  expect(rows.map(([route]) => route).sort()).toEqual(registeredRoutes.sort());
+  expect(rows.map(([route]) => route).sort()).toEqual(
+    routes.map(({method, url}) => `${method} ${url}`).sort(),
+  );
 });
 
 it.each(rows)('%s', async (_route, routeRows) => {
