@@ -17,7 +17,12 @@ import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {sanitizeValue} from '../core/json';
 import {lockTargetFolders} from '../folders/targetFolders';
-import {authorizeNote, authorizeSpace} from '../policy/authorization';
+import {
+  authorizeNote,
+  authorizeSpace,
+  createNoteNotFoundError,
+} from '../policy/authorization';
+import {takePurgedVersions} from '../retention/purgedNotes';
 import {getNote, loadNotes, type NoteWithBlocks} from './loadNotes';
 import {translateOpErrors} from './noteErrors';
 
@@ -96,6 +101,11 @@ export async function createNotes(
     return [];
   }
 
+  // An import can reuse a purged id, and a device that missed the purge ignores a lower version.
+  const purgedVersions = await takePurgedVersions(transaction, [
+    ...insertedIds,
+  ]);
+  const getInitialVersion = (id: string) => (purgedVersions.get(id) ?? -1) + 1;
   await transaction
     .insertInto('noteHeads')
     .values(
@@ -105,6 +115,8 @@ export async function createNotes(
           spaceId,
           updatedAt,
           updatedBy: userId,
+          version: getInitialVersion(id),
+          snapshotVersion: getInitialVersion(id),
         }),
       ),
     )
@@ -113,7 +125,10 @@ export async function createNotes(
     .insertInto('noteSnapshots')
     .values(
       insertedNotes.map(note => {
-        const state = createInitialState(note);
+        const state = {
+          ...createInitialState(note),
+          version: getInitialVersion(note.id),
+        };
         return {
           noteId: note.id,
           title: state.title,
@@ -128,7 +143,7 @@ export async function createNotes(
   return [...insertedIds];
 }
 
-/** Creates one note like `createNotes`. Repeating an id returns the existing note to a user who can read it. */
+/** Creates one note like `createNotes`. Repeating an id returns the existing note to a user who can read it, or 404 once it is purged. */
 export async function createNote(
   context: ServerContext,
   transaction: DatabaseTransaction,
@@ -139,5 +154,9 @@ export async function createNote(
   if (createdIds.length === 0) {
     await authorizeNote(transaction, userId, newNote.id, 'read');
   }
-  return getNote(transaction, newNote.id);
+  const note = await getNote(transaction, newNote.id);
+  if (createdIds.length > 0 && note.version > 0) {
+    throw createNoteNotFoundError();
+  }
+  return note;
 }

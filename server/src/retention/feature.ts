@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import {DAY_MS, getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {ServerFeature} from '../core/feature';
-import {retentionMigration} from './tables';
+import {purgedNotesMigration, retentionMigration} from './tables';
 import {thinHistory} from './thinHistory';
 
 declare module '../core/jobs' {
@@ -14,7 +14,7 @@ declare module '../core/jobs' {
 
 const SYNC_RECORD_RETENTION_MS = 180 * DAY_MS;
 
-/** Deletes old removals and op receipts. `pruned_xid` expires the cursors that have not seen those removals. */
+/** Deletes old removals, op receipts and purge records. `pruned_xid` expires the cursors that have not seen those removals. */
 async function pruneSyncRecords({db, clock}: ServerContext): Promise<void> {
   const cutoffTime = getTimestamp(clock, -SYNC_RECORD_RETENTION_MS);
   await sql`
@@ -22,14 +22,19 @@ async function pruneSyncRecords({db, clock}: ServerContext): Promise<void> {
     UPDATE sync_epoch SET pruned_xid = greatest(pruned_xid, (SELECT max(change_xid) FROM pruned))`.execute(
     db,
   );
-  await db
-    .deleteFrom('noteOpReceipts')
-    .where('createdAt', '<', cutoffTime)
-    .execute();
+  for (const tableName of ['noteOpReceipts', 'purgedNotes'] as const) {
+    await db
+      .deleteFrom(tableName)
+      .where('createdAt', '<', cutoffTime)
+      .execute();
+  }
 }
 
 export const retentionFeature: ServerFeature = {
-  migrations: {'018_retention': retentionMigration},
+  migrations: {
+    '018_retention': retentionMigration,
+    '019_purged_notes': purgedNotesMigration,
+  },
   registerFeature(_server, context) {
     const {jobs} = context;
     jobs.registerJob('pruneSyncRecords', () => pruneSyncRecords(context), {

@@ -5,6 +5,7 @@ import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {isAnyOf} from '../utils/sqlConditions';
 import {recordRemovals} from '../feed/removals';
+import {recordPurgedNotes} from '../retention/purgedNotes';
 
 declare module '../core/hooks' {
   interface HookEvents {
@@ -37,6 +38,7 @@ export async function purgeNoteBatch(
       .where(isAnyOf('noteId', noteIds))
       .returning(['noteId as entityId', 'userId'])
       .execute();
+    await recordPurgedNotes(transaction, noteIds);
     await transaction
       .deleteFrom('notes')
       .where(isAnyOf('id', noteIds))
