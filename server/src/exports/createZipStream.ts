@@ -7,6 +7,24 @@ import type {ZipEntry} from './renderNotes.worker';
 
 /** Below this size, setting up a deflate stream costs more time than the saved bytes do. */
 const MIN_COMPRESSED_BYTES = 8 * 1024;
+const MIN_CHUNK_BYTES = 64 * 1024;
+
+/** The zip writer emits each header field separately, and each would cost a write to the socket. */
+async function* joinChunks(
+  chunks: AsyncIterable<Buffer>,
+): AsyncGenerator<Buffer> {
+  const pendingChunks: Buffer[] = [];
+  let pendingBytes = 0;
+  for await (const chunk of chunks) {
+    pendingChunks.push(chunk);
+    pendingBytes += chunk.length;
+    if (pendingBytes >= MIN_CHUNK_BYTES) {
+      yield Buffer.concat(pendingChunks.splice(0));
+      pendingBytes = 0;
+    }
+  }
+  yield Buffer.concat(pendingChunks);
+}
 
 async function appendEntry(
   zip: ZipStream,
@@ -55,6 +73,5 @@ export function createZipStream(
     zip.finalize();
   }
   appendEntries().catch(error => zip.destroy(error));
-  // Iteration joins the buffered header fields, each of which would otherwise be an HTTP chunk.
-  return Readable.from(zip, {objectMode: false});
+  return Readable.from(joinChunks(zip), {objectMode: false});
 }
