@@ -100,6 +100,8 @@ export interface RecoveredEdit {
   title: string;
   format: NoteFormat;
   blocks: readonly Block[];
+  /** The user wrote `title`. Otherwise it only names the note. */
+  isTitleUnsent?: boolean;
   reason: 'forbidden' | 'removed' | 'limitExceeded' | 'refused';
   createdAt: string;
 }

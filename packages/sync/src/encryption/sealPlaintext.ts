@@ -25,9 +25,11 @@ export async function sealPlaintext(
     .getRecoveredEdits()
     .find(edit => edit.noteId === noteId && edit.blocks.length > 0);
   if (recoveredEdit) {
+    const {title, isTitleUnsent, blocks} = recoveredEdit;
+    const text = (isTitleUnsent ? `${title}\n` : '') + getBodyText(blocks);
     await client.sealedEdits.appendEdit(
       {noteId, type: 'text', isRefused: true},
-      () => sealValue(noteId, getBodyText(recoveredEdit.blocks)),
+      () => sealValue(noteId, text),
     );
     // An edit that has grown in the meantime is sealed again by the next run.
     if (client.getRecoveredEdits().includes(recoveredEdit)) {

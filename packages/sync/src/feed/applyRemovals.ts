@@ -48,7 +48,7 @@ function getUnsharedNoteIds(
 
 /** Applies the page's removals, with the cascades that `Removal` describes. */
 export function applyRemovals(context: SyncContext, page: SyncResponse): void {
-  const {replica, store} = context;
+  const {replica} = context;
   for (const {collection, id} of page.removals) {
     if (collection !== 'notes') {
       replica.removeEntity(collection, id);
@@ -74,6 +74,5 @@ export function applyRemovals(context: SyncContext, page: SyncResponse): void {
     removeMatchingEntities(replica, NOTE_COLLECTIONS, ({noteId}) =>
       noteIds.has(noteId),
     );
-    store.requestCompaction();
   }
 }

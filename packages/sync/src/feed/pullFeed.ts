@@ -1,7 +1,26 @@
 import type {SyncContext} from '../context';
+import {removeNoteBody} from '../notes/editing';
+import {isNoteCreation} from '../queue/noteMutations';
 import type {MutationEntry} from '../queue/Queue';
 import {applyFeedPage} from './applyFeedPage';
 import type {FeedPageFetcher} from './FeedPageFetcher';
+
+/** A new note that the feed has not delivered went out of reach first, and no removal names it. */
+function deleteIncludedMutations(
+  context: SyncContext,
+  entries: readonly MutationEntry[],
+): Promise<void> {
+  const {documents, entities, queue} = context;
+  const createdIds = entries.flatMap(
+    ({mutation}) => (isNoteCreation(mutation) && mutation.noteId) || [],
+  );
+  return documents.runWithDocuments([], () => {
+    queue.deleteEntries(entries);
+    createdIds
+      .filter(id => !entities.getEntity('notes', id))
+      .forEach(id => removeNoteBody(context, id));
+  });
+}
 
 /**
  * Applies the feed up to its end and returns true. `acceptResponse` runs after each response, and
@@ -29,7 +48,7 @@ export function pullFeed(
       }
       await replica.runTransaction(() => applyFeedPage(context, page));
     } while (replica.feedState.hasMore || !includedMutations);
-    queue.deleteEntries(includedMutations);
+    await deleteIncludedMutations(context, includedMutations);
     return true;
   });
 }

@@ -67,3 +67,23 @@ it('catches up after the removals that it missed were pruned, and keeps its unse
   expect(client.getRecoveredEdits().map(getTexts)).toEqual([['unsent']]);
   expect((await readNote(editor, keptId)).bodyText).toBe('offline\nonline');
 });
+
+it('erases a new note whose group the user leaves before the feed delivers it', async () => {
+  const {owner, editor, spaceId} = await createTestGroup(server);
+  const device = await startFileDevice(server.url, editor);
+  const {sendRequest} = device.transport;
+  let revocation;
+  device.transport.sendRequest = async request => {
+    if (request.path === '/notes') {
+      revocation = sendRequest(request).finally(() =>
+        owner.request('DELETE', `/spaces/${spaceId}/members/${editor.user.id}`),
+      );
+      return revocation;
+    }
+    await revocation;
+    return sendRequest(request);
+  };
+  await device.createNote(['group text'], {spaceId});
+  await device.syncFully();
+  expect(device.getStoredText()).not.toContain('group text');
+});

@@ -45,8 +45,9 @@ export function recoverOps(
   reason: RecoveryReason,
 ): void {
   const content = getWrittenContent(localState, ops);
-  if (content.blocks.length > 0 || ops.some(op => op.type === 'setTitle')) {
-    recoveredEdits.saveEdit({...content, noteId, reason});
+  const isTitleUnsent = ops.some(op => op.type === 'setTitle');
+  if (content.blocks.length > 0 || isTitleUnsent) {
+    recoveredEdits.saveEdit({...content, isTitleUnsent, noteId, reason});
   }
 }
 
@@ -72,6 +73,7 @@ export function removeNoteBody(context: SyncContext, noteId: string): void {
     document.deleteCommittedOps();
   }
   context.store.writeValue(getBodyKey(noteId), null);
+  context.store.requestCompaction();
 }
 
 export function submitOps(

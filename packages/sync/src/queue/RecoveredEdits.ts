@@ -1,4 +1,4 @@
-import type {Block} from '@inkleaf/model/blocks';
+import {createBlock, type Block} from '@inkleaf/model/blocks';
 import {createId, createShortId} from '@inkleaf/model/ids';
 import {convertSingleBlock} from '@inkleaf/model/merge/mergeFormat';
 import {OpError} from '@inkleaf/model/merge/validation';
@@ -45,6 +45,21 @@ function mergeBlocks(
   return [...retainedBlocks, ...laterBlocks];
 }
 
+type EditContent = Omit<RecoveredEdit, 'id' | 'createdAt'>;
+
+/** An unsent title stays the title, or becomes a paragraph when a different one replaces it. */
+function mergeContent(earlier: EditContent, later: EditContent): EditContent {
+  const keepsTitle =
+    !later.title || (earlier.isTitleUnsent && !later.isTitleUnsent);
+  const {title, isTitleUnsent} = keepsTitle ? earlier : later;
+  const titleBlocks =
+    earlier.isTitleUnsent && !title.includes(earlier.title)
+      ? [createBlock('paragraph', {text: earlier.title})]
+      : [];
+  const blocks = [...titleBlocks, ...mergeBlocks(earlier.blocks, later.blocks)];
+  return {...later, title, isTitleUnsent, blocks};
+}
+
 /** Text that cannot be sent, kept as one edit per note. */
 export class RecoveredEdits {
   edits: readonly RecoveredEdit[] = [];
@@ -67,15 +82,17 @@ export class RecoveredEdits {
     }
   }
 
-  saveEdit(content: Omit<RecoveredEdit, 'id' | 'createdAt'>): void {
-    const id = content.noteId ?? createId();
+  saveEdit(newContent: EditContent): void {
+    const id = newContent.noteId ?? createId();
     const earlierEdit = this.edits.find(edit => edit.id === id);
+    const content = earlierEdit
+      ? mergeContent(earlierEdit, newContent)
+      : newContent;
     const edit: RecoveredEdit = {
       ...content,
       id,
-      title: content.title || (earlierEdit?.title ?? ''),
-      blocks: mergeBlocks(earlierEdit?.blocks ?? [], content.blocks).flatMap(
-        block => convertSingleBlock(block, content.format),
+      blocks: content.blocks.flatMap(block =>
+        convertSingleBlock(block, content.format),
       ),
       createdAt: new Date().toISOString(),
     };

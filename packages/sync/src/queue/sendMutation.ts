@@ -49,7 +49,14 @@ function recoverRefusedNote(
       } else if (document) {
         const {title, format, blocks} = document.getView();
         const reason = getRecoveryReason(error);
-        recoveredEdits.saveEdit({noteId, title, format, blocks, reason});
+        recoveredEdits.saveEdit({
+          noteId,
+          title,
+          isTitleUnsent: true,
+          format,
+          blocks,
+          reason,
+        });
       }
       queue.deleteEntries([
         ...queue.getOpEntries(noteId),
