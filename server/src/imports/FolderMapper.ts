@@ -64,7 +64,7 @@ export class FolderMapper {
     const {userId, spaceId, folderId} = this.row;
     await lockSpace(transaction, spaceId);
     await authorizeSpace(transaction, userId, spaceId, 'createFolder');
-    const folders = await transaction
+    const folders: Folder[] = await transaction
       .selectFrom('folders')
       .select(FOLDER_COLUMNS)
       .where('spaceId', '=', spaceId)
