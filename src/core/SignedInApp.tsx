@@ -4,7 +4,7 @@ import {Suspense, useEffect, useState} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {StatusBar} from 'react-native';
 import {OverlayHost} from '../components/overlay/OverlayHost';
-import {showErrorToast} from '../components/overlay/toast';
+import {clearToasts, showErrorToast} from '../components/overlay/toast';
 import {useCurrentSpace} from '../hooks/useCurrentSpace';
 import {useFeatures} from '../hooks/useFeatures';
 import {SyncClientContext} from '../hooks/useSyncClient';
@@ -86,6 +86,8 @@ export function SignedInApp({
 }: WorkspaceProps & {session: ActiveSession}) {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => () => queryClient.clear(), [queryClient]);
+  // A toast can name the user's notes and files, and its action uses the closed sync client.
+  useEffect(() => clearToasts, []);
   return (
     <TransportContext value={session.transport}>
       <SyncClientContext value={session.syncClient}>

@@ -112,7 +112,3 @@ export function renderDiagramSvg(
     height,
   };
 }
-
-export function createSvgDataUrl(svg: string): string {
-  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
-}

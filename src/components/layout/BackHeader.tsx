@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../utils/metrics';
@@ -24,6 +25,7 @@ export function BackHeader({
 }: BackHeaderProps) {
   const {goBack} = useAppNavigation();
   const {isDesktop} = useLayout();
+  useAndroidBack(() => onBack?.(), onBack !== undefined);
   const content = (
     <>
       <IconButton

@@ -10,7 +10,7 @@ import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {confirmAction} from '../overlay/confirmAction';
 import {Dialog} from '../overlay/Dialog';
-import {presentOverlay} from '../overlay/OverlayHost';
+import {requestOverlayResult} from '../overlay/requestOverlayResult';
 import {showErrorToast} from '../overlay/toast';
 import {RecordingMeter} from './RecordingMeter';
 
@@ -121,17 +121,9 @@ function RecorderDialog({
 
 /** Resolves with the recording, or with no files when the user discards it. */
 export function openRecorder(options: RecorderOptions): Promise<LocalFile[]> {
-  return new Promise(resolve =>
-    presentOverlay(close => (
-      <RecorderDialog
-        {...options}
-        onClose={files => {
-          close();
-          resolve(files);
-        }}
-      />
-    )),
-  );
+  return requestOverlayResult<LocalFile[]>(closeWith => (
+    <RecorderDialog {...options} onClose={closeWith} />
+  ));
 }
 
 const styles = StyleSheet.create({content: {gap: spacing.md}});

@@ -1,19 +1,19 @@
-import {KeyboardAvoidingView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {View} from 'react-native';
 import {createThemedStyles} from '../../core/theme';
 import {useLayout} from '../../hooks/useLayout';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {ModalLayer} from './ModalLayer';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
+import {useModalInsets} from './useModalInsets';
 
 export function Dialog(props: OverlayProps) {
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom} = useModalInsets();
   const {isLandscapePhone} = useLayout();
   const margin = isLandscapePhone ? spacing.sm : spacing.xl;
   return (
     <ModalLayer isDimmed label={props.title} onClose={props.onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <View style={styles.container}>
         <View
           style={[
             styles.dialog,
@@ -22,7 +22,7 @@ export function Dialog(props: OverlayProps) {
           ]}>
           <OverlayContent {...props} />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </ModalLayer>
   );
 }

@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {fixedColors} from '../../utils/colors';
 import {IconColorContext} from '../IconButton';
+import {MODAL_PROPS} from './modalProps';
 import {OverlayHost} from './OverlayHost';
 
 interface ModalLayerProps extends PropsWithChildren {
@@ -18,13 +19,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={() => onClose()}>
+    <Modal {...MODAL_PROPS} aria-label={label} onRequestClose={() => onClose()}>
       {/* The content precedes the backdrop so that it receives the initial focus. */}
       <View style={styles.content}>
         <IconColorContext value="text">{children}</IconColorContext>

@@ -1,21 +1,22 @@
 import {useEffect, useRef, useState, type ComponentRef} from 'react';
 import {Animated, useWindowDimensions} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../core/theme';
 import {useLayout} from '../../hooks/useLayout';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {radii, sizes} from '../../utils/metrics';
 import {IconColorContext} from '../IconButton';
 import {Dialog} from './Dialog';
+import {MODAL_PROPS} from './modalProps';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
 import {OverlayHost} from './OverlayHost';
+import {useModalInsets} from './useModalInsets';
 
 const OPEN_DURATION_MS = 280;
 
 function BottomSheet(props: OverlayProps) {
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top, bottom} = useModalInsets();
   const height = useWindowDimensions().height - top - sizes.touchTarget;
   const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
@@ -41,13 +42,8 @@ function BottomSheet(props: OverlayProps) {
       openDuration={0}
       closeDuration={0}
       onClose={props.onClose}
-      customModalProps={{
-        'aria-label': props.title,
-        statusBarTranslucent: true,
-        supportedOrientations: ['portrait', 'landscape'],
-        navigationBarTranslucent: true,
-      }}
-      customAvoidingViewProps={{behavior: 'padding'}}
+      customModalProps={{...MODAL_PROPS, 'aria-label': props.title}}
+      customAvoidingViewProps={{behavior: undefined, enabled: false}}
       customStyles={{
         wrapper: [styles.backdrop, {paddingTop: top}],
         container: [

@@ -2,7 +2,7 @@ import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {Text} from '../Text';
 import {Dialog} from './Dialog';
-import {presentOverlay} from './OverlayHost';
+import {requestOverlayResult} from './requestOverlayResult';
 
 interface ConfirmOptions {
   title: string;
@@ -18,33 +18,25 @@ export function confirmAction({
   confirmLabel,
   isDestructive,
 }: ConfirmOptions): Promise<boolean> {
-  return new Promise(resolve =>
-    presentOverlay(close => {
-      function closeWith(isConfirmed: boolean) {
-        close();
-        resolve(isConfirmed);
-      }
-      return (
-        <Dialog
-          title={title}
-          onClose={() => closeWith(false)}
-          footer={
-            <ButtonRow>
-              <Button
-                variant="secondary"
-                label="Cancel"
-                onPress={() => closeWith(false)}
-              />
-              <Button
-                variant={isDestructive ? 'destructive' : 'primary'}
-                label={confirmLabel}
-                onPress={() => closeWith(true)}
-              />
-            </ButtonRow>
-          }>
-          <Text>{message}</Text>
-        </Dialog>
-      );
-    }),
-  );
+  return requestOverlayResult<boolean>(closeWith => (
+    <Dialog
+      title={title}
+      onClose={() => closeWith(false)}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Cancel"
+            onPress={() => closeWith(false)}
+          />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => closeWith(true)}
+          />
+        </ButtonRow>
+      }>
+      <Text>{message}</Text>
+    </Dialog>
+  ));
 }

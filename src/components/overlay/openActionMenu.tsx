@@ -1,12 +1,12 @@
-import {Fragment, useEffect, useRef} from 'react';
+import {Fragment, useRef} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {spacing} from '../../utils/metrics';
 import {Divider} from '../Divider';
 import {Icon, type IconName} from '../Icon';
 import {NavigationRow} from '../NavigationRow';
+import {useCloseWithAction} from './modalDismissal';
 import {presentOverlay} from './OverlayHost';
 import {getEventAnchor, Popover, type Anchor} from './Popover';
-import {showErrorToast} from './toast';
 
 export interface MenuAction {
   label: string;
@@ -31,24 +31,10 @@ interface ActionMenuProps extends MenuOptions {
 
 const ARROW_KEY_STEPS: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
 
-async function runAction(action: MenuAction | null) {
-  try {
-    await action?.onPress();
-  } catch (error) {
-    showErrorToast(error);
-  }
-}
-
 function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
   const itemsRef = useRef<(View | null)[]>([]);
   const focusedIndexRef = useRef(0);
-  const chosenActionRef = useRef<MenuAction>(null);
-
-  // A closing modal restores the previous focus, which must precede any focus that the action sets.
-  useEffect(
-    () => () => void Promise.resolve(chosenActionRef.current).then(runAction),
-    [],
-  );
+  const closeWithAction = useCloseWithAction(onClose);
 
   // React Native's types omit the DOM event that react-native-web passes here.
   const domHandlers: object = {
@@ -89,10 +75,7 @@ function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
               onFocus={() => {
                 focusedIndexRef.current = index;
               }}
-              onPress={() => {
-                chosenActionRef.current = action;
-                onClose();
-              }}>
+              onPress={() => closeWithAction(() => action.onPress())}>
               {action.isSelected && (
                 <Icon name="check" size={18} color="primary" />
               )}

@@ -7,6 +7,7 @@ import {SubmitButton} from '../form/SubmitButton';
 import type {TextFieldProps} from '../form/TextField';
 import {Text} from '../Text';
 import {Dialog} from './Dialog';
+import {waitForModalDismissal} from './modalDismissal';
 import {presentOverlay} from './OverlayHost';
 
 interface PromptOptions {
@@ -19,6 +20,8 @@ interface PromptOptions {
   inputProps?: Partial<TextFieldProps>;
   /** When it rejects, the dialog stays open with the text and the error. */
   onSubmit(text: string): unknown;
+  /** Runs after `onSubmit`, once the dialog is dismissed, so it may present another. */
+  onDismiss?(text: string): void;
 }
 
 /** Asks for one line of text in a dialog. */
@@ -31,6 +34,7 @@ export function promptText({
   schema = string(),
   inputProps,
   onSubmit,
+  onDismiss,
 }: PromptOptions): void {
   presentOverlay(close => (
     <Dialog title={title} onClose={close}>
@@ -40,6 +44,8 @@ export function promptText({
         onSubmit={async ({text}) => {
           await onSubmit(text);
           close();
+          await waitForModalDismissal();
+          onDismiss?.(text);
         }}>
         {message ? <Text color="textSecondary">{message}</Text> : null}
         <FormField

@@ -72,6 +72,12 @@ export function hideToast(options: ToastOptions): void {
   }
 }
 
+export function clearToasts(): void {
+  visibleToast = undefined;
+  persistentToast = undefined;
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast({type: 'error', message: getErrorMessage(error)});
 }

@@ -1,6 +1,13 @@
 import type {ComponentProps} from 'react';
-import {KeyboardAvoidingView as ControllerView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView as ControllerView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import type {PlatformServices} from '../PlatformServices';
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
+}
 
 export function KeyboardAvoidingView(
   props: ComponentProps<PlatformServices['KeyboardAvoidingView']>,

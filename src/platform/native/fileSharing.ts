@@ -49,7 +49,9 @@ async function savePath(path: string, file: FileDescription): Promise<void> {
 }
 
 export async function saveFile(file: LocalFile): Promise<void> {
-  await savePath(await createNamedCopy(file), file);
+  const path = await createNamedCopy(file);
+  // The copy can be the plaintext of an encrypted note.
+  await savePath(path, file).finally(() => removePath(path));
 }
 
 export async function saveDownload(

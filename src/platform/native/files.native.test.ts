@@ -93,16 +93,14 @@ describe('the file system', () => {
 
 describe('the pickers', () => {
   it('copy a document and measure it', async () => {
-    jest
-      .mocked(pick)
-      .mockResolvedValue([
-        {
-          uri: 'content://documents/1',
-          name: 'Plan.pdf',
-          type: null,
-          size: null,
-        },
-      ]);
+    jest.mocked(pick).mockResolvedValue([
+      {
+        uri: 'content://documents/1',
+        name: 'Plan.pdf',
+        type: null,
+        size: null,
+      },
+    ]);
     jest
       .mocked(keepLocalCopy)
       .mockResolvedValue([{status: 'success', localUri: FILE.uri}]);
@@ -153,4 +151,10 @@ it('hands other apps a named copy in the cache directory', async () => {
       /\/cache\/temporary-files\/[\w-]+\/__Q1 "final"\.pdf$/,
     );
   }
+});
+
+it('keeps no copy of a saved file', async () => {
+  const pathsBeforeSave = [...mockFiles.keys()];
+  await saveFile(FILE);
+  expect([...mockFiles.keys()]).toEqual(pathsBeforeSave);
 });

@@ -6,7 +6,7 @@ import {convertPathToUri, listDirectory, removePath} from './filePaths';
 import {createLocalFile} from './pickers';
 
 /**
- * `ShareActivity.kt` and `ShareInbox.swift` write one directory per share, named by its time in
+ * `ShareActivity.kt` and `IncomingShare.swift` write one directory per share, named by its time in
  * milliseconds. It holds each file under its index, and this manifest, which is written last.
  */
 interface ShareManifest {

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {createCaptureFileName} from '../../components/media/mediaFormats';
 import {Dialog} from '../../components/overlay/Dialog';
-import {presentOverlay} from '../../components/overlay/OverlayHost';
+import {requestOverlayResult} from '../../components/overlay/requestOverlayResult';
 import {createLocalFile} from './fileSystem';
 import {Viewfinder} from './media/Viewfinder';
 
@@ -57,14 +57,7 @@ function CameraDialog({onClose}: CameraDialogProps) {
 }
 
 export function openCameraDialog(): Promise<LocalFile[]> {
-  return new Promise(resolve =>
-    presentOverlay(close => (
-      <CameraDialog
-        onClose={files => {
-          close();
-          resolve(files);
-        }}
-      />
-    )),
-  );
+  return requestOverlayResult<LocalFile[]>(closeWith => (
+    <CameraDialog onClose={closeWith} />
+  ));
 }

@@ -12,7 +12,7 @@ function subscribeToViewport(listener: () => void) {
 }
 
 /** The height that the keyboard covers. Safari overlays the layout viewport instead of resizing it. */
-function getKeyboardInset(): number {
+function getKeyboardHeight(): number {
   const viewport = window.visualViewport;
   if (!viewport) {
     return 0;
@@ -25,15 +25,14 @@ function getKeyboardInset(): number {
   );
 }
 
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToViewport, getKeyboardHeight);
+}
+
 export function KeyboardAvoidingView({
   style,
   children,
 }: ComponentProps<PlatformServices['KeyboardAvoidingView']>) {
-  const keyboardInset = useSyncExternalStore(
-    subscribeToViewport,
-    getKeyboardInset,
-  );
-  return (
-    <View style={[style, {paddingBottom: keyboardInset}]}>{children}</View>
-  );
+  const paddingBottom = useKeyboardHeight();
+  return <View style={[style, {paddingBottom}]}>{children}</View>;
 }

@@ -7,7 +7,7 @@ import {EditorView} from './EditorView';
 import {createFileSystem, saveDownload, saveFile} from './fileSystem';
 import {trackImportErrors} from './importErrors';
 import {openIndexedDbStore} from './indexedDbStore';
-import {KeyboardAvoidingView} from './KeyboardAvoidingView';
+import {KeyboardAvoidingView, useKeyboardHeight} from './KeyboardAvoidingView';
 import {media} from './media/media';
 import {networkMonitor} from './networkMonitor';
 import {permissions} from './permissions';
@@ -54,6 +54,7 @@ export function createWebPlatform(): PlatformServices {
     backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
     RootProvider: Fragment,
+    useKeyboardHeight,
     KeyboardAvoidingView,
     EditorView,
   };

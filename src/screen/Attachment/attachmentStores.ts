@@ -1,14 +1,15 @@
 import type {AttachmentStores} from '@inkleaf/sync/files/types';
 import type {PlatformServices} from '../../platform/PlatformServices';
+import {getSharedStore} from '../../utils/sharedStores';
 
 export function openAttachmentStores(
-  {openStore, fileSystem}: PlatformServices,
+  platform: PlatformServices,
   userId: string,
 ): AttachmentStores {
   return {
-    uploadRecords: openStore(`uploads.${userId}`),
-    uploadFiles: fileSystem.openFileStore(`uploads.${userId}`),
-    cachedFiles: fileSystem.openFileStore(`cache.${userId}`),
+    uploadRecords: getSharedStore(platform, `uploads.${userId}`),
+    uploadFiles: platform.fileSystem.openFileStore(`uploads.${userId}`),
+    cachedFiles: platform.fileSystem.openFileStore(`cache.${userId}`),
   };
 }
 

@@ -2,7 +2,7 @@ import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Dialog} from '../../components/overlay/Dialog';
-import {presentOverlay} from '../../components/overlay/OverlayHost';
+import {requestOverlayResult} from '../../components/overlay/requestOverlayResult';
 import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import type {DevicePermissions, PermissionName} from '../../platform/filePorts';
@@ -33,40 +33,30 @@ export async function captureWithPermission(
   }
   const {openSettings} = permissions;
   const isDenied = status === 'denied';
-  return new Promise((resolve, reject) =>
-    presentOverlay(close => (
-      <Dialog
-        title={
-          isDenied
-            ? `Inkleaf can’t use the ${permissionName}`
-            : `No ${permissionName} available`
-        }
-        onClose={() => {
-          close();
-          resolve([]);
-        }}>
-        <Text>
-          {isDenied
-            ? getInstructions(permissions, permissionName)
-            : `This device has no ${permissionName}, or another app is using it.`}
-        </Text>
-        <ButtonRow>
-          {isDenied && openSettings && (
-            <Button
-              variant="secondary"
-              label="Open Settings"
-              onPress={() => openSettings().catch(showErrorToast)}
-            />
-          )}
-          {/* The dialog stays open, since iOS cannot present a picker while a modal is closing. */}
+  const isFallbackChosen = await requestOverlayResult<boolean>(closeWith => (
+    <Dialog
+      title={
+        isDenied
+          ? `Inkleaf can’t use the ${permissionName}`
+          : `No ${permissionName} available`
+      }
+      onClose={() => closeWith(false)}>
+      <Text>
+        {isDenied
+          ? getInstructions(permissions, permissionName)
+          : `This device has no ${permissionName}, or another app is using it.`}
+      </Text>
+      <ButtonRow>
+        {isDenied && openSettings && (
           <Button
-            label={fallback.label}
-            onPress={() =>
-              fallback.pickFiles().finally(close).then(resolve, reject)
-            }
+            variant="secondary"
+            label="Open Settings"
+            onPress={() => openSettings().catch(showErrorToast)}
           />
-        </ButtonRow>
-      </Dialog>
-    )),
-  );
+        )}
+        <Button label={fallback.label} onPress={() => closeWith(true)} />
+      </ButtonRow>
+    </Dialog>
+  ));
+  return isFallbackChosen ? fallback.pickFiles() : [];
 }

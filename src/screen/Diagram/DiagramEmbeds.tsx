@@ -4,9 +4,10 @@ import {
   type DiagramBlock,
 } from '@inkleaf/diagram/fields';
 import type {DiagramPalette} from '@inkleaf/diagram/palette';
-import {createSvgDataUrl, renderDiagramSvg} from '@inkleaf/diagram/svg';
+import {renderDiagramSvg} from '@inkleaf/diagram/svg';
 import type {EmbedPresentation} from '@inkleaf/editor/protocol';
 import {memo, useMemo, useState} from 'react';
+import {createSvgDataUrl} from '../../utils/createSvgDataUrl';
 import {useBlockAnnotations, useNoteBlocks} from '../Note/NoteContext';
 import {useDiagramPalette} from './useDiagramPalette';
 import {useDiagramRoute} from './useDiagramRoute';

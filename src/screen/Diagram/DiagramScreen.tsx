@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {GradientBackground} from '../../components/layout/GradientBackground';
+import {MODAL_PROPS} from '../../components/overlay/modalProps';
 import {OverlayHost} from '../../components/overlay/OverlayHost';
 import {Skeleton} from '../../components/Skeleton';
 import {useLayout} from '../../hooks/useLayout';
@@ -38,9 +39,7 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
   const Editor = block?.type === 'flowchart' ? FlowchartEditor : MindMapEditor;
   return (
     <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      {...MODAL_PROPS}
       aria-label={title}
       // A browser requests this on Escape, which here clears the selection or cancels a composition.
       onRequestClose={Platform.OS === 'web' ? undefined : closeDiagram}>

@@ -8,6 +8,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Form} from '../../components/form/Form';
 import {FormField} from '../../components/form/FormField';
 import {SubmitButton} from '../../components/form/SubmitButton';
+import {useCloseWithAction} from '../../components/overlay/modalDismissal';
 import {presentOverlay} from '../../components/overlay/OverlayHost';
 import {Sheet} from '../../components/overlay/Sheet';
 import {Text} from '../../components/Text';
@@ -33,13 +34,13 @@ function NewGroupSheet({onCreate, onClose}: NewGroupSheetProps) {
   // One id for all attempts, so that a retry after a lost response creates no second group.
   const [id] = useState(createId);
   const creation = useAccessMutation(createGroup);
+  const closeWithAction = useCloseWithAction(onClose);
   const usedThemes = useEntities('spaces').map(({theme}) => theme);
   const unusedTheme = THEME_NAMES.find(theme => !usedThemes.includes(theme));
 
   async function submitGroup(values: Pick<Space, 'name' | 'theme'>) {
     await creation.mutateAsync({id, ...values});
-    onClose();
-    onCreate(id);
+    closeWithAction(() => onCreate(id));
   }
 
   return (

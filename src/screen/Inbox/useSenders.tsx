@@ -24,14 +24,14 @@ export function useSenders() {
     onError: showErrorToast,
   });
 
-  async function startConfirmation(email: string) {
-    const requestCode = () => requestSenderCode(transport, email);
-    await requestCode();
+  const requestCode = (email: string) => requestSenderCode(transport, email);
+
+  function promptCode(email: string) {
     presentOverlay(close => (
       <CodeDialog
         email={email}
         successMessage="Address added"
-        onResend={requestCode}
+        onResend={() => requestCode(email)}
         onVerify={code =>
           confirmSender(transport, {email, code}).then(() =>
             sendersQuery.refetch(),
@@ -54,7 +54,8 @@ export function useSenders() {
         autoCapitalize: 'none',
         autoCorrect: false,
       },
-      onSubmit: startConfirmation,
+      onSubmit: requestCode,
+      onDismiss: promptCode,
     });
   }
 

@@ -1,7 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {IconButton} from '../../components/IconButton';
+import {useCloseWithAction} from '../../components/overlay/modalDismissal';
 import {Sheet} from '../../components/overlay/Sheet';
-import {showErrorToast} from '../../components/overlay/toast';
 import {TileGrid} from '../../components/TileGrid';
 import {useActionContext} from '../Library/actions/useActionContext';
 import {useNote} from '../Note/NoteContext';
@@ -9,26 +9,14 @@ import {useNote} from '../Note/NoteContext';
 function InsertComponentSheet({onClose}: {onClose(): void}) {
   const openNote = useNote();
   const context = useActionContext();
-  const chosenActionRef = useRef<() => unknown>(null);
-
-  // A closing modal restores the previous focus, and iOS presents one modal at a time.
-  useEffect(
-    () => () =>
-      void Promise.resolve()
-        .then(chosenActionRef.current)
-        .catch(showErrorToast),
-    [],
-  );
+  const closeWithAction = useCloseWithAction(onClose);
 
   const tiles = openNote.extensions
     .flatMap(({componentTiles = []}) => componentTiles)
     .map(({label, icon, insertComponent}) => ({
       label,
       icon,
-      onPress() {
-        chosenActionRef.current = () => insertComponent(openNote, context);
-        onClose();
-      },
+      onPress: () => closeWithAction(() => insertComponent(openNote, context)),
     }));
   return (
     <Sheet title="Insert component" onClose={onClose}>

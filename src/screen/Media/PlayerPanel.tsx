@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {radii, spacing} from '../../utils/metrics';
 import {OpenLinkButton} from '../LinkEmbed/OpenLinkButton';
@@ -24,6 +25,7 @@ export default function PlayerPanel({block, onClose}: PlayerPanelProps) {
   const [isExpanded, setIsExpanded] = useState(block.type === 'prototype_link');
   const link = getEmbedLink(block);
   const attachmentId = getStringField(block, 'attachmentId');
+  useAndroidBack(onClose, isExpanded);
 
   // Typing must not reach the text that the expanded panel covers.
   useEffect(() => {

@@ -36,6 +36,9 @@ async function checkRecordings(
     if (shouldSave) {
       await Promise.all(recordings.map(file => platform.saveFile(file)));
     }
+    await Promise.all(
+      recordings.map(({uri}) => platform.fileSystem.releaseFile(uri)),
+    );
     return [];
   }
 }

@@ -1,5 +1,6 @@
 import type {EmbedPresentation} from '@inkleaf/editor/protocol';
 import {fixedColors} from '../../utils/colors';
+import {createSvgDataUrl} from '../../utils/createSvgDataUrl';
 
 const WIDTH = 720;
 const HEIGHT = 240;
@@ -17,7 +18,7 @@ function createPoster(backgroundSvg: string): EmbedPresentation {
     <path d="M350 104l27 16-27 16z" fill="${header}" stroke="${header}" stroke-width="5" stroke-linejoin="round"/>
   </svg>`;
   return {
-    imageUrl: `data:image/svg+xml,${encodeURIComponent(svg)}`,
+    imageUrl: createSvgDataUrl(svg),
     imageWidth: WIDTH,
     imageHeight: HEIGHT,
   };

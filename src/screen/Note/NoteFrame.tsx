@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {HeaderBar} from '../../components/layout/HeaderBar';
+import {useBottomInset} from '../../hooks/useBottomInset';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../utils/metrics';
 import {useNoteRoute} from './noteRoute';
@@ -31,7 +32,8 @@ export function NoteFrame({
 }: NoteFrameProps) {
   const {isStandalone, closeNote} = useNoteRoute();
   const {isDesktop} = useLayout();
-  const {bottom, left, right} = useSafeAreaInsets();
+  const {left, right} = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const isFullWindow = isStandalone && !isDesktop;
 
   async function goBack() {

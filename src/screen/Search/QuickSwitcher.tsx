@@ -1,8 +1,8 @@
 import {lazy, Suspense, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {ModalLayer} from '../../components/overlay/ModalLayer';
+import {useModalInsets} from '../../components/overlay/useModalInsets';
 import {useRestoreFocus} from '../../components/overlay/useRestoreFocus';
 import {Skeleton} from '../../components/Skeleton';
 import {createThemedStyles} from '../../core/theme';
@@ -19,13 +19,17 @@ interface QuickSwitcherProps {
 
 export function QuickSwitcher({onClose}: QuickSwitcherProps) {
   const styles = useStyles();
-  const {top} = useSafeAreaInsets();
+  const {top, bottom} = useModalInsets();
   const optionsRef = useRef<OptionsHandle>(null);
   const [query, setQuery] = useState('');
   useRestoreFocus();
   return (
     <ModalLayer isDimmed label="Quick switcher" onClose={onClose}>
-      <View style={[styles.panel, {marginTop: top + spacing.xs}]}>
+      <View
+        style={[
+          styles.panel,
+          {marginTop: top + spacing.xs, marginBottom: bottom + spacing.xl},
+        ]}>
         <SearchField
           autoFocus
           value={query}
@@ -60,7 +64,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     maxWidth: '96%',
     alignSelf: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.xl,
     padding: spacing.gutter,
     borderWidth: 1,
     borderColor: colors.divider,

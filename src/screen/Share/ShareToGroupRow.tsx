@@ -5,6 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {FolderPickerSheet} from '../../components/notes/FolderPickerSheet';
 import {getSpaceRole} from '../../components/notes/noteAccess';
 import type {NoteLocation} from '../../components/notes/noteLocation';
+import {waitForModalDismissal} from '../../components/overlay/modalDismissal';
 import {presentOverlay} from '../../components/overlay/OverlayHost';
 import {showToast} from '../../components/overlay/toast';
 import {useEntities} from '../../hooks/useEntities';
@@ -33,8 +34,10 @@ export function ShareToGroupRow({note, onMove}: ShareToGroupRowProps) {
     return currentGroup ? `${notice} It leaves ${currentGroup.name}.` : notice;
   }
 
-  async function moveNote(location: NoteLocation) {
+  async function moveNote(location: NoteLocation, closePicker: () => void) {
     await client.updateNote(note.id, location);
+    closePicker();
+    await waitForModalDismissal();
     onMove();
     const group = client.getEntity('spaces', location.spaceId);
     showToast({type: 'success', message: `Shared to ${getSpaceLabel(group)}`});
@@ -47,7 +50,7 @@ export function ShareToGroupRow({note, onMove}: ShareToGroupRowProps) {
         confirmLabel="Share here"
         isSpaceListed={isDestination}
         getNotice={getNotice}
-        onConfirm={moveNote}
+        onConfirm={location => moveNote(location, close)}
         onClose={close}
       />
     ));

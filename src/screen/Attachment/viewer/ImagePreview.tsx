@@ -4,6 +4,7 @@ import {Image, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ErrorState} from '../../../components/ErrorState';
 import {IconButton} from '../../../components/IconButton';
+import {MODAL_PROPS} from '../../../components/overlay/modalProps';
 import {PageList} from '../../../components/pages/PageList';
 import {useContentQuery} from '../useContentQuery';
 import {PendingPreview} from './PreviewMessage';
@@ -61,9 +62,7 @@ export function ImagePreview({attachment}: ImagePreviewProps) {
   return isFullScreen ? (
     <Modal
       aria-label={attachment.fileName}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      {...MODAL_PROPS}
       onRequestClose={toggleFullScreen}>
       <View style={[styles.fullScreen, {paddingBottom: bottom}]}>{image}</View>
     </Modal>

@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useAndroidBack} from '../useAndroidBack';
+import {useAndroidBack} from '../../../hooks/useAndroidBack';
 
 /** `selectedIds` is undefined outside selection mode. The functions keep their identity. */
 export function useNoteSelection() {

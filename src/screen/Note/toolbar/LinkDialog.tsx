@@ -7,6 +7,7 @@ import {FormField} from '../../../components/form/FormField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {IconButton} from '../../../components/IconButton';
 import {Dialog} from '../../../components/overlay/Dialog';
+import {useCloseWithAction} from '../../../components/overlay/modalDismissal';
 import {useNote} from '../NoteContext';
 import {linkSchema} from './linkSchema';
 
@@ -17,12 +18,9 @@ interface LinkDialogProps {
 export function LinkDialog({onClose}: LinkDialogProps) {
   const {editor} = useNote();
   const [currentUrl] = useState(editor.toolbarState.linkUrl);
-
-  function closeWithCommand(command: EditorCommand) {
-    onClose();
-    // The dialog traps the focus until it has unmounted.
-    setTimeout(() => editor.runCommand(command));
-  }
+  const closeWithAction = useCloseWithAction(onClose);
+  const closeWithCommand = (command: EditorCommand) =>
+    closeWithAction(() => editor.runCommand(command));
 
   return (
     <Dialog
