@@ -1,4 +1,5 @@
-import {Fragment, useRef} from 'react';
+import {Emitter} from '@inkleaf/sync/util/Emitter';
+import {Fragment, useEffect, useRef} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {spacing} from '../../utils/metrics';
 import {Divider} from '../Divider';
@@ -31,10 +32,13 @@ interface ActionMenuProps extends MenuOptions {
 
 const ARROW_KEY_STEPS: Record<string, number> = {ArrowDown: 1, ArrowUp: -1};
 
+const menuEvents = new Emitter<{closeRequested: []}>();
+
 function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
   const itemsRef = useRef<(View | null)[]>([]);
   const focusedIndexRef = useRef(0);
   const closeWithAction = useCloseWithAction(onClose);
+  useEffect(() => menuEvents.subscribe('closeRequested', onClose), [onClose]);
 
   // React Native's types omit the DOM event that react-native-web passes here.
   const domHandlers: object = {
@@ -96,6 +100,10 @@ export function openActionMenu(
   presentOverlay(close => (
     <ActionMenu {...options} anchor={anchor} onClose={close} />
   ));
+}
+
+export function closeActionMenus(): void {
+  menuEvents.emit('closeRequested');
 }
 
 const styles = StyleSheet.create({

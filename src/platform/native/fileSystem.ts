@@ -59,6 +59,17 @@ function openFileStore(storeName: string): FileStore {
     getFileUri: async key =>
       (await fs.exists(getPath(key))) ? convertPathToUri(getPath(key)) : null,
     listKeys: () => listDirectory(directory),
+    async listEntries() {
+      const stats = (await fs.exists(directory))
+        ? await fs.lstat(directory)
+        : [];
+      // The library returns these numbers as strings on one platform or the other.
+      return stats.map(({filename, size, lastModified}) => ({
+        key: filename,
+        sizeBytes: Number(size),
+        modifiedTimeMs: Number(lastModified),
+      }));
+    },
     async copyFile(key, sourceUri) {
       const path = await createTemporaryPath(key);
       if (sourceUri.startsWith('data:')) {

@@ -57,6 +57,9 @@ describe('the file system', () => {
       bodyText: '{}',
     });
     expect(await store.listKeys()).toEqual(['found']);
+    expect(await store.listEntries()).toMatchObject([
+      {key: 'found', modifiedTimeMs: 1000},
+    ]);
   });
 
   it('uploads from the path, after the fields, with progress and an escaped name', async () => {

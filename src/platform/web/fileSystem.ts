@@ -10,7 +10,7 @@ import {getOrInsert} from '@inkleaf/sync/util/getOrInsert';
 import {openDB, type DBSchema} from 'idb';
 
 interface FileSchema extends DBSchema {
-  files: {key: string; value: Blob};
+  files: {key: string; value: File};
 }
 
 const PASSIVE_MIME = /^(image|audio|video)\/[\w.-]+(;|$)/;
@@ -73,7 +73,9 @@ function createFileStore(storeName: string): FileStore {
   }
 
   async function writeBlob(key: string, blob: Blob) {
-    await (await connection).put('files', blob, key);
+    // Unlike a Blob, a File records when it was created.
+    const file = new File([blob], key, {type: blob.type});
+    await (await connection).put('files', file, key);
     revokeUrl(key);
   }
 
@@ -85,6 +87,14 @@ function createFileStore(storeName: string): FileStore {
         : null;
     },
     listKeys: async () => (await connection).getAllKeys('files'),
+    async listEntries() {
+      const files = await (await connection).getAll('files');
+      return files.map(({name, size, lastModified}) => ({
+        key: name,
+        sizeBytes: size,
+        modifiedTimeMs: lastModified,
+      }));
+    },
     copyFile: async (key, sourceUri) =>
       writeBlob(key, await readBlob(sourceUri)),
     async downloadFile(key, request) {

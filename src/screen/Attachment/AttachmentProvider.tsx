@@ -1,19 +1,18 @@
 import {AttachmentService} from '@inkleaf/sync/files/AttachmentService';
-import {FileTransport} from '@inkleaf/sync/files/FileTransport';
 import {startOfflineDownloads} from '@inkleaf/sync/files/startOfflineDownloads';
 import {
   createContext,
   useEffect,
+  useEffectEvent,
   useMemo,
   useState,
   type PropsWithChildren,
 } from 'react';
 import {useSelector} from 'react-redux';
 import {AttachmentServiceContext} from '../../hooks/useAttachments';
+import {useFileTransport} from '../../hooks/useFileTransport';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useServerUrl} from '../../hooks/useServerUrl';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useTransport} from '../../hooks/useTransport';
 import {selectOfflineFolderIds} from './attachments.slice';
 import {openAttachmentStores} from './attachmentStores';
 
@@ -23,8 +22,7 @@ export const RemainingDownloadCountContext = createContext(0);
 export function AttachmentProvider({children}: PropsWithChildren) {
   const platform = usePlatform();
   const client = useSyncClient();
-  const transport = useTransport();
-  const serverUrl = useServerUrl();
+  const transport = useFileTransport();
   const offlineFolderIds = useSelector(selectOfflineFolderIds);
   const [remainingCount, setRemainingCount] = useState(0);
 
@@ -34,15 +32,18 @@ export function AttachmentProvider({children}: PropsWithChildren) {
     return new AttachmentService({
       client,
       fileSystem,
-      transport: new FileTransport(fileSystem, serverUrl, () =>
-        transport.getToken(),
-      ),
+      transport,
       stores: openAttachmentStores(platform, userId),
       tabs: platform.openTabCoordinator(`uploads.${userId}`),
     });
-  }, [platform, client, transport, serverUrl]);
+  }, [platform, client, transport]);
 
   useEffect(() => service.start(), [service]);
+  // The next start repeats a trim that failed.
+  const trimCache = useEffectEvent(() =>
+    service.trimCache(offlineFolderIds).catch(() => {}),
+  );
+  useEffect(() => void trimCache(), [service]);
   useEffect(
     () =>
       offlineFolderIds.length > 0

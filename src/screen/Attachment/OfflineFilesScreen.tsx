@@ -1,3 +1,4 @@
+import {MAX_CACHE_BYTES} from '@inkleaf/sync/files/AttachmentService';
 import {useContext} from 'react';
 import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -12,6 +13,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAttachments} from '../../hooks/useAttachments';
 import {useEntities} from '../../hooks/useEntities';
 import {useSyncClient} from '../../hooks/useSyncClient';
+import {formatByteSize} from '../../utils/byteFormats';
 import {getSpaceLabel} from '../../utils/spaces';
 import {formatCount} from '../../utils/textFormats';
 import {RemainingDownloadCountContext} from './AttachmentProvider';
@@ -30,7 +32,9 @@ function OfflineFoldersCard() {
   return (
     <Card title="Folders kept offline">
       {folders.length === 0 ? (
-        <EmptyState message="Files you’ve opened stay on this device. To download all of a folder’s files, choose Keep offline in its menu." />
+        <EmptyState
+          message={`The last ${formatByteSize(MAX_CACHE_BYTES)} of files you’ve opened stay on this device. To keep all of a folder’s files, choose Keep offline in its menu.`}
+        />
       ) : (
         <Text role="status" variant="small" color="textSecondary">
           {remainingCount > 0

@@ -1,10 +1,9 @@
 import {EncryptionService} from '@inkleaf/sync/encryption/EncryptionService';
-import {FileTransport} from '@inkleaf/sync/files/FileTransport';
 import {useEffect, useMemo, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAttachmentService} from '../../hooks/useAttachments';
+import {useFileTransport} from '../../hooks/useFileTransport';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useServerUrl} from '../../hooks/useServerUrl';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {useTransport} from '../../hooks/useTransport';
 import {getPinStore} from './encryptionStores';
@@ -14,7 +13,7 @@ export function EncryptionProvider({children}: PropsWithChildren) {
   const platform = usePlatform();
   const client = useSyncClient();
   const transport = useTransport();
-  const serverUrl = useServerUrl();
+  const fileTransport = useFileTransport();
   const attachmentService = useAttachmentService();
 
   const service = useMemo(() => {
@@ -27,13 +26,11 @@ export function EncryptionProvider({children}: PropsWithChildren) {
       secureStore,
       attachmentService,
       fileSystem,
-      fileTransport: new FileTransport(fileSystem, serverUrl, () =>
-        transport.getToken(),
-      ),
+      fileTransport,
       pinStore: getPinStore(platform, userId),
       tabs: platform.openTabCoordinator(`encryption.${userId}`),
     });
-  }, [platform, client, transport, serverUrl, attachmentService]);
+  }, [platform, client, transport, fileTransport, attachmentService]);
   useEffect(() => service.start(), [service]);
 
   const reportActivity = () => service.emit('activity');

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import useAppState from 'react-native-appstate-hook';
+import {closeActionMenus} from '../../components/overlay/openActionMenu';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useEncryptionService, useLockStatus} from './useEncryption';
 
@@ -39,6 +40,8 @@ export function useAutoLock(): void {
     return () => {
       unsubscribe();
       clearInterval(intervalId);
+      // A menu outlives its note, and can show or export the decrypted text.
+      closeActionMenus();
     };
   }, [service, isUnlocked]);
 }

@@ -38,6 +38,13 @@ const fs = {
     size: readFile(path).length,
     filename: path.split('/').at(-1),
   }),
+  lstat: path =>
+    Promise.all(
+      listPaths(path).map(async key => ({
+        ...(await fs.stat(key)),
+        lastModified: '1000',
+      })),
+    ),
   unlink: async path => listPaths(path).forEach(key => mockFiles.delete(key)),
   cp: async (source, target) => mockFiles.set(target, readFile(source)),
   mv: async (source, target) =>

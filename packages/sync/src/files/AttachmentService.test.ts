@@ -7,6 +7,7 @@ import {
   useTestServer,
 } from '../../../../server/src/testing/testServer';
 import {waitFor} from '../testing/TestDevice';
+import {MAX_CACHE_BYTES} from './AttachmentService';
 import {createTextFile, postFile, startFileDevice} from './testing/FileDevice';
 
 const server = useTestServer();
@@ -201,4 +202,36 @@ it('never sends plaintext for a note that became encrypted, and encodes the file
   await waitFor(() =>
     expect(device.fileSystem.releaseFile).toHaveBeenCalledWith('secret'),
   );
+});
+
+it('evicts the oldest files above MAX_CACHE_BYTES, except those of an offline folder', async () => {
+  const {account, device, service, noteId} = await setUpDevice();
+  const {client, stores} = device;
+  const folder = await client.createFolder({
+    spaceId: account.user.personalSpaceId,
+    parentId: null,
+    name: 'Trip',
+  });
+  const offlineNoteId = await device.createNote([]);
+  await client.updateNote(offlineNoteId, {folderId: folder.id});
+  const ids: string[] = [];
+  for (const targetId of [offlineNoteId, noteId, noteId, noteId]) {
+    ids.push(await service.addFile(targetId, createTextFile('text')));
+  }
+  await waitForEmptyQueue(service);
+  const getId = key => key.split('_')[0];
+  stores.cachedFiles.listEntries = async () =>
+    (await stores.cachedFiles.listKeys()).map(key => ({
+      key,
+      sizeBytes: MAX_CACHE_BYTES / 2,
+      modifiedTimeMs: ids.indexOf(getId(key)),
+    }));
+
+  await service.trimCache([folder.id]);
+
+  expect((await stores.cachedFiles.listKeys()).map(getId)).toEqual([
+    ids[0],
+    ids[2],
+    ids[3],
+  ]);
 });

@@ -9,6 +9,7 @@ import {RerunnableTask} from '../util/RerunnableTask';
 import {AttachmentContent} from './AttachmentContent';
 import {FileCache} from './FileCache';
 import type {FileTransport} from './FileTransport';
+import {listFolderAttachments} from './listFolderAttachments';
 import {mergeAttachments} from './mergeAttachments';
 import type {FileSystem, LocalFile} from './ports';
 import {requeueLostFiles} from './requeueLostFiles';
@@ -20,6 +21,8 @@ import type {
 } from './types';
 import {UploadQueue} from './UploadQueue';
 import {UploadSender} from './UploadSender';
+
+export const MAX_CACHE_BYTES = 1024 ** 3;
 
 interface AttachmentServiceOptions {
   client: SyncClient;
@@ -84,6 +87,18 @@ export class AttachmentService {
       cache.abortDownloads();
       this.content.releaseDecodedFiles();
     };
+  }
+
+  /** Limits the downloads outside `offlineFolderIds`. Call it before any file is shown, since it invalidates URIs. */
+  trimCache(offlineFolderIds: readonly string[]): Promise<void> {
+    const {client} = this.options;
+    return this.cache.evictOldestFiles(
+      [
+        ...listFolderAttachments(client, offlineFolderIds),
+        ...client.getLostAttachments(),
+      ],
+      MAX_CACHE_BYTES,
+    );
   }
 
   readonly subscribe = (listener: () => void): Unsubscribe =>

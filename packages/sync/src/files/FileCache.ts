@@ -16,6 +16,10 @@ export function getVersionKey({id, version, cipher}: Attachment): string {
   return `${id}_${version}${cipher ? '_encrypted' : ''}`;
 }
 
+function parseVersionKey(key: string): string {
+  return key.slice(0, key.indexOf('.'));
+}
+
 function getOriginalKey(attachment: Attachment): string {
   return `${getVersionKey(attachment)}.original${attachment.cipher ? '' : getExtension(attachment.fileName)}`;
 }
@@ -74,10 +78,27 @@ export class FileCache {
     const versionKeys = new Set(getAttachments().map(getVersionKey));
     const staleKeys = keys.filter(
       key =>
-        !versionKeys.has(key.slice(0, key.indexOf('.'))) &&
-        !this.pendingLoads.has(key),
+        !versionKeys.has(parseVersionKey(key)) && !this.pendingLoads.has(key),
     );
     await Promise.all(staleKeys.map(key => this.store.deleteFile(key)));
+  }
+
+  /** Deletes the oldest files until the rest fit `maxBytes`. Those of `exemptAttachments` stay and do not count. */
+  async evictOldestFiles(
+    exemptAttachments: readonly Attachment[],
+    maxBytes: number,
+  ): Promise<void> {
+    const exemptKeys = new Set(exemptAttachments.map(getVersionKey));
+    const entries = (await this.store.listEntries())
+      .filter(({key}) => !exemptKeys.has(parseVersionKey(key)))
+      .sort((first, second) => second.modifiedTimeMs - first.modifiedTimeMs);
+    let totalBytes = 0;
+    for (const {key, sizeBytes} of entries) {
+      totalBytes += sizeBytes;
+      if (totalBytes > maxBytes) {
+        await this.store.deleteFile(key);
+      }
+    }
   }
 
   abortDownloads(): void {

@@ -26,11 +26,19 @@ export interface TransferResponse {
   bodyText: string;
 }
 
+export interface FileEntry {
+  key: string;
+  sizeBytes: number;
+  modifiedTimeMs: number;
+}
+
 /** Durable files. A key is a valid file name. */
 export interface FileStore {
   /** The URI is valid until the file is deleted or the app restarts. */
   getFileUri(key: string): Promise<string | null>;
   listKeys(): Promise<string[]>;
+  /** Slower than `listKeys`, since it reads the metadata of every file. */
+  listEntries(): Promise<FileEntry[]>;
   copyFile(key: string, sourceUri: string): Promise<void>;
   /** Stores the body only when it is complete and the status is 200. */
   downloadFile(

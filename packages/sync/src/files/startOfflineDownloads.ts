@@ -1,36 +1,14 @@
 import type {Attachment} from '@inkleaf/model/entities';
-import {getSubtreeLevels} from '@inkleaf/model/folderTree';
 import type {Unsubscribe} from '../ports';
 import type {SyncClient} from '../types';
 import {RerunnableTask} from '../util/RerunnableTask';
 import {Timer} from '../util/timers';
 import type {AttachmentContent} from './AttachmentContent';
 import {getVersionKey} from './FileCache';
-import {isOnServer} from './mergeAttachments';
+import {listFolderAttachments} from './listFolderAttachments';
 
 const DEBOUNCE_MS = 1000;
 const RETRY_DELAY_MS = 30_000;
-
-function listFolderAttachments(
-  client: SyncClient,
-  folderIds: readonly string[],
-): Attachment[] {
-  const folders = client.getEntities('folders');
-  const subtreeIds = new Set<string | null>(
-    folderIds.flatMap(folderId => [
-      ...getSubtreeLevels(folders, folderId).keys(),
-    ]),
-  );
-  return client.getEntities('attachments').filter(attachment => {
-    const note = client.getEntity('notes', attachment.noteId);
-    return (
-      isOnServer(attachment) &&
-      attachment.removedAt === null &&
-      note?.deletedAt === null &&
-      subtreeIds.has(note.folderId)
-    );
-  });
-}
 
 /** Keeps the files of `folderIds` and their subfolders downloaded, until the returned function is called. */
 export function startOfflineDownloads(
