@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {expect, test} from './support/fixtures';
+import {composeWithEnter} from './support/ime';
 import {waitForServiceWorker} from './support/serviceWorker';
 import {waitForCode} from './support/users';
 
@@ -107,18 +108,7 @@ test('signs up, confirms the address and edits the profile @phone', async ({
     });
     const nameField = getField(page, 'Name');
     await nameField.clear();
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Input.imeSetComposition', {
-      text: 'かいぎ',
-      selectionStart: 3,
-      selectionEnd: 3,
-    });
-    await devTools.send('Input.dispatchKeyEvent', {
-      type: 'rawKeyDown',
-      key: 'Enter',
-      windowsVirtualKeyCode: 229,
-    });
-    await devTools.send('Input.insertText', {text: '会議'});
+    await composeWithEnter(page, 'かいぎ', '会議');
     await expect(nameField).toHaveValue('会議');
     await expect(nameField).toBeFocused();
 

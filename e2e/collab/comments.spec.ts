@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {chooseMenuItem, getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {composeWithEnter} from '../support/ime';
 import {createGroup} from '../teams/createGroup';
 
 async function createTeamNote(createUser) {
@@ -123,19 +124,8 @@ test('E1: the Enter that ends a composition does not send the comment', async ({
   const user = await createUser();
   const {id: noteId} = await user.createNote();
   const page = await openDevice(user, `/app/notes/${noteId}?panel=comments`);
-  const session = await page.context().newCDPSession(page);
   await getComposer(page).click();
-  await session.send('Input.imeSetComposition', {
-    text: 'かいぎ',
-    selectionStart: 3,
-    selectionEnd: 3,
-  });
-  await session.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await session.send('Input.insertText', {text: '会議'});
+  await composeWithEnter(page, 'かいぎ', '会議');
   await expect(getComposer(page)).toHaveValue('会議');
   await expect(getComposer(page)).toBeFocused();
   await expect(page.getByRole('article')).toHaveCount(0);

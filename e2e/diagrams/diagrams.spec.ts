@@ -5,6 +5,7 @@ import {createChartFields} from '@inkleaf/diagram/testing/charts';
 import {readFile} from 'node:fs/promises';
 import {chooseMenuItem, getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {composeWithEnter} from '../support/ime';
 import {DiagramPage} from './DiagramPage';
 
 const BLOCKS = [
@@ -198,18 +199,7 @@ test('builds a mind map and a flowchart by keyboard', async ({
 
   await test.step('E1: the Enter that ends a composition adds no topic', async () => {
     await keyboard.press('Tab');
-    const session = await page.context().newCDPSession(page);
-    await session.send('Input.imeSetComposition', {
-      text: 'かいぎ',
-      selectionStart: 3,
-      selectionEnd: 3,
-    });
-    await session.send('Input.dispatchKeyEvent', {
-      type: 'rawKeyDown',
-      key: 'Enter',
-      windowsVirtualKeyCode: 229,
-    });
-    await session.send('Input.insertText', {text: '会議'});
+    await composeWithEnter(page, 'かいぎ', '会議');
     await expect
       .poll(() => readOutline(map))
       .toBe('Trip 1Sights 2会議 1Food 2Ramen 2Tea');

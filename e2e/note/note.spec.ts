@@ -1,5 +1,4 @@
 import AxeBuilder from '@axe-core/playwright';
-import type {Page} from '@playwright/test';
 import {
   getButton,
   LibraryPage,
@@ -7,16 +6,7 @@ import {
   submitDialogField,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-
-async function startComposition(page: Page, text: string) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.imeSetComposition', {
-    text,
-    selectionStart: text.length,
-    selectionEnd: text.length,
-  });
-  return session;
-}
+import {startComposition} from '../support/ime';
 
 test('E1: the title keeps a composition through a remote change and the Enter that accepts it', async ({
   createUser,

@@ -43,12 +43,12 @@ export interface TabDefinition {
 }
 
 /** A component in a shared area. Areas list their items by ascending `order`. */
-export interface SlotItem<Props = object> {
+interface SlotItem<Props = object> {
   order: number;
   Component: ComponentType<Props>;
 }
 
-export interface SettingsTile {
+interface SettingsTile {
   order: number;
   label: string;
   icon: IconName;

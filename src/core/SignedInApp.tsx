@@ -8,7 +8,7 @@ import {clearToasts, showErrorToast} from '../components/overlay/toast';
 import {useCurrentSpace} from '../hooks/useCurrentSpace';
 import {useFeatures} from '../hooks/useFeatures';
 import {SyncClientContext} from '../hooks/useSyncClient';
-import {useSyncValue} from '../hooks/useSyncValue';
+import {useHasSynced} from '../hooks/useSyncStatus';
 import {TransportContext} from '../hooks/useTransport';
 import {createMainLinking} from '../navigation/linking';
 import {MainNavigator} from '../navigation/MainNavigator';
@@ -40,9 +40,7 @@ function FeatureBackgrounds() {
 
 /** Waits for the first page of notes, which must not share the network with caching the app. */
 function SyncedUpdatePrompt() {
-  return (
-    useSyncValue('status', client => client.hasSynced()) && <UpdatePrompt />
-  );
+  return useHasSynced() && <UpdatePrompt />;
 }
 
 function Workspace({initialPath}: WorkspaceProps) {

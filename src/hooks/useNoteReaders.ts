@@ -1,6 +1,6 @@
 import type {NoteSummary, Profile} from '@inkleaf/model/entities';
 import {useMemo} from 'react';
-import {compareNames} from '../components/notes/noteLabels';
+import {compareNames} from '../utils/comparators';
 import {useEntities} from './useEntities';
 
 /** Returns the members and invitees who can read the note, by name. */

@@ -9,7 +9,7 @@ export interface StorePlan {
 }
 
 /** A pending purchase awaits a parent's approval or a cash payment. */
-export type PurchaseResult =
+type PurchaseResult =
   | {status: 'purchased'; entitlement: Entitlement}
   | {status: 'pending' | 'cancelled'};
 

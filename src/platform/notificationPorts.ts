@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '@inkleaf/sync/ports';
 
-export interface SystemNotification {
+interface SystemNotification {
   /** A notification with the same id is replaced. */
   id: string;
   title: string;

@@ -2,6 +2,7 @@ import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
+import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 
 /** Formats an ISO timestamp or date as "5 Jan", with the year when it is not that of `now`. */
@@ -39,4 +40,18 @@ export function formatRelativeTime(
 /** Formats the local day of `date` as YYYY-MM-DD. */
 export function formatIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
+}
+
+/** Formats an ISO date as "Tuesday 5 January 2027". */
+export function formatLongDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'EEEE d MMMM yyyy');
+}
+
+/** Returns `value` if it is a valid YYYY-MM-DD date. A URL or an API caller can supply anything. */
+export function parseIsoDate(value: unknown): string | undefined {
+  return typeof value === 'string' &&
+    /^[1-9]\d{3}-\d\d-\d\d$/.test(value) &&
+    isValid(parseISO(value))
+    ? value
+    : undefined;
 }

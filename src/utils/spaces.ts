@@ -1,5 +1,6 @@
 import type {Space} from '@inkleaf/model/entities';
 import type {IconName} from '../components/Icon';
+import {compareNames} from './comparators';
 
 export function getSpaceLabel(space: Space | undefined): string {
   return space?.type === 'group' ? space.name : 'Personal';
@@ -14,6 +15,6 @@ export function sortSpaces(spaces: readonly Space[]): Space[] {
   return [...spaces].sort(
     (first, second) =>
       Number(first.type === 'group') - Number(second.type === 'group') ||
-      first.name.localeCompare(second.name),
+      compareNames(first.name, second.name),
   );
 }

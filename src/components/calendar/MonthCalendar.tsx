@@ -1,5 +1,4 @@
 import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import {View} from 'react-native';
 import {
   Calendar,
@@ -7,6 +6,7 @@ import {
   type DateData,
 } from 'react-native-calendars';
 import {createThemedStyles} from '../../core/theme';
+import {formatLongDate} from '../../utils/dateFormats';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
@@ -84,10 +84,7 @@ function DayCell({date, marking, onPress}: DayCellProps) {
   return (
     date && (
       <Touchable
-        label={[
-          format(parseISO(date.dateString), 'EEEE d MMMM yyyy'),
-          accessibilityLabel,
-        ]
+        label={[formatLongDate(date.dateString), accessibilityLabel]
           .filter(Boolean)
           .join(', ')}
         aria-pressed={selected}

@@ -1,6 +1,6 @@
 import type {Folder, NoteSummary} from '@inkleaf/model/entities';
 import {groupFoldersByParent} from '@inkleaf/model/folderTree';
-import {compareNames} from './noteLabels';
+import {compareNames} from '../../utils/comparators';
 
 export interface FolderRow {
   folder: Folder;

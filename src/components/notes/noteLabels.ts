@@ -2,10 +2,6 @@ import type {NoteSummary} from '@inkleaf/model/entities';
 import {TRASH_RETENTION_DAYS} from '@inkleaf/model/limits';
 import {differenceInDays} from 'date-fns/differenceInDays';
 
-/** Orders folder names and tags as people expect: "Week 2" before "Week 10". */
-export const compareNames = new Intl.Collator(undefined, {numeric: true})
-  .compare;
-
 export function getNoteTitle({title}: Pick<NoteSummary, 'title'>): string {
   return title.trim() || 'Untitled';
 }

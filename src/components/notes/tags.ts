@@ -2,8 +2,8 @@ import type {NoteSummary} from '@inkleaf/model/entities';
 import {MAX_TAG_COUNT} from '@inkleaf/model/limits';
 import {getNameKey, normalizeName} from '@inkleaf/model/names';
 import type {Op} from '@inkleaf/model/ops';
+import {compareNames} from '../../utils/comparators';
 import {UserFacingError} from '../../utils/errorMessages';
-import {compareNames} from './noteLabels';
 
 function indexTagsByKey(tags: Iterable<string>): Map<string, string> {
   return new Map([...tags].map(tag => [getNameKey(tag), tag]));

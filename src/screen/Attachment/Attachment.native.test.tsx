@@ -1,17 +1,15 @@
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {openSettings, request} from 'react-native-permissions';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
 import {handleTransfer, mockFiles} from '../../testing/mocks/blobUtil';
 import {launchApp} from '../../testing/renderApp';
+import {pressButton} from '../../testing/userActions';
 import {renderNote} from '../Note/testing/renderNote';
 import {captureWithPermission} from './captureWithPermission';
 import {attachmentFeature} from './feature';
 import {renderAttachment} from './testing/renderAttachment';
-
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 it('shows a pasted image in the WebView, lists it as unsent and clears it at sign-out', async () => {
   const device = await renderNote({

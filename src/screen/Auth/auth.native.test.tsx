@@ -1,17 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {launchApp, renderApp} from '../../testing/renderApp';
 import {TEST_PASSWORD} from '../../testing/testDevice';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function submitForm(values, buttonName) {
-  for (const [label, text] of Object.entries(values)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-  await pressButton(buttonName);
-}
+import {pressButton, submitForm} from '../../testing/userActions';
 
 it('signs in to the chosen server and opens the deep link that started the app', async () => {
   const device = await renderApp({

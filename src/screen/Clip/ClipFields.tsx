@@ -8,7 +8,7 @@ import {IconButton} from '../../components/IconButton';
 import {showToast} from '../../components/overlay/toast';
 import {SwitchRow} from '../../components/SwitchRow';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 
 export interface ClipValues {
   text: string;
@@ -19,7 +19,7 @@ export interface ClipValues {
 export function ClipFields() {
   const {clipboard} = usePlatform();
   const {values, setFieldValue} = useFormikContext<ClipValues>();
-  const isOffline = useSyncStatus() === 'offline';
+  const isOffline = useIsOffline();
   const url = findClipUrl(values.text);
 
   async function pasteText() {

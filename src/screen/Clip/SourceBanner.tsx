@@ -1,10 +1,11 @@
 import {getClipStatus, getSiteName} from '@inkleaf/model/clips';
 import {isSafeLink} from '@inkleaf/model/links';
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
+import {openExternalUrl} from '../../components/openExternalUrl';
 import {showErrorToast, showToast} from '../../components/overlay/toast';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 import {spacing} from '../../utils/metrics';
 import {useNote} from '../Note/NoteContext';
 import {useSessionValue} from '../Note/useSessionValue';
@@ -15,7 +16,7 @@ const OFFLINE_MESSAGE = 'The page will be fetched when you reconnect.';
 function ClipBanner({url}: {url: string}) {
   const {note, session, isReadOnly} = useNote();
   const client = useSyncClient();
-  const isOffline = useSyncStatus() === 'offline';
+  const isOffline = useIsOffline();
   const status = useSessionValue(session, 'view', () =>
     getClipStatus(session.getView().blocks),
   );
@@ -53,7 +54,7 @@ function ClipBanner({url}: {url: string}) {
       }
       action={{
         label: 'Open',
-        onPress: () => Linking.openURL(url).catch(showErrorToast),
+        onPress: () => openExternalUrl(url),
       }}
       style={styles.banner}
     />

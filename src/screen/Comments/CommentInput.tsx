@@ -1,18 +1,14 @@
 import {MAX_COMMENT_LENGTH} from '@inkleaf/model/limits';
 import {findMentionedIds} from '@inkleaf/model/mentions';
 import {useRef, useState, type RefObject} from 'react';
-import {
-  StyleSheet,
-  View,
-  type TextInput,
-  type TextInputKeyPressEvent,
-} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {TextField} from '../../components/form/TextField';
 import {IconButton} from '../../components/IconButton';
 import {showErrorToast} from '../../components/overlay/toast';
 import {useLayout} from '../../hooks/useLayout';
 import {useNoteReaders} from '../../hooks/useNoteReaders';
 import type {CommentBody} from '../../services/comments.api';
+import {isCompositionKey, type KeyEvent} from '../../utils/keyBindings';
 import {spacing} from '../../utils/metrics';
 import {formatCount} from '../../utils/textFormats';
 import {useNote} from '../Note/NoteContext';
@@ -30,16 +26,6 @@ interface CommentInputProps {
   onSubmit(body: CommentBody): Promise<void>;
 }
 
-/** Only browsers set the optional fields, and only there can a key's default action be prevented. */
-interface KeyEventData {
-  key: string;
-  shiftKey?: boolean;
-  isComposing?: boolean;
-  keyCode?: number;
-}
-
-/** Safari reports the Enter that ends a composition by this code alone. */
-const IME_KEY_CODE = 229;
 const MAX_INPUT_HEIGHT = 140;
 
 export function CommentInput({
@@ -74,10 +60,10 @@ export function CommentInput({
     isSubmittingRef.current = false;
   }
 
-  function handleKeyPress(event: TextInputKeyPressEvent) {
-    const {key, shiftKey, isComposing, keyCode}: KeyEventData =
-      event.nativeEvent;
-    if (shiftKey !== false || isComposing || keyCode === IME_KEY_CODE) {
+  function handleKeyPress(event: KeyEvent) {
+    const {key, shiftKey} = event.nativeEvent;
+    // Only browsers report `shiftKey`, and only there can a key's default action be prevented.
+    if (shiftKey !== false || isCompositionKey(event)) {
       return;
     }
     if (picker.handleKey(key)) {

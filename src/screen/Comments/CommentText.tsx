@@ -1,8 +1,8 @@
 import type {Comment} from '@inkleaf/model/entities';
 import {findMentions} from '@inkleaf/model/mentions';
-import {Linking, Text as NativeText} from 'react-native';
+import {Text as NativeText} from 'react-native';
 import Hyperlink from 'react-native-hyperlink';
-import {showErrorToast} from '../../components/overlay/toast';
+import {openExternalUrl} from '../../components/openExternalUrl';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {useEntities} from '../../hooks/useEntities';
@@ -20,7 +20,7 @@ export function CommentText({comment}: {comment: Comment}) {
     <Hyperlink
       linkStyle={styles.link}
       injectViewProps={() => ({role: 'link'})}
-      onPress={url => Linking.openURL(url).catch(showErrorToast)}>
+      onPress={url => openExternalUrl(url)}>
       <Text selectable>
         {mentions.flatMap(({start, end}, index) => [
           text.slice(mentions[index - 1]?.end, start),

@@ -6,7 +6,7 @@ import {showErrorToast} from '../../components/overlay/toast';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useLayout} from '../../hooks/useLayout';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 import {markNotificationsRead} from '../../services/notifications.api';
 import {spacing} from '../../utils/metrics';
 import {useNote} from '../Note/NoteContext';
@@ -42,7 +42,7 @@ function useMarkCommentsRead(noteId: string): void {
 
 function OfflineBanner() {
   return (
-    useSyncStatus() === 'offline' && (
+    useIsOffline() && (
       <Banner
         tone="neutral"
         icon="cloud-off-outline"

@@ -1,7 +1,7 @@
 import {MAX_LABEL_LENGTH} from '@inkleaf/diagram/limits';
 import {Platform, type TextInputProps} from 'react-native';
 import {showToast} from '../../components/overlay/toast';
-import {runKeyBinding, type KeyBindings} from './keyBindings';
+import {runKeyBinding, type KeyBindings} from '../../utils/keyBindings';
 
 /** No binding runs during an IME composition. Shift+Enter starts a new line. */
 export function getLabelInputProps(

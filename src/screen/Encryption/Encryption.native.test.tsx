@@ -3,13 +3,14 @@ import {Keyring} from '@inkleaf/crypto/Keyring';
 import {createEncryptedBody} from '@inkleaf/crypto/noteBody';
 import {createId} from '@inkleaf/model/ids';
 import {createNoteState} from '@inkleaf/model/merge/noteState';
-import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {launchCamera} from 'react-native-image-picker';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
 import {webCrypto} from '../../platform/native/webCrypto';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
 import {renderApp} from '../../testing/renderApp';
+import {pressButton, submitForm} from '../../testing/userActions';
 import {IDLE_TIMEOUT_MINUTES} from './useAutoLock';
 
 const PASSWORD = 'violet tulip lantern';
@@ -28,13 +29,6 @@ function enterBackground() {
   return act(async () =>
     [...appStateListeners].forEach(listener => listener('background')),
   );
-}
-
-async function submitForm(fields: Record<string, string>, buttonName: string) {
-  for (const [label, text] of Object.entries(fields)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-  }
-  await userEvent.press(screen.getByRole('button', {name: buttonName}));
 }
 
 async function unlockNote() {
@@ -100,12 +94,14 @@ it('sets up a certificate, keeps it wrapped in the keychain and changes its pass
   ).toEqual({encPublicKey, encPrivateKeyWrapped});
 });
 
-it('refuses an incorrect password, unlocks offline and locks when idle', async () => {
+it('refuses an incorrect password, unlocks offline and locks and closes its menu when idle', async () => {
   await renderLockedNote();
   await submitForm({'Certificate password': 'incorrect'}, 'Unlock');
   await screen.findByText('Incorrect password');
   await unlockNote();
   expect(JSON.stringify(getEditorMessages())).toContain('Gate 14');
+  await pressButton('Note actions');
+  await screen.findByRole('menuitem', {name: 'Export or print'});
 
   const getTime = Date.now;
   const clock = jest
@@ -114,6 +110,9 @@ it('refuses an incorrect password, unlocks offline and locks when idle', async (
   await screen
     .findByText('This note is locked')
     .finally(() => clock.mockRestore());
+  await waitFor(() =>
+    expect(screen.queryAllByRole('menuitem')).toHaveLength(0),
+  );
 });
 
 it('locks in the background without losing the editor’s last text, but not for the camera', async () => {

@@ -2,6 +2,7 @@ import {TRASH_RETENTION_DAYS} from '@inkleaf/model/limits';
 import type {DeletedGroup} from '@inkleaf/model/teamProtocol';
 import {useQuery} from '@tanstack/react-query';
 import {Button} from '../../components/Button';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {ListRow} from '../../components/ListRow';
 import {formatDaysLeft} from '../../components/notes/noteLabels';
@@ -13,7 +14,6 @@ import {
   ACCESS_QUERY_SCOPE,
   useAccessMutation,
 } from '../Share/useAccessMutation';
-import {DividedRows} from './DividedRows';
 import {GroupMark} from './GroupMark';
 
 function DeletedGroupRow({id, name, theme, deletedAt}: DeletedGroup) {

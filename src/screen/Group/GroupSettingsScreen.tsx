@@ -2,6 +2,7 @@ import type {Role, Space} from '@inkleaf/model/entities';
 import {canActOnSpace} from '@inkleaf/model/permissions';
 import type {InvitationTarget} from '@inkleaf/model/teamProtocol';
 import {Card} from '../../components/Card';
+import {DividedRows} from '../../components/DividedRows';
 import {EmptyState} from '../../components/EmptyState';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
@@ -12,11 +13,10 @@ import {useEntity} from '../../hooks/useEntity';
 import {useLayout} from '../../hooks/useLayout';
 import {useSpaceRole} from '../../hooks/useSpaceRole';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncValue} from '../../hooks/useSyncValue';
+import {useHasSynced} from '../../hooks/useSyncStatus';
 import {formatCount} from '../../utils/textFormats';
 import {PersonRow} from '../Share/people/PersonRow';
 import {usePeople} from '../Share/people/usePeople';
-import {DividedRows} from './DividedRows';
 import {GroupProfileCard} from './GroupProfileCard';
 import {InvitationCards} from './InvitationCards';
 import {LeaveGroupCard} from './LeaveGroupCard';
@@ -63,7 +63,7 @@ export default function GroupSettingsScreen({
   const {navigate} = useAppNavigation();
   const space = useEntity('spaces', route.params.spaceId);
   const role = useSpaceRole(space?.id);
-  const hasSynced = useSyncValue('status', () => client.hasSynced());
+  const hasSynced = useHasSynced();
   // On desktop the gradient continues behind the drawer, which has the current space's theme.
   const {isDesktop} = useLayout();
   return (

@@ -2,6 +2,7 @@ import type {Space} from '@inkleaf/model/entities';
 import {AvatarStack} from '../../components/AvatarStack';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {ListRow} from '../../components/ListRow';
@@ -13,7 +14,6 @@ import {formatCount} from '../../utils/textFormats';
 import {ROLE_DETAILS} from '../Share/people/roles';
 import {usePeople} from '../Share/people/usePeople';
 import {DeletedGroupsCard} from './DeletedGroupsCard';
-import {DividedRows} from './DividedRows';
 import {GroupMark} from './GroupMark';
 import {useNewGroupPrompt} from './useNewGroupPrompt';
 

@@ -1,10 +1,10 @@
 import type {InvitationTarget} from '@inkleaf/model/teamProtocol';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {QueryContent} from '../../components/QueryContent';
 import {InvitationRow} from '../Share/people/InvitationRow';
 import {InviteForm} from '../Share/people/InviteForm';
 import {useInvitations} from '../Share/people/useInvitations';
-import {DividedRows} from './DividedRows';
 
 interface InvitationCardsProps {
   target: InvitationTarget;

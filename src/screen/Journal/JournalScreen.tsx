@@ -11,13 +11,10 @@ import {createThemedStyles} from '../../core/theme';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useEntities} from '../../hooks/useEntities';
 import {useToday} from '../../hooks/useToday';
+import {parseIsoDate} from '../../utils/dateFormats';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {useIsSplit} from '../Library/useIsSplit';
-import {
-  getMonthSelection,
-  listJournalEntries,
-  parseDateParam,
-} from './journalEntries';
+import {getMonthSelection, listJournalEntries} from './journalEntries';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineRow} from './TimelineRow';
 
@@ -35,7 +32,7 @@ export default function JournalScreen({
     () => listJournalEntries(notes, spaceId),
     [notes, spaceId],
   );
-  const selectedDate = parseDateParam(route.params?.date) ?? today;
+  const selectedDate = parseIsoDate(route.params?.date) ?? today;
   const listedEntries = entries.filter(
     entry => entry.journalDate <= selectedDate,
   );

@@ -4,8 +4,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
-import {useSyncValue} from '../../hooks/useSyncValue';
+import {useHasSynced, useIsOffline} from '../../hooks/useSyncStatus';
 import {useToday} from '../../hooks/useToday';
 import {useUser} from '../../hooks/useUser';
 import {formatShortDate} from '../../utils/dateFormats';
@@ -20,8 +19,8 @@ interface TimelineHeaderProps {
 }
 
 function EmptyTimeline({hasLaterEntries}: {hasLaterEntries: boolean}) {
-  const hasSynced = useSyncValue('status', client => client.hasSynced());
-  const isOffline = useSyncStatus() === 'offline';
+  const hasSynced = useHasSynced();
+  const isOffline = useIsOffline();
   return hasSynced || isOffline ? (
     <EmptyState
       message={hasLaterEntries ? 'No entries up to this day' : 'No entries yet'}

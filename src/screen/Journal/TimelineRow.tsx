@@ -9,9 +9,10 @@ import {createThemedStyles} from '../../core/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
 import {fixedColors} from '../../utils/colors';
+import {formatLongDate} from '../../utils/dateFormats';
 import {radii, spacing} from '../../utils/metrics';
 import {EntryPhotos} from './EntryPhotos';
-import {formatEntryTitle, type JournalEntry} from './journalEntries';
+import type {JournalEntry} from './journalEntries';
 
 interface TimelineRowProps {
   entry: JournalEntry;
@@ -30,7 +31,7 @@ export function TimelineRow({entry, previousDate}: TimelineRowProps) {
     isGroup ? entry.createdBy : null,
   )?.displayName;
   const date = parseISO(entry.journalDate);
-  const defaultTitle = formatEntryTitle(entry.journalDate);
+  const defaultTitle = formatLongDate(entry.journalDate);
   const customTitle = entry.title === defaultTitle ? '' : entry.title.trim();
   const excerpt = entry.encrypted ? 'Encrypted' : entry.excerpt;
   return (

@@ -1,8 +1,9 @@
 import {Button, type ButtonProps} from '../../components/Button';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {formatLongDate} from '../../utils/dateFormats';
 import {useCreateNote} from '../Library/actions/useCreateNote';
-import {formatEntryTitle, type JournalEntry} from './journalEntries';
+import type {JournalEntry} from './journalEntries';
 
 interface WriteButtonProps extends ButtonProps {
   date: string;
@@ -16,7 +17,7 @@ export function WriteButton({date, entry, ...buttonProps}: WriteButtonProps) {
   const openNote = (noteId: string) => navigation.navigate('Note', {noteId});
   const createNote = useCreateNote(
     {location: {spaceId, folderId: null}, openNote},
-    {title: formatEntryTitle(date), journalDate: date},
+    {title: formatLongDate(date), journalDate: date},
   );
   return (
     <Button

@@ -1,10 +1,10 @@
 import {expect, it} from 'vitest';
 import {createNoteSummary} from '../../components/notes/testing/createNoteSummary';
+import {parseIsoDate} from '../../utils/dateFormats';
 import {
   findOwnEntry,
   getMonthSelection,
   listJournalEntries,
-  parseDateParam,
 } from './journalEntries';
 
 const entries = listJournalEntries(
@@ -46,6 +46,6 @@ it.each([
 it.each(['2027-02-30', '2027', 'today', undefined])(
   'ignores the date param %s',
   param => {
-    expect(parseDateParam(param)).toBeUndefined();
+    expect(parseIsoDate(param)).toBeUndefined();
   },
 );

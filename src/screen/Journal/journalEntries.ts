@@ -1,9 +1,8 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {endOfMonth} from 'date-fns/endOfMonth';
-import {format} from 'date-fns/format';
 import {isSameMonth} from 'date-fns/isSameMonth';
-import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
+import {compareCodeUnits} from '../../utils/comparators';
 import {formatIsoDate} from '../../utils/dateFormats';
 
 export type JournalEntry = NoteSummary & {journalDate: string};
@@ -22,8 +21,8 @@ export function listJournalEntries(
     )
     .sort(
       (first, second) =>
-        second.journalDate.localeCompare(first.journalDate) ||
-        first.id.localeCompare(second.id),
+        compareCodeUnits(second.journalDate, first.journalDate) ||
+        compareCodeUnits(first.id, second.id),
     );
 }
 
@@ -35,13 +34,6 @@ export function findOwnEntry(
   return entries.find(
     entry => entry.journalDate === date && entry.createdBy === userId,
   );
-}
-
-/** Returns undefined unless `param` is a valid date. */
-export function parseDateParam(param = ''): string | undefined {
-  return /^[1-9]\d{3}-\d\d-\d\d$/.test(param) && isValid(parseISO(param))
-    ? param
-    : undefined;
 }
 
 /** Returns the day to select in the month of `date`: today, or the day of its last entry, or its last day. */
@@ -56,8 +48,4 @@ export function getMonthSelection(
       isSameMonth(parseISO(day), month),
     ) ?? formatIsoDate(endOfMonth(month))
   );
-}
-
-export function formatEntryTitle(date: string): string {
-  return format(parseISO(date), 'EEEE d MMMM yyyy');
 }

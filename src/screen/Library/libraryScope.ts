@@ -1,5 +1,6 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {getNameKey} from '@inkleaf/model/names';
+import {compareCodeUnits} from '../../utils/comparators';
 
 /** The set of notes that the Library lists. */
 export type LibraryScope = {spaceId: string} & (
@@ -28,20 +29,15 @@ function isInScope(note: NoteSummary, scope: LibraryScope): boolean {
   }
 }
 
-/** ISO 8601 timestamps sort by code unit, which is much faster than `localeCompare`. */
-function compareNewestFirst(left: string, right: string): number {
-  return left === right ? 0 : left > right ? -1 : 1;
-}
-
 function compareByUpdate(left: NoteSummary, right: NoteSummary): number {
   return (
     Number(right.pinned) - Number(left.pinned) ||
-    compareNewestFirst(left.updatedAt, right.updatedAt)
+    compareCodeUnits(right.updatedAt, left.updatedAt)
   );
 }
 
 function compareByDeletion(left: NoteSummary, right: NoteSummary): number {
-  return compareNewestFirst(left.deletedAt ?? '', right.deletedAt ?? '');
+  return compareCodeUnits(right.deletedAt ?? '', left.deletedAt ?? '');
 }
 
 /** Returns the notes of `scope`: pinned first, then by last update; in Trash, by deletion. */

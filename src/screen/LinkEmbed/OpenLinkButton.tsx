@@ -1,8 +1,7 @@
 import type {Block} from '@inkleaf/model/blocks';
 import {getEmbedLink} from '@inkleaf/model/embedLinks/parseEmbedLink';
-import {Linking} from 'react-native';
 import {Button} from '../../components/Button';
-import {showErrorToast} from '../../components/overlay/toast';
+import {openExternalUrl} from '../../components/openExternalUrl';
 
 /** Renders nothing unless `block` has a valid link. */
 export function OpenLinkButton({block}: {block: Block}) {
@@ -11,7 +10,7 @@ export function OpenLinkButton({block}: {block: Block}) {
     <Button
       variant="text"
       label="Open link"
-      onPress={() => Linking.openURL(link.url).catch(showErrorToast)}
+      onPress={() => openExternalUrl(link.url)}
     />
   ) : null;
 }

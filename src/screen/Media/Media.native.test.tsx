@@ -10,11 +10,9 @@ import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
 import {mockFiles} from '../../testing/mocks/blobUtil';
+import {chooseMenuItem, pressButton} from '../../testing/userActions';
 import {renderAttachment} from '../Attachment/testing/renderAttachment';
 import {renderNote} from '../Note/testing/renderNote';
-
-const pressControl = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, {name}));
 
 async function startRecording(sizeBytes = 4) {
   const recorder = {
@@ -27,11 +25,11 @@ async function startRecording(sizeBytes = 4) {
   jest.mocked(createSound).mockReturnValue(recorder);
   await renderNote();
   await emitEditorEvent({type: 'ready'});
-  await pressControl('Insert component');
-  await pressControl('Audio');
-  await pressControl('Record audio', 'menuitem');
-  await pressControl('Start recording');
-  await pressControl('Pause');
+  await pressButton('Insert component');
+  await pressButton('Audio');
+  await chooseMenuItem('Record audio');
+  await pressButton('Start recording');
+  await pressButton('Pause');
   return recorder;
 }
 
@@ -48,7 +46,7 @@ function renderAudio(signedUrl) {
 it('inserts a recording as an audio block', async () => {
   const recorder = await startRecording();
   expect(recorder.pauseRecorder).toHaveBeenCalled();
-  await pressControl('Add to note');
+  await pressButton('Add to note');
   await waitFor(() =>
     expect(
       getEditorMessages().flatMap(({command}) => command?.blocks ?? []),
@@ -66,14 +64,14 @@ it('discards a recording only after confirmation', async () => {
   const recorder = await startRecording();
   await userEvent.press(screen.getAllByRole('button', {name: 'Close'}).at(-1));
   expect(recorder.stopRecorder).not.toHaveBeenCalled();
-  await pressControl('Discard');
+  await pressButton('Discard');
   await waitFor(() => expect(recorder.stopRecorder).toHaveBeenCalled());
 });
 
 it('offers to save a recording that exceeds the plan’s limit', async () => {
   await startRecording(60 * 1024 * 1024);
-  await pressControl('Add to note');
-  await pressControl('Save to device');
+  await pressButton('Add to note');
+  await pressButton('Save to device');
   await waitFor(() => expect(saveDocuments).toHaveBeenCalled());
 });
 
@@ -107,7 +105,7 @@ it('loads a link only once it is pressed and the device is online', async () => 
   await emitEditorEvent({type: 'blockAction', blockId: 'link', action: 'open'});
   await screen.findByText(/Connect to load this from Vimeo/);
   await act(async () => device.setOnline(true));
-  await pressControl('Try again');
+  await pressButton('Try again');
   expect(screen.getByLabelText('Vimeo').props.source.html).toContain(
     'player.vimeo.com/video/1',
   );

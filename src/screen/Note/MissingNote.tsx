@@ -3,13 +3,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {Skeleton} from '../../components/Skeleton';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 
 /** Shown for a note that the replica lacks. A link can arrive before its note, so this syncs first. */
 export function MissingNote() {
   const client = useSyncClient();
   const {navigate} = useAppNavigation();
-  const isOffline = useSyncStatus() === 'offline';
+  const isOffline = useIsOffline();
   const [isSyncing, setIsSyncing] = useState(true);
   useEffect(() => {
     void client.syncNow().then(() => setIsSyncing(false));

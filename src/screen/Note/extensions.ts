@@ -7,7 +7,7 @@ import type {MenuAction} from '../../components/overlay/openActionMenu';
 import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from './NoteContext';
 
-export interface NotePanel {
+interface NotePanel {
   title: string;
   /** Fills the panel and scrolls its own content. It may be `lazy`. */
   Component: ComponentType;

@@ -8,13 +8,16 @@ import {QueryContent} from '../../components/QueryContent';
 import {useEntities} from '../../hooks/useEntities';
 import {useRefetchOnNoteChanges} from '../../hooks/useRefetchOnNoteChanges';
 import {useSyncClient} from '../../hooks/useSyncClient';
+import {compareCodeUnits} from '../../utils/comparators';
 import {useNote} from '../Note/NoteContext';
 
 function BacklinkList({noteIds}: {noteIds: ReadonlySet<string>}) {
   const {route} = useNote();
   const notes = useEntities('notes')
     .filter(note => noteIds.has(note.id))
-    .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
+    .sort((first, second) =>
+      compareCodeUnits(second.updatedAt, first.updatedAt),
+    );
   return notes.length > 0 ? (
     <FlatList
       data={notes}

@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncValue} from '../../hooks/useSyncValue';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 import {useTransport} from '../../hooks/useTransport';
 import {updateNotificationSettings} from '../../services/notifications.api';
 import {refreshAlerts} from './deviceAlerts';
@@ -13,10 +13,7 @@ function ignoreError() {}
 
 function useTimeZoneReport(): void {
   const transport = useTransport();
-  const isOnline = useSyncValue(
-    'status',
-    client => client.getStatus() !== 'offline',
-  );
+  const isOnline = !useIsOffline();
   useEffect(() => {
     if (isOnline) {
       const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();

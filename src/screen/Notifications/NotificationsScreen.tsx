@@ -13,7 +13,7 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntities} from '../../hooks/useEntities';
 import {useMinuteCount} from '../../hooks/useMinuteCount';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncValue} from '../../hooks/useSyncValue';
+import {useHasSynced} from '../../hooks/useSyncStatus';
 import {markNotificationsRead} from '../../services/notifications.api';
 import {sizes, spacing} from '../../utils/metrics';
 import {NotificationRow} from './NotificationRow';
@@ -47,7 +47,7 @@ export default function NotificationsScreen() {
   const {navigate} = useAppNavigation();
   const cardStyle = useListCardStyle();
   const minuteCount = useMinuteCount();
-  const hasSynced = useSyncValue('status', () => client.hasSynced());
+  const hasSynced = useHasSynced();
   const notifications = useEntities('notifications');
   const sortedNotifications = useMemo(
     () =>

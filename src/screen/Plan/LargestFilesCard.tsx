@@ -1,6 +1,5 @@
-import {Fragment} from 'react';
 import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
+import {DividedRows} from '../../components/DividedRows';
 import {QueryContent} from '../../components/QueryContent';
 import {Text} from '../../components/Text';
 import {StoredFileRow} from './StoredFileRow';
@@ -17,12 +16,11 @@ export function LargestFilesCard() {
               your storage; text doesn’t.
             </Text>
           ) : (
-            files.map(file => (
-              <Fragment key={file.attachment.storageKey}>
-                <Divider />
-                <StoredFileRow file={file} />
-              </Fragment>
-            ))
+            <DividedRows>
+              {files.map(file => (
+                <StoredFileRow key={file.attachment.storageKey} file={file} />
+              ))}
+            </DividedRows>
           )
         }
       </QueryContent>

@@ -1,8 +1,7 @@
 import type {PlanResponse} from '@inkleaf/model/planProtocol';
-import {Linking} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {showErrorToast} from '../../components/overlay/toast';
+import {openExternalUrl} from '../../components/openExternalUrl';
 import {QueryContent} from '../../components/QueryContent';
 import {Text} from '../../components/Text';
 import {formatShortDate} from '../../utils/dateFormats';
@@ -46,7 +45,7 @@ function ActiveSubscription({
           variant="tinted"
           label="Manage subscription"
           trailingIcon="open-in-new"
-          onPress={() => Linking.openURL(managementUrl).catch(showErrorToast)}
+          onPress={() => openExternalUrl(managementUrl)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import type {SearchResult} from '@inkleaf/model/search/protocol';
 import {Platform, StyleSheet, View} from 'react-native';
-import {Divider} from '../../components/Divider';
+import {RowSeparator} from '../../components/Divider';
 import {SyncedList} from '../../components/SyncedList';
 import {Text} from '../../components/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -12,14 +12,6 @@ interface SearchResultListProps {
   caption: string;
   results: readonly SearchResult[];
   onEndReached?(): void;
-}
-
-function RowSeparator() {
-  return (
-    <View style={styles.inset}>
-      <Divider />
-    </View>
-  );
 }
 
 export function SearchResultList({

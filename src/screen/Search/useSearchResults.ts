@@ -5,7 +5,7 @@ import {useEffect} from 'react';
 import {showErrorToast} from '../../components/overlay/toast';
 import {useRefetchOnNoteChanges} from '../../hooks/useRefetchOnNoteChanges';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 import {useTransport} from '../../hooks/useTransport';
 import {removeDuplicateResults, searchNotes} from './searchNotes';
 
@@ -22,7 +22,7 @@ async function waitForTypingPause(signal: AbortSignal): Promise<void> {
 export function useSearchResults(request: SearchRequest, isVisible = true) {
   const client = useSyncClient();
   const transport = useTransport();
-  const isOffline = useSyncStatus() === 'offline';
+  const isOffline = useIsOffline();
   const isEnabled = isVisible && request.q.trim() !== '';
   const query = useInfiniteQuery({
     queryKey: ['search', request, isOffline],

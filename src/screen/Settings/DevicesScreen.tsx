@@ -1,6 +1,4 @@
-import {Fragment} from 'react';
-import {View} from 'react-native';
-import {Divider} from '../../components/Divider';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {QueryContent} from '../../components/QueryContent';
@@ -16,14 +14,11 @@ export default function DevicesScreen() {
         description="Sign out any device that you’ve lost or don’t recognise.">
         <QueryContent query={sessionsQuery}>
           {({sessions}) => (
-            <View>
+            <DividedRows>
               {sessions.map(session => (
-                <Fragment key={session.id}>
-                  <Divider />
-                  <DeviceRow session={session} />
-                </Fragment>
+                <DeviceRow key={session.id} session={session} />
               ))}
-            </View>
+            </DividedRows>
           )}
         </QueryContent>
       </FormCard>

@@ -1,9 +1,9 @@
 import {Banner} from '../../components/Banner';
-import {useSyncStatus} from '../../hooks/useSyncStatus';
+import {useIsOffline} from '../../hooks/useSyncStatus';
 
 export function OfflineBanner() {
   return (
-    useSyncStatus() === 'offline' && (
+    useIsOffline() && (
       <Banner
         tone="warning"
         icon="cloud-off-outline"

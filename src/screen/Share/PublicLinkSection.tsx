@@ -1,14 +1,15 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {getPublicPagePath} from '@inkleaf/model/teamProtocol';
-import {Linking, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {useNotePermission} from '../../components/notes/noteAccess';
-import {showErrorToast, showToast} from '../../components/overlay/toast';
+import {openExternalUrl} from '../../components/openExternalUrl';
+import {showErrorToast} from '../../components/overlay/toast';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
-import {usePlatform} from '../../hooks/usePlatform';
+import {useCopyText} from '../../hooks/useCopyText';
 import {useServerUrl} from '../../hooks/useServerUrl';
 import {setPublicLink} from '../../services/sharing.api';
 import {radii, spacing} from '../../utils/metrics';
@@ -29,15 +30,9 @@ function getDescription({encrypted, publicLink}: NoteSummary): string {
 
 function LinkRow({publicLink}: {publicLink: string}) {
   const styles = useStyles();
-  const {clipboard} = usePlatform();
+  const copyText = useCopyText();
   const url = useServerUrl() + getPublicPagePath(publicLink);
-  const copyLink = () =>
-    clipboard
-      .copyText(url)
-      .then(
-        () => showToast({type: 'success', message: 'Link copied'}),
-        showErrorToast,
-      );
+
   return (
     <View style={styles.linkRow}>
       <Text
@@ -52,9 +47,9 @@ function LinkRow({publicLink}: {publicLink: string}) {
         icon="open-in-new"
         label="Open public page"
         size={20}
-        onPress={() => Linking.openURL(url).catch(showErrorToast)}
+        onPress={() => openExternalUrl(url)}
       />
-      <Button label="Copy link" onPress={copyLink} />
+      <Button label="Copy link" onPress={() => copyText(url, 'Link copied')} />
     </View>
   );
 }

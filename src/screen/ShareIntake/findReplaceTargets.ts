@@ -1,5 +1,6 @@
 import type {Attachment} from '@inkleaf/model/entities';
 import {getExtension, removeExtension} from '@inkleaf/sync/files/fileTypes';
+import {compareCodeUnits} from '../../utils/comparators';
 
 const MAX_TARGET_COUNT = 3;
 
@@ -53,7 +54,7 @@ export function findReplaceTargets<
       (first, second) =>
         getNameRank(first) - getNameRank(second) ||
         getOpenedRank(first) - getOpenedRank(second) ||
-        second.updatedAt.localeCompare(first.updatedAt),
+        compareCodeUnits(second.updatedAt, first.updatedAt),
     )
     .slice(0, MAX_TARGET_COUNT);
 }

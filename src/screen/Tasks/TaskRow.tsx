@@ -11,9 +11,10 @@ import {Touchable} from '../../components/Touchable';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
 import {useSyncClient} from '../../hooks/useSyncClient';
+import {parseIsoDate} from '../../utils/dateFormats';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {isolateDirection} from '../../utils/textFormats';
-import {formatDueDate, parseDueDate} from './dueDates';
+import {formatDueDate} from './dueDates';
 import {setTodoDone} from './todoOps';
 
 interface TaskRowProps {
@@ -29,7 +30,7 @@ export function TaskRow({todo, note, today, onEdit}: TaskRowProps) {
   const canEdit = useNotePermission(note, 'edit');
   const assignee = useEntity('profiles', todo.assigneeId);
   const title = todo.text.trim() || 'Empty to-do';
-  const dueDate = parseDueDate(todo.dueDate);
+  const dueDate = parseIsoDate(todo.dueDate);
   const avatar = assignee && <Avatar user={assignee} size={26} />;
   return (
     <View style={styles.row}>

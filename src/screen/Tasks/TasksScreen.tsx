@@ -8,7 +8,7 @@ import type {ScreenProps} from '../../core/AppFeature';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
-import {useSyncValue} from '../../hooks/useSyncValue';
+import {useHasSynced} from '../../hooks/useSyncStatus';
 import {sizes, spacing} from '../../utils/metrics';
 import {AssigneeChip} from './AssigneeChip';
 import {TaskList} from './TaskList';
@@ -35,7 +35,7 @@ export default function TasksScreen({
   navigation,
 }: ScreenProps<'Tasks'>) {
   const {spaceId} = useCurrentSpace();
-  const hasSynced = useSyncValue('status', client => client.hasSynced());
+  const hasSynced = useHasSynced();
   const cardStyle = useListCardStyle();
   const paddingBottom = useBottomInset();
   const {todosByState, assignee, assigneeChoices, hasTodos} = useBoardTodos(

@@ -9,9 +9,10 @@ import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {useNoteReaders} from '../../hooks/useNoteReaders';
 import {useToday} from '../../hooks/useToday';
+import {parseIsoDate} from '../../utils/dateFormats';
 import {sizes, spacing} from '../../utils/metrics';
 import {AssigneeChip} from './AssigneeChip';
-import {addDaysToDate, formatDueDate, parseDueDate} from './dueDates';
+import {addDaysToDate, formatDueDate} from './dueDates';
 
 const MonthCalendar = lazy(
   () => import('../../components/calendar/MonthCalendar'),
@@ -39,7 +40,7 @@ export function TodoDetailsSheet({
 }: TodoDetailsSheetProps) {
   const readers = useNoteReaders(note);
   const today = useToday();
-  const dueDate = parseDueDate(todo.dueDate);
+  const dueDate = parseIsoDate(todo.dueDate);
 
   function setField(fieldName: 'assigneeId' | 'dueDate', value: string | null) {
     onSubmitOps([

@@ -1,6 +1,7 @@
 import type {NoteSummary, Todo} from '@inkleaf/model/entities';
 import {getOrInsert} from '@inkleaf/sync/util/getOrInsert';
-import {parseDueDate} from './dueDates';
+import {compareCodeUnits} from '../../utils/comparators';
+import {parseIsoDate} from '../../utils/dateFormats';
 
 const SECTION_TITLES = [
   'Overdue',
@@ -32,11 +33,7 @@ export function selectSpaceTodos(
   // The replica's order differs between devices and restarts. Note ids increase with creation time.
   return todos
     .filter(todo => noteIds.has(todo.noteId))
-    .sort(
-      (first, second) =>
-        Number(first.noteId < second.noteId) -
-        Number(first.noteId > second.noteId),
-    );
+    .sort((first, second) => compareCodeUnits(second.noteId, first.noteId));
 }
 
 function getSectionTitle(
@@ -64,7 +61,7 @@ export function buildBoardRows(
   }
   const rowsByTitle = new Map<SectionTitle, BoardRow[]>();
   for (const date of [...todosByDate.keys()].sort()) {
-    const dueDate = parseDueDate(date) ?? '';
+    const dueDate = parseIsoDate(date) ?? '';
     for (const todo of todosByDate.get(date) ?? []) {
       const title = getSectionTitle(todo, dueDate, today);
       getOrInsert(rowsByTitle, title, (): BoardRow[] => [title]).push(todo);

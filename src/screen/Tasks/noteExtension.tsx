@@ -12,6 +12,7 @@ import {IconButton} from '../../components/IconButton';
 import {useEntities} from '../../hooks/useEntities';
 import {useToday} from '../../hooks/useToday';
 import {useUserColors} from '../../hooks/useUserColors';
+import {parseIsoDate} from '../../utils/dateFormats';
 import type {UserColorGetter} from '../../utils/userColors';
 import type {NoteExtension} from '../Note/extensions';
 import {
@@ -22,7 +23,7 @@ import {
   useNoteView,
   useToolbarState,
 } from '../Note/NoteContext';
-import {formatDueDate, parseDueDate} from './dueDates';
+import {formatDueDate} from './dueDates';
 import {TodoDetailsSheet} from './TodoDetailsSheet';
 
 /** Reads one block, where `getTodos` would parse a whole Markdown note at each keystroke. */
@@ -41,7 +42,7 @@ function getTodoAnnotation(
   getUserColor: UserColorGetter,
 ): BlockAnnotation {
   const assignee = profiles.find(({id}) => id === block.fields.assigneeId);
-  const dueDate = parseDueDate(block.fields.dueDate);
+  const dueDate = parseIsoDate(block.fields.dueDate);
   return {
     ...(assignee && {
       assignee: {

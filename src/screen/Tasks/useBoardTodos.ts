@@ -1,9 +1,9 @@
 import type {Todo} from '@inkleaf/model/entities';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
-import {compareNames} from '../../components/notes/noteLabels';
 import {useEntities} from '../../hooks/useEntities';
 import {useUser} from '../../hooks/useUser';
+import {compareNames} from '../../utils/comparators';
 import type {AssigneeChoice} from './AssigneeChip';
 import {selectSpaceTodos, UNASSIGNED} from './boardRows';
 

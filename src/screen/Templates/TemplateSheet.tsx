@@ -1,12 +1,13 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {StyleSheet} from 'react-native';
 import {ListRow} from '../../components/ListRow';
-import {compareNames, getNoteTitle} from '../../components/notes/noteLabels';
+import {getNoteTitle} from '../../components/notes/noteLabels';
 import {presentOverlay} from '../../components/overlay/OverlayHost';
 import {Sheet} from '../../components/overlay/Sheet';
 import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import {useEntities} from '../../hooks/useEntities';
+import {compareNames} from '../../utils/comparators';
 import {spacing} from '../../utils/metrics';
 import {copyNote} from '../Library/actions/noteActions';
 import type {ActionContext, NewNoteTarget} from '../Library/extensions';

@@ -38,7 +38,7 @@ export function getReadOnlyReason(
   return isReader(context, document.noteId) ? 'forbidden' : undefined;
 }
 
-export function recoverOps(
+function recoverOps(
   {recoveredEdits}: SyncContext,
   {noteId, localState}: NoteDocument,
   ops: readonly Op[],

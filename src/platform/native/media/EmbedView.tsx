@@ -1,7 +1,6 @@
 import {renderFrameHtml} from '@inkleaf/model/embedLinks/framePolicy';
-import {Linking} from 'react-native';
 import {WebView} from 'react-native-webview';
-import {showErrorToast} from '../../../components/overlay/toast';
+import {openExternalUrl} from '../../../components/openExternalUrl';
 import type {EmbedViewProps} from '../../mediaPorts';
 
 /** YouTube requires an app to identify itself with its application id as the referrer. */
@@ -20,7 +19,7 @@ function isWebRequest({url}: {url: string}): boolean {
 
 function openInBrowser(url: string) {
   if (/^https?:/i.test(url)) {
-    Linking.openURL(url).catch(showErrorToast);
+    openExternalUrl(url);
   }
 }
 

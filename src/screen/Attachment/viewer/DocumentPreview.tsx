@@ -3,7 +3,7 @@ import {isOnServer} from '@inkleaf/sync/files/mergeAttachments';
 import type {DeviceAttachment} from '@inkleaf/sync/files/types';
 import {useQuery} from '@tanstack/react-query';
 import {Platform} from 'react-native';
-import {useSyncStatus} from '../../../hooks/useSyncStatus';
+import {useIsOffline} from '../../../hooks/useSyncStatus';
 import {useTransport} from '../../../hooks/useTransport';
 import {getPreviews} from '../../../services/attachments.api';
 import {useContentQuery} from '../useContentQuery';
@@ -18,7 +18,7 @@ interface DocumentPreviewProps {
 /** Shows the server's page images, which need no download of the file, or else renders a PDF on the device. */
 export function DocumentPreview({attachment}: DocumentPreviewProps) {
   const transport = useTransport();
-  const isOffline = useSyncStatus() === 'offline';
+  const isOffline = useIsOffline();
   const {id, kind, version, cipher} = attachment;
   const previewStatus = isOnServer(attachment)
     ? attachment.previewStatus

@@ -24,13 +24,13 @@ import Animated, {
 import Svg, {G} from 'react-native-svg';
 import {Text} from '../../../components/Text';
 import {createThemedStyles} from '../../../core/theme';
-import {radii} from '../../../utils/metrics';
 import {
   ARROW_KEY_VECTORS,
   runKeyBinding,
   type KeyBindings,
   type KeyEvent,
-} from '../keyBindings';
+} from '../../../utils/keyBindings';
+import {radii} from '../../../utils/metrics';
 import {CanvasGestures, type GestureHandlers} from './CanvasGestures';
 import {useWheel} from './useWheel';
 import type {Viewport} from './Viewport';

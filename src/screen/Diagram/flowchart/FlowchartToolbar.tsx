@@ -1,8 +1,8 @@
 import {SHAPES} from '@inkleaf/diagram/flowchart/flowchart';
 import {getSwatch} from '@inkleaf/diagram/palette';
 import {IconButton} from '../../../components/IconButton';
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import {useLayout} from '../../../hooks/useLayout';
-import {ToolbarPill} from '../../Note/toolbar/ToolbarPill';
 import {useDiagramPalette} from '../useDiagramPalette';
 import type {FlowchartActions} from './FlowchartActions';
 import {openArrangeMenu} from './menus';

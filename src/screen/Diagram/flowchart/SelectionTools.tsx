@@ -5,7 +5,7 @@ import {
   Popover,
   type Anchor,
 } from '../../../components/overlay/Popover';
-import {ToolbarPill} from '../../Note/toolbar/ToolbarPill';
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import type {FlowchartActions} from './FlowchartActions';
 import {openConnectMenu} from './menus';
 import {StylePicker} from './StylePicker';

@@ -1,7 +1,7 @@
 import {SHAPES} from '@inkleaf/diagram/flowchart/flowchart';
 import {GRID_SIZE} from '@inkleaf/diagram/flowchart/placement';
 import type {Point} from '@inkleaf/diagram/geometry';
-import {ARROW_KEY_VECTORS, type KeyBindings} from '../keyBindings';
+import {ARROW_KEY_VECTORS, type KeyBindings} from '../../../utils/keyBindings';
 import type {FlowchartActions} from './FlowchartActions';
 import {openConnectMenu} from './menus';
 

@@ -6,8 +6,8 @@ import type {Topic} from '@inkleaf/diagram/mindMap/mindMap';
 import {View} from 'react-native';
 import type {IconName} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import type {ColorName} from '../../../utils/colors';
-import {ToolbarPill} from '../../Note/toolbar/ToolbarPill';
 import type {TopicActions} from './useMindMap';
 
 interface TopicToolbarProps {

@@ -1,6 +1,6 @@
 import type {TopicCommandName} from '@inkleaf/diagram/mindMap/edits';
+import type {KeyBindings} from '../../../utils/keyBindings';
 import type {FocusTarget} from '../canvas/useSelection';
-import type {KeyBindings} from '../keyBindings';
 import type {TopicActions} from './useMindMap';
 
 function getSharedBindings(

@@ -1,8 +1,7 @@
 import type {ButtonProps} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Skeleton} from '../../../components/Skeleton';
-import {useSyncStatus} from '../../../hooks/useSyncStatus';
-import {useSyncValue} from '../../../hooks/useSyncValue';
+import {useHasSynced, useIsOffline} from '../../../hooks/useSyncStatus';
 import type {LibraryScope} from '../libraryScope';
 
 interface EmptyListProps {
@@ -19,8 +18,8 @@ const EMPTY_MESSAGES: Record<LibraryScope['type'], string> = {
 };
 
 export function EmptyList({scopeType, newNoteButton}: EmptyListProps) {
-  const hasSynced = useSyncValue('status', client => client.hasSynced());
-  const isOffline = useSyncStatus() === 'offline';
+  const hasSynced = useHasSynced();
+  const isOffline = useIsOffline();
   if (!hasSynced && !isOffline) {
     return <Skeleton />;
   }

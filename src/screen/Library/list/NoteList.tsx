@@ -1,7 +1,7 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {memo} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
-import {Divider} from '../../../components/Divider';
+import {RowSeparator} from '../../../components/Divider';
 import {NoteRow, useNoteRowHeight} from '../../../components/notes/NoteRow';
 import {SyncedList} from '../../../components/SyncedList';
 import {useFeatures} from '../../../hooks/useFeatures';
@@ -62,14 +62,6 @@ const NoteItem = memo(function NoteItem({
   );
 });
 
-function RowSeparator() {
-  return (
-    <View style={styles.separator}>
-      <Divider />
-    </View>
-  );
-}
-
 export const NoteList = memo(function NoteList({
   notes,
   openNoteId,
@@ -108,5 +100,4 @@ export const NoteList = memo(function NoteList({
 
 const styles = StyleSheet.create({
   item: {paddingHorizontal: spacing.sm},
-  separator: {paddingHorizontal: spacing.sm + spacing.gutter},
 });

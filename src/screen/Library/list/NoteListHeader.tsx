@@ -12,7 +12,7 @@ import {showErrorToast} from '../../../components/overlay/toast';
 import {Text} from '../../../components/Text';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {useEntity} from '../../../hooks/useEntity';
-import {useSyncValue} from '../../../hooks/useSyncValue';
+import {useIsOffline} from '../../../hooks/useSyncStatus';
 import {sizes, spacing} from '../../../utils/metrics';
 import {formatCount} from '../../../utils/textFormats';
 import {emptyTrash} from '../actions/trashActions';
@@ -47,10 +47,7 @@ export function NoteListHeader({
     'folders',
     scope.type === 'folder' ? scope.folderId : null,
   );
-  const isOffline = useSyncValue(
-    'status',
-    () => client.getStatus() === 'offline',
-  );
+  const isOffline = useIsOffline();
   const title =
     scope.type === 'tag'
       ? `#${scope.tag}`

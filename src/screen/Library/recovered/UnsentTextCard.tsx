@@ -6,10 +6,10 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {confirmAction} from '../../../components/overlay/confirmAction';
-import {showErrorToast, showToast} from '../../../components/overlay/toast';
+import {showErrorToast} from '../../../components/overlay/toast';
 import {Text} from '../../../components/Text';
 import {createThemedStyles} from '../../../core/theme';
-import {usePlatform} from '../../../hooks/usePlatform';
+import {useCopyText} from '../../../hooks/useCopyText';
 import {radii, spacing} from '../../../utils/metrics';
 
 interface UnsentTextCardProps extends PropsWithChildren {
@@ -31,13 +31,8 @@ export function UnsentTextCard({
   children,
 }: UnsentTextCardProps) {
   const styles = useStyles();
-  const {clipboard} = usePlatform();
+  const copyText = useCopyText();
   const shownText = truncateText(text, MAX_SHOWN_TEXT_LENGTH);
-
-  async function copyText() {
-    await clipboard.copyText(text);
-    showToast({type: 'success', message: 'Text copied'});
-  }
 
   async function discardText() {
     const isConfirmed = await confirmAction({
@@ -79,7 +74,7 @@ export function UnsentTextCard({
         <Button
           variant="secondary"
           label="Copy"
-          onPress={() => copyText().catch(showErrorToast)}
+          onPress={() => copyText(text, 'Text copied')}
         />
         {children}
       </ButtonRow>

@@ -4,8 +4,7 @@ import {
   parseNoteLink,
 } from '@inkleaf/model/links';
 import {useEffect} from 'react';
-import {Linking} from 'react-native';
-import {showToast} from '../../../components/overlay/toast';
+import {openExternalUrl} from '../../../components/openExternalUrl';
 import {useEditorEvent, useNote} from '../NoteContext';
 
 /** Scrolls to the block that the route names, and follows the links that the user opens. */
@@ -25,16 +24,9 @@ export function useNoteNavigation(): void {
       await editor.flush();
       route.openNote({noteId});
     } else if (isSafeLink(url) && !parseAttachmentLink(url)) {
-      await Linking.openURL(url);
+      openExternalUrl(url);
     }
   }
 
-  useEditorEvent('openLink', ({url}) =>
-    openLink(url).catch(() =>
-      showToast({
-        type: 'error',
-        message: 'No app on this device opens this link.',
-      }),
-    ),
-  );
+  useEditorEvent('openLink', ({url}) => openLink(url));
 }

@@ -1,6 +1,6 @@
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import {useLayout} from '../../../hooks/useLayout';
 import {getFormatBarTools} from './formatTools';
-import {ToolbarPill} from './ToolbarPill';
 import {ToolButtons} from './ToolButtons';
 
 interface FormatBarProps {

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {IconButton} from '../../../components/IconButton';
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import {ExtensionSlot} from '../ExtensionSlot';
 import {useEditorEvent} from '../NoteContext';
 import {getMainTools} from './formatTools';
 import {LinkDialog} from './LinkDialog';
-import {ToolbarPill} from './ToolbarPill';
 import {ToolButtons} from './ToolButtons';
 
 interface MainToolbarProps {

@@ -1,8 +1,8 @@
 import type {TableAction} from '@inkleaf/editor/protocol';
 import type {IconName} from '../../../components/Icon';
+import {ToolbarPill} from '../../../components/ToolbarPill';
 import {useNoteView, useToolbarState} from '../NoteContext';
 import type {FormatTool} from './formatTools';
-import {ToolbarPill} from './ToolbarPill';
 import {ToolButtons} from './ToolButtons';
 
 function createTableTool(

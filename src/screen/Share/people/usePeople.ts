@@ -1,7 +1,7 @@
 import type {Profile, Role} from '@inkleaf/model/entities';
 import {ROLES, type InvitationTarget} from '@inkleaf/model/teamProtocol';
-import {compareNames} from '../../../components/notes/noteLabels';
 import {useEntities} from '../../../hooks/useEntities';
+import {compareNames} from '../../../utils/comparators';
 
 export interface Person extends Profile {
   role: Role;

@@ -25,9 +25,14 @@ export const ARROW_KEY_VECTORS = Object.entries({
   ArrowRight: {x: 1, y: 0},
 });
 
+export function isCompositionKey({nativeEvent}: KeyEvent): boolean {
+  return (
+    nativeEvent.isComposing === true || nativeEvent.keyCode === IME_KEY_CODE
+  );
+}
+
 export function runKeyBinding(event: KeyEvent, bindings: KeyBindings): void {
-  const {key, keyCode, isComposing, ctrlKey, metaKey, altKey, shiftKey} =
-    event.nativeEvent;
+  const {key, ctrlKey, metaKey, altKey, shiftKey} = event.nativeEvent;
   // Whether a character needs Shift depends on the keyboard layout.
   const keyNames =
     key.length === 1 ? [key.toLowerCase()] : [shiftKey && 'Shift', key];
@@ -37,12 +42,7 @@ export function runKeyBinding(event: KeyEvent, bindings: KeyBindings): void {
         .filter(Boolean)
         .join('+')
     ];
-  if (
-    handler &&
-    !isComposing &&
-    keyCode !== IME_KEY_CODE &&
-    handler() !== false
-  ) {
+  if (handler && !isCompositionKey(event) && handler() !== false) {
     event.preventDefault();
   }
 }

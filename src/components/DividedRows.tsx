@@ -1,13 +1,13 @@
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Divider} from '../../components/Divider';
-import {spacing} from '../../utils/metrics';
+import {Divider} from './Divider';
+import {spacing} from '../utils/metrics';
 
 interface DividedRowsProps {
   children: ReactElement[];
 }
 
-/** The keyed rows that end a `FormCard`, each below a divider. */
+/** The keyed rows that end a card, each below a divider. */
 export function DividedRows({children}: DividedRowsProps) {
   return (
     <View style={styles.rows}>

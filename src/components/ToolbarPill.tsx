@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {ScrollView, View, type GestureResponderEvent} from 'react-native';
-import {createThemedStyles} from '../../../core/theme';
-import {sizes} from '../../../utils/metrics';
+import {createThemedStyles} from '../core/theme';
+import {sizes} from '../utils/metrics';
 
 interface ToolbarPillProps extends PropsWithChildren {
   label: string;
