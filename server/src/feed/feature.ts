@@ -30,7 +30,7 @@ const SyncQuerySchema = Type.Object({
   projections: Type.Optional(
     Type.Boolean({
       default: true,
-      description: 'Include body, bodyText and todos',
+      description: 'Include body, bodyText, todos and components',
     }),
   ),
 });
@@ -50,6 +50,9 @@ const SyncResponseSchema = Type.Unsafe<SyncResponse>(
     ),
     noteDeltas: Type.Optional(
       Type.Array(Type.Unknown(), {description: 'Notes with ops and no state'}),
+    ),
+    components: Type.Optional(
+      Type.Array(Type.Unknown(), {description: 'The components of `notes`'}),
     ),
     ...mapValues(createEmptyCollections(), () =>
       Type.Array(Type.Unknown(), {description: 'New and changed entities'}),

@@ -241,3 +241,14 @@ describe('GET /sync', () => {
     expect(page.spaces).toHaveLength(1);
   });
 });
+
+it('lists the components of a note with its other projections', async () => {
+  const user = await createTestUser(server);
+  const url = 'https://example.test/film.mp4';
+  const {id: noteId} = await createTestNote(user, {
+    blocks: [{id: 'film', type: 'video_link', fields: {url}}],
+  });
+  expect((await pullPage(user)).components).toEqual([
+    {id: 'film', noteId, type: 'video_link', data: {url}, url},
+  ]);
+});

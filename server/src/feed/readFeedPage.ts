@@ -1,3 +1,5 @@
+import type {Component} from '@inkleaf/model/entities';
+import {getComponents} from '@inkleaf/model/projections';
 import type {SyncResponse} from '@inkleaf/model/protocol';
 import {flatMapAsync, mapAsync} from 'es-toolkit';
 import {sql} from 'kysely';
@@ -139,11 +141,11 @@ export async function readFeedPage(
   };
 }
 
-/** Adds `body`, `bodyText` and `todos`, which a replica can also derive from each note's `state`. */
+/** Adds `body`, `bodyText`, `todos` and `components`, which a replica can also derive from each note's `state`. */
 export async function addPageProjections(
   context: ServerContext,
   page: SyncResponse,
-): Promise<SyncResponse> {
+): Promise<SyncResponse & {components: Component[]}> {
   const notes = await mapAsync(page.notes, note =>
     addProjections(context, note),
   );
@@ -151,5 +153,6 @@ export async function addPageProjections(
     ...page,
     notes: notes.map(({blocks, ...note}) => note),
     todos: await flatMapAsync(notes, note => listNoteTodos(context, note)),
+    components: notes.flatMap(({id, blocks}) => getComponents(id, blocks)),
   };
 }
