@@ -1,7 +1,8 @@
 import {updateUser} from '../auth/users';
 import type {HttpServer, ServerFeature} from '../core/feature';
 import {registerEncryptionRoutes} from './routes';
-import {purgeStagedFiles, registerStagingRoute} from './stagedFiles';
+import {purgeStagedFiles} from './stagedFiles';
+import {registerStagingRoute} from './stagingRoute';
 import {encryptionMigration} from './tables';
 
 declare module '../core/bus' {

@@ -40,7 +40,7 @@ function createReadersChangedError(): HttpError {
 }
 
 /** Checks the recipients of a locked note against the people who can read it now. */
-export class RecipientPolicy {
+class RecipientPolicy {
   private readonly fingerprintsByUserId: Map<string, string | null>;
 
   constructor(

@@ -7,9 +7,8 @@ import type {Op} from '@inkleaf/model/ops';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {saveConflictCopies} from '../history/recordHistory';
-import {commitUnderLock} from '../notes/commit/commitUnderLock';
 import {getNote} from '../notes/loadNotes';
-import {writeSnapshots} from '../notes/snapshot/writeSnapshots';
+import {commitSubmission} from '../notes/submitOps';
 import {parseNoteCipher, readNoteCipher} from './noteCipher';
 import {lockNoteKeys, type NoteActor} from './recipients';
 
@@ -28,17 +27,12 @@ export async function commitEmptyOp(
     : {type: 'group', ops: []};
   const sequence = state.version;
   const ops = [{id: createShortId(), op, baseVersion: state.version, sequence}];
-  const submissions = [{noteId, userId, clientId: CIPHER_CLIENT_ID, ops}];
-  const [plan] = await commitUnderLock(
-    context,
-    transaction,
-    [{noteId, submissions}],
-    null,
-  );
-  if (plan?.refused[0]) {
-    throw plan.refused[0].error;
-  }
-  await writeSnapshots(context, transaction, [noteId]);
+  await commitSubmission(context, transaction, {
+    noteId,
+    userId,
+    clientId: CIPHER_CLIENT_ID,
+    ops,
+  });
 }
 
 export async function saveCipher(

@@ -1,51 +1,13 @@
-import {createId} from '@inkleaf/model/ids';
-import Type from 'typebox';
 import type {ServerFeature} from '../core/feature';
-import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {registerFeedCollection} from '../feed/collections';
-import {NullableIdSchema, NullableStringSchema} from '../notes/schemas';
-import {
-  createFolder,
-  deleteFolder,
-  FOLDER_COLUMNS,
-  updateFolder,
-} from './folders';
+import {FOLDER_COLUMNS} from './folders';
+import {registerFolderRoutes} from './routes';
 import {foldersMigration} from './tables';
-
-const SortSchema = Type.Integer({format: 'int32'});
-const PolicySchema = Type.Enum(['reject', 'rename']);
-
-const FolderSchema = Type.Object({
-  id: UuidSchema,
-  spaceId: UuidSchema,
-  parentId: NullableIdSchema,
-  name: Type.String(),
-  depth: Type.Integer(),
-  sort: SortSchema,
-  propertiesChangedAt: Type.Optional(NullableStringSchema),
-});
-
-const CreateFolderSchema = Type.Object({
-  id: Type.Optional(UuidSchema),
-  spaceId: UuidSchema,
-  parentId: Type.Optional(NullableIdSchema),
-  name: Type.String(),
-  onNameConflict: Type.Optional(PolicySchema),
-});
-
-const UpdateFolderSchema = Type.Partial(
-  Type.Object({
-    parentId: NullableIdSchema,
-    name: Type.String(),
-    sort: SortSchema,
-    onNameConflict: PolicySchema,
-  }),
-);
 
 export const foldersFeature: ServerFeature = {
   migrations: {'012_folders': foldersMigration},
   registerFeature(server, context) {
-    const {db} = context;
+    registerFolderRoutes(server, context);
     registerFeedCollection(
       context,
       'folders',
@@ -56,62 +18,6 @@ export const foldersFeature: ServerFeature = {
           .select(FOLDER_COLUMNS)
           .where(isInPage)
           .execute(),
-    );
-
-    server.post(
-      '/folders',
-      {
-        schema: {
-          summary: 'Create a folder',
-          body: CreateFolderSchema,
-          response: {200: FolderSchema},
-        },
-      },
-      ({session, body}) =>
-        db.transaction().execute(transaction =>
-          createFolder(transaction, session.userId, {
-            id: createId(),
-            parentId: null,
-            ...body,
-          }),
-        ),
-    );
-
-    server.patch(
-      '/folders/:id',
-      {
-        schema: {
-          summary: 'Rename or move a folder',
-          params: IdParamsSchema,
-          body: UpdateFolderSchema,
-          response: {200: FolderSchema},
-        },
-      },
-      ({session, params, body}) =>
-        db
-          .transaction()
-          .execute(transaction =>
-            updateFolder(transaction, session.userId, params.id, body),
-          ),
-    );
-
-    server.delete(
-      '/folders/:id',
-      {
-        schema: {
-          summary: 'Delete a folder and move its notes to Trash',
-          params: IdParamsSchema,
-          response: {200: EmptyResponseSchema},
-        },
-      },
-      async ({session, params}) => {
-        await db
-          .transaction()
-          .execute(transaction =>
-            deleteFolder(context, transaction, session.userId, params.id),
-          );
-        return {};
-      },
     );
   },
 };

@@ -2,6 +2,7 @@ import {setTimeout} from 'node:timers/promises';
 import {createShortId} from '@inkleaf/model/ids';
 import {BatchQueue} from '../utils/BatchQueue';
 import type {ServerContext} from '../core/context';
+import {splitIntoBatches} from '../utils/splitIntoBatches';
 import type {PresenceUpdate} from './Presence';
 
 declare module '../core/bus' {
@@ -14,21 +15,9 @@ const PUBLISH_INTERVAL_MS = 40;
 /** Leaves room for the envelope within the bus's limit of 8,000 bytes. */
 const MAX_MESSAGE_BYTES = 7_500;
 
-function splitIntoMessages(
-  updates: Iterable<PresenceUpdate>,
-): PresenceUpdate[][] {
-  const messages: PresenceUpdate[][] = [];
-  let messageBytes = Infinity;
-  for (const update of updates) {
-    const updateBytes = Buffer.byteLength(JSON.stringify(update)) + 1;
-    if (messageBytes + updateBytes > MAX_MESSAGE_BYTES) {
-      messages.push([]);
-      messageBytes = 0;
-    }
-    messages.at(-1)?.push(update);
-    messageBytes += updateBytes;
-  }
-  return messages;
+/** Includes the separating comma. */
+function getUpdateBytes(update: PresenceUpdate): number {
+  return Buffer.byteLength(JSON.stringify(update)) + 1;
 }
 
 /** Exchanges presence updates with the other server processes, in batches. */
@@ -43,7 +32,11 @@ export class PresenceRelay extends BatchQueue<PresenceUpdate> {
         queuedUpdates.map(update => [update.noteId + update.clientId, update]),
       );
       try {
-        for (const updates of splitIntoMessages(latestUpdates.values())) {
+        for (const updates of splitIntoBatches(
+          latestUpdates.values(),
+          getUpdateBytes,
+          MAX_MESSAGE_BYTES,
+        )) {
           await bus.publish(db, 'presenceChanged', {relayId, updates});
         }
       } catch (error) {

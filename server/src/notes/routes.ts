@@ -1,15 +1,11 @@
-import {createId} from '@inkleaf/model/ids';
 import type {ServerContext} from '../core/context';
-import {HttpError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {IdParamsSchema} from '../core/schemas';
-import {parseNoteCipher} from '../encryption/noteCipher';
 import {authorizeNote} from '../policy/authorization';
 import {createNote} from './createNote';
 import {getNote} from './loadNotes';
-import {assertShallowJson} from './noteErrors';
 import {getNoteDelta} from './opLog';
-import {parseBody} from './parseBody';
+import {parseNewNote} from './parseNewNote';
 import {addProjections} from './projectNote';
 import {
   CreateNoteRequestSchema,
@@ -35,40 +31,8 @@ export function registerNoteRoutes(
         response: {200: NoteSchema},
       },
     },
-    async ({session, body: request}) => {
-      const {
-        id = createId(),
-        spaceId,
-        folderId = null,
-        title = '',
-        format = 'rich',
-        tags,
-        journalDate,
-        cipher,
-      } = request;
-      const blocks = request.blocks ?? parseBody(format, request.body ?? '');
-      assertShallowJson(blocks);
-      if (cipher !== undefined) {
-        parseNoteCipher(cipher);
-        if (request.body || request.blocks?.length) {
-          throw new HttpError(
-            400,
-            'invalid_request',
-            'An encrypted note cannot have readable content.',
-          );
-        }
-      }
-      const newNote = {
-        id,
-        spaceId,
-        folderId,
-        title,
-        format,
-        blocks: cipher === undefined ? blocks : [],
-        tags,
-        journalDate,
-        cipher,
-      };
+    async ({session, body}) => {
+      const newNote = parseNewNote(body);
       const note = await db
         .transaction()
         .execute(transaction =>

@@ -4,12 +4,32 @@ import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {sanitizeValue} from '../core/json';
 import {commitUnderLock} from './commit/commitUnderLock';
+import type {Submission} from './commit/planCommit';
 import {getNote, type NoteWithBlocks} from './loadNotes';
 import {lockNote} from './lockNotes';
 import {writeSnapshots} from './snapshot/writeSnapshots';
 
 /** The `clientId` of the server's own ops. The request schemas do not allow it. */
 export const SERVER_CLIENT_ID = '(server)';
+
+/** Commits `submission` and its snapshot within the caller's transaction, or throws its refusal. */
+export async function commitSubmission(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  submission: Submission,
+): Promise<void> {
+  const {noteId} = submission;
+  const [plan] = await commitUnderLock(
+    context,
+    transaction,
+    [{noteId, submissions: [submission]}],
+    null,
+  );
+  if (plan?.refused[0]) {
+    throw plan.refused[0].error;
+  }
+  await writeSnapshots(context, transaction, [noteId]);
+}
 
 /**
  * Edits a note as `userId` within the caller's transaction and returns the result. `createOps`
@@ -30,16 +50,11 @@ export async function submitOps(
     baseVersion: note.version,
     sequence: note.version + opIndex,
   }));
-  const submission = {noteId, userId, clientId: SERVER_CLIENT_ID, ops};
-  const [plan] = await commitUnderLock(
-    context,
-    transaction,
-    [{noteId, submissions: [submission]}],
-    null,
-  );
-  if (plan?.refused[0]) {
-    throw plan.refused[0].error;
-  }
-  await writeSnapshots(context, transaction, [noteId]);
+  await commitSubmission(context, transaction, {
+    noteId,
+    userId,
+    clientId: SERVER_CLIENT_ID,
+    ops,
+  });
   return getNote(transaction, noteId);
 }

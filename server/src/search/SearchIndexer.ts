@@ -1,4 +1,5 @@
 import type {ServerContext} from '../core/context';
+import {splitIntoBatches} from '../utils/splitIntoBatches';
 import {indexNotes} from './indexNotes';
 import {
   describeStaleNotes,
@@ -11,21 +12,6 @@ const SWEEP_DELAY_MS = 2_000;
 const CATCH_UP_TIMEOUT_MS = 5_000;
 const MAX_BATCH_NOTE_COUNT = 100;
 const MAX_BATCH_BYTES = 1_000_000;
-
-/** A note above `MAX_BATCH_BYTES` gets a batch of its own. */
-function splitIntoBatches(notes: readonly StaleNote[]): StaleNote[][] {
-  const batches: StaleNote[][] = [];
-  let batchBytes = Infinity;
-  for (const note of notes) {
-    if (batchBytes + note.sizeBytes > MAX_BATCH_BYTES) {
-      batches.push([]);
-      batchBytes = 0;
-    }
-    batches.at(-1)?.push(note);
-    batchBytes += note.sizeBytes;
-  }
-  return batches;
-}
 
 /** Keeps indexing off the write path: a note is indexed when its editing pauses, or when a reader searches. */
 export class SearchIndexer {
@@ -77,7 +63,11 @@ export class SearchIndexer {
         await listNoteIds(),
       );
       let hasProgressed = false;
-      for (const batch of splitIntoBatches(notes)) {
+      for (const batch of splitIntoBatches(
+        notes,
+        note => note.sizeBytes,
+        MAX_BATCH_BYTES,
+      )) {
         if (this.isStopped || performance.now() > deadline) {
           return;
         }
