@@ -172,6 +172,20 @@ export class NoteEditor {
     parent.addEventListener('keyup', () => this.keyboard.handleKeyUp(), {
       signal,
     });
+    const handleDocumentKeyDown = (event: KeyboardEvent) => {
+      if (!event.composedPath().includes(parent)) {
+        this.keyboard.handleExternalInput(event.key);
+      }
+    };
+    document.addEventListener('keydown', handleDocumentKeyDown, {
+      capture: true,
+      signal,
+    });
+    document.addEventListener(
+      'pointerdown',
+      () => this.keyboard.handleExternalInput(),
+      {capture: true, signal},
+    );
     // The host inserts dropped files at the cursor.
     const handleDrop = (event: DragEvent) => {
       if (event.dataTransfer?.files.length) {

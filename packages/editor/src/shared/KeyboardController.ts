@@ -27,7 +27,8 @@ function getShortcutName(event: KeyboardEvent): 'find' | 'link' | undefined {
 /** Handles the keys that both formats share, before the surface receives them. */
 export class KeyboardController {
   isPlainTextPaste = false;
-  private isAfterEscape = false;
+  /** True after Escape, and when Tab brought the focus here, until the next key or press. */
+  private isTabNavigating = false;
 
   constructor(
     private readonly noteLinks: NoteLinkController,
@@ -42,11 +43,12 @@ export class KeyboardController {
     ) {
       return;
     }
-    if (this.isAfterEscape && event.key === 'Tab') {
+    if (this.isTabNavigating && event.key === 'Tab') {
       // The surface does not receive the key, so the browser moves the focus.
       event.stopPropagation();
+    } else {
+      this.isTabNavigating = event.key === 'Escape';
     }
-    this.isAfterEscape = event.key === 'Escape';
     this.isPlainTextPaste = event.shiftKey && event.code === 'KeyV';
 
     const shortcutName = getShortcutName(event);
@@ -57,6 +59,11 @@ export class KeyboardController {
       event.preventDefault();
       event.stopPropagation();
     }
+  }
+
+  /** `key` is undefined for a pointer press. */
+  handleExternalInput(key?: string): void {
+    this.isTabNavigating = key === 'Tab';
   }
 
   handleKeyUp(): void {

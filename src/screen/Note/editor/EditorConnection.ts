@@ -24,6 +24,8 @@ export class EditorConnection {
     canUndo: false,
     canRedo: false,
   };
+  /** The `ratio` of the last `scroll` event. */
+  scrollRatio: number | null = null;
   private view: EditorViewHandle | null = null;
   private readonly listeners = new Set<EventListener>();
 
@@ -44,6 +46,8 @@ export class EditorConnection {
     this.host.handleEvent(event);
     if (event.type === 'toolbarState') {
       this.toolbarState = event.state;
+    } else if (event.type === 'scroll') {
+      this.scrollRatio = event.ratio;
     }
     this.listeners.forEach(listener => listener(event));
   };

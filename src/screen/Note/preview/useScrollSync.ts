@@ -1,12 +1,12 @@
 import {useRef} from 'react';
 import type {FlatList, LayoutChangeEvent} from 'react-native';
-import {useEditorEvent} from '../NoteContext';
+import {useEditorEvent, useNote} from '../NoteContext';
 
 /** Keeps a list at the source's relative scroll position until the user turns to the list itself. */
 export function useScrollSync() {
   const listRef = useRef<FlatList>(null);
   const heightsRef = useRef({content: 0, viewport: 0});
-  const ratioRef = useRef<number>(null);
+  const ratioRef = useRef(useNote().editor.scrollRatio);
 
   function scrollList() {
     const {content, viewport} = heightsRef.current;
