@@ -37,7 +37,7 @@ export async function createCluster(databaseUrl: string) {
   const environment = {
     ...pickBy(process.env, (_value, key) => String(key).startsWith('PG')),
     DATABASE_URL: replaceDatabaseName(databaseUrl, name),
-    DATABASE_POOL_SIZE: '10',
+    DATABASE_POOL_SIZE: '15',
     PORT: '0',
     INBOX_SMTP_PORT: '0',
     STORAGE_DIRECTORY: path.join(outputDirectory, 'storage'),

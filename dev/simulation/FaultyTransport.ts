@@ -15,6 +15,8 @@ import type {Random} from './Random';
 const DROP_PROBABILITY = 0.03;
 const REPEAT_PROBABILITY = 0.05;
 const DELAY_PROBABILITY = 0.2;
+/** Each `changed` signal causes a pull, and pulls are most of a seed's cost. */
+const SIGNAL_DROP_PROBABILITY = 0.9;
 const MAX_DELAY_MS = 400;
 const ABNORMAL_CLOSE_CODE = 1006;
 
@@ -75,7 +77,14 @@ export class FaultyTransport implements Transport {
     const [sendToServer, sendToDevice] = [createChannel(), createChannel()];
     const socket = this.selectServer()?.openSocket(path, {
       ...handlers,
-      onMessage: data => sendToDevice(() => handlers.onMessage(data)),
+      onMessage: data => {
+        if (
+          JSON.parse(data).type !== 'changed' ||
+          !this.random.drawBoolean(SIGNAL_DROP_PROBABILITY)
+        ) {
+          sendToDevice(() => handlers.onMessage(data));
+        }
+      },
     });
     if (!socket) {
       setImmediate(handlers.onClose, ABNORMAL_CLOSE_CODE);

@@ -35,21 +35,16 @@ function sortById<Entity extends {id: string}>(
   return sortBy(entities, ['id']);
 }
 
-/** Returns what a new device of the same user would receive. */
-function fetchAccessibleEntities({app}: Device): Promise<SyncResponse> {
-  return app.transport.sendRequest({
-    method: 'GET',
-    path: '/sync?projections=false',
-  });
-}
-
-export async function assertConverged(device: Device): Promise<void> {
+/** `page` is what a new device of the same user receives. */
+export async function assertConverged(
+  device: Device,
+  page: SyncResponse,
+): Promise<void> {
   const {client} = device.app;
   const assertEqual = (subject: string, actual: unknown, expected: unknown) => {
     const key = `${subject} of ${device.options.name}`;
     assert.deepEqual({[key]: actual}, {[key]: expected});
   };
-  const page = await fetchAccessibleEntities(device);
   assertEqual('status', client.getStatus(), 'saved');
   for (const name of COMPARED_COLLECTIONS) {
     assertEqual(
@@ -76,11 +71,11 @@ export async function assertConverged(device: Device): Promise<void> {
 }
 
 /** Checks the raw store. A recovered edit holds the device's own text, under the note's last title. */
-export async function assertNoInaccessibleData(
+export function assertNoInaccessibleData(
   device: Device,
+  {notes}: SyncResponse,
   {writes}: Scenario,
-): Promise<void> {
-  const {notes} = await fetchAccessibleEntities(device);
+): void {
   for (const [key, json] of device.app.store.values) {
     for (const text of json.match(TEXT_PATTERN) ?? []) {
       const write = writes.get(text);

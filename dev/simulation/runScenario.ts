@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {setTimeout} from 'node:timers/promises';
+import type {SyncResponse} from '@inkleaf/model/protocol';
 import {ApiError, isRefusal, NetworkError} from '@inkleaf/sync/errors';
 import type {ApiRequest} from '@inkleaf/sync/ports';
 import {retry} from 'es-toolkit';
@@ -34,14 +35,11 @@ export interface Failure {
   trace: string[];
 }
 
-function sendAsOwner(
-  {ownerDevice}: Scenario,
+function sendRequest<Response>(
+  {app}: Device,
   request: ApiRequest,
-): Promise<unknown> {
-  return retry(
-    () => ownerDevice.app.transport.sendRequest(request),
-    OUTAGE_RETRY_OPTIONS,
-  );
+): Promise<Response> {
+  return retry(() => app.transport.sendRequest(request), OUTAGE_RETRY_OPTIONS);
 }
 
 /** Resolves after one sync in which no pull failed. */
@@ -105,38 +103,41 @@ async function sendUnsentChanges(device: Device): Promise<void> {
   );
 }
 
-async function waitForConvergence({link, devices}: Scenario): Promise<void> {
+async function checkDevice(scenario: Scenario, device: Device): Promise<void> {
+  const page = await sendRequest<SyncResponse>(device, {
+    method: 'GET',
+    path: '/sync?projections=false',
+  });
+  await assertConverged(device, page);
+  assertNoInaccessibleData(device, page, scenario);
+}
+
+async function waitForConvergence(scenario: Scenario): Promise<void> {
+  const {link, devices} = scenario;
   link.hasFaults = false;
   devices.forEach(device => device.setOnline(true));
   await retry(async () => {
     await Promise.allSettled(link.pendingRequests);
     await Promise.all(devices.map(sendUnsentChanges));
     await Promise.all(devices.map(syncDevice));
-    await Promise.all(
-      devices.map(device =>
-        retry(() => assertConverged(device), OUTAGE_RETRY_OPTIONS),
-      ),
-    );
+    await Promise.all(devices.map(device => checkDevice(scenario, device)));
   }, CONVERGENCE_RETRY_OPTIONS);
 }
 
-/** Removes every member, and checks each device after a single sync. */
+/** Removes each member, and checks that member's device after a single sync. */
 async function checkRevocation(scenario: Scenario): Promise<void> {
-  for (const {user} of scenario.members) {
-    await sendAsOwner(scenario, {
+  const {spaceId, ownerDevice, members, devices} = scenario;
+  for (const device of devices.filter(({options}) =>
+    members.includes(options.account),
+  )) {
+    const {user} = device.options.account;
+    await sendRequest(ownerDevice, {
       method: 'DELETE',
-      path: `/spaces/${scenario.spaceId}/members/${user.id}`,
+      path: `/spaces/${spaceId}/members/${user.id}`,
     });
+    await syncDevice(device);
+    await checkDevice(scenario, device);
   }
-  await Promise.all(
-    scenario.devices.map(async device => {
-      await syncDevice(device);
-      await retry(
-        () => assertNoInaccessibleData(device, scenario),
-        OUTAGE_RETRY_OPTIONS,
-      );
-    }),
-  );
 }
 
 /** Runs one seed, and returns the first invariant that it broke. */
