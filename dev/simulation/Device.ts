@@ -1,6 +1,7 @@
 import {createSyncClient} from '@inkleaf/sync/createSyncClient';
 import {ignoreKeyError} from '@inkleaf/sync/encryption/NoteDecryptor';
 import {readRefusedText} from '@inkleaf/sync/encryption/readRefusedText';
+import type {SealedEdit} from '@inkleaf/sync/queue/SealedEdits';
 import {createSingleTabCoordinator} from '@inkleaf/sync/singleTabCoordinator';
 import type {NoteSession} from '@inkleaf/sync/types';
 import {MemoryNetwork, MemoryStore} from '../sync/memoryPorts';
@@ -120,18 +121,45 @@ export class Device {
     this.editor = undefined;
   }
 
-  /** Returns the text that the user finds under "Recovered edits". */
+  /** True when everything is saved, except edits that wait for someone to grant the note's key. */
+  async isSettled(): Promise<boolean> {
+    const {client} = this.app;
+    const sealedNoteIds = new Set(
+      client.sealedEdits.edits.map(edit => edit.noteId),
+    );
+    return (
+      client.getStatus() === 'saved' ||
+      (client.getStatus() === 'syncing' &&
+        client.getUnsentChangeCount() === sealedNoteIds.size &&
+        (await this.listUnsendableEdits()).length ===
+          client.sealedEdits.edits.length)
+    );
+  }
+
+  /** Returns the text that the app offers to its user because it cannot be saved. */
   async readRecoveredText(): Promise<string> {
     const {client, encryption} = this.app;
-    const texts = [JSON.stringify(client.getRecoveredEdits())];
-    const refusedEdits = client.sealedEdits.edits.filter(
-      edit => edit.isRefused,
-    );
-    for (const noteId of new Set(refusedEdits.map(edit => edit.noteId))) {
+    const edits = await this.listUnsendableEdits();
+    return JSON.stringify([
+      client.getRecoveredEdits(),
+      edits.length > 0 &&
+        (await readRefusedText(encryption.requireDecryptor(), edits)),
+    ]);
+  }
+
+  private async listUnsendableEdits(): Promise<SealedEdit[]> {
+    const {client, encryption} = this.app;
+    const edits = [];
+    for (const edit of client.sealedEdits.edits) {
       await this.unlockNotes();
-      const edits = refusedEdits.filter(edit => edit.noteId === noteId);
-      texts.push(await readRefusedText(encryption.requireDecryptor(), edits));
+      const note = await encryption
+        .requireDecryptor()
+        .readNote(edit.noteId)
+        .catch(ignoreKeyError);
+      if (edit.isRefused || !note) {
+        edits.push(edit);
+      }
     }
-    return texts.join('\n');
+    return edits;
   }
 }

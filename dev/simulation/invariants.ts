@@ -45,7 +45,6 @@ export async function assertConverged(
     const key = `${subject} of ${device.options.name}`;
     assert.deepEqual({[key]: actual}, {[key]: expected});
   };
-  assertEqual('status', client.getStatus(), 'saved');
   for (const name of COMPARED_COLLECTIONS) {
     assertEqual(
       name,
