@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   getButton,
   LibraryPage,
   NotePage,
   submitDialogField,
 } from '../library/pages';
+import {expectAccessiblePage} from '../support/accessibility';
 import {expect, test} from '../support/fixtures';
 import {startComposition} from '../support/ime';
 
@@ -113,10 +113,5 @@ test('the toolbar, link dialog and find bar edit the note, and the Markdown togg
   await expect(note.preview.getByRole('img', {name: 'Not done'})).toBeVisible();
   await expect(note.body).toBeVisible();
 
-  const {violations} = await new AxeBuilder({page}).analyze();
-  expect(
-    violations.filter(
-      ({impact}) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
+  await expectAccessiblePage(page);
 });

@@ -9,9 +9,9 @@ import {usePlatform} from './usePlatform';
 export function useBottomInset(): number {
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const {isDesktop} = useLayout();
-  const {useKeyboardHeight} = usePlatform();
+  const {useKeyboardInset} = usePlatform();
   const inset =
     useSafeAreaInsets().bottom + (isInTab && !isDesktop ? sizes.tabBar : 0);
   // An open keyboard covers both, and the screen has already shrunk by its height.
-  return Math.max(inset - useKeyboardHeight(), 0);
+  return Math.max(inset - useKeyboardInset(), 0);
 }

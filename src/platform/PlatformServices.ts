@@ -94,7 +94,7 @@ export interface PlatformServices {
   /** Wraps the app in the providers that this platform's adapters need. */
   RootProvider: ComponentType<PropsWithChildren>;
   /** Returns the height that the on-screen keyboard covers at the bottom of the window. */
-  useKeyboardHeight(): number;
+  useKeyboardInset(): number;
   /** Shrinks so that its content stays above the on-screen keyboard. */
   KeyboardAvoidingView: ComponentType<
     PropsWithChildren<{style?: StyleProp<ViewStyle>}>

@@ -6,7 +6,7 @@ import {usePlatform} from '../../hooks/usePlatform';
  * `KeyboardAvoidingView` does nothing in a browser, and on Android it observes only the main window.
  */
 export function useModalInsets(): {top: number; bottom: number} {
-  const {useKeyboardHeight} = usePlatform();
+  const {useKeyboardInset} = usePlatform();
   const {top, bottom} = useSafeAreaInsets();
-  return {top, bottom: Math.max(bottom, useKeyboardHeight())};
+  return {top, bottom: Math.max(bottom, useKeyboardInset())};
 }

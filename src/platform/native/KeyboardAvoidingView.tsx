@@ -5,7 +5,7 @@ import {
 } from 'react-native-keyboard-controller';
 import type {PlatformServices} from '../PlatformServices';
 
-export function useKeyboardHeight(): number {
+export function useKeyboardInset(): number {
   return useKeyboardState(({isVisible, height}) => (isVisible ? height : 0));
 }
 

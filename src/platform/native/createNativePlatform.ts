@@ -9,7 +9,7 @@ import {billing} from './billing';
 import {EditorView} from './EditorView';
 import {openFileExternally, saveDownload, saveFile} from './fileSharing';
 import {createFileSystem, getEditorImageUrl} from './fileSystem';
-import {KeyboardAvoidingView, useKeyboardHeight} from './KeyboardAvoidingView';
+import {KeyboardAvoidingView, useKeyboardInset} from './KeyboardAvoidingView';
 import {openKeychainStore} from './keychainStore';
 import {media} from './media/media';
 import {openMmkvStore} from './mmkvStore';
@@ -64,7 +64,7 @@ export function createNativePlatform(
     backgroundScheduler,
     hideSplashScreen: () => void BootSplash.hide({fade: true}),
     RootProvider,
-    useKeyboardHeight,
+    useKeyboardInset,
     KeyboardAvoidingView,
     EditorView,
   };

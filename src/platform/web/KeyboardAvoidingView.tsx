@@ -12,7 +12,7 @@ function subscribeToViewport(listener: () => void) {
 }
 
 /** The height that the keyboard covers. Safari overlays the layout viewport instead of resizing it. */
-function getKeyboardHeight(): number {
+function getKeyboardInset(): number {
   const viewport = window.visualViewport;
   if (!viewport) {
     return 0;
@@ -25,14 +25,14 @@ function getKeyboardHeight(): number {
   );
 }
 
-export function useKeyboardHeight(): number {
-  return useSyncExternalStore(subscribeToViewport, getKeyboardHeight);
+export function useKeyboardInset(): number {
+  return useSyncExternalStore(subscribeToViewport, getKeyboardInset);
 }
 
 export function KeyboardAvoidingView({
   style,
   children,
 }: ComponentProps<PlatformServices['KeyboardAvoidingView']>) {
-  const paddingBottom = useKeyboardHeight();
+  const paddingBottom = useKeyboardInset();
   return <View style={[style, {paddingBottom}]}>{children}</View>;
 }

@@ -7,7 +7,7 @@ import {EditorView} from './EditorView';
 import {createFileSystem, saveDownload, saveFile} from './fileSystem';
 import {trackImportErrors} from './importErrors';
 import {openIndexedDbStore} from './indexedDbStore';
-import {KeyboardAvoidingView, useKeyboardHeight} from './KeyboardAvoidingView';
+import {KeyboardAvoidingView, useKeyboardInset} from './KeyboardAvoidingView';
 import {media} from './media/media';
 import {networkMonitor} from './networkMonitor';
 import {permissions} from './permissions';
@@ -54,7 +54,7 @@ export function createWebPlatform(): PlatformServices {
     backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
     RootProvider: Fragment,
-    useKeyboardHeight,
+    useKeyboardInset,
     KeyboardAvoidingView,
     EditorView,
   };

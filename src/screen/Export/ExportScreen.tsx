@@ -1,11 +1,10 @@
 import type {Space} from '@inkleaf/model/entities';
 import type {ExportRequest} from '@inkleaf/model/transferProtocol';
 import {useMutation} from '@tanstack/react-query';
-import {Fragment} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button, type ButtonProps} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {ListRow} from '../../components/ListRow';
@@ -13,7 +12,7 @@ import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import {useEntities} from '../../hooks/useEntities';
 import {useUser} from '../../hooks/useUser';
-import {getSpaceLabel, sortSpaces} from '../../utils/spaces';
+import {getSpaceIcon, getSpaceLabel, sortSpaces} from '../../utils/spaces';
 import {formatCount} from '../../utils/textFormats';
 import {useActionContext} from '../Library/actions/useActionContext';
 import {downloadExport} from './downloadExport';
@@ -35,9 +34,7 @@ function ExportButton({
 function SpaceRow({space, noteCount}: {space: Space; noteCount: number}) {
   return (
     <ListRow
-      icon={
-        space.type === 'personal' ? 'account-outline' : 'account-group-outline'
-      }
+      icon={getSpaceIcon(space)}
       title={getSpaceLabel(space)}
       subtitle={formatCount(noteCount, 'note')}
       trailing={
@@ -75,15 +72,15 @@ export default function ExportScreen() {
         />
       </FormCard>
       <Card title="One space">
-        {spaces.map(space => (
-          <Fragment key={space.id}>
-            <Divider />
+        <DividedRows>
+          {spaces.map(space => (
             <SpaceRow
+              key={space.id}
               space={space}
               noteCount={notes.filter(note => note.spaceId === space.id).length}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </Card>
       <Card title="One folder or note">
         <Text color="textSecondary">

@@ -1,8 +1,7 @@
 import {canActOnSpace} from '@inkleaf/model/permissions';
-import {Fragment} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
+import {DividedRows} from '../../components/DividedRows';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {LocationField} from '../../components/notes/LocationField';
@@ -65,14 +64,13 @@ export default function ImportScreen({
       {importsQuery.data?.length !== 0 && (
         <Card title="Recent imports">
           <QueryContent query={importsQuery}>
-            {imports =>
-              imports.map(noteImport => (
-                <Fragment key={noteImport.id}>
-                  <Divider />
-                  <ImportRow noteImport={noteImport} />
-                </Fragment>
-              ))
-            }
+            {imports => (
+              <DividedRows>
+                {imports.map(noteImport => (
+                  <ImportRow key={noteImport.id} noteImport={noteImport} />
+                ))}
+              </DividedRows>
+            )}
           </QueryContent>
         </Card>
       )}

@@ -1,6 +1,5 @@
-import {Fragment} from 'react';
 import {Card} from '../../components/Card';
-import {Divider} from '../../components/Divider';
+import {DividedRows} from '../../components/DividedRows';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
@@ -43,16 +42,15 @@ const SOURCES: {name: string; icon: IconName; instructions: string}[] = [
 export function SourcesCard() {
   return (
     <Card title="What you can import">
-      {SOURCES.map(({name, icon, instructions}) => (
-        <Fragment key={name}>
-          <Divider />
-          <ListRow title={name} icon={icon}>
+      <DividedRows>
+        {SOURCES.map(({name, icon, instructions}) => (
+          <ListRow key={name} title={name} icon={icon}>
             <Text variant="caption" color="textSecondary">
               {instructions}
             </Text>
           </ListRow>
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </Card>
   );
 }

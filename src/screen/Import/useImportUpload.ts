@@ -2,14 +2,12 @@ import {
   IMPORT_TOO_LARGE_MESSAGE,
   MAX_IMPORT_BYTES,
 } from '@inkleaf/model/transferProtocol';
-import {FileTransport} from '@inkleaf/sync/files/FileTransport';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {NoteLocation} from '../../components/notes/noteLocation';
 import {showToast} from '../../components/overlay/toast';
+import {useFileTransport} from '../../hooks/useFileTransport';
 import {usePlatform} from '../../hooks/usePlatform';
-import {useServerUrl} from '../../hooks/useServerUrl';
-import {useTransport} from '../../hooks/useTransport';
 import {uploadImport} from '../../services/transfer.api';
 import {getErrorMessage, UserFacingError} from '../../utils/errorMessages';
 import {IMPORTS_QUERY} from './useImports';
@@ -26,8 +24,7 @@ const UPLOAD_KEY = ['importUpload'];
 
 export function useImportUpload() {
   const {fileSystem, pickers} = usePlatform();
-  const transport = useTransport();
-  const serverUrl = useServerUrl();
+  const fileTransport = useFileTransport();
   const queryClient = useQueryClient();
   const {data: upload} = useQuery<ImportUpload | null>({
     queryKey: UPLOAD_KEY,
@@ -42,9 +39,7 @@ export function useImportUpload() {
     if (file.sizeBytes > MAX_IMPORT_BYTES) {
       throw new UserFacingError(IMPORT_TOO_LARGE_MESSAGE);
     }
-    const fileTransport = new FileTransport(fileSystem, serverUrl, () =>
-      transport.getToken(),
-    );
+
     const onProgress = (progress: number) =>
       queryClient.setQueryData(UPLOAD_KEY, {file, progress, controller});
     onProgress(0);
