@@ -7,7 +7,6 @@ import {attempt} from 'es-toolkit';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {parseEmail} from './auth/emailAddress';
-import {decodeText} from './clips/decodeText';
 import {toHttpError} from './core/errors';
 import {parseJson, sanitizeText} from './core/json';
 import {parseNoteCipher} from './encryption/noteCipher';
@@ -21,6 +20,7 @@ import {convertMessage} from './inbox/mime/convertMessage';
 import {parseMime} from './inbox/mime/parseMime';
 import {parseBody} from './notes/parseBody';
 import {parseMessageXml} from './officialAccount/messageXml';
+import {decodeText} from './utils/decodeText';
 
 const RUN_OPTIONS = {
   seed: 1,

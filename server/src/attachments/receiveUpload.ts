@@ -1,11 +1,16 @@
 import type {UploadFields} from '@inkleaf/model/attachmentProtocol';
 import type {Attachment} from '@inkleaf/model/entities';
 import type {FastifyRequest} from 'fastify';
-import Value from 'typebox/value';
 import {getUser} from '../auth/users';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
-import {HttpError} from '../core/errors';
+import {
+  createFormError,
+  discardRequestBody,
+  getPartFileName,
+  parseFormFields,
+  translateFormErrors,
+} from '../core/http/multipart';
 import {assertWithinQuota} from './quota';
 import {MAX_CIPHER_LENGTH, UploadFieldsSchema} from './schemas';
 import {
@@ -37,30 +42,12 @@ const FORM_LIMITS = {
   fieldSize: 4 * MAX_CIPHER_LENGTH + 4,
 };
 
-export function createFormError(problem: string): HttpError {
-  return new HttpError(
-    400,
-    'invalid_request',
-    `The upload is not valid: ${problem}.`,
-  );
-}
-
-/** The parser reports malformed and aborted forms as errors without a status. */
-export async function* translateFormErrors<Item>(items: AsyncIterable<Item>) {
-  try {
-    yield* items;
-  } catch {
-    throw createFormError('send a complete multipart form with one file');
-  }
-}
-
 function parseFields(fields: Record<string, unknown>): UploadFields {
-  if (!Value.Check(UploadFieldsSchema, fields)) {
-    throw createFormError(
-      `noteId and id must be lower-case UUIDs, and cipher at most ${MAX_CIPHER_LENGTH} characters`,
-    );
-  }
-  return fields;
+  return parseFormFields(
+    UploadFieldsSchema,
+    fields,
+    `noteId and id must be UUIDs, and cipher at most ${MAX_CIPHER_LENGTH} characters`,
+  );
 }
 
 async function processForm(
@@ -86,9 +73,7 @@ async function processForm(
     const requestBytes = Number(request.headers['content-length'] ?? 0);
     assertWithinQuota(quota, Math.max(0, requestBytes - FORM_OVERHEAD_BYTES));
     await spoolContent(filePath, translateFormErrors(part.file), quota);
-    // Forms percent-encode the quotation marks in a file name.
-    const fileName = (part.filename ?? '').replaceAll('%22', '"');
-    description = {fileName, mime: part.mimetype};
+    description = {fileName: getPartFileName(part), mime: part.mimetype};
   }
   if (!description) {
     throw createFormError('the file is missing');
@@ -116,7 +101,6 @@ export async function receiveUpload(
       processForm(context, request, handler, filePath),
     );
   } finally {
-    // Browsers read an early response only after they have sent the whole request, so discard the rest.
-    request.raw.unpipe().resume();
+    discardRequestBody(request);
   }
 }

@@ -1,11 +1,13 @@
 import type {Attachment} from '@inkleaf/model/entities';
 import Type from 'typebox';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
-import {NullableStringSchema, VersionSchema} from '../notes/schemas';
+import {
+  NullableIntegerSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
+import {VersionSchema} from '../notes/schemas';
 
 export const MAX_CIPHER_LENGTH = 8192;
-
-const NullableIntegerSchema = createNullableSchema(Type.Integer());
 
 export const AttachmentSchema = Type.Unsafe<Attachment>(
   Type.Object({

@@ -5,7 +5,7 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '@inkleaf/model/limits';
 import Type from 'typebox';
-import {createNullableSchema} from '../core/schemas';
+import {NullableStringSchema} from '../core/schemas';
 
 export const EmailSchema = Type.String({
   description: 'Case and surrounding spaces are ignored',
@@ -33,8 +33,8 @@ export const UserSchema = Type.Object({
   displayName: Type.String(),
   plan: Type.Enum(['free', 'premium']),
   storageUsedBytes: Type.Integer(),
-  encPublicKey: createNullableSchema(Type.String()),
-  encPrivateKeyWrapped: createNullableSchema(Type.String()),
+  encPublicKey: NullableStringSchema,
+  encPrivateKeyWrapped: NullableStringSchema,
   inboxAddress: Type.String(),
   personalSpaceId: Type.String(),
 });

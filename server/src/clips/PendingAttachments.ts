@@ -1,5 +1,5 @@
-import type {Block} from '@inkleaf/model/blocks';
-import {createContent} from '@inkleaf/model/conversion/blockContent';
+import {getStringField, type Block} from '@inkleaf/model/blocks';
+import {createFileContent} from '@inkleaf/model/conversion/blockContent';
 import {createId} from '@inkleaf/model/ids';
 import {stageFile, type StagedFile} from '../attachments/stageFile';
 import {deleteUnusedBlobs} from '../attachments/blobDeletion';
@@ -57,17 +57,12 @@ export class PendingAttachments {
     if (!entry) {
       return block;
     }
-    const {kind, fileName} = entry.file;
     const {url, alt, ...otherFields} = block.fields;
-    const fields = {...otherFields, attachmentId: entry.id};
-    const content =
-      kind === 'image'
-        ? createContent(kind, {...fields, alt})
-        : createContent(kind === 'audio' || kind === 'video' ? kind : 'file', {
-            ...fields,
-            fileName,
-          });
-    return {id: block.id, ...content};
+    const {type, fields} = createFileContent(
+      {...entry.file, id: entry.id},
+      getStringField(block, 'alt'),
+    );
+    return {id: block.id, type, fields: {...otherFields, ...fields}};
   }
 
   /** Attaches the files that `blocks` refer to. Throws 403, 404, 409 or 413. */

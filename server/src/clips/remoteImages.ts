@@ -4,6 +4,7 @@ import {PLAN_LIMITS} from '@inkleaf/model/limits';
 import PQueue from 'p-queue';
 import {getUser} from '../auth/users';
 import type {ServerContext} from '../core/context';
+import type {DatabaseTransaction} from '../core/database';
 import {HttpError} from '../core/errors';
 import {getNote} from '../notes/loadNotes';
 import {lockNote} from '../notes/lockNotes';
@@ -45,6 +46,18 @@ const FETCH_CONCURRENCY = 6;
 export function listRemoteImageUrls(blocks: readonly Block[]): string[] {
   const urls = blocks.map(getImageUrl).filter(url => /^https?:/i.test(url));
   return [...new Set(urls)].slice(0, MAX_IMAGE_COUNT);
+}
+
+/** Queues `storeRemoteImages` if `blocks` have an http(s) image. */
+export async function enqueueRemoteImages(
+  {jobs}: ServerContext,
+  transaction: DatabaseTransaction,
+  job: NoteJob,
+  blocks: readonly Block[],
+): Promise<void> {
+  if (listRemoteImageUrls(blocks).length > 0) {
+    await jobs.enqueueJob(transaction, 'storeRemoteImages', job);
+  }
 }
 
 /** Adds the http(s) images of `blocks` to `attachments`. One that fails or exceeds a limit keeps its URL. */

@@ -7,11 +7,7 @@ import {MINUTE_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import {HttpError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
-import {
-  createNullableSchema,
-  IdParamsSchema,
-  UuidSchema,
-} from '../core/schemas';
+import {IdParamsSchema, NullableIdSchema, UuidSchema} from '../core/schemas';
 import {addProjections} from '../notes/projectNote';
 import {NoteSchema} from '../notes/schemas';
 import {createClip, retryClip} from './createClip';
@@ -22,7 +18,7 @@ const CreateClipRequestSchema = Type.Object({
   url: Type.String({maxLength: MAX_CLIP_URL_LENGTH}),
   id: Type.Optional(UuidSchema),
   spaceId: Type.Optional(UuidSchema),
-  folderId: Type.Optional(createNullableSchema(UuidSchema)),
+  folderId: Type.Optional(NullableIdSchema),
   title: Type.Optional(Type.String({maxLength: MAX_TITLE_LENGTH})),
 });
 

@@ -1,11 +1,12 @@
 import {MAX_COMMENT_LENGTH} from '@inkleaf/model/limits';
 import Type, {type Static} from 'typebox';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
 import {
-  BlockIdSchema,
+  createNullableSchema,
   NullableIdSchema,
   NullableStringSchema,
-} from '../notes/schemas';
+  UuidSchema,
+} from '../core/schemas';
+import {BlockIdSchema} from '../notes/schemas';
 
 /** Four UTF-8 bytes a character, in Base64, in an envelope. */
 const MAX_CIPHER_LENGTH = 8 * MAX_COMMENT_LENGTH;

@@ -17,3 +17,7 @@ export const ErrorBodySchema = Type.Object({
 export function createNullableSchema<Schema extends TSchema>(schema: Schema) {
   return Type.Union([schema, Type.Null()]);
 }
+
+export const NullableIdSchema = createNullableSchema(UuidSchema);
+export const NullableStringSchema = createNullableSchema(Type.String());
+export const NullableIntegerSchema = createNullableSchema(Type.Integer());

@@ -1,11 +1,14 @@
 import Type from 'typebox';
 import {ContentRequestSchema} from '../comments/schemas';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
+import {
+  createNullableSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {
   BlockIdSchema,
   BlocksSchema,
   FormatSchema,
-  NullableStringSchema,
   VersionSchema,
 } from '../notes/schemas';
 

@@ -134,7 +134,7 @@ export const exportsFeature: ServerFeature = {
         );
         return reply
           .type('application/zip')
-          .header('cache-control', 'no-store')
+
           .header(
             'content-disposition',
             createContentDisposition(getZipName(context, name)),

@@ -1,7 +1,6 @@
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import {canActOnNote} from '@inkleaf/model/permissions';
-import {getLinkedNoteIds} from '@inkleaf/model/projections';
-import {groupBy} from 'es-toolkit';
+import {groupBy, mapAsync} from 'es-toolkit';
 import {listNoteAttachments} from '../attachments/queries';
 import {getUser} from '../auth/users';
 import {COMMENT_COLUMNS} from '../comments/tables';
@@ -9,6 +8,7 @@ import {MINUTE_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {Queryable} from '../core/database';
 import {loadNotes} from '../notes/loadNotes';
+import {listLinkedNoteIds} from '../notes/projectNote';
 import {listNoteAccess} from '../policy/authorization';
 import {splitIntoBatches} from '../utils/splitIntoBatches';
 import {isAnyOf} from '../utils/sqlConditions';
@@ -45,11 +45,12 @@ async function listComments(
 
 /** Omits the notes that `userId` has lost access to since the download began. */
 async function loadBatch(
-  db: Queryable,
+  context: ServerContext,
   userId: string,
   batch: PlannedNote[],
   notesById: Map<string, PlannedNote>,
 ): Promise<ExportedNote[]> {
+  const {db} = context;
   const accessRows = await listNoteAccess(
     db,
     batch.map(({id}) => ({noteId: id, userId})),
@@ -67,8 +68,9 @@ async function loadBatch(
     attachment => attachment.noteId,
   );
   const commentsByNoteId = groupBy(comments, comment => comment.noteId);
-  return loadedNotes.map(({note: {state, ...note}}) => {
+  return mapAsync(loadedNotes, async ({note: {state, ...note}}) => {
     const blocks = getBlocks(state);
+    const linkedIds = await listLinkedNoteIds(context, {state});
     return {
       path: notesById.get(note.id)?.path ?? '',
       note,
@@ -77,9 +79,7 @@ async function loadBatch(
         ({cipher}) => cipher || !note.encrypted,
       ),
       comments: commentsByNoteId[note.id] ?? [],
-      linkedNotes: getLinkedNoteIds(blocks).flatMap(
-        id => notesById.get(id) ?? [],
-      ),
+      linkedNotes: linkedIds.flatMap(id => notesById.get(id) ?? []),
     };
   });
 }
@@ -95,7 +95,7 @@ export async function* listEntries(
   let hasEncryptedNotes = false;
   yield* directories.map(directory => ({path: directory, text: ''}));
   for (const batch of splitIntoBatches(notes, note => note.sizeBytes)) {
-    const exportedNotes = await loadBatch(db, userId, batch, notesById);
+    const exportedNotes = await loadBatch(context, userId, batch, notesById);
     hasEncryptedNotes ||= exportedNotes.some(({note}) => note.encrypted);
     yield* await workers.runTask<typeof renderNotes>(
       'exports/renderNotes.worker',

@@ -5,14 +5,17 @@ import {
 } from '@inkleaf/model/limits';
 import Type, {type Static} from 'typebox';
 import {MAX_CIPHER_LENGTH} from '../attachments/schemas';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
+import {
+  createNullableSchema,
+  NullableIdSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {
   BlockIdSchema,
   BlocksSchema,
   DateSchema,
   FormatSchema,
-  NullableIdSchema,
-  NullableStringSchema,
 } from '../notes/schemas';
 
 export const RECORD_DIRECTORY = '.inkleaf';

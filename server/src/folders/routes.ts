@@ -2,8 +2,13 @@ import {createId} from '@inkleaf/model/ids';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
-import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
-import {NullableIdSchema, NullableStringSchema} from '../notes/schemas';
+import {
+  EmptyResponseSchema,
+  IdParamsSchema,
+  NullableIdSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {createFolder, deleteFolder, updateFolder} from './folders';
 
 const SortSchema = Type.Integer({format: 'int32'});

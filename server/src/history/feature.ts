@@ -8,14 +8,14 @@ import type {ServerContext} from '../core/context';
 import type {Queryable} from '../core/database';
 import type {ServerFeature} from '../core/feature';
 import {
-  createNullableSchema,
   IdParamsSchema,
+  NullableIntegerSchema,
+  NullableStringSchema,
   UuidSchema,
 } from '../core/schemas';
 import {
   BlocksResponseSchema,
   FormatSchema,
-  NullableStringSchema,
   VersionSchema,
 } from '../notes/schemas';
 import {writeSnapshots} from '../notes/snapshot/writeSnapshots';
@@ -55,7 +55,7 @@ const HistorySchema = Type.Unsafe<HistoryResponse>(
     authors: Type.Array(
       Type.Object({id: UuidSchema, displayName: Type.String()}),
     ),
-    nextBefore: createNullableSchema(Type.Integer()),
+    nextBefore: NullableIntegerSchema,
   }),
 );
 

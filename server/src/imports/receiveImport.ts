@@ -9,16 +9,18 @@ import {
 import {sumBy} from 'es-toolkit';
 import type {FastifyRequest} from 'fastify';
 import Type from 'typebox';
-import {Check} from 'typebox/value';
 import {getOriginalKey} from '../attachments/blobKeys';
-import {
-  createFormError,
-  translateFormErrors,
-} from '../attachments/receiveUpload';
 import {normalizeFileName, reserveStorageKey} from '../attachments/stageFile';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import {HttpError} from '../core/errors';
+import {
+  createFormError,
+  discardRequestBody,
+  getPartFileName,
+  parseFormFields,
+  translateFormErrors,
+} from '../core/http/multipart';
 import {UuidSchema} from '../core/schemas';
 import {authorizeSpace} from '../policy/authorization';
 import {deleteUpload} from './runImport';
@@ -26,7 +28,7 @@ import type {ImportRow} from './tables';
 
 const FieldsSchema = Type.Object({
   spaceId: UuidSchema,
-  folderId: Type.Optional(Type.Union([UuidSchema, Type.Literal('')])),
+  folderId: Type.Optional(UuidSchema),
 });
 
 /** `storeUpload` enforces the file size. */
@@ -63,15 +65,15 @@ async function assertQueueHasRoom(
 async function authorizeDestination(
   {db}: ServerContext,
   userId: string,
-  fields: unknown,
+  fields: Record<string, unknown>,
 ) {
-  if (!Check(FieldsSchema, fields)) {
-    throw createFormError(
-      'spaceId, and folderId if present, must be lower-case UUIDs',
-    );
-  }
-  await authorizeSpace(db, userId, fields.spaceId, 'createNote');
-  return {spaceId: fields.spaceId, folderId: fields.folderId || null};
+  const {spaceId, folderId = null} = parseFormFields(
+    FieldsSchema,
+    fields,
+    'spaceId, and folderId if present, must be UUIDs',
+  );
+  await authorizeSpace(db, userId, spaceId, 'createNote');
+  return {spaceId, folderId};
 }
 
 async function storeUpload(
@@ -93,10 +95,7 @@ async function storeUpload(
     getOriginalKey(storageKey),
     Readable.from(measureChunks()),
   );
-  // Forms percent-encode the quotation marks in a file name.
-  const fileName = normalizeFileName(
-    (part.filename ?? '').replaceAll('%22', '"'),
-  );
+  const fileName = normalizeFileName(getPartFileName(part));
   return {fileName, storageKey, sizeBytes, checksum: sha256.digest('hex')};
 }
 
@@ -159,8 +158,7 @@ export async function receiveImport(
         .executeTakeFirstOrThrow();
     });
   } catch (error) {
-    // Browsers read an early response only after they have sent the whole request.
-    request.raw.unpipe().resume();
+    discardRequestBody(request);
     await deleteUpload(context, storageKey);
     throw error;
   }

@@ -4,11 +4,12 @@ import type {ServerContext} from '../core/context';
 import {createNotFoundError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {
-  createNullableSchema,
   IdParamsSchema,
+  NullableIdSchema,
+  NullableIntegerSchema,
+  NullableStringSchema,
   UuidSchema,
 } from '../core/schemas';
-import {NullableIdSchema, NullableStringSchema} from '../notes/schemas';
 import {updatePendingImport} from './ImportReport';
 import {receiveImport} from './receiveImport';
 import {deleteUpload} from './runImport';
@@ -26,7 +27,7 @@ const ImportSchema = Type.Object({
   fileName: Type.String(),
   createdAt: Type.String(),
   status: Type.Enum(['pending', 'done', 'failed', 'cancelled']),
-  totalCount: createNullableSchema(Type.Integer()),
+  totalCount: NullableIntegerSchema,
   processedCount: Type.Integer(),
   importedCount: Type.Integer(),
   skippedCount: Type.Integer(),

@@ -5,7 +5,7 @@ import {chunk, uniqBy} from 'es-toolkit';
 import {deleteUnusedBlobs} from '../attachments/blobDeletion';
 import {normalizeFileName} from '../attachments/stageFile';
 import {insertAttachment} from '../attachments/storeAttachment';
-import {listRemoteImageUrls} from '../clips/remoteImages';
+import {enqueueRemoteImages} from '../clips/remoteImages';
 import {getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
@@ -135,12 +135,12 @@ async function insertNotes(
       );
     }
     await insertComments(transaction, userId, prepared);
-    if (listRemoteImageUrls(note.blocks).length > 0) {
-      await context.jobs.enqueueJob(transaction, 'storeRemoteImages', {
-        noteId,
-        userId,
-      });
-    }
+    await enqueueRemoteImages(
+      context,
+      transaction,
+      {noteId, userId},
+      note.blocks,
+    );
   }
   await transaction
     .updateTable('importedNotes')

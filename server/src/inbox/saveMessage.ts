@@ -1,6 +1,6 @@
 import {createId} from '@inkleaf/model/ids';
 import {withPendingAttachments} from '../clips/PendingAttachments';
-import {listRemoteImageUrls} from '../clips/remoteImages';
+import {enqueueRemoteImages} from '../clips/remoteImages';
 import type {ServerContext} from '../core/context';
 import {createNotes} from '../notes/createNote';
 import {recordImport, type ImportSummary} from './imports';
@@ -39,12 +39,7 @@ export function saveMessage(
         },
       ]);
       await attachments.insertAttachments(transaction, noteId, blocks);
-      if (listRemoteImageUrls(blocks).length > 0) {
-        await context.jobs.enqueueJob(transaction, 'storeRemoteImages', {
-          noteId,
-          userId,
-        });
-      }
+      await enqueueRemoteImages(context, transaction, {noteId, userId}, blocks);
     });
   });
 }

@@ -7,6 +7,7 @@ import {
   getAttachmentIds,
   getBody,
   getBodyText,
+  getLinkedNoteIds,
   getTodos,
 } from '@inkleaf/model/projections';
 import {LRUCache} from 'lru-cache';
@@ -62,6 +63,13 @@ export async function listReferencedAttachmentIds(
   {state}: SyncedNote,
 ): Promise<Set<string>> {
   return new Set(getAttachmentIds(await loadProjectableBlocks(context, state)));
+}
+
+export async function listLinkedNoteIds(
+  context: ServerContext,
+  {state}: Pick<SyncedNote, 'state'>,
+): Promise<string[]> {
+  return getLinkedNoteIds(await loadProjectableBlocks(context, state));
 }
 
 /** Returns `note` as the API shows it. */

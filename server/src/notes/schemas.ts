@@ -13,7 +13,12 @@ import {
 } from '@inkleaf/model/limits';
 import type {SubmitOpsResponse} from '@inkleaf/model/protocol';
 import Type from 'typebox';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
+import {
+  createNullableSchema,
+  NullableIdSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 
 const MAX_INTEGER = 2 ** 31 - 1;
 
@@ -25,8 +30,6 @@ export const ClientIdSchema = Type.String({
 export const BlockIdSchema = Type.String({pattern: '^[ -~]{1,256}$'});
 export const DateSchema = Type.String({format: 'date', pattern: '^(?!0000)'});
 export const FormatSchema = Type.Enum(['rich', 'markdown']);
-export const NullableIdSchema = createNullableSchema(UuidSchema);
-export const NullableStringSchema = createNullableSchema(Type.String());
 
 const SequenceSchema = Type.Integer({
   minimum: 0,

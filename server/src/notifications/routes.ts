@@ -2,8 +2,11 @@ import {MAX_IDS_PER_READ_REQUEST} from '@inkleaf/model/notificationProtocol';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
-import {EmptyResponseSchema, UuidSchema} from '../core/schemas';
-import {NullableStringSchema} from '../notes/schemas';
+import {
+  EmptyResponseSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {isAnyOf} from '../utils/sqlConditions';
 import {listUnreadNotifications} from './notifications';
 import {getSettings, updateSettings} from './settings';

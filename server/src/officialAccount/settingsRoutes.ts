@@ -3,8 +3,9 @@ import type {ServerContext} from '../core/context';
 import {createNotFoundError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {
-  createNullableSchema,
   EmptyResponseSchema,
+  NullableIdSchema,
+  NullableStringSchema,
   UuidSchema,
 } from '../core/schemas';
 import {
@@ -16,11 +17,11 @@ import {
 
 const LocationSchema = Type.Object({
   spaceId: UuidSchema,
-  folderId: createNullableSchema(UuidSchema),
+  folderId: NullableIdSchema,
 });
 
 const StatusSchema = Type.Object({
-  accountName: createNullableSchema(Type.String()),
+  accountName: NullableStringSchema,
   isLinked: Type.Boolean(),
   location: LocationSchema,
 });

@@ -4,8 +4,7 @@ import {AttachmentSchema} from '../attachments/schemas';
 import {HOUR_MS} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
-import {createNullableSchema} from '../core/schemas';
-import {NullableStringSchema} from '../notes/schemas';
+import {createNullableSchema, NullableStringSchema} from '../core/schemas';
 import {listLargestFiles} from './largestFiles';
 import {getPlan, recordPurchase} from './subscriptions';
 

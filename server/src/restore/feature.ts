@@ -1,7 +1,11 @@
 import Type from 'typebox';
 import type {ServerFeature} from '../core/feature';
-import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
-import {NullableIdSchema} from '../notes/schemas';
+import {
+  EmptyResponseSchema,
+  IdParamsSchema,
+  NullableIdSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {replayFolderProperties, replayNoteProperties} from './replayProperties';
 import {restoreMigration} from './tables';
 

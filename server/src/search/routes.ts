@@ -12,7 +12,12 @@ import {parseQuery} from '@inkleaf/model/search/query';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
-import {createNullableSchema, UuidSchema} from '../core/schemas';
+import {
+  createNullableSchema,
+  NullableIntegerSchema,
+  NullableStringSchema,
+  UuidSchema,
+} from '../core/schemas';
 import {findMatches} from './findMatches';
 import type {SearchIndexer} from './SearchIndexer';
 
@@ -50,12 +55,12 @@ const SearchResponseSchema = Type.Unsafe<SearchResponse>(
           Type.Object({
             id: UuidSchema,
             fileName: Type.String(),
-            page: createNullableSchema(Type.Integer()),
+            page: NullableIntegerSchema,
           }),
         ),
       }),
     ),
-    nextCursor: createNullableSchema(Type.String()),
+    nextCursor: NullableStringSchema,
   }),
 );
 

@@ -7,6 +7,7 @@ import {
   type BlockType,
   type JsonValue,
 } from '../blocks';
+import type {Attachment} from '../entities';
 import {createAttachmentLink, parseAttachmentLink} from '../links';
 
 /** A block that has no id yet. */
@@ -34,6 +35,19 @@ export function createImageContent(url: string, alt: string): BlockContent {
     ...(attachmentId ? {attachmentId} : {url}),
     alt: alt || undefined,
   });
+}
+
+/** Returns the block that shows an attachment. Only an image has `alt`. */
+export function createFileContent(
+  {id, kind, fileName}: Pick<Attachment, 'id' | 'kind' | 'fileName'>,
+  alt = '',
+): BlockContent {
+  return kind === 'image'
+    ? createContent(kind, {attachmentId: id, alt: alt || undefined})
+    : createContent(kind === 'audio' || kind === 'video' ? kind : 'file', {
+        attachmentId: id,
+        fileName,
+      });
 }
 
 export function assignBlockIds(contents: readonly BlockContent[]): Block[] {

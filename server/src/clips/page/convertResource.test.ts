@@ -86,6 +86,12 @@ it.each([
     '; charset=iso-8859-1',
     'café',
   ],
+  [
+    'the statistics of an undeclared code page',
+    `<p>${'\xce\xd2\xc3\xc7\xb5\xc4\xd6\xd0\xb9\xfa'.repeat(10)}`,
+    '',
+    '我们的中国'.repeat(10),
+  ],
   ['valid UTF-8', '<p>caf\xc3\xa9', '', 'café'],
   ['invalid UTF-8', '<p>\x93\x805\x94', '; charset=unknown', '“€5”'],
 ])(

@@ -1,11 +1,11 @@
 import {convertTextToBlocks} from '@inkleaf/model/conversion/textToBlocks';
+import {decodeText} from '../../utils/decodeText';
 import {
   createCapturedFile,
   createFilePlaceholder,
   extractDataImages,
   getUrlFileName,
 } from '../capturedContent';
-import {decodeText} from '../decodeText';
 import type {FetchedResource} from '../fetchResource';
 import {convertPage, type PageConversion} from './convertPage';
 

@@ -1,14 +1,10 @@
-import {
-  createContent,
-  type BlockContent,
-} from '@inkleaf/model/conversion/blockContent';
 import type {Attachment} from '@inkleaf/model/entities';
 import {createAttachmentLink, createNoteLink} from '@inkleaf/model/links';
 import type {NoteRecord} from '../../exports/noteRecord';
 import type {NewNote} from '../../notes/createNote';
 import type {NoteProperties} from '../source';
 
-export type FileTarget = Pick<Attachment, 'id' | 'kind' | 'fileName'>;
+type FileTarget = Pick<Attachment, 'id' | 'kind' | 'fileName'>;
 
 /** What a reference, such as a relative path or the name in a wiki link, stands for after the import. */
 export type LinkTarget = FileTarget | {id: string; kind: 'note'};
@@ -31,16 +27,4 @@ export type ConvertedNote = Omit<NewNote, 'id' | 'spaceId' | 'folderId'> & {
 
 export function getTargetUrl({kind, id}: LinkTarget): string {
   return kind === 'note' ? createNoteLink(id) : createAttachmentLink(id);
-}
-
-export function createFileContent(
-  {id, kind, fileName}: FileTarget,
-  alt = '',
-): BlockContent {
-  return kind === 'image'
-    ? createContent(kind, {attachmentId: id, alt: alt || undefined})
-    : createContent(kind === 'audio' || kind === 'video' ? kind : 'file', {
-        attachmentId: id,
-        fileName,
-      });
 }

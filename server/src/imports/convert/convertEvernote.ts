@@ -1,6 +1,7 @@
 import {
   assignBlockIds,
   createContent,
+  createFileContent,
   type BlockContent,
 } from '@inkleaf/model/conversion/blockContent';
 import {
@@ -11,7 +12,6 @@ import {attempt, remove, sortBy} from 'es-toolkit';
 import {getEvernoteLinkPath, type EvernoteContent} from '../readers/readEnex';
 import {parseTimestamp} from '../source';
 import {
-  createFileContent,
   getTargetUrl,
   type ConversionInput,
   type ConvertedNote,

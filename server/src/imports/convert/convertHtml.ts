@@ -1,9 +1,12 @@
 import type {Block} from '@inkleaf/model/blocks';
-import {createImageContent} from '@inkleaf/model/conversion/blockContent';
+import {
+  createFileContent,
+  createImageContent,
+} from '@inkleaf/model/conversion/blockContent';
 import type {HtmlConversionOptions} from '@inkleaf/model/conversion/html/context';
 import {convertHtmlToBlocks} from '@inkleaf/model/conversion/htmlToBlocks';
 import {parseWebUrl} from '../source';
-import {createFileContent, getTargetUrl, type FindTarget} from './conversion';
+import {getTargetUrl, type FindTarget} from './conversion';
 
 /** Converts HTML whose links and images may refer to other parts of the import. */
 export function convertLinkedHtml(

@@ -1,18 +1,19 @@
-import {assignBlockIds} from '@inkleaf/model/conversion/blockContent';
+import {
+  assignBlockIds,
+  createFileContent,
+} from '@inkleaf/model/conversion/blockContent';
 import {convertTextToBlocks} from '@inkleaf/model/conversion/textToBlocks';
 import {createNoteState} from '@inkleaf/model/merge/noteState';
 import {getAttachmentIds} from '@inkleaf/model/projections';
-import {decodeText} from '../../clips/decodeText';
 import {translateOpErrors} from '../../notes/noteErrors';
+import {decodeText} from '../../utils/decodeText';
 import {getFailureReason} from '../failureReason';
-import {detectLegacyEncoding} from '../legacyEncoding';
 import type {NoteProperties, NoteSyntax} from '../source';
-import {
-  createFileContent,
-  type ConversionInput,
-  type ConvertedNote,
-  type FindTarget,
-  type LinkTarget,
+import type {
+  ConversionInput,
+  ConvertedNote,
+  FindTarget,
+  LinkTarget,
 } from './conversion';
 import {convertEvernote} from './convertEvernote';
 import {convertLinkedHtml} from './convertHtml';
@@ -40,7 +41,6 @@ export type ConversionResult = {references: string[]} & (
 );
 
 const EXTERNAL_REFERENCE = /^(https?:|mailto:|tel:|inkleaf:|#|$)/i;
-const DECLARED_CHARSET = /<meta[^<>]+charset/i;
 
 const CONVERTERS: Record<
   NoteSyntax,
@@ -62,16 +62,6 @@ const CONVERTERS: Record<
   notionHtml: convertNotionHtml,
   notionDatabase: convertNotionDatabase,
 };
-
-function decodeContent({bytes, syntax}: ConversionTask): string {
-  const isHtml = syntax === 'html';
-  const hasCharset =
-    isHtml && DECLARED_CHARSET.test(Buffer.from(bytes).toString('latin1'));
-  return decodeText(bytes, {
-    charset: hasCharset ? '' : detectLegacyEncoding(bytes),
-    isHtml,
-  });
-}
 
 function appendUnreferencedFiles(
   note: ConvertedNote,
@@ -98,7 +88,11 @@ function convertNote(task: ConversionTask): ConversionResult {
     return task.targets.get(reference);
   };
   try {
-    const input = {...task, text: decodeContent(task), findTarget};
+    const input = {
+      ...task,
+      text: decodeText(task.bytes, {isHtml: task.syntax === 'html'}),
+      findTarget,
+    };
     const content =
       (task.recordJson && convertRecord(input, task.recordJson)) ||
       CONVERTERS[task.syntax](input);

@@ -1,5 +1,6 @@
 import path from 'node:path/posix';
 import {createBlock} from '@inkleaf/model/blocks';
+import {createFileContent} from '@inkleaf/model/conversion/blockContent';
 import {
   findDescendant,
   getChildElements,
@@ -15,7 +16,6 @@ import {parse as parseCsv} from 'csv-parse/sync';
 import {chunk} from 'es-toolkit';
 import {parseTimestamp, type NoteProperties} from '../source';
 import {
-  createFileContent,
   getTargetUrl,
   type ConversionInput,
   type ConvertedNote,

@@ -1,15 +1,11 @@
+import {createFileContent} from '@inkleaf/model/conversion/blockContent';
 import {formatEmbedReference} from '@inkleaf/model/conversion/embedReference';
 import {formatLabel} from '@inkleaf/model/conversion/markdown/escape';
 import {
   markdownParser,
   parseBlockTokens,
 } from '@inkleaf/model/conversion/markdown/parser';
-import {
-  createFileContent,
-  getTargetUrl,
-  type FindTarget,
-  type LinkTarget,
-} from './conversion';
+import {getTargetUrl, type FindTarget, type LinkTarget} from './conversion';
 
 const CODE_SPAN = /(``.{1,2000}?``|`[^`]{1,2000}`)/;
 /** In a table, the bar before an alias is escaped. */

@@ -6,8 +6,7 @@ import type {Readable} from 'node:stream';
 import {promisify} from 'node:util';
 import {clamp} from 'es-toolkit';
 import yauzl, {type Entry, type Options, type ZipFile} from 'yauzl';
-import {decodeText} from '../../clips/decodeText';
-import {detectLegacyEncoding} from '../legacyEncoding';
+import {decodeText, detectLegacyEncoding} from '../../utils/decodeText';
 import {
   ALWAYS_ALLOWED_EXPANDED_BYTES,
   MAX_ENTRY_COUNT,

@@ -12,7 +12,7 @@ import {
   type CapturedContent,
   type CapturedFile,
 } from '../../clips/capturedContent';
-import {decodeText} from '../../clips/decodeText';
+import {decodeText} from '../../utils/decodeText';
 import {isBodyPart, isHtmlPart, listVisibleParts} from './listVisibleParts';
 import {
   decodeContent,
