@@ -41,7 +41,7 @@ function registerCoreJobs({
   jobs.registerJob(
     'deleteAbandonedWrites',
     () =>
-      blobStore.deleteAbandonedWrites(new Date(getTimestamp(clock, -DAY_MS))),
+      blobStore.deleteAbandonedWrites?.(new Date(getTimestamp(clock, -DAY_MS))),
     {cron: '37 4 * * *'},
   );
 }

@@ -23,8 +23,8 @@ export interface BlobStore {
   deleteBlob(key: string): Promise<void>;
   /** Deletes every blob whose key starts with `<prefix>/`. */
   deleteByPrefix(prefix: string): Promise<void>;
-  /** Deletes what remains of the incomplete writes from before `cutoffTime`. */
-  deleteAbandonedWrites(cutoffTime: Date): Promise<void>;
+  /** Deletes what remains of the incomplete writes from before `cutoffTime`. In S3, a lifecycle rule does. */
+  deleteAbandonedWrites?(cutoffTime: Date): Promise<void>;
 }
 
 export class BlobNotFoundError extends Error {

@@ -96,17 +96,6 @@ export class S3BlobStore implements BlobStore {
     }
   }
 
-  /** Aborts up to 1,000 multipart uploads; the next call continues. */
-  async deleteAbandonedWrites(cutoffTime: Date): Promise<void> {
-    const {bucket: Bucket, client} = this;
-    const {Uploads = []} = await client.listMultipartUploads({Bucket});
-    for (const {Key, UploadId, Initiated} of Uploads) {
-      if (Initiated && Initiated < cutoffTime) {
-        await client.abortMultipartUpload({Bucket, Key, UploadId});
-      }
-    }
-  }
-
   private getLocation(key: string) {
     return {Bucket: this.bucket, Key: validateKey(key)};
   }
