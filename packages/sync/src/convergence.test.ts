@@ -46,6 +46,10 @@ const FAULTS = {
     transport.setConnected(true);
   },
   compactLog: ({server}) => server.database.opLogs.clear(),
+  createBackup({server}) {
+    server.restoreBackup = server.database.createBackup();
+  },
+  restoreBackup: ({server}) => server.restoreBackup?.(),
   async restartClient(device) {
     device.transport.setConnected(false);
     if (device.tabs) {
@@ -145,7 +149,7 @@ async function runScenario(steps) {
   ).not.toContain('/queue/');
 }
 
-it('converges through faults, with concurrently overwritten text in a conflict copy', async () => {
+it('converges through faults and restores, with concurrently overwritten text in a conflict copy', async () => {
   vi.spyOn(Math, 'random').mockReturnValue(0.5);
   const stepsArbitrary = fc.array(stepArbitrary, {maxLength: 120, size: 'max'});
   await fc.assert(fc.asyncProperty(stepsArbitrary, runScenario), {

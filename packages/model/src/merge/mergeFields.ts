@@ -73,8 +73,10 @@ export function mergeFields(
       preserveUnseenText(context, entry, fieldName);
     }
     // An identical concurrent write takes the stamp, so that its author's next op does not conflict.
+    // So does a replay, whose value may have arrived with the replay of the block's insertion.
     if (
       isChanged ||
+      context.clientOp.isReplay ||
       isConcurrent(context.clientOp, getFieldStamp(entry, fieldName))
     ) {
       fieldStamps[fieldName] = context.stamp;
