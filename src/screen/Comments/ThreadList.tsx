@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
+import {startTransition, useEffect, useMemo, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../utils/metrics';
 import {ThreadCard} from './ThreadCard';
@@ -35,25 +35,24 @@ export function ThreadList({threads, selectedId, onReply}: ThreadListProps) {
   }, [selectedBottom, viewportHeight]);
 
   // The threads after the first screenful render in the background.
-  const renderedCount = useDeferredValue(Infinity, INITIAL_THREAD_COUNT);
+  const [renderedCount, setRenderedCount] = useState(INITIAL_THREAD_COUNT);
+  useEffect(() => startTransition(() => setRenderedCount(Infinity)), []);
   const cards = useMemo(
     () =>
-      threads
-        .slice(0, renderedCount)
-        .map(thread => (
-          <ThreadCard
-            key={thread.root.id}
-            thread={thread}
-            isSelected={thread.root.id === selectedId}
-            onReply={() => onReply(thread)}
-            onLayout={({nativeEvent: {layout}}) =>
-              setHeightsById(heights => ({
-                ...heights,
-                [thread.root.id]: layout.height,
-              }))
-            }
-          />
-        )),
+      threads.slice(0, renderedCount).map(thread => (
+        <ThreadCard
+          key={thread.root.id}
+          thread={thread}
+          isSelected={thread.root.id === selectedId}
+          onReply={() => onReply(thread)}
+          onLayout={({nativeEvent: {layout}}) =>
+            setHeightsById(heights => ({
+              ...heights,
+              [thread.root.id]: layout.height,
+            }))
+          }
+        />
+      )),
     [threads, renderedCount, selectedId, onReply],
   );
 
