@@ -15,7 +15,7 @@ import {RerunnableTask} from './util/RerunnableTask';
 import {getRetryDelayMs, Timer} from './util/timers';
 
 const PULL_DELAY_MS = 50;
-/** The tab that queued an entry sends it; the others step in if it is still queued after this delay. */
+/** The tab that queued an entry sends it; another tab sends it if it is still queued after this delay. */
 const TAKEOVER_DELAY_MS = 4_000;
 
 /** Decides when to pull and when to send. After any failure it pulls before it sends again. */

@@ -7,7 +7,7 @@ import {BODY_KEY_PREFIX, getBodyKey, type NoteBody} from './replica/noteRecord';
 import {MANIFEST_KEY} from './replica/Replica';
 import type {RecoveredEdit} from './types';
 
-/** Brings the documents of `noteIds` in line with queue entries that came from the store. */
+/** Reconciles the documents of `noteIds` with queue entries that came from the store. */
 function rebaseDocuments(
   context: SyncContext,
   noteIds: Set<string>,

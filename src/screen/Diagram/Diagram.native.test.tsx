@@ -51,8 +51,8 @@ it('inserts a flowchart, opens it and shows its picture after Back', async () =>
   await emitEditorEvent({type: 'ready'});
   await pressButton('Insert component');
   await pressButton('Flowchart');
-  const {requestId} = getEditorMessages().findLast(
-    ({type}) => type === 'flush',
+  const requestId = await waitFor(
+    () => getEditorMessages().findLast(({type}) => type === 'flush').requestId,
   );
   const [block] = getEditorMessages().find(
     ({command}) => command?.name === 'insertBlocks',

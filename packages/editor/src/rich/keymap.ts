@@ -161,7 +161,7 @@ function selectAdjacentEmbed(offset: 1 | -1): Command {
 /** Keys that these commands decline fall through to Tiptap's own bindings. */
 export function createKeymapPlugin(): Plugin {
   const isInTable: Command = state => state.selection.$from.depth > 1;
-  const outsideTable =
+  const disableInTables =
     (command: Command): Command =>
     (state, dispatch) =>
       !isInTable(state) && command(state, dispatch);
@@ -175,8 +175,8 @@ export function createKeymapPlugin(): Plugin {
     'Shift-Enter': breakLineInCode,
     Backspace: chainCommands(liftBlock, selectAdjacentEmbed(-1)),
     Delete: selectAdjacentEmbed(1),
-    Tab: outsideTable(chainCommands(indentCode, changeIndent(1))),
-    'Shift-Tab': outsideTable(changeIndent(-1)),
+    Tab: disableInTables(chainCommands(indentCode, changeIndent(1))),
+    'Shift-Tab': disableInTables(changeIndent(-1)),
     'Mod-]': changeIndent(1),
     'Mod-[': changeIndent(-1),
     'Mod-Enter': toggleTodosDone,

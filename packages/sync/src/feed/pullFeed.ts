@@ -5,7 +5,7 @@ import type {MutationEntry} from '../queue/Queue';
 import {applyFeedPage} from './applyFeedPage';
 import type {FeedPageFetcher} from './FeedPageFetcher';
 
-/** A new note that the feed has not delivered went out of reach first, and no removal names it. */
+/** A new note that the feed has not delivered became inaccessible first, and no removal names it. */
 function deleteIncludedMutations(
   context: SyncContext,
   entries: readonly MutationEntry[],

@@ -133,7 +133,7 @@ export function buildNotePurge(noteId: string): Mutation {
   };
 }
 
-/** Names the notes, so that a request that is sent late spares those trashed in the meantime. */
+/** Names the notes, so that a request that is sent late skips those trashed in the meantime. */
 export function buildTrashPurge(
   {entities}: SyncContext,
   spaceId: string,
