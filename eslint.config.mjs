@@ -96,7 +96,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.js', ...TEST_FILES],
+    files: ['**/*.{js,cjs}', ...TEST_FILES],
     languageOptions: {globals: globals.jest},
     rules: {
       '@typescript-eslint/no-explicit-any': 'off',

@@ -34,21 +34,21 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
     clearMocks: true,
     transform: {
-      // Jest's CommonJS runtime cannot evaluate the `import()` of a lazy screen.
-      '\\.m?[jt]sx?$': [
-        'babel-jest',
-        {plugins: ['@babel/plugin-transform-dynamic-import']},
-      ],
+      '\\.m?[jt]sx?$': '<rootDir>/scripts/jestTransformer.cjs',
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      // 700 kB that is already CommonJS.
+      'react-native/Libraries/Renderer/implementations/',
     ],
   };
 }
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // Each test file loads the whole app, and Jest does not release all of it.
+  workerIdleMemoryLimit: '1GB',
   // A first run transforms React Native inside the first test.
   testTimeout: 240_000,
 };
