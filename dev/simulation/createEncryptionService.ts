@@ -15,6 +15,7 @@ async function rejectFileAccess(): Promise<never> {
 const EMPTY_FILE_STORE: FileStore = {
   getFileUri: async () => null,
   listKeys: async () => [],
+  listEntries: async () => [],
   copyFile: rejectFileAccess,
   downloadFile: rejectFileAccess,
   deleteFile: rejectFileAccess,

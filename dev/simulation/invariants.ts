@@ -8,6 +8,7 @@ import {
 import {getBlocks} from '@inkleaf/model/merge/noteState';
 import type {SyncResponse} from '@inkleaf/model/protocol';
 import {loadNotes} from '@inkleaf/server/notes/loadNotes';
+import {writeSnapshots} from '@inkleaf/server/notes/snapshot/writeSnapshots';
 import {pick, sortBy} from 'es-toolkit';
 import type {Device} from './Device';
 import {TEXT_PATTERN, type Scenario} from './Scenario';
@@ -110,7 +111,12 @@ async function readServerText(
   scenario: Scenario,
   noteId: string,
 ): Promise<string | undefined> {
-  const {db, pool} = scenario.link.cluster.context;
+  const {context} = scenario.link.cluster;
+  const {db, pool} = context;
+  // Conflict copies are stored with the snapshot, which a read of the history also writes first.
+  await db
+    .transaction()
+    .execute(transaction => writeSnapshots(context, transaction, [noteId]));
   const note = (await loadNotes(db, [noteId]))[0]?.note;
   if (!note) {
     return undefined;
