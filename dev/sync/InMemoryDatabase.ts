@@ -35,6 +35,7 @@ export function createApiError(status: number, code: string): ApiError {
 /** The stand-in server's immutable rows and their change feed. */
 export class InMemoryDatabase extends Emitter<{
   changed: [];
+  restored: [];
   opsCommitted: [noteId: string, delta: NoteDelta];
 }> {
   epoch = createId();
@@ -123,6 +124,7 @@ export class InMemoryDatabase extends Emitter<{
       this.rows = new Map(rows);
       this.opLogs.clear();
       this.epoch = createId();
+      this.emit('restored');
     };
   }
 

@@ -28,6 +28,11 @@ export class SocketHub {
     server.database.on('changed', () =>
       this.broadcastMessage(undefined, {type: 'changed'}),
     );
+    server.database.on('restored', () =>
+      this.joinedSockets.forEach(socket =>
+        socket.close(SOCKET_CLOSE_CODE_OFFSET + 409),
+      ),
+    );
     server.database.on('opsCommitted', (noteId, delta) =>
       this.broadcastMessage(noteId, {type: 'delta', ...delta}),
     );
