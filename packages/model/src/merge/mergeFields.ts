@@ -49,11 +49,11 @@ export function mergeFields(
   type: BlockType = entry.block.type,
 ): void {
   const {block} = entry;
-  const effectiveChanges = {...changes};
-  const fields = applyFieldChanges(block.fields, changes);
+  const orphanRemovals: BlockFields = {};
+  const changedFields = applyFieldChanges(block.fields, changes);
   const removesField = Object.values(changes).includes(null);
-  for (const fieldName of Object.keys(removesField ? fields : changes)) {
-    if (isOrphanField(fields, fieldName)) {
+  for (const fieldName of Object.keys(removesField ? changedFields : changes)) {
+    if (isOrphanField(changedFields, fieldName)) {
       saveConflictCopy(
         context,
         block,
@@ -61,11 +61,11 @@ export function mergeFields(
         changes[fieldName],
         context.stamp,
       );
-      effectiveChanges[fieldName] = null;
-      delete fields[fieldName];
+      orphanRemovals[fieldName] = null;
     }
   }
 
+  const effectiveChanges = {...changes, ...orphanRemovals};
   const fieldStamps = {...entry.fieldStamps};
   for (const [fieldName, value] of Object.entries(effectiveChanges)) {
     const isChanged = !dequal(block.fields[fieldName] ?? null, value);
@@ -82,6 +82,11 @@ export function mergeFields(
       fieldStamps[fieldName] = context.stamp;
     }
   }
+  // Copying the fields of a large table is most of an op's cost.
+  const fields =
+    Object.keys(orphanRemovals).length > 0
+      ? applyFieldChanges(changedFields, orphanRemovals)
+      : changedFields;
   context.draft.updateEntry(
     {...entry, block: {id: block.id, type, fields}, fieldStamps},
     effectiveChanges,

@@ -1,4 +1,4 @@
-import {isPlainObject} from 'es-toolkit';
+import {isPlainObject, omit} from 'es-toolkit';
 import {UUID_PATTERN} from '../schemas';
 
 /** The JSON Schema keywords that normalization reads. */
@@ -40,6 +40,7 @@ export function normalizeInput(
     return input;
   }
   const normalizedInput = {...input};
+  const absentNames: string[] = [];
   for (const [name, propertySchema] of Object.entries(properties)) {
     const isNullable = listAlternatives(propertySchema).some(
       ({type}) => type === 'null',
@@ -49,10 +50,10 @@ export function normalizeInput(
       !isNullable &&
       !required.includes(name)
     ) {
-      delete normalizedInput[name];
+      absentNames.push(name);
     } else if (name in input) {
       normalizedInput[name] = lowerCaseUuids(propertySchema, input[name]);
     }
   }
-  return normalizedInput;
+  return omit(normalizedInput, absentNames);
 }
