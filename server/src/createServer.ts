@@ -40,7 +40,7 @@ function registerCoreJobs({
   );
   jobs.registerJob(
     'deleteAbandonedWrites',
-    () =>
+    async () =>
       blobStore.deleteAbandonedWrites?.(new Date(getTimestamp(clock, -DAY_MS))),
     {cron: '37 4 * * *'},
   );
