@@ -1,4 +1,5 @@
 import type {Locator, Page, Route} from '@playwright/test';
+import {setUpCertificate, unlockNotes} from '../encryption/support';
 import {
   chooseFile,
   createTestFile,
@@ -8,6 +9,7 @@ import {
 import {
   chooseMenuItem,
   getButton,
+  LibraryPage,
   NotePage,
   submitDialogField,
 } from '../library/pages';
@@ -124,15 +126,13 @@ test('a recorded video streams and seeks on another device, in the viewer, as a 
   const body = await user.api.get(`/attachments/${attachmentId}`);
   expect(body.includes('Mediabunny'), 'remuxed container').toBe(true);
   const linkUrl = 'https://cdn.test/clip.webm';
-  await page
-    .context()
-    .route(linkUrl, route =>
-      route.fulfill({
-        body,
-        contentType: 'video/webm',
-        headers: {'accept-ranges': 'bytes'},
-      }),
-    );
+  await page.context().route(linkUrl, route =>
+    route.fulfill({
+      body,
+      contentType: 'video/webm',
+      headers: {'accept-ranges': 'bytes'},
+    }),
+  );
   await chooseComponent(page, 'Video link');
   await submitDialogField(page, 'Link', linkUrl);
   await getButton(page, 'Open Video on cdn.test').click();
@@ -141,4 +141,47 @@ test('a recorded video streams and seeks on another device, in the viewer, as a 
   await visitorPage.route(linkUrl, route => route.abort());
   await visitorPage.goto(await publishNote(user, noteId));
   await expectSeekableVideo(visitorPage.locator('video').first());
+});
+
+test('a video recorded in an encrypted note plays on another device, and its URL is revoked on lock', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  const page = await openDevice(user, '/app/library', {
+    permissions: ['camera', 'microphone'],
+  });
+  await new LibraryPage(page).chooseListAction('New encrypted note');
+  await setUpCertificate(page);
+  await getButton(page, 'Create note').click();
+  await recordClip(page, 'Video');
+  await expect
+    .poll(() => listAttachments(user))
+    .toMatchObject([{cipher: expect.any(String)}]);
+  await new NotePage(page).expectStatus('Saved');
+
+  const [{noteId}] = await listAttachments(user);
+  const otherPage = await openDevice(user, `/app/notes/${noteId}`);
+  await unlockNotes(otherPage);
+  await otherPage.getByRole('button', {name: /^Open Video .*\.\w+$/}).click();
+  const video = otherPage.locator('video');
+  await expectSeekableVideo(video);
+
+  const url = await video.getAttribute('src');
+  const isUrlReadable = () =>
+    otherPage.evaluate(
+      source =>
+        new Promise(resolve =>
+          Object.assign(document.createElement('video'), {
+            onloadedmetadata: () => resolve(true),
+            onerror: () => resolve(false),
+            src: source,
+          }),
+        ),
+      url,
+    );
+  expect(await isUrlReadable()).toBe(true);
+  await getButton(otherPage, 'Lock now').click();
+  await expect(video).toBeHidden();
+  await expect.poll(isUrlReadable).toBe(false);
 });
