@@ -1,6 +1,5 @@
 import type {CommentContent} from '@inkleaf/model/commentProtocol';
 import {createContext, useContext, useEffect, useState} from 'react';
-import {decodeText} from '../../../server/src/utils/decodeText';
 import type {EncodedComment} from '../../services/comments.api';
 import {UserFacingError} from '../../utils/errorMessages';
 import {useNote} from '../Note/NoteContext';
