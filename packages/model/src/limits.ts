@@ -24,6 +24,8 @@ export const MAX_BLOCK_COUNT = 100_000;
 export const MAX_TABLE_CELL_COUNT = 200_000;
 export const MAX_OPS_PER_REQUEST = 5_000;
 export const MAX_DISPLACED_WRITE_COUNT = 100;
+/** An op costs time in proportion to its block, so each counts with that block's size. */
+export const MAX_REWRITTEN_SIZE_PER_REQUEST = 3 * MAX_NOTE_SIZE;
 export const MAX_REQUEST_BYTES = 48 * MEGABYTE;
 
 export const PLAN_LIMITS: Record<

@@ -1,103 +1,143 @@
 const MAX_LINEAR_SEARCH_COUNT = 8;
+/** The index that precedes the first item and follows the last. */
+const SENTINEL = -1;
 
-/** A node of a circular list. Only the sentinel has no item. */
-class ListNode<Item> {
-  previous: ListNode<Item> = this;
-  next: ListNode<Item> = this;
-
-  constructor(readonly item?: Item) {}
-}
-
-/** A linked list of items with distinct ids, and a cursor. Each operation takes amortized constant time. */
+/**
+ * A linked list of items with distinct ids, and a cursor. Each operation takes amortized constant time.
+ * Only links that differ from the initial order are stored, so replacing one item costs one array copy.
+ */
 export class CursorList<Item> {
-  private readonly sentinel = new ListNode<Item>();
-  /** The sentinel when the cursor precedes the first item. */
-  private current = this.sentinel;
+  /** The initial items, then the inserted ones. A removed item leaves `undefined`. */
+  private readonly items: (Item | undefined)[];
+  private readonly lastInitialIndex: number;
+  private readonly nextIndexes = new Map<number, number>();
+  private readonly previousIndexes = new Map<number, number>();
+  private cursor: number;
   private searchCount = 0;
   /** Built after repeated searches, since one keystroke costs less than the index. */
-  private nodesById: Map<string, ListNode<Item>> | undefined;
+  private indexesById: Map<string, number> | undefined;
 
   constructor(
     items: readonly Item[],
     private readonly getId: (item: Item) => string,
   ) {
-    for (const item of items) {
-      this.insertItem(item);
-    }
+    this.items = items.slice();
+    this.lastInitialIndex = items.length - 1;
+    this.cursor = this.lastInitialIndex;
   }
 
   /** Makes the item with `id` current and returns it. A miss leaves the cursor unchanged. */
   seekItem(id: string): Item | undefined {
-    const node = this.findNode(id);
-    this.current = node ?? this.current;
-    return node?.item;
+    const index = this.findIndex(id);
+    if (index === undefined) {
+      return undefined;
+    }
+    this.cursor = index;
+    return this.getItem(index);
   }
 
   /** Moves the cursor to the anchor: the start for `null`, and the end for an unknown id. */
   seekAnchor(anchorId: string | null): Item | undefined {
-    const node = anchorId === null ? this.sentinel : this.findNode(anchorId);
-    this.current = node ?? this.sentinel.previous;
-    return node?.item;
+    const anchor = anchorId === null ? undefined : this.seekItem(anchorId);
+    if (!anchor) {
+      this.cursor =
+        anchorId === null ? SENTINEL : this.getPreviousIndex(SENTINEL);
+    }
+    return anchor;
   }
 
   skipWhile(predicate: (item: Item) => boolean): void {
-    while (this.current.next.item && predicate(this.current.next.item)) {
-      this.current = this.current.next;
+    const getNextItem = () => this.getItem(this.getNextIndex(this.cursor));
+    for (
+      let item = getNextItem();
+      item && predicate(item);
+      item = getNextItem()
+    ) {
+      this.cursor = this.getNextIndex(this.cursor);
     }
   }
 
   /** Inserts `item` after the current item and makes it current. */
   insertItem(item: Item): void {
-    const node = new ListNode(item);
-    node.previous = this.current;
-    node.next = this.current.next;
-    node.previous.next = node;
-    node.next.previous = node;
-    this.current = node;
-    this.nodesById?.set(this.getId(item), node);
+    const index = this.items.push(item) - 1;
+    this.linkIndexes(index, this.getNextIndex(this.cursor));
+    this.linkIndexes(this.cursor, index);
+    this.cursor = index;
+    this.indexesById?.set(this.getId(item), index);
+  }
+
+  /** Replaces the current item, which has the same id, and returns it. */
+  replaceItem(item: Item): Item | undefined {
+    const previousItem = this.getItem(this.cursor);
+    this.items[this.cursor] = item;
+    return previousItem;
   }
 
   /** Removes the current item and makes its predecessor current. */
   removeItem(): Item | undefined {
-    const {item, previous, next} = this.current;
+    const index = this.cursor;
+    const item = this.getItem(index);
     if (item) {
-      previous.next = next;
-      next.previous = previous;
-      this.current = previous;
-      this.nodesById?.delete(this.getId(item));
+      this.cursor = this.getPreviousIndex(index);
+      this.linkIndexes(this.cursor, this.getNextIndex(index));
+      this.items[index] = undefined;
+      this.indexesById?.delete(this.getId(item));
     }
     return item;
   }
 
   toArray(): Item[] {
+    if (this.nextIndexes.size === 0) {
+      return this.items.slice() as Item[];
+    }
     const items: Item[] = [];
-    for (let node = this.sentinel.next; node.item; node = node.next) {
-      items.push(node.item);
+    for (
+      let index = this.getNextIndex(SENTINEL);
+      index !== SENTINEL;
+      index = this.getNextIndex(index)
+    ) {
+      items.push(this.items[index] as Item);
     }
     return items;
   }
 
-  private findNode(id: string): ListNode<Item> | undefined {
-    if (this.current.item && this.getId(this.current.item) === id) {
-      return this.current;
-    }
-    if (++this.searchCount > MAX_LINEAR_SEARCH_COUNT) {
-      this.nodesById ??= this.createIndex();
-      return this.nodesById.get(id);
-    }
-    for (let node = this.sentinel.next; node.item; node = node.next) {
-      if (this.getId(node.item) === id) {
-        return node;
-      }
-    }
-    return undefined;
+  private getItem(index: number): Item | undefined {
+    return index === SENTINEL ? undefined : this.items[index];
   }
 
-  private createIndex(): Map<string, ListNode<Item>> {
-    const nodesById = new Map<string, ListNode<Item>>();
-    for (let node = this.sentinel.next; node.item; node = node.next) {
-      nodesById.set(this.getId(node.item), node);
+  private getNextIndex(index: number): number {
+    return (
+      this.nextIndexes.get(index) ??
+      (index === this.lastInitialIndex ? SENTINEL : index + 1)
+    );
+  }
+
+  private getPreviousIndex(index: number): number {
+    return (
+      this.previousIndexes.get(index) ??
+      (index === SENTINEL ? this.lastInitialIndex : index - 1)
+    );
+  }
+
+  private linkIndexes(previousIndex: number, nextIndex: number): void {
+    this.nextIndexes.set(previousIndex, nextIndex);
+    this.previousIndexes.set(nextIndex, previousIndex);
+  }
+
+  private findIndex(id: string): number | undefined {
+    const hasId = (item: Item | undefined) => item && this.getId(item) === id;
+    if (hasId(this.getItem(this.cursor))) {
+      return this.cursor;
     }
-    return nodesById;
+    if (++this.searchCount > MAX_LINEAR_SEARCH_COUNT) {
+      this.indexesById ??= new Map(
+        this.items.flatMap((item, index) =>
+          item ? [[this.getId(item), index]] : [],
+        ),
+      );
+      return this.indexesById.get(id);
+    }
+    const index = this.items.findIndex(hasId);
+    return index === -1 ? undefined : index;
   }
 }

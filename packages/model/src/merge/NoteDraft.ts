@@ -10,7 +10,7 @@ import type {
 import {getPlainText, isRichText} from '../richText';
 import {isAxisField} from '../table';
 import {CursorList} from './CursorList';
-import {assertValidBlock, getBlockSize} from './validation';
+import {assertValidBlock, assertWithinLimit, getBlockSize} from './validation';
 
 type Mutable<Value> = {-readonly [Name in keyof Value]: Value[Name]};
 type NoteProperties = Mutable<Omit<NoteState, 'entries'>>;
@@ -25,8 +25,12 @@ export class NoteDraft {
 
   /** Consecutive ops on a block would otherwise measure each of its versions twice. */
   private lastMeasurement?: {block: Block; size: number};
+  private measuredSize = 0;
 
-  constructor({entries, ...properties}: NoteState) {
+  constructor(
+    {entries, ...properties}: NoteState,
+    private readonly maxRewrittenSize: number,
+  ) {
     this.properties = properties;
     this.entries = new CursorList(entries, getEntryId);
   }
@@ -53,7 +57,7 @@ export class NoteDraft {
   /** Like `replaceEntry`, but validates only `changes`, so that a large table is not validated at each keystroke. */
   updateEntry(entry: BlockEntry, changes: BlockFields): void {
     const {block} = entry;
-    const previousEntry = this.entries.removeItem();
+    const previousEntry = this.entries.replaceItem(entry);
     const isStructureUnchanged =
       previousEntry?.block.type === block.type &&
       !Object.keys(changes).some(isAxisField);
@@ -63,7 +67,6 @@ export class NoteDraft {
         : block,
       this.properties.format,
     );
-    this.entries.insertItem(entry);
     this.updateTotals(previousEntry, -1);
     this.updateTotals(entry, 1);
   }
@@ -99,6 +102,12 @@ export class NoteDraft {
       const {block} = entry;
       if (this.lastMeasurement?.block !== block) {
         this.lastMeasurement = {block, size: getBlockSize(block)};
+        this.measuredSize += this.lastMeasurement.size;
+        assertWithinLimit(
+          'total size of the rewritten blocks',
+          this.measuredSize,
+          this.maxRewrittenSize,
+        );
       }
       this.properties.size += sign * this.lastMeasurement.size;
       this.properties.blockCount += sign;

@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 import type {Block} from '../blocks';
 import {MAX_BLOCK_SIZE, MAX_TITLE_LENGTH} from '../limits';
 import {createTable, createTableFields, readTable} from '../table';
+import {applyOps} from './applyOps';
 import {
   createInsertOp,
   createParagraph,
@@ -267,4 +268,16 @@ it('refuses a table whose rows and columns multiply beyond the cell limit', () =
   ]);
   const op = createUpdateOp('t', Object.fromEntries(axisEntries.flat()));
   expect(() => note.commitOp('A', 0, op)).toThrow(/table cell count/);
+});
+
+it('refuses a batch that rewrites more than maxRewrittenSize, and accepts its half', () => {
+  const {state} = new TestNote([createParagraph('a', 'x'.repeat(1000))]);
+  const ops = Array.from({length: 10}, (_, index) => ({
+    id: `op${index}`,
+    clientId: 'A',
+    baseVersion: 0,
+    op: createUpdateOp('a', {indent: index}),
+  }));
+  expect(() => applyOps(state, ops, 8000)).toThrow(/rewritten blocks/);
+  expect(applyOps(state, ops.slice(0, 5), 8000).state.version).toBe(5);
 });

@@ -50,8 +50,9 @@ export function scopeToSender(clientOp: ClientOp): ClientOp {
 export function applyOps<Op extends ClientOp>(
   state: NoteState,
   clientOps: readonly Op[],
+  maxRewrittenSize = Infinity,
 ): ApplyResult<Op> {
-  const draft = new NoteDraft(state);
+  const draft = new NoteDraft(state, maxRewrittenSize);
   const {properties} = draft;
   const appliedOps: ApplyResult<Op>['appliedOps'] = [];
   for (const submittedOp of clientOps) {

@@ -1,4 +1,5 @@
 import {isContentOp} from '@inkleaf/model/encryptionProtocol';
+import {MAX_REWRITTEN_SIZE_PER_REQUEST} from '@inkleaf/model/limits';
 import {applyOps} from '@inkleaf/model/merge/applyOps';
 import type {
   CommittedOp,
@@ -102,7 +103,7 @@ function mergeSubmission(
     }
   }
   const {state, appliedOps, conflictCopies} = translateOpErrors(() =>
-    applyOps(note.state, clientOps),
+    applyOps(note.state, clientOps, MAX_REWRITTEN_SIZE_PER_REQUEST),
   );
   return {
     state,
