@@ -2,7 +2,6 @@ import type {EncryptedSession} from '@inkleaf/sync/encryption/EncryptedSession';
 import type {EncryptionService} from '@inkleaf/sync/encryption/EncryptionService';
 import {ignoreKeyError} from '@inkleaf/sync/encryption/NoteDecryptor';
 import type {KeyValueStore} from '@inkleaf/sync/ports';
-import {decodeText} from '../../../server/src/utils/decodeText';
 import type {EncodedComment} from '../../services/comments.api';
 import type {CommentCodec} from '../Comments/commentCodec';
 
