@@ -1,6 +1,6 @@
 import type {ServerFeature} from '../core/feature';
 import {registerFeedCollection} from '../feed/collections';
-import {pruneInboxImports} from './imports';
+import {pruneInboxImports, redactInboxImports} from './imports';
 import {registerInboxRoutes} from './routes';
 import {registerSmtpListener} from './smtpListener';
 import {INBOX_IMPORT_COLUMNS, inboxMigration} from './tables';
@@ -33,13 +33,11 @@ export const inboxFeature: ServerFeature = {
         .where('userId', '=', userId)
         .execute(),
     );
-    // The hash stays, or a redelivery would save the message again in the clear.
     context.hooks.addHandler('noteEncrypted', (transaction, {noteId}) =>
-      transaction
-        .updateTable('inboxImports')
-        .set({subject: '', fromAddress: ''})
-        .where('noteId', '=', noteId)
-        .execute(),
+      redactInboxImports(transaction, [noteId]),
+    );
+    context.hooks.addHandler('notesPurging', (transaction, {noteIds}) =>
+      redactInboxImports(transaction, noteIds),
     );
     context.jobs.registerJob(
       'pruneInboxImports',

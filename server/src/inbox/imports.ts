@@ -8,6 +8,7 @@ import type {ServerContext} from '../core/context';
 import type {Database, DatabaseTransaction} from '../core/database';
 import {sanitizeText} from '../core/json';
 import {recordRemovals} from '../feed/removals';
+import {isAnyOf} from '../utils/sqlConditions';
 
 export type ImportSummary = Pick<
   InboxImport,
@@ -92,4 +93,16 @@ export function pruneInboxImports({db, clock}: ServerContext): Promise<void> {
     .execute(transaction =>
       deleteImports(transaction, eb => eb('createdAt', '<', cutoff)),
     );
+}
+
+/** Erases the subject and sender. The hash stays, or a redelivery would save the message again. */
+export async function redactInboxImports(
+  transaction: DatabaseTransaction,
+  noteIds: readonly string[],
+): Promise<void> {
+  await transaction
+    .updateTable('inboxImports')
+    .set({subject: '', fromAddress: ''})
+    .where(isAnyOf('noteId', noteIds))
+    .execute();
 }

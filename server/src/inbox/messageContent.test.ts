@@ -164,6 +164,15 @@ it('K1: keeps nothing of a message once its note is encrypted', async () => {
   });
 });
 
+it('erases the subject and sender once the note is purged', async () => {
+  const {account, note} = await importMail({text: 'Total 42'});
+  await requestBody(account, 'DELETE', `/notes/${note.id}`);
+  await requestBody(account, 'DELETE', `/trash/${note.id}`);
+  expect((await pullPage(account)).inboxImports).toMatchObject([
+    {subject: '', fromAddress: ''},
+  ]);
+});
+
 it('reads a saved or attached message whose lines end in CR', async () => {
   const message = Buffer.from(
     'From: billing@shop.test\rSubject: Invoice\r\rTotal 42\r',
