@@ -6,7 +6,7 @@ import {sendRequest} from '@inkleaf/server/testing/sendRequest';
 import {expect, it} from 'vitest';
 
 const spawnDevServer = databaseUrl =>
-  spawnServerProcess(['--import=tsx', 'dev/main.ts'], {
+  spawnServerProcess(['--import=tsx', 'dev/main.ts', '--loopback-only'], {
     DATABASE_URL: databaseUrl,
     WEB_DIRECTORY: 'dev/web',
   });

@@ -6,7 +6,7 @@ import {seedEmptyDatabase} from './seed/seedEmptyDatabase';
 import {createDevServer} from './server/createDevServer';
 
 await runEntryPoint(async environment => {
-  const canClipPublicPages = process.argv.includes('--online');
+  const canClipPublicPages = !process.argv.includes('--loopback-only');
   const server = await createDevServer(environment, {canClipPublicPages});
   await server.start();
   if (!process.argv.includes('--no-seed')) {
@@ -21,6 +21,5 @@ Inkleaf is running at ${url}/app/
   Test logins:    dev/README.md
   Outgoing mail:  this terminal and ${url}/dev/outbox
   Incoming mail:  SMTP on port ${server.context.config.inboxSmtpPort}
-  Web clips:      ${canClipPublicPages ? 'any public page' : 'loopback only; `npm run dev -- --online` allows public pages'}
 `);
 });

@@ -14,7 +14,7 @@ export interface ServerInfo {
 export async function startDevServer(webDirectory: string) {
   const [port, inboxSmtpPort, clipSitePort] = await findFreePorts(3);
   const {stopServer, ...server} = await startTemporaryServer(
-    ['--import=tsx', 'dev/main.ts', '--no-seed'],
+    ['--import=tsx', 'dev/main.ts', '--no-seed', '--loopback-only'],
     port,
     {
       INBOX_SMTP_PORT: String(inboxSmtpPort),
