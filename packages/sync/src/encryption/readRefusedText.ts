@@ -1,7 +1,8 @@
+import type {Block} from '@inkleaf/model/blocks';
 import {createNoteState, getBlocks} from '@inkleaf/model/merge/noteState';
-import type {Op} from '@inkleaf/model/ops';
 import {getBodyText} from '@inkleaf/model/projections';
 import {getWrittenContent} from '../notes/getWrittenContent';
+import {mergeBlocks} from '../queue/RecoveredEdits';
 import type {SealedEdit} from '../queue/SealedEdits';
 import {
   ignoreKeyError,
@@ -16,14 +17,18 @@ export async function readRefusedText(
   decryptor: NoteDecryptor,
   edits: readonly SealedEdit[],
 ): Promise<string> {
-  const ops: Op[] = [];
+  let blocks: Block[] = [];
   const texts: string[] = [];
 
   async function readEdit({noteId, type, payload}: SealedEdit) {
     if (type === 'ops') {
-      (await decryptor.unsealValue<SealedOps>(noteId, payload)).ops.forEach(
-        ({op}) => ops.push(op),
+      const {ops} = await decryptor.unsealValue<SealedOps>(noteId, payload);
+      const content = getWrittenContent(
+        EMPTY_STATE,
+        ops.map(({op}) => op),
       );
+      // A refused edit leaves the view, so a later edit of its block may not have seen its text.
+      blocks = mergeBlocks(blocks, content.blocks);
     } else if (type === 'text') {
       texts.push(await decryptor.unsealValue(noteId, payload));
     } else {
@@ -35,8 +40,6 @@ export async function readRefusedText(
   for (const edit of edits) {
     await readEdit(edit).catch(ignoreKeyError);
   }
-  const blockTexts = getWrittenContent(EMPTY_STATE, ops).blocks.map(block =>
-    getBodyText([block]),
-  );
+  const blockTexts = blocks.map(block => getBodyText([block]));
   return [...blockTexts, ...texts].filter(text => text !== '').join('\n');
 }

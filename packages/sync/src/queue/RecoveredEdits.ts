@@ -30,7 +30,7 @@ export function getRecoveryReason(error: unknown): RecoveryReason {
 }
 
 /** A later block replaces the earlier block of the same id only when it contains that block's text. */
-function mergeBlocks(
+export function mergeBlocks(
   earlierBlocks: readonly Block[],
   laterBlocks: readonly Block[],
 ): Block[] {
