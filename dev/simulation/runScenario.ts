@@ -3,7 +3,7 @@ import {setTimeout} from 'node:timers/promises';
 import type {SyncResponse} from '@inkleaf/model/protocol';
 import {ApiError, isRefusal, NetworkError} from '@inkleaf/sync/errors';
 import type {ApiRequest} from '@inkleaf/sync/ports';
-import {retry} from 'es-toolkit';
+import {limitAsync, retry} from 'es-toolkit';
 import {createGroupAccounts, type Account} from './accounts';
 import {runRandomStep} from './actions';
 import type {Cluster} from './Cluster';
@@ -28,6 +28,9 @@ const OUTAGE_RETRY_OPTIONS = {
 };
 /** Outlasts the longest backoff of a device. */
 const CONVERGENCE_RETRY_OPTIONS = {retries: 20, delay: 1_000};
+
+/** Keeps the seeds that start together from exhausting the connection pool. */
+const createAccounts = limitAsync(createGroupAccounts, 4);
 
 export interface Failure {
   seed: number;
@@ -66,10 +69,7 @@ async function createScenario(
   };
   const startDevice = (account: Account, name = account.user.displayName) =>
     Device.startDevice({name, account, link, random: random.forkStream(name)});
-  const {spaceId, owner, members} = await createGroupAccounts(
-    cluster.context,
-    seed,
-  );
+  const {spaceId, owner, members} = await createAccounts(cluster.context, seed);
   const ownerDevice = await startDevice(owner);
   const otherDevices = await Promise.all([
     startDevice(owner, 'ownerPhone'),
