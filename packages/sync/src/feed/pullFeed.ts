@@ -10,13 +10,15 @@ function deleteIncludedMutations(
   context: SyncContext,
   entries: readonly MutationEntry[],
 ): Promise<void> {
-  const {documents, entities, queue} = context;
+  const {documents, entities, queue, replica} = context;
   const createdIds = entries.flatMap(
     ({mutation}) => (isNoteCreation(mutation) && mutation.noteId) || [],
   );
   return documents.runWithDocuments([], () => {
     queue.deleteEntries(entries);
     createdIds
+      // A queued purge hides a delivered note, and the server can still refuse it.
+      .filter(id => !replica.getEntities('notes').has(id))
       .filter(id => !entities.getEntity('notes', id))
       .forEach(id => removeNoteBody(context, id));
   });
