@@ -10,7 +10,7 @@ import {findLostAttachments} from '../restore/lostAttachments';
 import {hasOpsMissingFrom} from '../restore/rebuildLostOps';
 import {requeueLostOps} from '../restore/requeueLostOps';
 import {uploadLostEntities} from '../restore/uploadLostEntities';
-import {applyRemovals} from './applyRemovals';
+import {applyRemovals, removeHiddenShares} from './applyRemovals';
 import {advanceResync, getResyncRemovals, type Resync} from './resync';
 
 /** The collections that are stored as the feed delivers them. To-dos derive from the notes. */
@@ -148,6 +148,9 @@ function applyEntities(context: SyncContext, page: SyncResponse): void {
     page[name].forEach(entity => context.replica.putEntity(name, entity));
   }
   page.notes.forEach(note => applyNote(context, note, page.epoch));
+  if (page.notes.length + page.removals.length > 0) {
+    removeHiddenShares(context.replica, page.user.id);
+  }
 }
 
 /** Applies `page` within a replica transaction. */

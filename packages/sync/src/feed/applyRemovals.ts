@@ -76,3 +76,15 @@ export function applyRemovals(context: SyncContext, page: SyncResponse): void {
     );
   }
 }
+
+/** Only a member sees who else was invited to a note, and no removal follows the loss of that right. */
+export function removeHiddenShares(replica: Replica, userId: string): void {
+  removeMatchingEntities(replica, ['noteShares'], share => {
+    const note = replica.getEntities('notes').get(share.noteId);
+    return (
+      share.userId !== userId &&
+      note !== undefined &&
+      !replica.getEntities('spaces').has(note.spaceId)
+    );
+  });
+}
