@@ -60,3 +60,20 @@ test('traps focus in a dialog, and restores it after Escape', async ({
     await expect(trigger).toBeFocused();
   }
 });
+
+test('closes an open menu when Back leaves its screen', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  await user.createNote({title: 'Agenda'});
+  const page = await openDevice(user, '/app/settings');
+  await page
+    .getByRole('navigation', {name: 'Menu'})
+    .getByRole('button', {name: 'Personal'})
+    .click();
+  await page.getByRole('button', {name: /^Agenda/}).click({button: 'right'});
+  await expect(page.getByRole('menu')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('menu')).toBeHidden();
+});

@@ -5,8 +5,10 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import {useMemo, type PropsWithChildren} from 'react';
+import {useEffect, useMemo, type PropsWithChildren} from 'react';
+import {closeActionMenus} from '../components/overlay/openActionMenu';
 import {useTheme} from '../core/theme';
+import {useCurrentRoute} from '../hooks/useCurrentRoute';
 import {usePlatform} from '../hooks/usePlatform';
 
 interface NavigationRootProps extends PropsWithChildren {
@@ -17,6 +19,13 @@ interface NavigationRootProps extends PropsWithChildren {
 
 function formatDocumentTitle(options: {title?: string} | undefined): string {
   return options?.title ? `${options.title} · Inkleaf` : 'Inkleaf';
+}
+
+/** The browser's Back button can change the screen under an open menu. Dialogs stay, as they may hold typed text. */
+function MenuDismisser() {
+  const routeKey = useCurrentRoute(route => route.key);
+  useEffect(() => closeActionMenus(), [routeKey]);
+  return null;
 }
 
 /** The themed navigation container. It hides the splash screen once its navigator is ready. */
@@ -52,6 +61,7 @@ export function NavigationRoot({
       }}
       {...containerProps}>
       {children}
+      <MenuDismisser />
     </NavigationContainer>
   );
 }
