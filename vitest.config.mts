@@ -1,12 +1,19 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 const CORPUS_TESTS = '**/*.corpus.test.ts';
 const S3_TESTS = '**/*.s3.test.ts';
+const OTHER_SUITES = [
+  '**/node_modules/**',
+  '**/*.native.test.ts',
+  CORPUS_TESTS,
+  S3_TESTS,
+];
 
 export default defineConfig({
   test: {
-    // The default leaves a core free, but workers spend much of their time waiting for PostgreSQL.
-    maxWorkers: '100%',
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     globalSetup: 'server/src/testing/globalSetup.ts',
@@ -15,13 +22,18 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{packages,server,src,dev,scripts,web}/**/*.test.ts'],
-          exclude: [
-            '**/node_modules/**',
-            '**/*.native.test.ts',
-            CORPUS_TESTS,
-            S3_TESTS,
-          ],
+          include: ['{packages,src,dev,scripts,web}/**/*.test.ts'],
+          exclude: OTHER_SUITES,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.ts'],
+          exclude: OTHER_SUITES,
+          // Importing the server again for each file would cost more than its tests.
+          isolate: false,
         },
       },
       {extends: true, test: {name: 'corpus', include: [CORPUS_TESTS]}},

@@ -52,14 +52,12 @@ export function registerGroupRoutes(
       },
     },
     ({session, body}) =>
-      db
-        .transaction()
-        .execute(transaction =>
-          createGroup(context, transaction, session.userId, {
-            id: createId(),
-            ...body,
-          }),
-        ),
+      db.transaction().execute(transaction =>
+        createGroup(context, transaction, session.userId, {
+          id: createId(),
+          ...body,
+        }),
+      ),
   );
 
   server.patch(

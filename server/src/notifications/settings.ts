@@ -45,11 +45,9 @@ export async function updateSettings(
     .insertInto('notificationSettings')
     .values({userId, overrides})
     .onConflict(conflict =>
-      conflict
-        .column('userId')
-        .doUpdateSet({
-          overrides: sql`notification_settings.overrides || excluded.overrides`,
-        }),
+      conflict.column('userId').doUpdateSet({
+        overrides: sql`notification_settings.overrides || excluded.overrides`,
+      }),
     )
     .execute();
   return getSettings(db, userId);

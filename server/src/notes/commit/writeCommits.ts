@@ -30,13 +30,11 @@ export async function writeCommits(
   {writerId, isLocked}: WriteOptions,
 ): Promise<Set<string>> {
   const heads = plans.flatMap(({note, ops}) =>
-    ops
-      .slice(-1)
-      .map(lastOp => ({
-        note,
-        lastOp,
-        baseVersion: lastOp.version - ops.length,
-      })),
+    ops.slice(-1).map(lastOp => ({
+      note,
+      lastOp,
+      baseVersion: lastOp.version - ops.length,
+    })),
   );
   if (heads.length === 0) {
     return new Set();
