@@ -23,7 +23,7 @@ function setOverlays(nextOverlays: readonly Overlay[]) {
   listeners.forEach(listener => listener());
 }
 
-function subscribe(listener: () => void) {
+function subscribeToOverlays(listener: () => void) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -58,7 +58,7 @@ export function presentOverlay(
  */
 export function OverlayHost(toastHostProps: ToastHostProps) {
   const hostId = useId();
-  const allOverlays = useSyncExternalStore(subscribe, () => overlays);
+  const allOverlays = useSyncExternalStore(subscribeToOverlays, () => overlays);
   useEffect(() => {
     hostIds = [...hostIds, hostId];
     return () => removeHost(hostId);
