@@ -71,6 +71,8 @@ export class EditorDriver {
     Object.assign(this, {format, blocks, events: [], changeCount: 0});
     await this.postMessage({type: 'load', format, blocks});
     await this.runCommand({name: 'focus'});
+    // ProseMirror reverts a cursor movement to the document's start within 200 ms of a focus event.
+    await this.page.waitForTimeout(200);
   }
 
   /** Returns whether the editor applied the patch. */
