@@ -149,6 +149,12 @@ export class EncryptedSession
         this.author.createLocalOp(this.noteId, op, {...base, baseVersion}),
       ),
     };
+    // A refused edit has left the view, so `edit` does not knowingly replace its text.
+    const previousEdit = this.lastEdit?.ops.every(op =>
+      isOpApplied(this.state, op),
+    )
+      ? this.lastEdit
+      : undefined;
     try {
       this.state = applyOps(this.state, edit.ops).state;
     } catch (error) {
@@ -158,7 +164,6 @@ export class EncryptedSession
       void this.sealOps(edit.ops, true);
       return;
     }
-    const previousEdit = this.lastEdit;
     this.lastEdit = edit;
     this.ownEdits.push(edit);
     void this.sealOps(edit.ops, false).then(key => {

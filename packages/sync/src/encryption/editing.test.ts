@@ -12,7 +12,7 @@ import {
   useTestServer,
 } from '../../../../server/src/testing/testServer';
 import {createTextFile} from '../files/testing/FileDevice';
-import {NetworkError} from '../errors';
+import {ApiError, NetworkError} from '../errors';
 import {
   createInsertOp,
   createTextOp,
@@ -146,6 +146,24 @@ it('keeps one sealed edit while a block is typed', async () => {
   );
   expect(device.client.sealedEdits.edits).toHaveLength(1);
   await device.waitForTexts(noteId, ['gate', 'two']);
+});
+
+it('keeps a refused edit when the same session edits its block again', async () => {
+  const {noteId, device} = await startWithEncryptedNote();
+  const {sendRequest} = device.server.createTransport();
+  device.sendRequest.mockImplementation(request =>
+    request.method === 'PUT'
+      ? Promise.reject(new ApiError(403, {code: 'forbidden', message: ''}))
+      : sendRequest(request),
+  );
+  const session = await device.encryption.openNote(noteId);
+  for (const text of ['red', 'blue']) {
+    session.submitOps([createTextOp('first', text)]);
+    await waitFor(() =>
+      expect(getTexts(session.getView())).toEqual(['one', 'two']),
+    );
+  }
+  expect(await device.readRefusedText()).toBe('red\nblue');
 });
 
 it('saves on locking, and keeps ops that arrive after the lock until the next unlock', async () => {
