@@ -8,7 +8,8 @@ export interface WorkerRuntime {
   execArgv: string[];
 }
 
-const IDLE_TIMEOUT_MS = 60_000;
+/** An idle thread holds tens of megabytes. */
+const IDLE_TIMEOUT_MS = 10_000;
 const MAX_HEAP_MEGABYTES = 1024;
 
 /** Runs CPU-heavy work in threads, so that it cannot stall live editing. */
