@@ -256,6 +256,23 @@ describe('refusals and failures', () => {
     expect(first.getStoredText()).not.toContain('confidential');
   });
 
+  it('keeps the body of a new note whose delayed purge is refused', async () => {
+    const {server, first} = await startDevicePair([]);
+    first.network.setOnline(false);
+    const noteId = await first.createNote(['kept']);
+    await first.client.trashNote(noteId);
+    await first.client.purgeNote(noteId);
+    failRequests(server, '/trash/', 503);
+    first.network.setOnline(true);
+    await first.client.syncNow();
+    expect(first.client.getUnsentChangeCount()).toBe(1);
+
+    failRequests(server, '/trash/', 403);
+    await first.syncFully();
+    await first.restartClient();
+    expect(await first.readTexts(noteId)).toEqual(['kept']);
+  });
+
   it('recovers an op over a limit without applying it', async () => {
     const {first, noteId} = await startDevicePair(['short']);
     const text = 'x'.repeat(MAX_BLOCK_SIZE);

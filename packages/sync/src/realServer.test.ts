@@ -5,22 +5,33 @@ import {
   useTestServer,
 } from '../../../server/src/testing/testServer';
 import {regenerateEpoch} from '../../../server/src/feed/epoch';
+import {
+  createTestGroup,
+  requestBody,
+  shareTestNote,
+} from '../../../server/src/notes/testing/fixtures';
 import {createHttpTransport} from './httpTransport';
 import {
   createInsertOp,
   createTextOp,
   getTexts,
+  startDevice,
   startDevicePair,
   waitFor,
 } from './testing/TestDevice';
 
 const server = useTestServer();
 
-async function startRealDevicePair(texts) {
-  const {user, token, request} = await createTestUser(server);
+function createConnection({user, token}) {
   const createTransport = () =>
     createHttpTransport(server.url, () => token, WebSocket);
-  return {...(await startDevicePair(texts, {user, createTransport})), request};
+  return {user, createTransport};
+}
+
+async function startRealDevicePair(texts) {
+  const account = await createTestUser(server);
+  const pair = await startDevicePair(texts, createConnection(account));
+  return {...pair, request: account.request};
 }
 
 it('delivers new notes, selections, live ops and summaries without a manual sync', async () => {
@@ -121,6 +132,21 @@ it('spares a note that is trashed after Empty Trash was queued', async () => {
     {id: noteId, deletedAt: null},
   ]);
   expect(first.getStoredText()).not.toContain('purged');
+});
+
+it('drops the shares of other invitees when an invited member is removed', async () => {
+  const {spaceId, noteId, owner, editor} = await createTestGroup(server);
+  await shareTestNote(server, noteId, editor);
+  await shareTestNote(server, noteId, await createTestUser(server));
+  const device = await startDevice(createConnection(editor));
+  expect(device.client.getEntities('noteShares')).toHaveLength(2);
+
+  const userId = editor.user.id;
+  device.network.setOnline(false);
+  await requestBody(owner, 'DELETE', `/spaces/${spaceId}/members/${userId}`);
+  await shareTestNote(server, noteId, editor);
+  await device.syncFully();
+  expect(device.client.getEntities('noteShares')).toMatchObject([{userId}]);
 });
 
 it('keeps text with a NUL character or a lone surrogate', async () => {
