@@ -10,7 +10,12 @@ export type Article = {title: string; html: string} | MissingArticle;
 export function parseDocument(html: string) {
   // linkedom neither adds omitted tags, such as `body`, nor repairs misnested ones; parse5 does both.
   const normalizedHtml = serialize(parse(html));
-  return new DOMParser().parseFromString(normalizedHtml, 'text/html');
+  const document = new DOMParser().parseFromString(normalizedHtml, 'text/html');
+  // linkedom declares `title` as an element, and `body` with a type of the DOM library.
+  return document as typeof document & {
+    title: string;
+    body: {innerHTML: string; textContent: string};
+  };
 }
 
 export type PageDocument = ReturnType<typeof parseDocument>;
