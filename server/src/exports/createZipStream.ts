@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {addAbortSignal, Readable} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
 import ZipStream from 'zip-stream';
 import {getOriginalKey} from '../attachments/blobKeys';
 import type {BlobStore} from '../core/blobStore/BlobStore';
@@ -10,20 +11,27 @@ const MIN_COMPRESSED_BYTES = 8 * 1024;
 const MIN_CHUNK_BYTES = 64 * 1024;
 
 /** The zip writer emits each header field separately, and each would cost a write to the socket. */
-async function* joinChunks(
-  chunks: AsyncIterable<Buffer>,
-): AsyncGenerator<Buffer> {
+function joinChunks(zip: ZipStream, canPause: () => boolean): Readable {
+  const output = new Readable({read: () => zip.resume()});
   const pendingChunks: Buffer[] = [];
   let pendingBytes = 0;
-  for await (const chunk of chunks) {
+  function flushChunks() {
+    pendingBytes = 0;
+    return output.push(Buffer.concat(pendingChunks.splice(0)));
+  }
+  zip.on('data', (chunk: Buffer) => {
     pendingChunks.push(chunk);
     pendingBytes += chunk.length;
-    if (pendingBytes >= MIN_CHUNK_BYTES) {
-      yield Buffer.concat(pendingChunks.splice(0));
-      pendingBytes = 0;
+    if (pendingBytes >= MIN_CHUNK_BYTES && !flushChunks() && canPause()) {
+      zip.pause();
     }
-  }
-  yield Buffer.concat(pendingChunks);
+  });
+  zip.once('end', () => {
+    flushChunks();
+    output.push(null);
+  });
+  zip.on('error', error => output.destroy(error));
+  return output.once('close', () => zip.destroy());
 }
 
 async function appendEntry(
@@ -65,13 +73,18 @@ export function createZipStream(
   const zip = new ZipStream();
   const controller = new AbortController();
   zip.once('close', () => controller.abort());
+  let isFinalizing = false;
   async function appendEntries() {
     for await (const entry of entries) {
       controller.signal.throwIfAborted();
       await appendEntry(zip, entry, blobStore, controller.signal);
     }
+    // The index is written synchronously. A paused writer would queue about 20 buffers for each entry.
+    isFinalizing = true;
+    zip.resume();
+    await setImmediate(undefined, {signal: controller.signal});
     zip.finalize();
   }
   appendEntries().catch(error => zip.destroy(error));
-  return Readable.from(joinChunks(zip), {objectMode: false});
+  return joinChunks(zip, () => !isFinalizing);
 }
