@@ -40,9 +40,21 @@ function DiagramHost() {
   );
 }
 
-async function insertDiagram({editor}: OpenNote, type: DiagramBlock['type']) {
+async function insertDiagram(
+  {editor, session}: OpenNote,
+  type: DiagramBlock['type'],
+) {
   const block = createBlock(type);
-  editor.runCommand({name: 'insertBlocks', blocks: [block]});
+  // An editor that is still loading queues the command.
+  await new Promise<void>(resolve => {
+    const unsubscribe = session.subscribe('view', () => {
+      if (findDiagramBlock(session.getView().blocks, block.id)) {
+        unsubscribe();
+        resolve();
+      }
+    });
+    editor.runCommand({name: 'insertBlocks', blocks: [block]});
+  });
   await editor.flush();
   editor.dispatchEvent({
     type: 'blockAction',
