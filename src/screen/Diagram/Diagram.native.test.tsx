@@ -51,16 +51,18 @@ it('inserts a flowchart, opens it and shows its picture after Back', async () =>
   await emitEditorEvent({type: 'ready'});
   await pressButton('Insert component');
   await pressButton('Flowchart');
-  const requestId = await waitFor(
-    () => getEditorMessages().findLast(({type}) => type === 'flush').requestId,
+  const [block] = await waitFor(
+    () =>
+      getEditorMessages().find(({command}) => command?.name === 'insertBlocks')
+        .command.blocks,
   );
-  const [block] = getEditorMessages().find(
-    ({command}) => command?.name === 'insertBlocks',
-  ).command.blocks;
   await emitEditorEvent({
     type: 'change',
     ops: [{type: 'insertBlock', afterBlockId: null, block}],
   });
+  const requestId = await waitFor(
+    () => getEditorMessages().findLast(({type}) => type === 'flush').requestId,
+  );
   await emitEditorEvent({type: 'flushed', requestId});
 
   await pressButton('Add the first shape');
