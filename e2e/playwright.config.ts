@@ -8,8 +8,6 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // A test that passes only on its retry is reported as flaky.
-  retries: 1,
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 30_000},

@@ -32,7 +32,7 @@ import {
 } from '../../../utils/keyBindings';
 import {radii} from '../../../utils/metrics';
 import {CanvasGestures, type GestureHandlers} from './CanvasGestures';
-import {useWheel} from './useWheel';
+import {useBrowserGestures} from './useBrowserGestures';
 import type {Viewport} from './Viewport';
 import {ZOOM_STEP, ZoomControls} from './ZoomControls';
 
@@ -127,7 +127,7 @@ export function DiagramCanvas({
       ),
     [viewport, figures, selectedBox],
   );
-  useWheel(canvasRef, viewport);
+  useBrowserGestures(canvasRef, viewport);
 
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
   const domHandlers: object = {

@@ -3,27 +3,36 @@ import {useEffect, type RefObject} from 'react';
 import {Platform, type View} from 'react-native';
 import type {Viewport} from './Viewport';
 
-interface DomWheelEvent {
+interface DomEvent {
+  preventDefault(): void;
+}
+
+interface DomWheelEvent extends DomEvent {
   deltaX: number;
   deltaY: number;
   clientX: number;
   clientY: number;
   ctrlKey: boolean;
   metaKey: boolean;
-  preventDefault(): void;
 }
 
 /** What a view's ref holds in a browser. */
 interface DomElement {
   onwheel: ((event: DomWheelEvent) => void) | null;
+  addEventListener(type: 'touchmove', listener: typeof cancelEvent): void;
+  removeEventListener(type: 'touchmove', listener: typeof cancelEvent): void;
   getBoundingClientRect(): {left: number; top: number};
 }
 
 /** A mouse wheel reports steps of about 100, and a trackpad pinch steps of a few units. */
 const MAX_ZOOM_DELTA = 25;
 
-function subscribeToWheel(element: DomElement, viewport: Viewport) {
-  // React's `onWheel` is passive, so it could not stop the browser from zooming the page.
+function cancelEvent(event: DomEvent) {
+  event.preventDefault();
+}
+
+/** React's `onWheel` and `onTouchMove` are passive, so they cannot cancel an event. */
+function subscribeToGestures(element: DomElement, viewport: Viewport) {
   element.onwheel = event => {
     event.preventDefault();
     if (event.ctrlKey || event.metaKey) {
@@ -37,20 +46,30 @@ function subscribeToWheel(element: DomElement, viewport: Viewport) {
       viewport.panBy({x: -event.deltaX, y: -event.deltaY});
     }
   };
+  // Despite `touch-action: none`, Chromium starts a fling after a fast drag, and it suppresses
+  // the click of the tap that ends a fling.
+  element.addEventListener('touchmove', cancelEvent);
   return () => {
     element.onwheel = null;
+    element.removeEventListener('touchmove', cancelEvent);
   };
 }
 
-/** In a browser the wheel pans, and zooms with Ctrl, which a trackpad pinch also reports. */
-export function useWheel(
+/**
+ * Replaces the browser's scrolling and zooming over the canvas. The wheel pans, and zooms with
+ * Ctrl, which a trackpad pinch also reports.
+ */
+export function useBrowserGestures(
   viewRef: RefObject<View | null>,
   viewport: Viewport,
 ): void {
   useEffect(
     () =>
       Platform.OS === 'web'
-        ? subscribeToWheel(viewRef.current as unknown as DomElement, viewport)
+        ? subscribeToGestures(
+            viewRef.current as unknown as DomElement,
+            viewport,
+          )
         : undefined,
     [viewRef, viewport],
   );
