@@ -7,7 +7,11 @@ import {
   type Passage,
   type SearchDocument,
 } from '@inkleaf/model/search/document';
-import {joinTokens, tokenizeText} from '@inkleaf/model/search/tokenizer';
+import {
+  joinTokens,
+  tokenizeText,
+  unwrapPageText,
+} from '@inkleaf/model/search/tokenizer';
 import {sanitizeText} from '../core/json';
 import {listNoteLexemes} from './lexemes';
 
@@ -37,10 +41,12 @@ function listAttachmentTexts({attachments}: IndexSource): Passage[] {
     attachment: {id, fileName, page: null},
   }));
   const pages = attachments.flatMap(({id, fileName, pageTexts}) =>
-    (pageTexts ?? []).map((text, index) => ({
-      text,
-      attachment: {id, fileName, page: index + 1},
-    })),
+    (pageTexts ?? []).flatMap((pageText, index) =>
+      unwrapPageText(pageText).map(text => ({
+        text,
+        attachment: {id, fileName, page: index + 1},
+      })),
+    ),
   );
   let textLength = 0;
   return [

@@ -5,7 +5,7 @@ import {sanitizeValue} from '../core/json';
 import {registerSearchRoutes} from './routes';
 import {SearchIndexer} from './SearchIndexer';
 import {markNotesStale} from './staleNotes';
-import {searchMigration} from './tables';
+import {breakTokensMigration, searchMigration} from './tables';
 
 declare module '../core/jobs' {
   interface JobPayloads {
@@ -48,7 +48,10 @@ function registerIndexHooks(hooks: Hooks, indexer: SearchIndexer): void {
 }
 
 export const searchFeature: ServerFeature = {
-  migrations: {'050_search': searchMigration},
+  migrations: {
+    '050_search': searchMigration,
+    '051_search_break_tokens': breakTokensMigration,
+  },
   registerFeature(server, context) {
     const indexer = new SearchIndexer(context);
     registerIndexHooks(context.hooks, indexer);

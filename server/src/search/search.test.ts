@@ -258,6 +258,22 @@ describe('indexing', () => {
     expect(await searchTitles(user, 'sheet600')).toEqual([]);
   });
 
+  it('matches a word across the line wraps of a page, but not across its paragraphs or pages', async () => {
+    const {user, noteId} = await createUserWithNote(server);
+    await attachPages(user, noteId, [
+      '年 度 报 告\n\n讨论预\n算方案',
+      '件数 다음\n주 예\n산',
+    ]);
+    for (const word of ['预算', '报告', '예산', '다음 주']) {
+      expect(getHighlights(await searchNotes(user, `"${word}"`))).toEqual([
+        word,
+      ]);
+    }
+    for (const word of ['告讨', '案件']) {
+      expect(await searchTitles(user, word)).toEqual([]);
+    }
+  });
+
   it('searches all of a 10 MB note whose words exceed a tsvector', async () => {
     const user = await createTestUser(server);
     const blocks = range(950).map(blockIndex =>

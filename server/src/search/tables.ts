@@ -96,3 +96,10 @@ export const searchMigration = createSqlMigration(`
   CREATE TRIGGER erase_search_text AFTER UPDATE OF encrypted ON notes
     FOR EACH ROW WHEN (OLD.encrypted <> NEW.encrypted) EXECUTE FUNCTION erase_search_text();
 `);
+
+/** Reindexes the notes with text in an unspaced script, whose token text lacks break tokens. */
+export const breakTokensMigration = createSqlMigration(String.raw`
+  UPDATE search_states SET revision = revision + 1 FROM search_documents
+  WHERE search_documents.note_id = search_states.note_id
+    AND title_token_text || token_text ~ '[\u0e00-\u17ff\u3005-\ud7af\U00020000-\U0003ffff]';
+`);

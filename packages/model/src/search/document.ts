@@ -2,7 +2,7 @@ import {findHighlightRanges} from './matcher';
 import type {AttachmentLocation, SearchResult, SortKey} from './protocol';
 import {MAX_QUERY_LENGTH, type SearchTerm} from './query';
 import {buildSnippet, findWordBoundary} from './snippet';
-import {joinTokens, tokenizeText} from './tokenizer';
+import {createChunkTokenizer, joinTokens} from './tokenizer';
 
 const PASSAGE_LENGTH = 4000;
 
@@ -26,11 +26,12 @@ export function createSearchDocument(
   const passages: Passage[] = [];
   const passageOffsets: number[] = [];
   const tokenRuns: string[] = [];
+  const tokenizeChunk = createChunkTokenizer();
   let offset = 0;
   for (const {text, attachment} of sources) {
     for (let start = 0; start < text.length;) {
       const end = findWordBoundary(text, start + PASSAGE_LENGTH);
-      const tokenRun = tokenizeText(text.slice(start, end)).join(' ');
+      const tokenRun = tokenizeChunk(text.slice(start, end)).join(' ');
       if (tokenRun !== '') {
         // Passages overlap, so that a phrase is whole in the passage in which it starts.
         const overlapEnd = findWordBoundary(text, end + MAX_QUERY_LENGTH);
@@ -41,6 +42,8 @@ export function createSearchDocument(
       }
       start = end;
     }
+    // A word does not continue in the next source.
+    tokenizeChunk(' ');
   }
   return {tokenText: joinTokens(tokenRuns), passages, passageOffsets};
 }

@@ -5,7 +5,10 @@ import {parseQuery} from './query';
 import {buildSnippet} from './snippet';
 import {joinTokens, tokenizeText} from './tokenizer';
 
-const characterArbitrary = fc.constantFrom(...'aAsß é预算𠮷😀+#_"ﬁ1', '\u0301');
+const characterArbitrary = fc.constantFrom(
+  ...'aAsß é预算𠮷。」😀+#_"ﬁ1',
+  '\u0301',
+);
 
 it('highlights a term exactly when the token text contains it', () => {
   fc.assert(

@@ -1,6 +1,6 @@
 import {foldText, mapFoldedRanges, type OffsetRange} from './foldText';
 import type {SearchTerm} from './query';
-import {isInsideWord, readToken} from './tokenizer';
+import {insertBreakTokens, isInsideWord, readToken} from './tokenizer';
 
 /** True when each of `terms` is in one of `tokenTexts`. */
 export function containsTerms(
@@ -54,7 +54,7 @@ export function findHighlightRanges(
   text: string,
   terms: readonly SearchTerm[],
 ): OffsetRange[] {
-  const foldedText = foldText(text);
+  const foldedText = insertBreakTokens(foldText(text));
   const ranges = terms
     .flatMap(term => findTermRanges(foldedText, term))
     .sort((first, second) => first.start - second.start);
