@@ -88,4 +88,12 @@ export async function authorizeUpload(
       'This note is encrypted. Unlock it to add files.',
     );
   }
+  // The keys are deleted with the note's encryption, so nobody could read the file.
+  if (!note?.encrypted && cipher) {
+    throw new HttpError(
+      409,
+      'note_not_encrypted',
+      'This note is no longer encrypted. Retry to send the file without encryption.',
+    );
+  }
 }

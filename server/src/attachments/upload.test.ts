@@ -146,6 +146,14 @@ describe('POST /attachments', () => {
     expect(await getStorageUsedBytes(user)).toBe(0);
   });
 
+  it('returns 409 for ciphertext when the note is not encrypted', async () => {
+    const {user, noteId} = await createUserWithNote(server);
+    expect(await postUpload(user, {noteId, cipher: 'envelope'})).toMatchObject({
+      status: 409,
+      body: {code: 'note_not_encrypted'},
+    });
+  });
+
   it('accepts only opaque ciphertext for an encrypted note', async () => {
     const {user, noteId} = await createUserWithNote(server);
     await markNoteEncrypted(server, noteId);

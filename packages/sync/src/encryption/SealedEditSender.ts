@@ -93,15 +93,10 @@ export class SealedEditSender {
   /** Encrypts the files that were queued before their note became encrypted. */
   private async encryptUploads(): Promise<void> {
     const {client, attachmentService} = this.context;
-    for (const {
-      attachmentId,
-      noteId,
-      cipher,
-    } of attachmentService.getUploads()) {
+    for (const upload of attachmentService.getUploads()) {
+      const {noteId, cipher} = upload;
       if (cipher === null && client.getEntity('notes', noteId)?.encrypted) {
-        await attachmentService
-          .retryUploads(attachmentId)
-          .catch(ignoreKeyError);
+        await attachmentService.retryUpload(upload).catch(ignoreKeyError);
       }
     }
   }

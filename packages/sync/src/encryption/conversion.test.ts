@@ -316,3 +316,37 @@ it('never sends a sealed edit as plaintext after another device removes the encr
   expect(offline.dumpRequests() + offline.dumpStorage()).not.toContain(MARKER);
   expect(await offline.readRefusedText()).toBe(MARKER);
 });
+
+it.each([false, true])(
+  'keeps a file readable whose key was discarded while it was queued (encrypted again: %s)',
+  async isEncryptedAgain => {
+    const account = await createTestUser(server);
+    const {id: noteId} = await createTestNote(account);
+    const device = await startUnlockedDevice(server.url, account);
+    await device.encryptNote(noteId);
+    const offline = await startUnlockedDevice(server.url, account);
+    offline.network.setOnline(false);
+    const id = await offline.service.addFile(noteId, createTextFile(MARKER));
+    await device.encryption.removeEncryption(noteId);
+    if (isEncryptedAgain) {
+      await device.encryptNote(noteId);
+    }
+    offline.network.setOnline(true);
+    await waitFor(() =>
+      expect(offline.service.getUploads()[0]?.refusal).not.toBeNull(),
+    );
+    expect(offline.dumpRequests() + offline.dumpStorage()).not.toContain(
+      MARKER,
+    );
+
+    await offline.service.retryUploads(id);
+    await waitFor(() =>
+      expect(device.service.getAttachments().has(id)).toBe(true),
+    );
+    expect(
+      await device.service.content.loadFile(
+        device.service.getAttachments().get(id),
+      ),
+    ).toMatchObject({uri: MARKER, fileName: 'notes.txt'});
+  },
+);

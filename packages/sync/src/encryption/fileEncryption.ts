@@ -1,4 +1,4 @@
-import type {Keyring} from '@inkleaf/crypto/Keyring';
+import {Keyring} from '@inkleaf/crypto/Keyring';
 import type {Attachment} from '@inkleaf/model/entities';
 import {
   UNKNOWN_MIME,
@@ -6,7 +6,7 @@ import {
   type FileSystem,
   type LocalFile,
 } from '../files/ports';
-import type {FileCodec} from '../files/types';
+import type {EncodedAttachment, FileCodec} from '../files/types';
 import type {EncryptionContext} from './context';
 import type {NoteDecryptor} from './NoteDecryptor';
 
@@ -36,31 +36,35 @@ export async function encryptFile(
 }
 
 export function createFileCodec(
-  {fileSystem, attachmentService}: EncryptionContext,
+  {crypto, fileSystem, attachmentService}: EncryptionContext,
   decryptor: NoteDecryptor,
 ): FileCodec {
   /** By attachment id and cipher. Undefined while the description is being decrypted. */
   const descriptions = new Map<string, FileDescription | undefined>();
-  const readKeyring = async (noteId: string) =>
-    (await decryptor.readNote(noteId)).keyring;
 
-  async function decryptDescription({
-    id,
-    noteId,
-    cipher,
-  }: Pick<Attachment, 'id' | 'noteId' | 'cipher'>) {
-    return (await readKeyring(noteId)).decryptJson<FileDescription>(
-      `description/${id}`,
-      cipher ?? '',
+  async function readKeyring({noteId, noteKeys}: EncodedAttachment) {
+    return noteKeys
+      ? Keyring.openKeyring(crypto, noteId, noteKeys, decryptor.keyPair)
+      : (await decryptor.readNote(noteId)).keyring;
+  }
+
+  async function decryptDescription(attachment: EncodedAttachment) {
+    return (await readKeyring(attachment)).decryptJson<FileDescription>(
+      `description/${attachment.id}`,
+      attachment.cipher ?? '',
     );
   }
 
   return {
-    encodeFile: async ({id, noteId}, file) =>
-      encryptFile(fileSystem, await readKeyring(noteId), id, file),
-
+    async encodeFile({id, noteId}, file) {
+      const {keyring, cipher} = await decryptor.readNote(noteId);
+      return {
+        ...(await encryptFile(fileSystem, keyring, id, file)),
+        noteKeys: {...JSON.parse(cipher), body: ''},
+      };
+    },
     async decodeFile(attachment, uri) {
-      const keyring = await readKeyring(attachment.noteId);
+      const keyring = await readKeyring(attachment);
       const bytes = await keyring.decryptBytes(
         `file/${attachment.id}`,
         await fileSystem.readBytes(uri),

@@ -205,18 +205,21 @@ export class AttachmentService {
     return this.queue.removeUpload(uploadId);
   }
 
-  /** A file that was queued before its note became encrypted is encoded first. */
+  /** Encodes each file for the note's present encryption, which may have changed since it was queued. */
   async retryUploads(attachmentId: string): Promise<void> {
     for (const upload of this.listUploads(attachmentId)) {
-      const {id, noteId, cipher} = upload;
-      const plainFile =
-        !cipher &&
-        this.isNoteEncrypted(noteId) &&
-        (await this.queue.getFile(upload));
-      await (plainFile
-        ? this.enqueueFile(id, {id: attachmentId, noteId}, plainFile)
-        : this.queue.setRefusal(id, null));
+      await this.retryUpload(upload);
     }
+  }
+
+  async retryUpload(upload: Upload): Promise<void> {
+    const {id, attachmentId, noteId, cipher, noteKeys} = upload;
+    const plainFile =
+      (noteKeys || (!cipher && this.isNoteEncrypted(noteId))) &&
+      (await this.content.loadQueuedFile(upload));
+    await (plainFile
+      ? this.enqueueFile(id, {id: attachmentId, noteId}, plainFile)
+      : this.queue.setRefusal(id, null));
     await this.queue.deleteOrphanedFiles();
   }
 
@@ -249,6 +252,7 @@ export class AttachmentService {
           mime,
           sizeBytes,
           cipher: encoded?.cipher ?? null,
+          noteKeys: encoded?.noteKeys,
           createdAt: new Date().toISOString(),
           refusal: null,
         },

@@ -1,3 +1,4 @@
+import type {NoteCipher} from '@inkleaf/model/encryptionProtocol';
 import type {UploadFields} from '@inkleaf/model/attachmentProtocol';
 import type {Attachment} from '@inkleaf/model/entities';
 import {isRefusal, NetworkError} from '../errors';
@@ -21,6 +22,8 @@ interface SenderOptions {
 
 const ENCRYPTED_NOTE_REFUSAL =
   'This note was encrypted before the file was sent. Unlock it and retry.';
+const CHANGED_KEY_REFUSAL =
+  'This note’s encryption was changed or removed before the file was sent. Retry to send it now.';
 const MISSING_FILE_REFUSAL = 'This file is no longer on this device.';
 
 /** Sends the queue one file at a time, from whichever tab holds the lock. */
@@ -120,6 +123,8 @@ export class UploadSender {
         client.getEntity('notes', upload.noteId)?.encrypted
       ) {
         await queue.setRefusal(upload.id, ENCRYPTED_NOTE_REFUSAL);
+      } else if (await this.hasOutdatedKey(upload)) {
+        await queue.setRefusal(upload.id, CHANGED_KEY_REFUSAL);
       } else {
         await this.transferFile(upload, file, controller.signal);
       }
@@ -132,6 +137,18 @@ export class UploadSender {
       this.activeRequest = undefined;
       queue.setActiveTransfer(undefined);
     }
+  }
+
+  /** For a note that the device no longer has, the server's refusal names the reason. */
+  private async hasOutdatedKey({noteId, noteKeys}: Upload): Promise<boolean> {
+    const {client} = this.options;
+    if (!noteKeys || !client.getEntity('notes', noteId)) {
+      return false;
+    }
+    const cipher = await client.readCipher(noteId);
+    return (
+      !cipher || (JSON.parse(cipher) as NoteCipher).keyId !== noteKeys.keyId
+    );
   }
 
   private async transferFile(

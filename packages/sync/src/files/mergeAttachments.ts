@@ -12,7 +12,7 @@ export function isOnServer({storageKey}: Attachment): boolean {
 function createQueuedAttachment(
   upload: Upload,
   uploadedBy: string,
-): Attachment {
+): Attachment & Pick<Upload, 'noteKeys'> {
   const {attachmentId, noteId, fileName, mime, sizeBytes, cipher, createdAt} =
     upload;
   return {
@@ -23,6 +23,7 @@ function createQueuedAttachment(
     mime,
     sizeBytes,
     cipher,
+    noteKeys: upload.noteKeys,
     storageKey: '',
     version: 1,
     previewKeys: [],

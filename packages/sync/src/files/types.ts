@@ -1,3 +1,4 @@
+import type {NoteCipher} from '@inkleaf/model/encryptionProtocol';
 import type {Attachment} from '@inkleaf/model/entities';
 import type {KeyValueStore} from '../ports';
 import type {FileDescription, FileStore, LocalFile} from './ports';
@@ -9,6 +10,8 @@ export interface Upload extends Omit<LocalFile, 'uri'> {
   attachmentId: string;
   noteId: string;
   cipher: string | null;
+  /** The note's cipher, without its body, when the file was encoded. It outlives the note's encryption. */
+  noteKeys?: NoteCipher;
   createdAt: string;
   /** Why the server refused the file. A refused file stays until it is retried or cancelled. */
   refusal: string | null;
@@ -22,7 +25,8 @@ export interface DeviceAttachment extends Attachment {
   isLocked?: boolean;
 }
 
-type EncodedAttachment = Pick<Attachment, 'id' | 'noteId' | 'cipher'>;
+export type EncodedAttachment = Pick<Attachment, 'id' | 'noteId' | 'cipher'> &
+  Pick<Upload, 'noteKeys'>;
 
 /** Transforms the files of encrypted notes. The queue and the cache hold only encoded files. */
 export interface FileCodec {
@@ -30,7 +34,7 @@ export interface FileCodec {
   encodeFile(
     attachment: Pick<Attachment, 'id' | 'noteId'>,
     file: LocalFile,
-  ): Promise<{file: LocalFile; cipher: string}>;
+  ): Promise<{file: LocalFile; cipher: string} & Pick<Upload, 'noteKeys'>>;
   /** Returns a temporary file. */
   decodeFile(attachment: EncodedAttachment, uri: string): Promise<LocalFile>;
   /** Returns undefined while the note is locked. */
