@@ -1,5 +1,5 @@
-import {updateUser} from '../auth/users';
 import type {HttpServer, ServerFeature} from '../core/feature';
+import {clearUnusedCertificate} from './certificates';
 import {registerEncryptionRoutes} from './routes';
 import {purgeStagedFiles} from './stagedFiles';
 import {registerStagingRoute} from './stagingRoute';
@@ -36,12 +36,9 @@ export const encryptionFeature: ServerFeature = {
     bus.subscribe('noteEncrypted', ({noteId}) =>
       server.opWriter.evictNote(noteId),
     );
-    // Whoever registered the address before its owner knows the password of its certificate.
+    // The spaces feature has already revoked the user's grants.
     hooks.addHandler('credentialsRevoked', (transaction, {userId}) =>
-      updateUser(context, transaction, userId, {
-        encPublicKey: null,
-        encPrivateKeyWrapped: null,
-      }),
+      clearUnusedCertificate(context, transaction, userId),
     );
   },
 };

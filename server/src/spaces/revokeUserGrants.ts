@@ -6,7 +6,7 @@ import {selectActiveMemberships} from '../policy/grants';
 import {lockSpace} from './lockSpace';
 import {revokeMembership, setMemberRole} from './memberships';
 import {revokeShares} from './noteShares';
-import {createInboxLocalPart, deleteSpace} from './spaces';
+import {createInboxLocalPart} from './spaces';
 
 /** Throws 409 `sole_owner` when the user is the only owner of a group that has other members. */
 export async function assertNotSoleOwner(
@@ -32,9 +32,10 @@ export async function assertNotSoleOwner(
 
 /**
  * Removes a member even as the last owner: the most senior other member becomes owner. Nobody is
- * promoted in a deleted group, since an owner could recover it.
+ * promoted in a deleted group, since an owner could recover it. Returns false, and changes nothing,
+ * when there is no successor.
  */
-async function removeFromGroup(
+async function handOverSpace(
   context: ServerContext,
   transaction: DatabaseTransaction,
   spaceId: string,
@@ -58,51 +59,61 @@ async function removeFromGroup(
       role: 'owner',
     });
     await revokeMembership(transaction, {spaceId, userId});
-  } else {
-    await deleteSpace(context, transaction, spaceId);
-    await transaction
-      .deleteFrom('memberships')
-      .where('spaceId', '=', spaceId)
-      .execute();
   }
+  return successor !== undefined;
 }
 
-/** Revokes the user's group memberships and shares, and everyone else's access to their personal space. */
+/** Revokes every way into the space except the membership of `userId`. */
+async function revokeOtherAccess(
+  transaction: DatabaseTransaction,
+  spaceId: string,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('spaces')
+    .set({inboxLocalPart: createInboxLocalPart()})
+    .where('id', '=', spaceId)
+    .execute();
+  // Only a deleted group has other members here, and their devices have its removal.
+  await transaction
+    .deleteFrom('memberships')
+    .where('spaceId', '=', spaceId)
+    .where('userId', '!=', userId)
+    .execute();
+  await revokeShares(transaction, ({and}) => and({spaceId}));
+  await transaction
+    .updateTable('notes')
+    .set({publicLink: null})
+    .where('spaceId', '=', spaceId)
+    .where('publicLink', 'is not', null)
+    .execute();
+}
+
+/**
+ * Ends all sharing with the user. They keep the spaces that nobody else can take over, so that
+ * resetting the password of an unconfirmed account deletes no note.
+ */
 export async function revokeUserGrants(
   context: ServerContext,
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
-  const {personalSpaceId} = await transaction
-    .selectFrom('users')
-    .select('personalSpaceId')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  await transaction
-    .updateTable('spaces')
-    .set({inboxLocalPart: createInboxLocalPart()})
-    .where('id', '=', personalSpaceId)
-    .execute();
-
-  const groups = await transaction
+  const memberships = await transaction
     .selectFrom('memberships')
     .select('spaceId')
     .where('userId', '=', userId)
-    .where('spaceId', '!=', personalSpaceId)
     .orderBy('spaceId')
     .execute();
-  for (const {spaceId} of groups) {
-    await removeFromGroup(context, transaction, spaceId, userId);
+  // Two passes, because spaces are locked before notes.
+  const retainedSpaceIds: string[] = [];
+  for (const {spaceId} of memberships) {
+    if (!(await handOverSpace(context, transaction, spaceId, userId))) {
+      retainedSpaceIds.push(spaceId);
+    }
   }
-
-  await revokeShares(transaction, ({or}) =>
-    or({userId, spaceId: personalSpaceId}),
-  );
-  await transaction
-    .updateTable('notes')
-    .set({publicLink: null})
-    .where('spaceId', '=', personalSpaceId)
-    .where('publicLink', 'is not', null)
-    .execute();
+  for (const spaceId of retainedSpaceIds) {
+    await revokeOtherAccess(transaction, spaceId, userId);
+  }
+  await revokeShares(transaction, ({and}) => and({userId}));
   await context.hooks.runHandlers(transaction, 'accessRevoked', {userId});
 }

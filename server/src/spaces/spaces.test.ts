@@ -82,6 +82,30 @@ describe('revoked credentials', () => {
     expect(await getOwnerId(editor, spaceId)).toBe(editor.user.id);
     expect((await readNote(editor, noteId)).id).toBe(noteId);
   });
+
+  it('leave the account a group that has no other member, without its shares and links', async () => {
+    const [account, outsider] = [
+      await createTestUser(server),
+      await createTestUser(server),
+    ];
+    const group = await requestBody(account, 'POST', '/spaces', {
+      name: 'Thesis',
+    });
+    const {id} = await createTestNote(account, {spaceId: group.id});
+    await shareTestNote(server, id, outsider);
+    await requestBody(account, 'PUT', `/notes/${id}/public-link`);
+    await runUserHook('credentialsRevoked', account);
+
+    const {notes, noteShares, spaces} = await pullPage(account);
+    expect(notes).toMatchObject([{id, publicLink: null}]);
+    expect(noteShares).toEqual([]);
+    expect(spaces.map(space => space.inboxAddress)).not.toContain(
+      group.inboxAddress,
+    );
+
+    await runUserHook('userDeleting', account);
+    expect((await outsider.request('GET', `/notes/${id}`)).status).toBe(404);
+  });
 });
 
 describe('account deletion', () => {
