@@ -101,7 +101,8 @@ export class NotePreparer {
   constructor(
     private readonly context: ServerContext,
     private readonly userId: string,
-    private readonly linkIndex: LinkIndex<ReservedNote | SourceFile>,
+    /** Holds the id of each note. */
+    private readonly linkIndex: LinkIndex<string | SourceFile>,
     private readonly report: ImportReport,
   ) {}
 
@@ -177,8 +178,8 @@ export class NotePreparer {
         ownFiles.get(reference) ??
         decodeDataImage(reference) ??
         this.linkIndex.findItem(reference, task.path);
-      if (item && 'source' in item) {
-        task.targets.set(reference, {kind: 'note', id: item.id});
+      if (typeof item === 'string') {
+        task.targets.set(reference, {kind: 'note', id: item});
       } else if (item) {
         this.referencedFiles.add(item);
         if (!reserved.importId && !attachments.has(item)) {

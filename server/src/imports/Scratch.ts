@@ -1,29 +1,12 @@
-import {createReadStream} from 'node:fs';
 import {appendFile} from 'node:fs/promises';
-import {Readable} from 'node:stream';
+import {FileRange} from './FileRange';
 import type {SourceContent} from './source';
-
-export class FileRange implements SourceContent {
-  constructor(
-    private readonly filePath: string,
-    private readonly start: number,
-    readonly sizeBytes: number,
-  ) {}
-
-  async openStream(): Promise<Readable> {
-    const {filePath, start, sizeBytes} = this;
-    return sizeBytes === 0
-      ? Readable.from([])
-      : createReadStream(filePath, {start, end: start + sizeBytes - 1});
-  }
-}
 
 /** The temporary storage of one import: an append-only file, which keeps unpacked content out of memory. */
 export class Scratch {
   offset = 0;
   private pendingChunks: Buffer[] = [];
   private fileCount = 0;
-  private readonly openArchives: {close(): void}[] = [];
 
   constructor(
     /** An unused path in a directory that the caller deletes. */
@@ -62,13 +45,5 @@ export class Scratch {
 
   createFilePath(): string {
     return `${this.filePath}.${++this.fileCount}`;
-  }
-
-  addOpenArchive(archive: {close(): void}): void {
-    this.openArchives.push(archive);
-  }
-
-  closeArchives(): void {
-    this.openArchives.forEach(archive => archive.close());
   }
 }

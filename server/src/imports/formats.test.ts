@@ -1,5 +1,6 @@
 import {hash, randomBytes} from 'node:crypto';
 import {buffer} from 'node:stream/consumers';
+import {zipSync} from 'fflate';
 import {pack} from 'tar-stream';
 import {describe, expect, it} from 'vitest';
 import {createTestUser, useTestServer} from '../testing/testServer';
@@ -159,6 +160,44 @@ describe('files', () => {
       {fileName: 'unused.bin'},
     ]);
     expect(notes).toHaveLength(5);
+  });
+});
+
+it('imports the notes and folders whose names start with a dot, but not those of tools', async () => {
+  const {notes} = await importAsNewUser(
+    'a.zip',
+    createZip({
+      '.bashrc tips.md': 'Aliases',
+      '.NET/Generics.md': '![](map.png)',
+      '.NET/map.png': PNG_BYTES,
+      '.NET/._Generics.md': 'metadata',
+      '.NET/.DS_Store': 'metadata',
+      '.trash/Old.md': 'Deleted',
+      '.obsidian/plugins/tasks/README.md': 'Plugin',
+      '.vscode/settings.json': '{}',
+    }),
+  );
+  expect(
+    notes
+      .map(({directory, title, files}) => [directory, title, files.length])
+      .sort(),
+  ).toEqual([
+    ['', '.bashrc tips', 0],
+    ['.NET', 'Generics', 1],
+  ]);
+});
+
+it('reports a note whose bytes in the zip are damaged, and imports the others', async () => {
+  const zip = Buffer.from(
+    zipSync(
+      {'Debt.md': Buffer.from('Pay 100'), 'Plan.md': Buffer.from('Text')},
+      {level: 0},
+    ),
+  );
+  zip.write('9', zip.indexOf('100'));
+  expect((await importAsNewUser('a.zip', zip)).summary).toMatchObject({
+    importedCount: 1,
+    failures: [{title: 'Debt', reason: expect.stringContaining('damaged')}],
   });
 });
 

@@ -9,25 +9,45 @@ import {NotePreparer, type PreparedNote} from './NotePreparer';
 import type {Source} from './readers/readSource';
 import {reserveNoteIds, type ReservedNote} from './reserveNoteIds';
 import {saveNotes, type ImportJob} from './saveNotes';
+import type {Scratch} from './Scratch';
 import type {SourceFile, SourceNote} from './source';
+import {Spool} from './Spool';
 
 const FILES_PER_NOTE = 100;
 const FOLDERS_PER_TRANSACTION = 100;
 const LOOSE_FILES_TITLE = 'Other imported files';
 
-async function createLinkIndex(
-  notes: readonly ReservedNote[],
-  files: readonly SourceFile[],
+/** Gives each note its id. Only the paths and ids that links need stay in memory. */
+async function indexSource(
+  {context, row}: ImportJob,
+  {notes, files}: Source,
+  scratch: Scratch,
 ) {
-  const linkIndex = new LinkIndex<ReservedNote | SourceFile>();
-  for (const items of chunk([...notes, ...files], 1000)) {
-    for (const item of items) {
-      const itemPaths = 'source' in item ? item.source.paths : [item.path];
-      itemPaths.forEach(itemPath => linkIndex.addItem(itemPath, item));
+  const reservedNotes = new Spool<ReservedNote>(scratch);
+  const linkIndex = new LinkIndex<string | SourceFile>();
+  const assetDirectories = new Set<string>();
+  const occurrenceCounts = new Map<string, number>();
+  for await (const page of notes.readPages()) {
+    for (const note of await reserveNoteIds(
+      context.db,
+      row.spaceId,
+      page,
+      occurrenceCounts,
+    )) {
+      for (const notePath of note.source.paths) {
+        linkIndex.addItem(notePath, note.id);
+        if (note.source.record) {
+          assetDirectories.add(getAssetDirectory(notePath));
+        }
+      }
+      await reservedNotes.appendItem(note);
     }
+  }
+  for (const batch of chunk(files, 1000)) {
+    batch.forEach(file => linkIndex.addItem(file.path, file));
     await setImmediate();
   }
-  return linkIndex;
+  return {reservedNotes, linkIndex, assetDirectories};
 }
 
 /** Saves each batch while the worker converts the next. */
@@ -58,14 +78,10 @@ async function importNotes(
 
 /** Returns notes that hold the files to which no note refers, except those that an export generated. */
 function collectLooseFiles(
-  {notes, files}: Source,
+  {files}: Source,
+  assetDirectories: ReadonlySet<string>,
   preparer: NotePreparer,
 ): SourceNote[] {
-  const assetDirectories = new Set(
-    notes.flatMap(({record, paths}) =>
-      record ? paths.map(getAssetDirectory) : [],
-    ),
-  );
   const looseFiles = files.filter(
     file =>
       !preparer.referencedFiles.has(file) &&
@@ -87,22 +103,24 @@ function collectLooseFiles(
 export async function importSource(
   job: ImportJob,
   source: Source,
+  scratch: Scratch,
 ): Promise<void> {
   const {context, row, report, folders} = job;
   source.failures.forEach(({title, reason}) =>
     report.addFailure(title, reason),
   );
-  report.totalCount = source.notes.length;
-  const notes = await reserveNoteIds(context.db, row.spaceId, source.notes);
-  const preparer = new NotePreparer(
-    context,
-    row.userId,
-    await createLinkIndex(notes, source.files),
-    report,
+  report.totalCount = source.notes.itemCount;
+  const {reservedNotes, linkIndex, assetDirectories} = await indexSource(
+    job,
+    source,
+    scratch,
   );
-  await importNotes(job, preparer, notes);
+  const preparer = new NotePreparer(context, row.userId, linkIndex, report);
+  for await (const page of reservedNotes.readPages()) {
+    await importNotes(job, preparer, page);
+  }
 
-  const fileNotes = collectLooseFiles(source, preparer);
+  const fileNotes = collectLooseFiles(source, assetDirectories, preparer);
   if (fileNotes.length > 0) {
     report.totalCount += fileNotes.length;
     report.addAdaptation(

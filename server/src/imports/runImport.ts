@@ -6,11 +6,12 @@ import type {ServerContext} from '../core/context';
 import {toHttpError} from '../core/errors';
 import type {JobAttempt} from '../core/jobs';
 import {getFailureReason} from './failureReason';
+import {FileRange} from './FileRange';
 import {FolderMapper} from './FolderMapper';
 import {ImportReport, updatePendingImport} from './ImportReport';
 import {importSource} from './importSource';
 import {readSource} from './readers/readSource';
-import {FileRange, Scratch} from './Scratch';
+import {Scratch} from './Scratch';
 import {createSourceError} from './source';
 import type {ImportRow} from './tables';
 
@@ -43,23 +44,20 @@ async function importFile(
     checksum,
     content: new FileRange(filePath, 0, sizeBytes),
   };
-  try {
-    const source = await readSource(upload, filePath, scratch).catch(error => {
-      throw createSourceError(getFailureReason(error));
-    });
-    await importSource(
-      {
-        context,
-        row,
-        report,
-        folders: new FolderMapper(context.db, row, report),
-      },
-      source,
-    );
-    await report.saveProgress('done');
-  } finally {
-    scratch.closeArchives();
-  }
+  const source = await readSource(upload, filePath, scratch).catch(error => {
+    throw createSourceError(getFailureReason(error));
+  });
+  await importSource(
+    {
+      context,
+      row,
+      report,
+      folders: new FolderMapper(context.db, row, report),
+    },
+    source,
+    scratch,
+  );
+  await report.saveProgress('done');
 }
 
 function findPendingImport({db}: ServerContext, importId: string) {

@@ -2,11 +2,11 @@ import {isUtf8} from 'node:buffer';
 import {on} from 'node:events';
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path/posix';
-import type {Readable} from 'node:stream';
 import {promisify} from 'node:util';
-import {clamp} from 'es-toolkit';
+import {clamp, pick} from 'es-toolkit';
 import yauzl, {type Entry, type Options, type ZipFile} from 'yauzl';
 import {decodeText, detectLegacyEncoding} from '../../utils/decodeText';
+import {FileRange} from '../FileRange';
 import {
   ALWAYS_ALLOWED_EXPANDED_BYTES,
   MAX_ENTRY_COUNT,
@@ -24,9 +24,8 @@ interface Budget {
 }
 
 const UNICODE_PATH_FIELD_ID = 0x7075;
-/** Operating-system metadata and hidden files, such as `.obsidian` and `.git`. */
-const IGNORED_PATH =
-  /(^|\/)(__MACOSX\/|\.(?!inkleaf\/|\.)|(Thumbs\.db|desktop\.ini|Icon\r)$)/i;
+const SYSTEM_METADATA_PATH =
+  /(^|\/)(__MACOSX\/|\._|(\.DS_Store|Thumbs\.db|desktop\.ini|Icon\r)$)/i;
 
 const openZip = promisify<string, Options, ZipFile>(yauzl.open);
 
@@ -59,24 +58,31 @@ function chargeBudget(budget: Budget, entry: Entry): void {
   }
 }
 
-async function readCentralDirectory(
-  zip: ZipFile,
-  budget: Budget,
-): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  const entryEvents = on(zip, 'entry', {close: ['end']});
-  zip.readEntry();
-  for await (const [entry] of entryEvents) {
-    if (entry.isEncrypted()) {
-      throw createSourceError(
-        'This zip has a password. Zip your notes again without one.',
-      );
-    }
-    chargeBudget(budget, entry);
-    entries.push(entry);
+async function* readCentralDirectory(filePath: string) {
+  const zip = await openZip(filePath, {
+    lazyEntries: true,
+    autoClose: false,
+    decodeStrings: false,
+  });
+  try {
+    const entryEvents = on(zip, 'entry', {close: ['end']});
     zip.readEntry();
+    for await (const [entry] of entryEvents) {
+      // With a damaged header, only this entry fails, on its checksum.
+      const {fileDataStart} = await zip
+        .readLocalFileHeaderPromise(entry, {minimal: true})
+        .catch(() => ({fileDataStart: 0}));
+      yield {entry: entry as Entry, fileDataStart};
+      zip.readEntry();
+    }
+  } finally {
+    zip.close();
   }
-  return entries;
+}
+
+function decodeEntryNames(entry: Entry, legacyEncoding: string) {
+  const entryPath = decodeEntryPath(entry, legacyEncoding);
+  return {path: entryPath, fileName: path.basename(entryPath)};
 }
 
 async function listEntries(
@@ -84,34 +90,41 @@ async function listEntries(
   scratch: Scratch,
   budget: Budget,
 ): Promise<SourceEntry[]> {
-  const zip = await openZip(filePath, {
-    lazyEntries: true,
-    autoClose: false,
-    decodeStrings: false,
-  });
-  scratch.addOpenArchive(zip);
-  const openEntry = promisify<Entry, Readable>(zip.openReadStream.bind(zip));
-  const entries = await readCentralDirectory(zip, budget);
+  const sourceEntries: SourceEntry[] = [];
+  const legacyEntries = new Map<Entry, SourceEntry>();
+  for await (const {entry, fileDataStart} of readCentralDirectory(filePath)) {
+    if (entry.isEncrypted()) {
+      throw createSourceError(
+        'This zip has a password. Zip your notes again without one.',
+      );
+    }
+    chargeBudget(budget, entry);
+    const sourceEntry = {
+      checksum: `${entry.crc32}/${entry.uncompressedSize}`,
+      modifiedAt: entry.getLastModDate().toISOString(),
+      content: new FileRange(
+        filePath,
+        fileDataStart,
+        entry.uncompressedSize,
+        pick(entry, ['compressionMethod', 'compressedSize', 'crc32']),
+      ),
+      ...decodeEntryNames(entry, ''),
+    };
+    sourceEntries.push(sourceEntry);
+    if (!isUtf8(entry.fileNameRaw)) {
+      legacyEntries.set(entry, sourceEntry);
+    }
+    await scratch.assertActive();
+  }
   const legacyEncoding = detectLegacyEncoding(
-    Buffer.concat(
-      entries.map(entry => entry.fileNameRaw).filter(name => !isUtf8(name)),
-    ),
+    Buffer.concat([...legacyEntries.keys()].map(entry => entry.fileNameRaw)),
   );
-  return entries
-    .map(entry => {
-      const entryPath = decodeEntryPath(entry, legacyEncoding);
-      return {
-        path: entryPath,
-        fileName: path.basename(entryPath),
-        checksum: `${entry.crc32}/${entry.uncompressedSize}`,
-        modifiedAt: entry.getLastModDate().toISOString(),
-        content: {
-          sizeBytes: entry.uncompressedSize,
-          openStream: () => openEntry(entry),
-        },
-      };
-    })
-    .filter(entry => entry.path && !IGNORED_PATH.test(entry.path));
+  legacyEntries.forEach((sourceEntry, entry) =>
+    Object.assign(sourceEntry, decodeEntryNames(entry, legacyEncoding)),
+  );
+  return sourceEntries.filter(
+    entry => entry.path && !SYSTEM_METADATA_PATH.test(entry.path),
+  );
 }
 
 export function isDirectoryEntry(entry: SourceEntry): boolean {

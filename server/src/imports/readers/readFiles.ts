@@ -27,6 +27,10 @@ export function getExtension(entry: SourceEntry): string {
   return isDirectoryEntry(entry) ? '' : path.extname(entry.path).toLowerCase();
 }
 
+export function getNoteSyntax(entry: SourceEntry): NoteSyntax | undefined {
+  return SYNTAX_BY_EXTENSION[getExtension(entry)];
+}
+
 /** Returns the directories of `entryPath`, which end at its last slash. */
 export function getDirectoryPath(entryPath: string): FolderPath {
   return entryPath
@@ -64,7 +68,7 @@ export function* readFiles(
   );
   for (const entry of entries) {
     const directory = path.dirname(entry.path);
-    const syntax = SYNTAX_BY_EXTENSION[getExtension(entry)];
+    const syntax = getNoteSyntax(entry);
     // An attachment of an exported note stays an attachment, also when it is a text file.
     const isAsset =
       directory.endsWith(ASSET_DIRECTORY_SUFFIX) &&

@@ -13,7 +13,7 @@ const SYNTAX_BY_EXTENSION: Record<string, NoteSyntax | undefined> = {
 };
 
 /** Returns undefined for an attachment, whose name has no page id. */
-function getPageSyntax(entry: SourceEntry): NoteSyntax | undefined {
+export function getPageSyntax(entry: SourceEntry): NoteSyntax | undefined {
   return ID_SUFFIX.test(path.parse(entry.path).name)
     ? SYNTAX_BY_EXTENSION[getExtension(entry)]
     : undefined;

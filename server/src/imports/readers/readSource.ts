@@ -1,7 +1,10 @@
 import path from 'node:path/posix';
 import type {ImportRemark} from '@inkleaf/model/transferProtocol';
 import {partition} from 'es-toolkit';
-import {ASSET_DIRECTORY_SUFFIX} from '../../exports/noteRecord';
+import {
+  ASSET_DIRECTORY_SUFFIX,
+  RECORD_DIRECTORY,
+} from '../../exports/noteRecord';
 import {getFailureReason} from '../failureReason';
 import {MAX_ENTRY_COUNT, TOO_MANY_ENTRIES_MESSAGE} from '../limits';
 import type {Scratch} from '../Scratch';
@@ -13,15 +16,21 @@ import {
   type SourceItem,
   type SourceNote,
 } from '../source';
+import {Spool} from '../Spool';
 import {listZipEntries} from './listZipEntries';
 import {readEnex} from './readEnex';
-import {getDirectoryPath, getExtension, readFiles} from './readFiles';
+import {
+  getDirectoryPath,
+  getExtension,
+  getNoteSyntax,
+  readFiles,
+} from './readFiles';
 import {readJex} from './readJex';
-import {isNotionExport, readNotion} from './readNotion';
+import {getPageSyntax, isNotionExport, readNotion} from './readNotion';
 
 /** The index of an upload. It holds no content, and is complete before the first link is resolved. */
 export interface Source {
-  notes: SourceNote[];
+  notes: Spool<SourceNote>;
   files: SourceFile[];
   folderPaths: FolderPath[];
   failures: ImportRemark[];
@@ -34,6 +43,38 @@ const NOTEBOOK_READERS: Record<string, typeof readEnex | undefined> = {
 
 const NO_NOTES_MESSAGE =
   'No notes were found in this file. Choose an .enex, .jex, Markdown, text or HTML file, or a zip of them.';
+
+/** Up to the end of the last segment that starts with a dot. */
+const HIDDEN_PREFIX = /^(.*\/)?\.[^/]*/s;
+/** Hidden directories whose Markdown files are not the user's current notes. */
+const TOOL_DIRECTORY =
+  /(^|\/)\.(obsidian[^/]*|trash(es|-\d+)?|git(hub|lab)?|svn|hg|stversions|sync|history|recycle|foam|vscode|idea)\//i;
+
+/** Omits hidden files and directories, except those that are or hold notes, such as “.NET”. */
+function omitHiddenEntries(entries: readonly SourceEntry[]): SourceEntry[] {
+  const getHiddenPrefix = (entry: SourceEntry) =>
+    HIDDEN_PREFIX.exec(entry.path)?.[0];
+  const userEntries = entries.filter(entry => !TOOL_DIRECTORY.test(entry.path));
+  const notePrefixes = new Set(
+    userEntries
+      .filter(
+        entry =>
+          getNoteSyntax(entry) ||
+          getPageSyntax(entry) ||
+          getExtension(entry) in NOTEBOOK_READERS,
+      )
+      .map(getHiddenPrefix),
+  );
+  return userEntries.filter(entry => {
+    const prefix = getHiddenPrefix(entry);
+    return (
+      prefix === undefined ||
+      path.basename(prefix) === RECORD_DIRECTORY ||
+      // Notion puts the files of a page in a directory of the same name.
+      ['', '.md', '.html'].some(suffix => notePrefixes.has(prefix + suffix))
+    );
+  });
+}
 
 /** Keeps the notes that precede a damaged part. */
 async function* readNotebook(
@@ -60,7 +101,9 @@ async function* readZip(
   scratch: Scratch,
 ): AsyncGenerator<SourceItem> {
   const [notebooks, entries] = partition(
-    await listZipEntries(filePath, upload.content.sizeBytes, scratch),
+    omitHiddenEntries(
+      await listZipEntries(filePath, upload.content.sizeBytes, scratch),
+    ),
     entry =>
       getExtension(entry) in NOTEBOOK_READERS &&
       !path.dirname(entry.path).endsWith(ASSET_DIRECTORY_SUFFIX),
@@ -88,10 +131,15 @@ export async function readSource(
   filePath: string,
   scratch: Scratch,
 ): Promise<Source> {
-  const source: Source = {notes: [], files: [], folderPaths: [], failures: []};
+  const source: Source = {
+    notes: new Spool(scratch),
+    files: [],
+    folderPaths: [],
+    failures: [],
+  };
   for await (const item of readItems(upload, filePath, scratch)) {
     if (item.type === 'note') {
-      source.notes.push(item);
+      await source.notes.appendItem(item);
     } else if (item.type === 'file') {
       source.files.push(item);
     } else if (item.type === 'folder') {
@@ -99,11 +147,11 @@ export async function readSource(
     } else {
       source.failures.push(item);
     }
-    if (source.notes.length > MAX_ENTRY_COUNT) {
+    if (source.notes.itemCount > MAX_ENTRY_COUNT) {
       throw createSourceError(TOO_MANY_ENTRIES_MESSAGE);
     }
   }
-  if (source.notes.length === 0) {
+  if (source.notes.itemCount === 0) {
     throw createSourceError(source.failures[0]?.reason ?? NO_NOTES_MESSAGE);
   }
   return source;
