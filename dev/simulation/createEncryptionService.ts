@@ -1,4 +1,3 @@
-import {webcrypto} from 'node:crypto';
 import {EncryptionService} from '@inkleaf/sync/encryption/EncryptionService';
 import {AttachmentService} from '@inkleaf/sync/files/AttachmentService';
 import {FileTransport} from '@inkleaf/sync/files/FileTransport';
@@ -7,6 +6,7 @@ import type {Transport} from '@inkleaf/sync/ports';
 import {createSingleTabCoordinator} from '@inkleaf/sync/singleTabCoordinator';
 import type {SyncClient} from '@inkleaf/sync/types';
 import {MemoryStore} from '../sync/memoryPorts';
+import {memoizedCrypto} from './memoizedCrypto';
 
 async function rejectFileAccess(): Promise<never> {
   throw new Error('simulated devices have no files');
@@ -44,7 +44,7 @@ export function createEncryptionService(
     cachedFiles: EMPTY_FILE_STORE,
   };
   return new EncryptionService({
-    crypto: webcrypto,
+    crypto: memoizedCrypto,
     client,
     transport,
     tabs,
