@@ -6,6 +6,7 @@ import type {
   EncryptNoteRequest,
 } from '@inkleaf/model/encryptionProtocol';
 import type {NoteState} from '@inkleaf/model/ops';
+import {sql} from 'kysely';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {getNote} from '../notes/loadNotes';
@@ -40,20 +41,28 @@ async function replaceComments(
     .select(['id', 'editedAt', 'text', 'cipher'])
     .where('noteId', '=', noteId)
     .execute();
-  for (const {id, editedAt} of rows.filter(row => !isCommentDeleted(row))) {
-    const converted = convertedById.get(id);
-    if (
-      converted?.editedAt !== editedAt ||
-      (converted.cipher !== null) !== isEncrypted
-    ) {
-      throw createNoteChangedError();
-    }
-    await transaction
-      .updateTable('comments')
-      .set({text: isEncrypted ? '' : converted.text, cipher: converted.cipher})
-      .where('id', '=', id)
-      .execute();
-  }
+  const contents = rows
+    .filter(row => !isCommentDeleted(row))
+    .map(({id, editedAt}) => {
+      const converted = convertedById.get(id);
+      if (
+        converted?.editedAt !== editedAt ||
+        (converted.cipher !== null) !== isEncrypted
+      ) {
+        throw createNoteChangedError();
+      }
+      return {
+        id,
+        text: isEncrypted ? '' : converted.text,
+        cipher: converted.cipher,
+      };
+    });
+  await sql`
+    UPDATE comments SET text = converted.text, cipher = converted.cipher
+    FROM json_to_recordset(${JSON.stringify(contents)}::json) AS converted (id uuid, text text, cipher text)
+    WHERE note_id = ${noteId} AND comments.id = converted.id`.execute(
+    transaction,
+  );
 }
 
 /** Leaves the newest version only. Without a log, no replica can replay ops across the conversion. */
