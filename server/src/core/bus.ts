@@ -103,7 +103,7 @@ export class Bus {
     event: string | symbol,
     handler: (payload: Payload) => unknown,
   ): () => void {
-    const listener = async (payload: Payload) => {
+    const runHandler = async (payload: Payload) => {
       try {
         await handler(payload);
       } catch (error) {
@@ -113,7 +113,7 @@ export class Bus {
         );
       }
     };
-    this.emitter.on(event, listener);
-    return () => this.emitter.off(event, listener);
+    this.emitter.on(event, runHandler);
+    return () => this.emitter.off(event, runHandler);
   }
 }

@@ -1,8 +1,9 @@
-import Type from 'typebox';
+import Type, {type Static, type TSchema} from 'typebox';
 import type {Session} from '../auth/sessions';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import type {HttpServer} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {EmptyResponseSchema, IdParamsSchema} from '../core/schemas';
 import {authorizeNote} from '../policy/authorization';
 import {setCertificate} from './certificates';
@@ -19,30 +20,43 @@ import {
   SetCertificateRequestSchema,
 } from './schemas';
 
-const NOTE_CHANGE_SCHEMA = {
-  params: IdParamsSchema,
-  response: {200: EmptyResponseSchema},
-};
-
 export function registerEncryptionRoutes(
   server: HttpServer,
   context: ServerContext,
 ): void {
   const {db} = context;
 
-  async function changeNote(
-    {session, params}: {session: Session; params: {id: string}},
+  function registerNoteChange<Schema extends TSchema>(
+    {
+      method,
+      url,
+      ...schema
+    }: {method: 'POST' | 'PUT'; url: string; summary: string; body: Schema},
     applyChange: (
+      context: ServerContext,
       transaction: DatabaseTransaction,
       actor: NoteActor,
+      request: Static<Schema>,
     ) => Promise<void>,
   ) {
-    await db
-      .transaction()
-      .execute(transaction =>
-        applyChange(transaction, {noteId: params.id, userId: session.userId}),
-      );
-    return {};
+    server.route<{Params: {id: string}; Body: unknown}>({
+      method,
+      url,
+      schema: {
+        ...schema,
+        params: IdParamsSchema,
+        response: {200: EmptyResponseSchema},
+      },
+      handler: ({session: {userId}, params, body}) =>
+        commitChange(db, transaction =>
+          applyChange(
+            context,
+            transaction,
+            {noteId: params.id, userId},
+            body as Static<Schema>,
+          ),
+        ),
+    });
   }
 
   server.put(
@@ -75,66 +89,43 @@ export function registerEncryptionRoutes(
     },
   );
 
-  server.post(
-    '/notes/:id/encrypt',
+  registerNoteChange(
     {
-      schema: {
-        ...NOTE_CHANGE_SCHEMA,
-        summary: 'Encrypt a note and erase its plaintext and history',
-        body: EncryptNoteRequestSchema,
-      },
+      method: 'POST',
+      url: '/notes/:id/encrypt',
+      summary: 'Encrypt a note and erase its plaintext and history',
+      body: EncryptNoteRequestSchema,
     },
-    request =>
-      changeNote(request, (transaction, actor) =>
-        encryptNote(context, transaction, actor, request.body),
-      ),
+    encryptNote,
   );
-
-  server.post(
-    '/notes/:id/decrypt',
+  registerNoteChange(
     {
-      schema: {
-        ...NOTE_CHANGE_SCHEMA,
-        summary: 'Remove the encryption of a note and erase its history',
-        body: DecryptNoteRequestSchema,
-      },
+      method: 'POST',
+      url: '/notes/:id/decrypt',
+      summary: 'Remove the encryption of a note and erase its history',
+      body: DecryptNoteRequestSchema,
     },
-    request =>
-      changeNote(request, (transaction, actor) =>
-        decryptNote(context, transaction, actor, request.body),
-      ),
+    decryptNote,
   );
-
-  server.put(
-    '/notes/:id/cipher',
+  registerNoteChange(
     {
-      schema: {
-        ...NOTE_CHANGE_SCHEMA,
-        summary: 'Save an encrypted note',
-        body: SaveCipherRequestSchema,
-      },
+      method: 'PUT',
+      url: '/notes/:id/cipher',
+      summary: 'Save an encrypted note',
+      body: SaveCipherRequestSchema,
     },
-    request =>
-      changeNote(request, (transaction, actor) =>
-        saveCipher(context, transaction, actor, request.body),
-      ),
+    saveCipher,
   );
-
-  server.post(
-    '/notes/:id/recipients',
+  registerNoteChange(
     {
-      schema: {
-        ...NOTE_CHANGE_SCHEMA,
-        summary: 'Give a reader the key of an encrypted note',
-        body: Type.Object({
-          ...RecipientSchema.properties,
-          keyId: NoteCipherSchema.properties.keyId,
-        }),
-      },
+      method: 'POST',
+      url: '/notes/:id/recipients',
+      summary: 'Give a reader the key of an encrypted note',
+      body: Type.Object({
+        ...RecipientSchema.properties,
+        keyId: NoteCipherSchema.properties.keyId,
+      }),
     },
-    request =>
-      changeNote(request, (transaction, actor) =>
-        addRecipient(transaction, actor, request.body),
-      ),
+    (_context, ...parameters) => addRecipient(...parameters),
   );
 }

@@ -2,6 +2,7 @@ import {createId} from '@inkleaf/model/ids';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {
   EmptyResponseSchema,
   IdParamsSchema,
@@ -93,13 +94,9 @@ export function registerFolderRoutes(
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, params}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          deleteFolder(context, transaction, session.userId, params.id),
-        );
-      return {};
-    },
+    ({session, params}) =>
+      commitChange(db, transaction =>
+        deleteFolder(context, transaction, session.userId, params.id),
+      ),
   );
 }

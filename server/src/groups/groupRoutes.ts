@@ -3,6 +3,7 @@ import {createId} from '@inkleaf/model/ids';
 import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {
   createGroup,
@@ -87,14 +88,10 @@ export function registerGroupRoutes(
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, params}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          deleteGroup(context, transaction, session.userId, params.id),
-        );
-      return {};
-    },
+    ({session, params}) =>
+      commitChange(db, transaction =>
+        deleteGroup(context, transaction, session.userId, params.id),
+      ),
   );
 
   server.get(

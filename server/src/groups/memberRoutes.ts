@@ -2,6 +2,7 @@ import Type from 'typebox';
 import {EmailSchema} from '../auth/schemas';
 import type {ServerContext} from '../core/context';
 import type {HttpServer} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {
   InvitationSchema,
@@ -68,13 +69,9 @@ export function registerMemberRoutes(
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, params: {id: spaceId, userId}}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          removeMember(context, transaction, session.userId, {spaceId, userId}),
-        );
-      return {};
-    },
+    ({session, params: {id: spaceId, userId}}) =>
+      commitChange(db, transaction =>
+        removeMember(context, transaction, session.userId, {spaceId, userId}),
+      ),
   );
 }

@@ -55,13 +55,13 @@ export async function authenticateSender(
 ): Promise<SenderVerdict> {
   // Imported on first use: a process that receives no mail saves its memory.
   const {dkimVerify, spf} = await import('mailauth');
-  const resolver = ((name, recordType) =>
+  const resolveRecords = ((name, recordType) =>
     dnsResolver.resolveRecords(name, recordType)) as DNSResolver;
   const [dkim, spfResult] = await Promise.all([
-    dkimVerify(createReadStream(filePath), {resolver}),
+    dkimVerify(createReadStream(filePath), {resolver: resolveRecords}),
     spf({
       ...origin,
-      resolver,
+      resolver: resolveRecords,
       mta: config.inboxDomain,
       maxElapsedTime: SPF_TIMEOUT_MS,
     }),

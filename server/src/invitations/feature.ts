@@ -1,5 +1,6 @@
 import Type from 'typebox';
 import type {ServerFeature} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {EmptyResponseSchema, IdParamsSchema} from '../core/schemas';
 import {
   acceptInvitations,
@@ -50,14 +51,10 @@ export const invitationsFeature: ServerFeature = {
           response: {200: EmptyResponseSchema},
         },
       },
-      async ({session, params}) => {
-        await db
-          .transaction()
-          .execute(transaction =>
-            withdrawInvitation(transaction, session.userId, params.id),
-          );
-        return {};
-      },
+      ({session, params}) =>
+        commitChange(db, transaction =>
+          withdrawInvitation(transaction, session.userId, params.id),
+        ),
     );
   },
 };

@@ -2,6 +2,7 @@ import Type from 'typebox';
 import type {ServerContext} from '../core/context';
 import {createNotFoundError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {
   EmptyResponseSchema,
   NullableIdSchema,
@@ -73,14 +74,10 @@ export function registerSettingsRoutes(
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, body}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          setLinkLocation(transaction, session.userId, body),
-        );
-      return {};
-    },
+    ({session, body}) =>
+      commitChange(db, transaction =>
+        setLinkLocation(transaction, session.userId, body),
+      ),
   );
 
   server.delete(

@@ -1,5 +1,6 @@
 import Type from 'typebox';
 import type {ServerFeature} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {
   EmptyResponseSchema,
   IdParamsSchema,
@@ -47,10 +48,9 @@ export const restoreFeature: ServerFeature = {
         },
       },
       ({session: {userId}, params: {id}, body}) =>
-        db.transaction().execute(async transaction => {
-          await replayNoteProperties(context, transaction, {userId, id}, body);
-          return {};
-        }),
+        commitChange(db, transaction =>
+          replayNoteProperties(context, transaction, {userId, id}, body),
+        ),
     );
 
     server.put(
@@ -64,10 +64,9 @@ export const restoreFeature: ServerFeature = {
         },
       },
       ({session: {userId}, params: {id}, body}) =>
-        db.transaction().execute(async transaction => {
-          await replayFolderProperties(transaction, {userId, id}, body);
-          return {};
-        }),
+        commitChange(db, transaction =>
+          replayFolderProperties(transaction, {userId, id}, body),
+        ),
     );
   },
 };

@@ -3,6 +3,7 @@ import Type from 'typebox';
 import {EmailSchema} from '../auth/schemas';
 import type {ServerContext} from '../core/context';
 import type {HttpServer, ServerFeature} from '../core/feature';
+import {commitChange} from '../core/http/commitChange';
 import {EmptyResponseSchema, IdParamsSchema, UuidSchema} from '../core/schemas';
 import {InvitationSchema, UserParamsSchema} from '../invitations/schemas';
 import {sendInvitation} from '../invitations/sendInvitation';
@@ -65,14 +66,10 @@ function registerShareRoutes(server: HttpServer, context: ServerContext) {
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, params: {id: noteId, userId}}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          removeShare(context, transaction, session.userId, {noteId, userId}),
-        );
-      return {};
-    },
+    ({session, params: {id: noteId, userId}}) =>
+      commitChange(db, transaction =>
+        removeShare(context, transaction, session.userId, {noteId, userId}),
+      ),
   );
 }
 
@@ -113,14 +110,10 @@ function registerPublicLinkRoutes(
         response: {200: EmptyResponseSchema},
       },
     },
-    async ({session, params}) => {
-      await db
-        .transaction()
-        .execute(transaction =>
-          disablePublicLink(transaction, session.userId, params.id),
-        );
-      return {};
-    },
+    ({session, params}) =>
+      commitChange(db, transaction =>
+        disablePublicLink(transaction, session.userId, params.id),
+      ),
   );
 }
 
