@@ -40,7 +40,7 @@ async function handOverSpace(
   transaction: DatabaseTransaction,
   spaceId: string,
   userId: string,
-): Promise<void> {
+): Promise<boolean> {
   await lockSpace(transaction, spaceId);
   const successor = await transaction
     .selectFrom('memberships')
