@@ -19,9 +19,26 @@ export type BlockOp =
   | {type: 'moveBlock'; blockId: string; afterBlockId: string | null}
   | {type: 'deleteBlock'; blockId: string};
 
+export type UpdateOp = Extract<BlockOp, {type: 'updateBlock'}>;
+
+/** An `updateBlock` of the field `text`, shortened to the range that changes, for the socket and the log. */
+export interface SpliceOp {
+  type: 'spliceText';
+  blockId: string;
+  /** Identifies the value that the range refers to. */
+  baseHash: number;
+  /** Present when the value is an array of spans. */
+  spanIndex?: number;
+  /** In UTF-16 code units. `end` is exclusive. */
+  start: number;
+  end: number;
+  text: string;
+}
+
 /** A `group`, such as a split or a join, is applied atomically as one version. */
 export type Op =
   | BlockOp
+  | SpliceOp
   | {type: 'group'; ops: BlockOp[]}
   | {type: 'setTitle'; title: string}
   | {type: 'addTag'; tag: string}

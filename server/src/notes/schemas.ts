@@ -35,6 +35,7 @@ const SequenceSchema = Type.Integer({
   minimum: 0,
   maximum: Number.MAX_SAFE_INTEGER,
 });
+const IndexSchema = Type.Integer({minimum: 0});
 const FieldsSchema = Type.Unsafe<BlockFields>(
   Type.Object({}, {additionalProperties: true}),
 );
@@ -67,6 +68,15 @@ const BlockOpSchema = Type.Union([
 ]);
 
 const OpSchema = Type.Union([
+  Type.Object({
+    type: Type.Literal('spliceText'),
+    blockId: BlockIdSchema,
+    baseHash: Type.Integer(),
+    spanIndex: Type.Optional(IndexSchema),
+    start: IndexSchema,
+    end: IndexSchema,
+    text: Type.String(),
+  }),
   BlockOpSchema,
   Type.Object({type: Type.Literal('group'), ops: Type.Array(BlockOpSchema)}),
   Type.Object({type: Type.Literal('setTitle'), title: Type.String()}),

@@ -7,7 +7,8 @@ import {
   type Text,
   type TransactionSpec,
 } from '@codemirror/state';
-import {alignSequences, diffText, type Segment} from '../shared/diff';
+import {diffText} from '@inkleaf/model/diffText';
+import {alignSequences, type Segment} from '../shared/diff';
 import {getLineText} from './LineModel';
 
 /** On a patch: the blocks that the document shows after it. */

@@ -1,7 +1,8 @@
 import type {Block} from '@inkleaf/model/blocks';
+import {diffText} from '@inkleaf/model/diffText';
 import type {Node} from '@tiptap/pm/model';
 import type {EditorState, Transaction} from '@tiptap/pm/state';
-import {alignSequences, diffText} from '../shared/diff';
+import {alignSequences} from '../shared/diff';
 import {
   cacheBlocks,
   createBlockNode,

@@ -10,8 +10,8 @@ export class CursorList<Item> {
   /** The initial items, then the inserted ones. A removed item leaves `undefined`. */
   private readonly items: (Item | undefined)[];
   private readonly lastInitialIndex: number;
-  private readonly nextIndexes = new Map<number, number>();
-  private readonly previousIndexes = new Map<number, number>();
+  private nextIndexes: Map<number, number> | undefined;
+  private previousIndexes: Map<number, number> | undefined;
   private cursor: number;
   private searchCount = 0;
   /** Built after repeated searches, since one keystroke costs less than the index. */
@@ -86,9 +86,10 @@ export class CursorList<Item> {
     return item;
   }
 
+  /** The result can be the list's own array, so the list must not change afterwards. */
   toArray(): Item[] {
-    if (this.nextIndexes.size === 0) {
-      return this.items.slice() as Item[];
+    if (!this.nextIndexes) {
+      return this.items as Item[];
     }
     const items: Item[] = [];
     for (
@@ -107,21 +108,21 @@ export class CursorList<Item> {
 
   private getNextIndex(index: number): number {
     return (
-      this.nextIndexes.get(index) ??
+      this.nextIndexes?.get(index) ??
       (index === this.lastInitialIndex ? SENTINEL : index + 1)
     );
   }
 
   private getPreviousIndex(index: number): number {
     return (
-      this.previousIndexes.get(index) ??
+      this.previousIndexes?.get(index) ??
       (index === SENTINEL ? this.lastInitialIndex : index - 1)
     );
   }
 
   private linkIndexes(previousIndex: number, nextIndex: number): void {
-    this.nextIndexes.set(previousIndex, nextIndex);
-    this.previousIndexes.set(nextIndex, previousIndex);
+    (this.nextIndexes ??= new Map()).set(previousIndex, nextIndex);
+    (this.previousIndexes ??= new Map()).set(nextIndex, previousIndex);
   }
 
   private findIndex(id: string): number | undefined {

@@ -20,19 +20,17 @@ export class NoteDraft {
   readonly properties: NoteProperties;
   readonly conflictCopies: ConflictCopy[] = [];
   entries: CursorList<BlockEntry>;
-  /** The sequence maps that this draft has copied and can therefore change. */
-  private readonly copiedMaps = new Set<object>();
 
   /** Consecutive ops on a block would otherwise measure each of its versions twice. */
   private lastMeasurement?: {block: Block; size: number};
   private measuredSize = 0;
 
   constructor(
-    {entries, ...properties}: NoteState,
+    private readonly baseState: NoteState,
     private readonly maxRewrittenSize: number,
   ) {
-    this.properties = properties;
-    this.entries = new CursorList(entries, getEntryId);
+    this.properties = {...baseState};
+    this.entries = new CursorList(baseState.entries, getEntryId);
   }
 
   /** Inserts `entry` at the cursor. */
@@ -84,10 +82,10 @@ export class NoteDraft {
 
   setSequence({clientId, isReplay}: ClientOp, sequence: number): void {
     const mapName = isReplay ? 'replayedSequences' : 'sequences';
-    let sequences: Record<string, number> = this.properties[mapName] ?? {};
-    if (!this.copiedMaps.has(sequences)) {
+    let sequences: Record<string, number> | undefined =
+      this.properties[mapName];
+    if (!sequences || sequences === this.baseState[mapName]) {
       sequences = {...sequences};
-      this.copiedMaps.add(sequences);
       this.properties[mapName] = sequences;
     }
     sequences[clientId] = sequence;

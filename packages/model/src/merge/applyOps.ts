@@ -12,6 +12,7 @@ import {
   saveConflictCopy,
   type OpContext,
 } from './NoteDraft';
+import {expandSplice} from './splices';
 import {assertWithinLimit, assertWithinNoteLimits, OpError} from './validation';
 
 export interface ApplyResult<Op> {
@@ -101,6 +102,8 @@ function mergeOp(context: OpContext): void {
   switch (op.type) {
     case 'group':
       return op.ops.forEach(blockOp => mergeBlockOp(context, blockOp));
+    case 'spliceText':
+      return mergeBlockOp(context, expandSplice(context, op));
     case 'setTitle':
       return mergeTitle(context, op.title);
     case 'addTag':

@@ -1,13 +1,11 @@
 import {applyFieldChanges, diffFields} from '../blockDiff';
 import {isTextBlockType, isTextField, type Block} from '../blocks';
-import type {BlockEntry, BlockOp} from '../ops';
+import type {BlockEntry, BlockOp, UpdateOp} from '../ops';
 import {mergeFields, preserveUnseenText} from './mergeFields';
 import {convertToDraftFormat, getBlockInOpFormat} from './mergeFormat';
 import {isConcurrent, saveConflictCopy, type OpContext} from './NoteDraft';
 import {createTombstone} from './tombstone';
 import {isBlockTypeOfFormat} from './validation';
-
-type UpdateOp = Extract<BlockOp, {type: 'updateBlock'}>;
 
 /** The key in `fieldStamps` that records a block's last move. No field can have this name. */
 export const POSITION_STAMP_NAME = '_position';

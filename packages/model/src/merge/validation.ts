@@ -15,6 +15,8 @@ import {isRichText} from '../richText';
 import {countTableCells} from '../table';
 
 const FIELD_NAME_PATTERN = /^[A-Za-z][\w:.-]{0,199}$/;
+/** Matches each code unit that `JSON.stringify` can escape: controls, surrogates, `"` and `\`. */
+const JSON_ESCAPE_PATTERN = /[^ !#-[\]-\ud7ff\ue000-\uffff]/;
 
 /** An op that cannot be applied. `code` is the API's error code. */
 export class OpError extends Error {
@@ -47,7 +49,12 @@ export function assertWithinNoteLimits(size: number, blockCount: number): void {
 
 /** Returns the size of `block`. Throws `OpError` when it exceeds `MAX_BLOCK_SIZE`. */
 export function getBlockSize(block: Block): number {
-  const size = JSON.stringify(block.fields).length;
+  const {text} = block.fields;
+  // The length of the fields' JSON. Text that needs no escapes is not copied to measure it.
+  const size =
+    typeof text === 'string' && !JSON_ESCAPE_PATTERN.test(text)
+      ? JSON.stringify({...block.fields, text: ''}).length + text.length
+      : JSON.stringify(block.fields).length;
   assertWithinLimit('block size', size, MAX_BLOCK_SIZE);
   return size;
 }

@@ -1,4 +1,5 @@
 import {applyOps} from '@inkleaf/model/merge/applyOps';
+import {OpError} from '@inkleaf/model/merge/validation';
 import type {NoteState} from '@inkleaf/model/ops';
 import {MAX_KNOWN_NOTE_COUNT, type SyncResponse} from '@inkleaf/model/protocol';
 import type {SyncContext} from '../context';
@@ -11,9 +12,22 @@ export class FeedPageFetcher {
   constructor(private readonly context: SyncContext) {}
 
   async fetchPage(): Promise<SyncResponse> {
+    try {
+      return await this.requestPage(await this.readKnownStates());
+    } catch (error) {
+      // A committed op is invalid only in a state that differs from the server's.
+      if (error instanceof OpError) {
+        return this.requestPage(new Map());
+      }
+      throw error;
+    }
+  }
+
+  private async requestPage(
+    knownStates: ReadonlyMap<string, NoteState>,
+  ): Promise<SyncResponse> {
     const {transport, replica} = this.context;
     const {cursor} = replica.feedState;
-    const knownStates = await this.readKnownStates();
     const versions = [...knownStates].map(
       ([id, state]) => `${id}:${state.version}`,
     );

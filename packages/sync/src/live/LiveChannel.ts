@@ -1,4 +1,5 @@
 import {createShortId} from '@inkleaf/model/ids';
+import {shortenOps} from '@inkleaf/model/merge/splices';
 import type {
   LiveClientMessage,
   LiveServerMessage,
@@ -69,7 +70,10 @@ export class LiveChannel extends Emitter<{peersChanged: []; refused: []}> {
     }
   }
 
-  /** Resolves to undefined when the socket is closed, closes or reports an error. One request at a time. */
+  /**
+   * Resolves to undefined when the socket is closed, closes or reports an error, as it does for a
+   * splice of text that has changed. One request at a time.
+   */
   submitOps({
     clientId,
     ops,
@@ -81,7 +85,12 @@ export class LiveChannel extends Emitter<{peersChanged: []; refused: []}> {
       const requestId = createShortId();
       this.request = {requestId, resolve};
       this.ackTimer.schedule(ACK_TIMEOUT_MS);
-      this.socket.sendRequest({type: 'ops', requestId, clientId, ops});
+      this.socket.sendRequest({
+        type: 'ops',
+        requestId,
+        clientId,
+        ops: shortenOps(this.document.body.state, ops),
+      });
     });
   }
 

@@ -86,24 +86,22 @@ export class NoteDocument extends Emitter<{changed: []; accessChanged: []}> {
     this.emitChange();
   }
 
-  /** Returns false when `delta` does not continue from the committed version. */
+  /** Returns false when `delta` does not continue from the committed state. The feed then delivers the note. */
   applyDelta({version, ops = [], state}: NoteDelta): boolean {
     const committedState = this.body.state;
     if (version <= committedState.version) {
       return true;
     }
     const newOps = ops.filter(op => op.version > committedState.version);
-    if (!state && newOps.length !== version - committedState.version) {
+    const newState = state ?? applyPendingOps(committedState, newOps).state;
+    if (newState.version !== version) {
       return false;
     }
     const lastOp = newOps.at(-1);
     if (lastOp) {
       this.lastUpdate = {updatedAt: lastOp.createdAt, updatedBy: lastOp.userId};
     }
-    this.setBody({
-      ...this.body,
-      state: state ?? applyOps(committedState, newOps).state,
-    });
+    this.setBody({...this.body, state: newState});
     return true;
   }
 
