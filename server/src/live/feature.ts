@@ -66,14 +66,13 @@ async function joinNote(
     }
   }
 
-  return async unvalidatedMessage => {
+  return unvalidatedMessage => {
     const message = validateLiveMessage(unvalidatedMessage);
     if (message.type === 'ops') {
-      await commitOps(message.requestId, message);
-    } else {
-      peer.selection = message.selection;
-      presence.announceSelection(peer);
+      return commitOps(message.requestId, message);
     }
+    peer.selection = message.selection;
+    return presence.announceSelection(peer);
   };
 }
 

@@ -56,6 +56,8 @@ export function assertShallowJson(value: unknown, depth = 0): void {
     );
   }
   if (typeof value === 'object' && value !== null) {
-    Object.values(value).forEach(child => assertShallowJson(child, depth + 1));
+    for (const child of Array.isArray(value) ? value : Object.values(value)) {
+      assertShallowJson(child, depth + 1);
+    }
   }
 }

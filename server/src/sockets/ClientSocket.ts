@@ -13,7 +13,9 @@ const MAX_PENDING_BYTES = 256 * 1024;
 /** Covers the reads of 64 KiB that are in progress when the `join` message pauses the socket. */
 const MAX_UNAUTHENTICATED_BYTES = 256 * 1024;
 
-type MessageHandler = (text: string) => void | Promise<void>;
+export type MessageHandler = (text: string) => void | Promise<void>;
+/** Handles the first message, and resolves to the handler of the others. */
+type JoinHandler = (text: string) => Promise<MessageHandler>;
 
 /** Serializes a message once, for any number of sockets. */
 export function encodeMessage(message: object): Buffer {
@@ -26,6 +28,7 @@ export class ClientSocket<ServerMessage extends object> {
   private pendingBytes = 0;
   private unauthenticatedBytes = 0;
   private isAuthenticated = false;
+  private joining?: Promise<MessageHandler>;
 
   constructor(
     private readonly webSocket: WebSocket,
@@ -56,11 +59,12 @@ export class ClientSocket<ServerMessage extends object> {
     return this.webSocket.readyState === this.webSocket.OPEN;
   }
 
-  /** An error thrown by `handleMessage` closes the socket. */
-  onMessage(handleMessage: MessageHandler): void {
+  /** An error thrown by a handler closes the socket. */
+  onMessages(handleJoin: JoinHandler): void {
     this.webSocket.on(
       'message',
-      (frame: Buffer) => void this.receiveFrame(frame, handleMessage),
+      (frame: Buffer) =>
+        void this.receiveMessage(frame.toString(), frame.length, handleJoin),
     );
   }
 
@@ -127,20 +131,28 @@ export class ClientSocket<ServerMessage extends object> {
     }
   };
 
-  private async receiveFrame(
-    frame: Buffer,
-    handleMessage: MessageHandler,
+  /** Takes no buffer, which would outlive a garbage collection while its ops wait for their commit. */
+  private async receiveMessage(
+    text: string,
+    byteCount: number,
+    handleJoin: JoinHandler,
   ): Promise<void> {
     if (!this.isOpen) {
       return;
     }
-    this.addPendingBytes(frame.length);
+    this.addPendingBytes(byteCount);
     try {
-      await handleMessage(frame.toString());
+      if (this.joining) {
+        await (
+          await this.joining
+        )(text);
+      } else {
+        await (this.joining = handleJoin(text));
+      }
     } catch (error) {
       this.closeWithError(error);
     }
-    this.addPendingBytes(-frame.length);
+    this.addPendingBytes(-byteCount);
   }
 
   private addPendingBytes(byteCount: number): void {

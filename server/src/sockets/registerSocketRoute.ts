@@ -9,7 +9,7 @@ import type {ServerContext} from '../core/context';
 import {HttpError} from '../core/errors';
 import type {HttpServer} from '../core/feature';
 import {parseJson} from '../core/json';
-import {ClientSocket, encodeMessage} from './ClientSocket';
+import {ClientSocket, encodeMessage, type MessageHandler} from './ClientSocket';
 
 const JOIN_TIMEOUT_MS = 30_000;
 const MAX_JOIN_LENGTH = 4_096;
@@ -103,27 +103,22 @@ export function registerSocketRoute<ServerMessage extends object>(
       );
       socket.onClose(() => clearTimeout(joinTimer));
 
-      async function handleJoin(joinText: string) {
+      async function handleJoin(joinText: string): Promise<MessageHandler> {
         clearTimeout(joinTimer);
-        return joinChannel({
+        const handleMessage = await joinChannel({
           socket,
           params,
           ...(await authenticateSocket(context, socket, joinText)),
         });
+        return text => {
+          const message = validateEnvelope(parseJson(text));
+          return message.type === 'ping'
+            ? socket.sendFrame(PONG_FRAME)
+            : handleMessage?.(message);
+        };
       }
 
-      let joining: ReturnType<typeof handleJoin> | undefined;
-      socket.onMessage(async text => {
-        if (!joining) {
-          await (joining = handleJoin(text));
-          return;
-        }
-        const handleMessage = await joining;
-        const message = validateEnvelope(parseJson(text));
-        return message.type === 'ping'
-          ? socket.sendFrame(PONG_FRAME)
-          : handleMessage?.(message);
-      });
+      socket.onMessages(handleJoin);
     },
   );
 }

@@ -1,6 +1,7 @@
 import {EventEmitter, once} from 'node:events';
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import {createShortId} from '@inkleaf/model/ids';
+import {partition} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import {getTimestamp} from '../../core/clock';
 import type {ServerContext} from '../../core/context';
@@ -52,9 +53,11 @@ export class OpWriter extends EventEmitter<{
       state.size + (state.entries.length + 1) * ESTIMATED_ENTRY_BYTES,
   });
   private readonly queuesByNoteId = new Map<string, PendingSubmission[]>();
-  /** Notes with a locked commit in progress. Their later submissions wait, to stay in order. */
-  private readonly lockedNoteIds = new Set<string>();
+  /** Notes with a commit in progress. Their later submissions wait, to stay in order. */
+  private readonly committingNoteIds = new Set<string>();
   private isFlushing = false;
+  /** Two groups overlap, so that this process merges and broadcasts one while PostgreSQL writes the other. */
+  private previousCommit = Promise.resolve();
 
   constructor(private readonly context: ServerContext) {
     super();
@@ -64,10 +67,14 @@ export class OpWriter extends EventEmitter<{
   commitOps(submission: Submission): Promise<SubmissionResult> {
     return new Promise((resolve, reject) => {
       const {noteId, userId, clientId, epoch, ops} = submission;
-      const queue = this.queuesByNoteId.get(noteId) ?? [];
-      queue.push({noteId, userId, clientId, epoch, ops, resolve, reject});
-      this.queuesByNoteId.set(noteId, queue);
-      void this.flushQueues();
+      const pending = {noteId, userId, clientId, epoch, ops, resolve, reject};
+      const queue = this.queuesByNoteId.get(noteId);
+      if (queue) {
+        queue.push(pending);
+      } else {
+        this.queuesByNoteId.set(noteId, [pending]);
+      }
+      this.scheduleFlush();
     });
   }
 
@@ -76,16 +83,19 @@ export class OpWriter extends EventEmitter<{
   }
 
   async waitUntilIdle(): Promise<void> {
-    while (this.isFlushing || this.lockedNoteIds.size > 0) {
+    while (this.isFlushing || this.committingNoteIds.size > 0) {
       await once(this, 'flushed');
     }
   }
 
-  private async flushQueues(): Promise<void> {
-    if (this.isFlushing) {
-      return;
+  private scheduleFlush(): void {
+    if (!this.isFlushing) {
+      this.isFlushing = true;
+      void this.flushQueues();
     }
-    this.isFlushing = true;
+  }
+
+  private async flushQueues(): Promise<void> {
     await setImmediate();
     for (
       let batches = this.takeBatches();
@@ -100,7 +110,10 @@ export class OpWriter extends EventEmitter<{
         submissionCount * COMMIT_INTERVAL_MS_PER_SUBMISSION,
         MAX_COMMIT_INTERVAL_MS,
       );
-      await Promise.all([setTimeout(intervalMs), this.commitGroup(batches)]);
+      const interval = setTimeout(intervalMs);
+      const commit = this.commitGroup(batches);
+      await Promise.all([interval, this.previousCommit]);
+      this.previousCommit = commit;
     }
     this.isFlushing = false;
     this.emit('flushed');
@@ -109,7 +122,8 @@ export class OpWriter extends EventEmitter<{
   private takeBatches(): PendingBatch[] {
     const batches: PendingBatch[] = [];
     for (const [noteId, submissions] of this.queuesByNoteId) {
-      if (!this.lockedNoteIds.has(noteId)) {
+      if (!this.committingNoteIds.has(noteId)) {
+        this.committingNoteIds.add(noteId);
         this.queuesByNoteId.delete(noteId);
         batches.push({noteId, submissions, cachedNote: this.cache.get(noteId)});
       }
@@ -122,11 +136,13 @@ export class OpWriter extends EventEmitter<{
       const createdAt = getTimestamp(this.context.clock);
       // Only a write validates the cache, so a refusal that is based on it is not final.
       const plans = batches
-        .flatMap(({cachedNote, submissions}) =>
-          cachedNote ? [planCommit(cachedNote, submissions, createdAt)] : [],
+        .map(
+          ({cachedNote, submissions}) =>
+            cachedNote && planCommit(cachedNote, submissions, createdAt),
         )
         .filter(
-          plan => plan.refused.length === 0 && !includesFormatChange(plan.ops),
+          (plan): plan is CommitPlan<PendingSubmission> =>
+            plan?.refused.length === 0 && !includesFormatChange(plan.ops),
         );
       const writtenIds = await writeCommits(this.context.db, plans, {
         writerId: this.id,
@@ -135,19 +151,20 @@ export class OpWriter extends EventEmitter<{
       plans
         .filter(plan => writtenIds.has(plan.note.noteId))
         .forEach(plan => this.settlePlan(plan));
-      const missedBatches = batches.filter(
-        batch => !writtenIds.has(batch.noteId),
+      const [writtenBatches, missedBatches] = partition(batches, batch =>
+        writtenIds.has(batch.noteId),
       );
+      this.releaseNotes(writtenBatches);
       if (missedBatches.length > 0) {
         void this.commitMissedBatches(missedBatches);
       }
     } catch (error) {
       rejectBatches(batches, error);
+      this.releaseNotes(batches);
     }
   }
 
   private async commitMissedBatches(batches: PendingBatch[]): Promise<void> {
-    batches.forEach(batch => this.lockedNoteIds.add(batch.noteId));
     try {
       const plans = await this.context.db
         .transaction()
@@ -163,14 +180,19 @@ export class OpWriter extends EventEmitter<{
     } catch (error) {
       rejectBatches(batches, error);
     }
-    batches.forEach(batch => this.lockedNoteIds.delete(batch.noteId));
-    void this.flushQueues();
+    this.releaseNotes(batches);
+  }
+
+  private releaseNotes(batches: readonly PendingBatch[]): void {
+    batches.forEach(batch => this.committingNoteIds.delete(batch.noteId));
+    this.scheduleFlush();
   }
 
   private settlePlan({
     baseState,
     note,
     ops,
+    conflictCopies,
     accepted,
     refused,
   }: CommitPlan<PendingSubmission>): void {
@@ -184,7 +206,7 @@ export class OpWriter extends EventEmitter<{
         ops,
         baseState,
         state,
-        conflictCopies: accepted.flatMap(({result}) => result.conflictCopies),
+        conflictCopies,
       });
     }
     accepted.forEach(({submission, result}) => submission.resolve(result));

@@ -49,6 +49,7 @@ export interface CommitPlan<Item extends Submission = Submission> {
   /** The note after `ops`. */
   note: WritableNote;
   ops: CommittedOp[];
+  conflictCopies: ConflictCopy[];
   accepted: {submission: Item; result: SubmissionResult}[];
   refused: {submission: Item; error: unknown}[];
 }
@@ -56,6 +57,22 @@ export interface CommitPlan<Item extends Submission = Submission> {
 /** Returns the ids of the ops that have no `sequence`, and so are de-duplicated by a receipt. */
 export function getReceiptIds(ops: readonly SubmittedOp[]): string[] {
   return ops.filter(op => op.sequence === undefined).map(op => op.id);
+}
+
+function omitRepeatedOps(
+  ops: readonly SubmittedOp[],
+  receiptIds: ReadonlySet<string>,
+): readonly SubmittedOp[] {
+  if (ops.every(op => op.sequence !== undefined)) {
+    return ops;
+  }
+  const seenIds = new Set<string>();
+  return ops.filter(({id, sequence}) => {
+    const isRepeated =
+      sequence === undefined && (receiptIds.has(id) || seenIds.has(id));
+    seenIds.add(id);
+    return !isRepeated;
+  });
 }
 
 function mergeSubmission(
@@ -70,38 +87,22 @@ function mergeSubmission(
   const encrypted = note.encrypted && ops.some(({op}) => isContentOp(op));
   assertAcceptsOps({epoch: note.epoch, encrypted}, epoch);
   assertShallowJson(ops);
-  const submittedIds = new Set<string>();
-  const clientOps: Omit<CommittedOp, 'version'>[] = [];
-  for (const {
-    id,
-    op,
-    sequence,
-    baseVersion,
-    baseFormat,
-    observedSequences,
-    displacedWrites,
-    isReplay,
-  } of ops) {
-    if (
-      sequence !== undefined ||
-      !(receiptIds.has(id) || submittedIds.has(id))
-    ) {
-      submittedIds.add(id);
-      clientOps.push({
-        id,
-        op,
-        sequence,
-        baseVersion,
-        baseFormat,
-        observedSequences,
-        displacedWrites,
-        isReplay,
-        clientId,
-        userId,
-        createdAt,
-      });
-    }
-  }
+  // Copies only the known properties, because the op is logged and broadcast.
+  const clientOps = omitRepeatedOps(ops, receiptIds).map(
+    (submittedOp): Omit<CommittedOp, 'version'> => ({
+      id: submittedOp.id,
+      op: submittedOp.op,
+      sequence: submittedOp.sequence,
+      baseVersion: submittedOp.baseVersion,
+      baseFormat: submittedOp.baseFormat,
+      observedSequences: submittedOp.observedSequences,
+      displacedWrites: submittedOp.displacedWrites,
+      isReplay: submittedOp.isReplay,
+      clientId,
+      userId,
+      createdAt,
+    }),
+  );
   const {state, appliedOps, conflictCopies} = translateOpErrors(() =>
     applyOps(note.state, clientOps, MAX_REWRITTEN_SIZE_PER_REQUEST),
   );
@@ -125,6 +126,7 @@ export function planCommit<Item extends Submission>(
     baseState: baseNote.state,
     note: {...baseNote},
     ops: [],
+    conflictCopies: [],
     accepted: [],
     refused: [],
   };
@@ -140,6 +142,7 @@ export function planCommit<Item extends Submission>(
       getReceiptIds(result.ops).forEach(opId => receiptIds.add(opId));
       plan.note.state = result.state;
       result.ops.forEach(op => plan.ops.push(op));
+      result.conflictCopies.forEach(copy => plan.conflictCopies.push(copy));
       plan.accepted.push({submission, result});
     } catch (error) {
       plan.refused.push({submission, error});

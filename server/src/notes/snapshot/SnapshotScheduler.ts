@@ -1,4 +1,4 @@
-import {chunk, delay, forEachAsync} from 'es-toolkit';
+import {chunk, clamp, delay, forEachAsync} from 'es-toolkit';
 import {BatchQueue} from '../../utils/BatchQueue';
 import {getTimestamp} from '../../core/clock';
 import type {ServerContext} from '../../core/context';
@@ -6,7 +6,10 @@ import {appendMergedOps, type MergedOps} from './mergedOps';
 import {writeSnapshots} from './writeSnapshots';
 
 export const SNAPSHOT_IDLE_DELAY_MS = 400;
-export const MAX_SNAPSHOT_DELAY_MS = 3_000;
+/** The deadline for a note whose editing never pauses grows with the number of edited notes. */
+const DEADLINE_MS_PER_ACTIVE_NOTE = 25;
+const MIN_DEADLINE_MS = 3_000;
+export const MAX_SNAPSHOT_DELAY_MS = 10_000;
 const NOTES_PER_TRANSACTION = 20;
 const TRANSACTION_CONCURRENCY = 3;
 /** Lets due notes accumulate, because a transaction costs nearly as much for one note as for many. */
@@ -46,7 +49,13 @@ export class SnapshotScheduler {
       );
       this.timersByNoteId.set(noteId, {
         timer,
-        deadline: performance.now() + MAX_SNAPSHOT_DELAY_MS,
+        deadline:
+          performance.now() +
+          clamp(
+            this.timersByNoteId.size * DEADLINE_MS_PER_ACTIVE_NOTE,
+            MIN_DEADLINE_MS,
+            MAX_SNAPSHOT_DELAY_MS,
+          ),
       });
     } else if (
       performance.now() + SNAPSHOT_IDLE_DELAY_MS <
