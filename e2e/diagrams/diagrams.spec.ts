@@ -68,11 +68,10 @@ test('draws a flowchart that a second device follows live @phone', async ({
       decision.rightHandle,
       await chart.measureShape('Draft'),
     );
-    await expect(chart.labelField).toHaveValue('');
-    await chart.labelField.click();
-    await chart.typeLabel('No');
+    await expect(getButton(chart.root, 'Reverse arrow')).toBeVisible();
+    await page.keyboard.type('No\n');
     await chart.tapPoint(decision);
-    await expect(chart.labelField).toHaveValue('Agreed?');
+    await expect(chart.root.getByText('Selected Agreed?')).toBeAttached();
     await chart.dragPointer(decision.bottomHandle, {
       x: decision.x + 12,
       y: decision.y + 130,
@@ -157,7 +156,7 @@ test('builds a mind map and a flowchart by keyboard', async ({
   await expect(chart.canvas).toBeFocused();
   await keyboard.type('\n2');
   await chart.typeLabel('Review');
-  await keyboard.press('c');
+  await keyboard.press('>');
   await page.getByRole('menuitem', {name: 'Publish'}).press('Enter');
   await expect
     .poll(() => readStoredEdges(user, id))
@@ -174,7 +173,15 @@ test('builds a mind map and a flowchart by keyboard', async ({
         .analyze()
     ).violations,
   ).toEqual([]);
-  await chart.pressButton('Back');
+  await keyboard.down('Shift');
+  for (const label of ['Draft', 'Review']) {
+    await chart.tapPoint(await chart.measureShape(label));
+  }
+  await keyboard.up('Shift');
+  await expect(chart.root.getByText('2 shapes selected')).toBeVisible();
+  await keyboard.press('Escape');
+  await keyboard.press('Escape');
+  await expect(new NotePage(page).body).toBeFocused();
 
   const map = new DiagramPage(page, 'Mind map');
   const readOutline = ({topicFields}: DiagramPage) =>
@@ -188,6 +195,7 @@ test('builds a mind map and a flowchart by keyboard', async ({
   await keyboard.type('Trip\nFood\nRamen');
   await keyboard.press('Tab');
   await keyboard.type('\nTea\nSights');
+  await keyboard.press('Shift+Tab');
   await keyboard.press('Shift+Tab');
   await keyboard.press('Alt+ArrowUp');
   await keyboard.type('!\n');

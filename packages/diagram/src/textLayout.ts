@@ -1,3 +1,4 @@
+import {isRightToLeft} from '@inkleaf/model/isRightToLeft';
 import type {Size} from './geometry';
 
 export interface TextStyle {
@@ -25,7 +26,6 @@ const UNBREAKABLE_RUN = new RegExp(
   `(?:[（「『《【“]*(?:[${CJK}]\\p{M}*|[^ ${CJK}-]+)[-，。、！？：；）」』》】”…ー]*|[^]) *`,
   'gu',
 );
-const RIGHT_TO_LEFT_START = /^\P{L}*[\u0590-\u08ff]/u;
 /** Includes every character that XML forbids. */
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}\ufffe\uffff]/gu;
 
@@ -93,7 +93,7 @@ export function layOutText(
     );
   return {
     // A right-to-left isolate sets the base direction of each line.
-    lines: RIGHT_TO_LEFT_START.test(text)
+    lines: isRightToLeft(text)
       ? lines.map(line => `\u2067${line}\u2069`)
       : lines,
     width: Math.ceil(Math.max(...lines.map(measureWidthEm)) * emWidth),

@@ -125,17 +125,21 @@ it('builds a mind map in the outline and draws it', async () => {
   });
   await pressButton('Indent');
   await userEvent.type(screen.getByLabelText('Topic, level 2'), 'Tea');
+  await fireEvent.changeText(
+    screen.getByLabelText('Topic, level 2'),
+    'Tea\n- Rice',
+  );
   await waitFor(() =>
     expect(readMindMap(getStoredFields()).root).toMatchObject({
       label: 'Trip',
-      children: [{label: 'Food', children: [{label: 'Tea'}]}],
+      children: [{label: 'Food', children: [{label: 'Tea'}, {label: 'Rice'}]}],
     }),
   );
 
   await pressButton('Collapse Food');
   await pressButton('Map');
   await layOutCanvas();
-  expect(getDrawnLabels()).toEqual(['1', 'Food', 'Trip']);
+  expect(getDrawnLabels()).toEqual(['2', 'Food', 'Trip']);
 });
 
 it('renders no untouched node while one of 300 is dragged and dropped', async () => {

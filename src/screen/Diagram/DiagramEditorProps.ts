@@ -5,4 +5,5 @@ export interface DiagramEditorProps {
   fields: DiagramFields;
   store: DiagramStore;
   isReadOnly: boolean;
+  onClose(): void;
 }

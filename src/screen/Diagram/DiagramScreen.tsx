@@ -1,5 +1,12 @@
 import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
-import {lazy, Suspense, useMemo, useSyncExternalStore} from 'react';
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import {Modal, Platform, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -25,10 +32,10 @@ const FlowchartEditor = lazy(() => import('./flowchart/FlowchartEditor'));
 const MindMapEditor = lazy(() => import('./mindMap/MindMapEditor'));
 
 export default function DiagramScreen({blockId}: DiagramScreenProps) {
-  const {session, isReadOnly} = useNote();
+  const {session, editor, isReadOnly} = useNote();
   const {closeDiagram} = useDiagramRoute();
   const {KeyboardAvoidingView} = usePlatform();
-  const {isWide} = useLayout();
+  const {isWide, isDesktop} = useLayout();
   const {bottom, left, right} = useSafeAreaInsets();
   const store = useMemo(
     () => new DiagramStore(session, blockId),
@@ -37,6 +44,13 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
   const block = useSyncExternalStore(store.subscribe, store.getBlock);
   const title = block ? getEmbedLabel(block) : 'Diagram';
   const Editor = block?.type === 'flowchart' ? FlowchartEditor : MindMapEditor;
+  // On smaller screens, returning the focus would raise the on-screen keyboard.
+  const restoreFocus = useEffectEvent(() => {
+    if (isDesktop) {
+      editor.runCommand({name: 'focus'});
+    }
+  });
+  useEffect(() => () => restoreFocus(), []);
   return (
     <Modal
       {...MODAL_PROPS}
@@ -68,6 +82,7 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
                     fields={block.fields}
                     store={store}
                     isReadOnly={isReadOnly}
+                    onClose={closeDiagram}
                   />
                 </Suspense>
               ) : (

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, Ref} from 'react';
 import {
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -44,14 +45,16 @@ export function SelectionBar({
           isLabelHidden
           placeholder="Add a label"
           enterKeyHint="done"
-          selectTextOnFocus={element.label !== ''}
+          // react-native-web selects after a timeout, which would include the first typed character.
+          selectTextOnFocus={Platform.OS !== 'web'}
           containerStyle={styles.fill}
-          style={{height}}
+          style={[styles.input, {height}]}
         />
       ) : (
         <Text
           variant="small"
           color="textSecondary"
+          numberOfLines={2}
           style={[styles.fill, styles.hint]}>
           {hint}
         </Text>
@@ -64,5 +67,6 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   fill: {flex: 1},
+  input: {paddingTop: spacing.md, paddingBottom: spacing.sm},
   hint: {paddingHorizontal: spacing.sm},
 });

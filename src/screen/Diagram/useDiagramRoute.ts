@@ -1,4 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {
   createPushParamsAction,
   hasPushedParams,
@@ -24,13 +25,13 @@ export function useDiagramRoute() {
         }),
       );
     },
-    closeDiagram() {
+    closeDiagram: useCallback(() => {
       const state = navigation.getState();
       if (state && hasPushedParams(state)) {
         navigation.goBack();
       } else {
         route.setParams({panel: undefined, itemId: undefined});
       }
-    },
+    }, [navigation, route]),
   };
 }

@@ -81,15 +81,19 @@ function drawNode(node: NodeGeometry, palette: DiagramPalette): Figure {
   };
 }
 
+/** Omits the text of the element `editedElementId`. */
 export function drawFlowchart(
   {nodes, edges}: FlowchartGeometry,
   palette: DiagramPalette,
+  editedElementId?: string,
 ): Figure[] {
+  const omitEditedText = (elementId: string, figure: Figure) =>
+    elementId === editedElementId ? {...figure, textLines: []} : figure;
   return [
     ...edges.map(edge => drawEdge(edge, palette)),
-    ...nodes.map(node => drawNode(node, palette)),
+    ...nodes.map(node => omitEditedText(node.id, drawNode(node, palette))),
     ...edges
       .filter(edge => edge.labelBox.width > 0)
-      .map(edge => drawEdgeLabel(edge, palette)),
+      .map(edge => omitEditedText(edge.id, drawEdgeLabel(edge, palette))),
   ];
 }

@@ -3,6 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {getSegments, intersectsBox, padBox} from '../geometry';
 import {createChartFields, createGridFields} from '../testing/charts';
 import {arrangeNodes} from './arrangeNodes';
+import {displaceNeighbors} from './displaceNeighbors';
 import {deleteElements, duplicateNodes} from './edits';
 import {readFlowchart, SHAPES} from './flowchart';
 import {
@@ -11,6 +12,7 @@ import {
   findEdgeAt,
 } from './flowchartGeometry';
 import {findAdjacentPosition, snapPoint} from './placement';
+import {measureNode} from './shapes';
 
 const getGeometry = fields => computeGeometry(readFlowchart(fields));
 const createColumn = edges =>
@@ -187,5 +189,39 @@ it('positions a new node beside an occupied position', () => {
   expect(findAdjacentPosition(nodes, nodes[0], 'bottom')).toEqual({
     x: 200,
     y: 110,
+  });
+});
+
+describe('displaceNeighbors', () => {
+  const fields = createChartFields({
+    a: [0, 0],
+    b: [0, 110, 'decision'],
+    c: [0, 220],
+    d: [200, 220],
+  });
+  function renameDecision(label) {
+    const {nodes} = getGeometry(fields);
+    const changes = displaceNeighbors(
+      nodes,
+      nodes[1],
+      measureNode({...nodes[1], label}),
+    );
+    return {
+      changes,
+      ...getGeometry(applyFieldChanges(fields, {...changes, 'label:b': label})),
+    };
+  }
+
+  it('moves whole rows away from a node that grows', () => {
+    const {nodes} = renameDecision(
+      'Has the harbour master countersigned the papers?',
+    );
+    expect(countOverlaps(nodes.map(node => padBox(node, 19)))).toBe(0);
+    expect(nodes.map(({x}) => x)).toEqual([0, 0, 0, 200]);
+    expect(nodes[3].y).toBe(nodes[2].y);
+  });
+
+  it('moves nothing while there is room', () => {
+    expect(renameDecision('Berth free?').changes).toEqual({});
   });
 });

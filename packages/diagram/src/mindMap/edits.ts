@@ -22,6 +22,8 @@ export interface TopicEdit {
 /** Returns undefined when the command does not apply to `topic`. */
 type TopicCommand = (topic: Topic) => TopicEdit | undefined;
 
+type InsertedTopic = Pick<Topic, 'id' | 'isCollapsed'>;
+
 type StoredTopic = Pick<Topic, 'id' | 'parent' | 'order' | 'isCollapsed'>;
 
 function writeTopic({
@@ -37,38 +39,54 @@ function writeTopic({
   };
 }
 
-function getSiblingIndex(topic: Topic): number {
+export function getSiblingIndex(topic: Topic): number {
   return topic.parent?.children.indexOf(topic) ?? 0;
 }
 
-/** Puts `topic` at `index` among the other children of `parent`, and expands `parent`. */
-function insertTopic(
-  topic: Pick<Topic, 'id' | 'isCollapsed'>,
+/** Puts `topics` at `index` among the other children of `parent`, and expands `parent`. */
+export function insertTopics(
+  topics: readonly InsertedTopic[],
   parent: Topic,
   index: number,
-): TopicEdit {
-  const siblings = parent.children.filter(({id}) => id !== topic.id);
+): FieldChanges {
+  const insertedIds = new Set(topics.map(({id}) => id));
+  const siblings = parent.children.filter(({id}) => !insertedIds.has(id));
   const preceding = siblings.slice(0, index);
   const following = siblings.slice(index);
   const lowerOrder = preceding.at(-1)?.order ?? (following[0]?.order ?? 1) - 2;
   const upperOrder = following[0]?.order ?? lowerOrder + 2;
-  const order = (lowerOrder + upperOrder) / 2;
-  // Concurrent insertions can tie, and halving exhausts precision; the siblings are then renumbered.
-  const changedTopics =
-    lowerOrder < order && order < upperOrder
-      ? [{...topic, parent, order}]
-      : [...preceding, topic, ...following].map((sibling, siblingIndex) => ({
-          ...sibling,
-          parent,
-          order: siblingIndex,
-        }));
+  const getOrder = (topicIndex: number) =>
+    lowerOrder +
+    ((upperOrder - lowerOrder) * (topicIndex + 1)) / (topics.length + 1);
+  // Concurrent insertions can tie, and dividing exhausts precision; the siblings are then renumbered.
+  const areOrdersDistinct = topics.every(
+    (_, topicIndex) =>
+      getOrder(topicIndex - 1) < getOrder(topicIndex) &&
+      getOrder(topicIndex) < upperOrder,
+  );
+  const changedTopics = areOrdersDistinct
+    ? topics.map((topic, topicIndex) => ({
+        ...topic,
+        parent,
+        order: getOrder(topicIndex),
+      }))
+    : [...preceding, ...topics, ...following].map((topic, order) => ({
+        ...topic,
+        parent,
+        order,
+      }));
   return {
-    changes: {
-      ...combineChanges(changedTopics.map(writeTopic)),
-      ...(parent.isCollapsed && writeTopic({...parent, isCollapsed: false})),
-    },
-    selectedId: topic.id,
+    ...combineChanges(changedTopics.map(writeTopic)),
+    ...(parent.isCollapsed && writeTopic({...parent, isCollapsed: false})),
   };
+}
+
+function insertTopic(
+  topic: InsertedTopic,
+  parent: Topic,
+  index: number,
+): TopicEdit {
+  return {changes: insertTopics([topic], parent, index), selectedId: topic.id};
 }
 
 function addTopic(parent: Topic, index: number): TopicEdit {

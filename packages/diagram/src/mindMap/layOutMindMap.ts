@@ -1,5 +1,5 @@
 import {hierarchy, tree} from 'd3-hierarchy';
-import type {Box} from '../geometry';
+import {clampNumber, type Box} from '../geometry';
 import {layOutText, type TextLayout} from '../textLayout';
 import {getVisibleChildren, type MindMap, type Topic} from './mindMap';
 
@@ -28,6 +28,7 @@ const BRANCH_STYLE = {
 const SUBTOPIC_STYLE = {fontSize: 13, maxWidth: 190, paddingX: 11, paddingY: 6};
 const MIN_TEXT_WIDTH = 24;
 const COLUMN_GAP = 40;
+const MAX_ROOT_GAP = 120;
 const SIBLING_GAP = 10;
 const BRANCH_GAP = 22;
 /** A small map grows to the right only, which keeps it legible on a phone. */
@@ -39,7 +40,10 @@ function measureTopic(
   parent?: TopicGeometry,
 ): TopicGeometry {
   const style = [ROOT_STYLE, BRANCH_STYLE][topic.depth] ?? SUBTOPIC_STYLE;
-  const text = layOutText(topic.label, style);
+  const text = layOutText(
+    topic.label || (parent ? '' : 'Central topic'),
+    style,
+  );
   const width = Math.max(text.width, MIN_TEXT_WIDTH) + 2 * style.paddingX;
   return {
     topic,
@@ -75,7 +79,13 @@ function layOutSide(
     );
   // Breadth first, so a column is complete before the next one starts.
   const nodes = layOutTree(measuredTree).descendants().slice(1);
-  let column = {depth: 0, start: 0, end: root.width / 2};
+  // The links of a tall side need a wider gap to stay apart.
+  const rootGap = clampNumber(
+    Math.abs(nodes[0]?.x ?? 0) / 3,
+    COLUMN_GAP,
+    MAX_ROOT_GAP,
+  );
+  let column = {depth: 1, start: root.width / 2 + rootGap, end: 0};
   for (const {data, depth, x: breadth} of nodes) {
     if (depth > column.depth) {
       column = {...column, depth, start: column.end + COLUMN_GAP};

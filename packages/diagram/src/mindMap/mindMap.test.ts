@@ -4,6 +4,7 @@ import {intersectsBox} from '../geometry';
 import {reparentTopic, storeReattachedTopics, TOPIC_COMMANDS} from './edits';
 import {layOutMindMap} from './layOutMindMap';
 import {listTopics, readMindMap} from './mindMap';
+import {pasteOutline} from './pasteOutline';
 
 const FIELDS = {
   'node:root': {},
@@ -126,4 +127,22 @@ it('lays out topics of mixed sizes on both sides without overlap, in a colour pe
       ...new Set(listTopics(branch).map(topic => topic.color)),
     ]),
   ).toEqual([['blue'], ['green'], ['orange'], ['purple'], ['red']]);
+});
+
+it.each([
+  ['a', '- A\n  * X\n    1. Y\n\n- Z\n- W\n', '1A 2b 2c 2X 3Y 1Z 1W 1d'],
+  ['b', '\tB\nX\n\tY', '1a 2B 2X 3Y 2c 1d'],
+  ['root', 'Root\n  X\nY', '1a 2b 2c 1d 1X 1Y'],
+])('pastes an outline into %s', (topicId, text, expectedOutline) => {
+  const {changes} = pasteOutline(
+    readMindMap(FIELDS).topicsById.get(topicId),
+    text,
+  );
+  const {root} = readMindMap(applyFieldChanges(FIELDS, changes));
+  expect(
+    listTopics(root)
+      .slice(1)
+      .map(({depth, label, id}) => depth + (label || id))
+      .join(' '),
+  ).toBe(expectedOutline);
 });

@@ -29,7 +29,7 @@ export interface MindMap {
 
 export const ROOT_ID = 'root';
 
-function createTopic({id, label, properties}: StoredElement): Topic {
+export function createTopic({id, label, properties}: StoredElement): Topic {
   return {
     id,
     label,

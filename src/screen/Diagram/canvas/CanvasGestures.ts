@@ -14,11 +14,16 @@ export interface Drag {
   clearPreview(): void;
 }
 
+export interface TapDetails {
+  isDoubleTap: boolean;
+  isShiftHeld: boolean;
+}
+
 /** Points are in diagram coordinates. */
 export interface GestureHandlers {
-  onTap(point: Point, isDoubleTap: boolean): void;
+  onTap(point: Point, details: TapDetails): void;
   /** Returning undefined pans the canvas. */
-  startDrag(point: Point): Drag | undefined;
+  startDrag(point: Point, isShiftHeld: boolean): Drag | undefined;
 }
 
 /** How far from an element, in points on screen, a tap still selects it. */
@@ -32,6 +37,7 @@ export class CanvasGestures {
   private handlers?: GestureHandlers;
   private startPoint: Point = {x: 0, y: 0};
   private drag?: Drag;
+  private isShiftHeld = false;
   private lastTap?: Point & {time: number};
 
   constructor(private readonly viewport: Viewport) {}
@@ -49,7 +55,7 @@ export class CanvasGestures {
       this.drag =
         numberOfPointers > 1
           ? undefined
-          : this.handlers?.startDrag(this.startPoint);
+          : this.handlers?.startDrag(this.startPoint, this.isShiftHeld);
     },
     onUpdate: event => {
       if (event.numberOfPointers > 1) {
@@ -85,12 +91,20 @@ export class CanvasGestures {
         tap.time - this.lastTap.time < DOUBLE_TAP_INTERVAL_MS &&
         getDistance(tap, this.lastTap) < HIT_TOLERANCE;
       this.lastTap = isDoubleTap ? undefined : tap;
-      this.handlers?.onTap(this.viewport.getDiagramPoint(tap), isDoubleTap);
+      this.handlers?.onTap(this.viewport.getDiagramPoint(tap), {
+        isDoubleTap,
+        isShiftHeld: this.isShiftHeld,
+      });
     },
   };
 
   setHandlers(handlers: GestureHandlers): void {
     this.handlers = handlers;
+  }
+
+  /** Gesture Handler's events omit the modifier keys. */
+  setIsShiftHeld(isShiftHeld: boolean): void {
+    this.isShiftHeld = isShiftHeld;
   }
 
   private endDrag(): void {

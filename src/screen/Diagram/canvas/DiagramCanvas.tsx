@@ -8,7 +8,11 @@ import {
   type PropsWithChildren,
   type RefObject,
 } from 'react';
-import {View, type GestureResponderEvent} from 'react-native';
+import {
+  View,
+  type GestureResponderEvent,
+  type PointerEvent,
+} from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -47,6 +51,8 @@ interface DiagramCanvasProps extends PropsWithChildren, GestureHandlers {
   /** Scrolled into view when it changes. */
   selectedBox: Box | undefined;
   keyBindings: KeyBindings;
+  /** Called before an unbound character is inserted, which then goes to the field that has the focus. */
+  onTypeCharacter(): void;
 }
 
 const AnimatedGroup = Animated.createAnimatedComponent(G);
@@ -106,6 +112,7 @@ export function DiagramCanvas({
   figures,
   selectedBox,
   keyBindings,
+  onTypeCharacter,
   onTap,
   startDrag,
   children,
@@ -132,12 +139,20 @@ export function DiagramCanvas({
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
   const domHandlers: object = {
     onKeyDownCapture(event: KeyEvent & {stopPropagation(): void}) {
-      runKeyBinding(event, {...getViewportBindings(viewport), ...keyBindings});
+      const {key, ctrlKey, metaKey} = event.nativeEvent;
+      const bindings = {...getViewportBindings(viewport), ...keyBindings};
+      if (key.length === 1 && !bindings[key] && !ctrlKey && !metaKey) {
+        onTypeCharacter();
+      } else {
+        runKeyBinding(event, bindings);
+      }
       // Gesture Handler would report these keys as a tap on the canvas's centre.
-      if (['Enter', ' '].includes(event.nativeEvent.key)) {
+      if (['Enter', ' '].includes(key)) {
         event.stopPropagation();
       }
     },
+    onPointerDown: ({nativeEvent}: PointerEvent) =>
+      gestures.setIsShiftHeld(nativeEvent.shiftKey),
     // The mouse event that follows a tap would take the focus from the label field.
     onMouseDown: (event: GestureResponderEvent) => event.preventDefault(),
   };

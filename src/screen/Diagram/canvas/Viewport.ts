@@ -56,7 +56,9 @@ export class Viewport {
   }
 
   setSize(size: Size): void {
+    const x = this.transform.x + (size.width - this.size.width) / 2;
     this.size = size;
+    this.setTransform({...this.transform, x}, false);
     this.followContent(this.selectionBounds, false);
   }
 
@@ -106,6 +108,17 @@ export class Viewport {
       {...translatePoint(anchor, this.getDiagramPoint(anchor), -scale), scale},
       !focalPoint,
     );
+  }
+
+  /** Zooms in on `point`, in diagram coordinates, if text is too small to read. */
+  ensureLegibleScale(point: Point): void {
+    if (this.transform.scale < MIN_LEGIBLE_SCALE) {
+      this.stopAutoFit();
+      this.setTransform(
+        {...translatePoint(this.getCenter(), point, -1), scale: 1},
+        true,
+      );
+    }
   }
 
   private followContent(

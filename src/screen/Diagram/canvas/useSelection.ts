@@ -1,7 +1,8 @@
 import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {Keyboard, Platform, type TextInput, type View} from 'react-native';
 
-export type FocusTarget = 'canvas' | 'label';
+/** `label` puts the caret at the label's end, and `selectedLabel` selects its text. */
+export type FocusTarget = 'canvas' | 'label' | 'selectedLabel';
 
 export type SelectElements = (
   ids: readonly string[],
@@ -15,11 +16,11 @@ interface DomElement {
 
 /** What a text input's ref holds in a browser. */
 interface DomTextArea {
-  selectionStart: number;
   value: string;
+  setSelectionRange(start: number, end: number): void;
 }
 
-function focusLabel(input: TextInput | null): void {
+function focusLabel(input: TextInput | null, shouldSelectText: boolean): void {
   if (!input || input.isFocused()) {
     return;
   }
@@ -27,7 +28,8 @@ function focusLabel(input: TextInput | null): void {
   if (Platform.OS === 'web') {
     // Phones put the caret at the end by themselves.
     const textArea = input as unknown as DomTextArea;
-    textArea.selectionStart = textArea.value.length;
+    const {length} = textArea.value;
+    textArea.setSelectionRange(shouldSelectText ? 0 : length, length);
   }
 }
 
@@ -59,11 +61,17 @@ export function useSelection(
     [],
   );
   useLayoutEffect(() => {
-    if (selection.focusTarget === 'label') {
-      focusLabel(labelRef.current);
-    } else if (selection.focusTarget === 'canvas') {
+    if (selection.focusTarget === 'canvas') {
       focusCanvas(canvasRef.current);
+    } else if (selection.focusTarget) {
+      focusLabel(labelRef.current, selection.focusTarget === 'selectedLabel');
     }
   }, [selection]);
-  return {selectedIds: selection.ids, selectElements, canvasRef, labelRef};
+  return {
+    selectedIds: selection.ids,
+    isEditingLabel: (selection.focusTarget ?? 'canvas') !== 'canvas',
+    selectElements,
+    canvasRef,
+    labelRef,
+  };
 }

@@ -1,5 +1,6 @@
 import {setLabel} from '@inkleaf/diagram/fields';
 import {arrangeNodes} from '@inkleaf/diagram/flowchart/arrangeNodes';
+import {displaceNeighbors} from '@inkleaf/diagram/flowchart/displaceNeighbors';
 import {
   deleteElements,
   duplicateNodes,
@@ -26,7 +27,10 @@ import {
   findFreePosition,
   snapPoint,
 } from '@inkleaf/diagram/flowchart/placement';
-import type {NodeGeometry} from '@inkleaf/diagram/flowchart/shapes';
+import {
+  measureNode,
+  type NodeGeometry,
+} from '@inkleaf/diagram/flowchart/shapes';
 import {getBounds, type Point} from '@inkleaf/diagram/geometry';
 import {createShortId} from '@inkleaf/model/ids';
 import type {SelectElements} from '../canvas/useSelection';
@@ -41,6 +45,8 @@ export class FlowchartActions {
   /** Set when exactly one node is selected. */
   readonly selectedNode?: NodeGeometry;
   readonly selectedEdge?: EdgeGeometry;
+  /** `selectedNode` or `selectedEdge`. */
+  readonly selectedElement?: NodeGeometry | EdgeGeometry;
   readonly hasSelection: boolean;
 
   constructor(
@@ -54,6 +60,7 @@ export class FlowchartActions {
     this.selectedNode =
       this.selectedNodes.length === 1 ? this.selectedNodes[0] : undefined;
     this.selectedEdge = geometry.edges.find(({id}) => selectedIds.has(id));
+    this.selectedElement = this.selectedNode ?? this.selectedEdge;
     this.hasSelection =
       this.selectedNodes.length > 0 || this.selectedEdge !== undefined;
   }
@@ -100,7 +107,16 @@ export class FlowchartActions {
   }
 
   setLabel(elementId: string, label: string): void {
-    this.store.applyEdit(setLabel(elementId, label), `label:${elementId}`);
+    const {nodes} = this.geometry;
+    const node = nodes.find(({id}) => id === elementId);
+    this.store.applyEdit(
+      {
+        ...setLabel(elementId, label),
+        ...(node &&
+          displaceNeighbors(nodes, node, measureNode({...node, label}))),
+      },
+      `label:${elementId}`,
+    );
   }
 
   moveNodes(
@@ -150,6 +166,16 @@ export class FlowchartActions {
     );
     this.selectElements([], 'canvas');
     this.viewport.fitContent();
+  }
+
+  toggleNodeSelection(nodeId: string): void {
+    const nodeIds = this.selectedNodes.map(({id}) => id);
+    this.selectElements(
+      nodeIds.includes(nodeId)
+        ? nodeIds.filter(id => id !== nodeId)
+        : [...nodeIds, nodeId],
+      'canvas',
+    );
   }
 
   /** Moves the selection by `step` in reading order. Returns false past either end. */

@@ -20,6 +20,9 @@ interface FlowchartCanvasProps {
   isReadOnly: boolean;
   /** Dragging the background selects instead of panning. */
   isSelectingArea: boolean;
+  /** The element whose label a field draws. */
+  editedElementId: string | undefined;
+  onClose(): void;
 }
 
 function describeSelection({
@@ -41,6 +44,8 @@ export function FlowchartCanvas({
   canvasRef,
   isReadOnly,
   isSelectingArea,
+  editedElementId,
+  onClose,
 }: FlowchartCanvasProps) {
   const {geometry, viewport} = actions;
   const palette = useDiagramPalette();
@@ -52,14 +57,18 @@ export function FlowchartCanvas({
       drawFlowchart(
         movedNodeIds ? omitNodes(geometry, movedNodeIds) : geometry,
         palette,
+        editedElementId,
       ),
-    [geometry, movedNodeIds, palette],
+    [geometry, movedNodeIds, palette, editedElementId],
   );
 
-  function startDrag(startPoint: Point): Drag | undefined {
+  function startDrag(
+    startPoint: Point,
+    isShiftHeld: boolean,
+  ): Drag | undefined {
     const drag = isReadOnly
       ? undefined
-      : startFlowchartDrag(actions, startPoint, isSelectingArea);
+      : startFlowchartDrag(actions, startPoint, isSelectingArea || isShiftHeld);
     return (
       drag && {
         previewDrop: point => setPreview(drag.getPreview(point)),
@@ -77,11 +86,17 @@ export function FlowchartCanvas({
       viewport={viewport}
       figures={figures}
       selectedBox={actions.selectedNode ?? actions.selectedEdge?.labelBox}
-      keyBindings={isReadOnly ? {} : getFlowchartBindings(actions)}
-      onTap={(point, isDoubleTap) =>
+      keyBindings={{
+        Escape: onClose,
+        ...(!isReadOnly && getFlowchartBindings(actions)),
+      }}
+      onTypeCharacter={() =>
+        actions.selectElements([...actions.selectedIds], 'label')
+      }
+      onTap={(point, details) =>
         isReadOnly
           ? actions.selectElements([], 'canvas')
-          : handleTap(actions, point, isDoubleTap)
+          : handleTap(actions, point, details)
       }
       startDrag={startDrag}>
       <FigureLayer figures={figures} />

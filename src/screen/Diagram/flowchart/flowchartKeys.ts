@@ -14,14 +14,14 @@ function getSelectionBindings(actions: FlowchartActions): KeyBindings {
       `move:${[...selectedIds]}`,
     );
   return {
-    Enter: () => selectElements([...selectedIds], 'label'),
+    Enter: () => selectElements([...selectedIds], 'selectedLabel'),
     Escape: () => selectElements([]),
     Tab: () => actions.selectAdjacentElement(1),
     'Shift+Tab': () => actions.selectAdjacentElement(-1),
     Delete: () => actions.deleteSelection(),
     Backspace: () => actions.deleteSelection(),
     'Mod+d': () => actions.duplicateSelection(),
-    c: () => selectedNode && openConnectMenu(actions, selectedNode),
+    '>': () => selectedNode && openConnectMenu(actions, selectedNode),
     ...Object.fromEntries(
       ARROW_KEY_VECTORS.flatMap(([key, vector]) => [
         [key, () => moveSelection(vector, GRID_SIZE)],

@@ -4,7 +4,7 @@ import {
   snapPoint,
 } from '@inkleaf/diagram/flowchart/placement';
 import {findBoxAt, type Point} from '@inkleaf/diagram/geometry';
-import {HIT_TOLERANCE} from '../canvas/CanvasGestures';
+import {HIT_TOLERANCE, type TapDetails} from '../canvas/CanvasGestures';
 import type {FlowchartActions} from './FlowchartActions';
 import {findHandleAt} from './handles';
 
@@ -12,7 +12,7 @@ import {findHandleAt} from './handles';
 export function handleTap(
   actions: FlowchartActions,
   point: Point,
-  isDoubleTap: boolean,
+  {isDoubleTap, isShiftHeld}: TapDetails,
 ): void {
   const {
     geometry: {nodes, edges},
@@ -25,16 +25,19 @@ export function handleTap(
     tappedNode ??
     findEdgeAt(edges, point, tolerance) ??
     findBoxAt(nodes, point, tolerance);
-  if (handle && handle.edgeId === undefined) {
+  if (tappedNode && isShiftHeld) {
+    actions.toggleNodeSelection(tappedNode.id);
+  } else if (handle && handle.edgeId === undefined) {
     actions.addNode(
       'process',
       findAdjacentPosition(nodes, handle.anchorNode, handle.anchorSide),
       handle.anchorNode.id,
     );
   } else if (element) {
-    const isSelected =
-      element === (actions.selectedNode ?? actions.selectedEdge);
-    actions.selectElements([element.id], isSelected ? 'label' : 'canvas');
+    actions.selectElements(
+      [element.id],
+      element === actions.selectedElement ? 'selectedLabel' : 'canvas',
+    );
   } else if (isDoubleTap) {
     viewport.stopAutoFit();
     actions.addNode('process', snapPoint(point, nodes, tolerance).point);

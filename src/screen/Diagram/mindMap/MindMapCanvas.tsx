@@ -12,7 +12,11 @@ import {
 import {useMemo, useState, type RefObject} from 'react';
 import type {View} from 'react-native';
 import {G} from 'react-native-svg';
-import {HIT_TOLERANCE, type Drag} from '../canvas/CanvasGestures';
+import {
+  HIT_TOLERANCE,
+  type Drag,
+  type TapDetails,
+} from '../canvas/CanvasGestures';
 import {DiagramCanvas} from '../canvas/DiagramCanvas';
 import {FigureLayer} from '../canvas/FigureLayer';
 import {SelectionOutline} from '../canvas/SelectionOutline';
@@ -55,7 +59,7 @@ export function MindMapCanvas({
   const findTopicAt = (point: Point, candidates = topics) =>
     findBoxAt(candidates, point, HIT_TOLERANCE / viewport.getScale());
 
-  function selectTopicAt(point: Point, isDoubleTap: boolean) {
+  function selectTopicAt(point: Point, {isDoubleTap}: TapDetails) {
     const topic = findTopicAt(point)?.topic;
     actions.selectTopic(topic?.id, topic && isDoubleTap ? 'label' : 'canvas');
     if (topic?.isCollapsed) {
@@ -100,7 +104,13 @@ export function MindMapCanvas({
       keyBindings={
         selectedTopic
           ? getMapBindings(actions, selectedTopic.id)
-          : {Enter: () => actions.selectTopic(mindMap.root.id)}
+          : {
+              Enter: () => actions.selectTopic(mindMap.root.id),
+              Escape: actions.closeEditor,
+            }
+      }
+      onTypeCharacter={() =>
+        !isReadOnly && actions.selectTopic(selectedTopic?.id, 'label')
       }
       onTap={selectTopicAt}
       startDrag={startDrag}>

@@ -51,7 +51,8 @@ export function Outline({
       </View>
       {root.children.length === 0 && !isReadOnly && (
         <Text variant="small" color="textSecondary" style={styles.hint}>
-          Name the central topic, then press Enter to add a branch.
+          Name the central topic, then press Enter to add a branch. Or paste a
+          list.
         </Text>
       )}
     </ScrollView>

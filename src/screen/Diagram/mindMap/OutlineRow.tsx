@@ -90,12 +90,12 @@ export const OutlineRow = memo(function OutlineRow({
   } = props;
   const styles = useStyles();
   const {colors, colorScheme} = useTheme();
+  const isRoot = depth === 0;
   const bindings = getOutlineBindings(
     actions,
     topicId,
-    label === '' && !hasChildren,
+    label === '' && !hasChildren && !isRoot,
   );
-  const isRoot = depth === 0;
   const variant = TEXT_VARIANTS[depth] ?? 'body';
   const paddingStart = isRoot
     ? spacing.md
@@ -117,7 +117,13 @@ export const OutlineRow = memo(function OutlineRow({
             text => actions.setLabel(topicId, text),
             isSelected
               ? bindings
-              : {...bindings, Tab: undefined, 'Shift+Tab': undefined},
+              : {
+                  ...bindings,
+                  Tab: undefined,
+                  'Shift+Tab': undefined,
+                  Escape: actions.closeEditor,
+                },
+            text => actions.pasteOutline(topicId, text),
           )}
           ref={inputRef}
           aria-label={isRoot ? 'Central topic' : `Topic, level ${depth}`}

@@ -15,7 +15,8 @@ function getSharedBindings(
     ArrowDown: () => actions.selectAdjacentTopic(topicId, 1, focusTarget),
     'Alt+ArrowUp': bindCommand('moveUp'),
     'Alt+ArrowDown': bindCommand('moveDown'),
-    'Shift+Tab': bindCommand('outdent'),
+    // The focus stays also when the topic is at the top level, so that further typing reaches it.
+    'Shift+Tab': () => void bindCommand('outdent')(),
     'Mod+.': bindCommand('toggleCollapsed'),
     // Without a selection, Tab moves the focus again.
     Escape: () => actions.selectTopic(undefined),
@@ -31,7 +32,7 @@ export function getOutlineBindings(
     actions.runCommand(name, topicId, 'label');
   return {
     ...getSharedBindings(actions, topicId, 'label'),
-    Enter: () => runCommand('addSibling'),
+    Enter: () => void runCommand(isEmptyLeaf ? 'outdent' : 'addSibling'),
     Tab: () => runCommand('indent') || isEmptyLeaf || runCommand('addChild'),
     Backspace: () => isEmptyLeaf && runCommand('delete'),
   };

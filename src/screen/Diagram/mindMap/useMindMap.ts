@@ -13,6 +13,7 @@ import {
   type MindMap,
   type Topic,
 } from '@inkleaf/diagram/mindMap/mindMap';
+import {pasteOutline} from '@inkleaf/diagram/mindMap/pasteOutline';
 import {useMemo, useState} from 'react';
 import {useSelection, type FocusTarget} from '../canvas/useSelection';
 import type {DiagramEditorProps} from '../DiagramEditorProps';
@@ -34,11 +35,18 @@ export interface TopicActions {
     focusTarget?: FocusTarget,
   ): boolean;
   moveTopic(topicId: string, parentId: string): void;
+  pasteOutline(topicId: string, text: string): void;
+  closeEditor(): void;
 }
 
 type CreateEdit = (topic: Topic, mindMap: MindMap) => TopicEdit | undefined;
 
-export function useMindMap({fields, store, isReadOnly}: DiagramEditorProps) {
+export function useMindMap({
+  fields,
+  store,
+  isReadOnly,
+  onClose,
+}: DiagramEditorProps) {
   const [toggledIds, setToggledIds] = useState<string[]>([]);
   const localToggledIds = isReadOnly ? toggledIds : undefined;
   const mindMap = useMemo(
@@ -108,8 +116,11 @@ export function useMindMap({fields, store, isReadOnly}: DiagramEditorProps) {
           const parent = topicsById.get(parentId);
           return parent && reparentTopic(topic, parent);
         }),
+      pasteOutline: (topicId, text) =>
+        editTopic(topicId, topic => pasteOutline(topic, text)),
+      closeEditor: onClose,
     };
-  }, [store, isReadOnly, localToggledIds, selectElements]);
+  }, [store, isReadOnly, localToggledIds, selectElements, onClose]);
 
   const selectedTopic =
     selectedId === undefined ? undefined : mindMap.topicsById.get(selectedId);
