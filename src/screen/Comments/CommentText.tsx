@@ -1,4 +1,5 @@
 import type {Comment} from '@inkleaf/model/entities';
+import {isRightToLeft} from '@inkleaf/model/isRightToLeft';
 import {findMentions} from '@inkleaf/model/mentions';
 import {Text as NativeText} from 'react-native';
 import Hyperlink from 'react-native-hyperlink';
@@ -16,16 +17,19 @@ export function CommentText({comment}: {comment: Comment}) {
     comment.mentions.includes(id),
   );
   const mentions = findMentions(text, mentionedProfiles);
+  const isRtl = isRightToLeft(text);
   return (
     <Hyperlink
       linkStyle={styles.link}
       injectViewProps={() => ({role: 'link'})}
       onPress={url => openExternalUrl(url)}>
-      <Text selectable>
+      <Text selectable align={isRtl ? 'right' : 'left'}>
         {mentions.flatMap(({start, end}, index) => [
           text.slice(mentions[index - 1]?.end, start),
           <NativeText key={start} style={styles.mention}>
-            {text.slice(start, end)}
+            {isRtl
+              ? `\u2068${text.slice(start, end)}\u2069`
+              : text.slice(start, end)}
           </NativeText>,
         ])}
         {text.slice(mentions.at(-1)?.end)}
