@@ -16,13 +16,17 @@ import {
 import {expect, test} from '../support/fixtures';
 import {chooseComponent, getPlayer, publishNote} from './support';
 
-async function recordClip(page: Page, tileName: 'Audio' | 'Video') {
-  await chooseComponent(page, tileName);
-  await chooseMenuItem(page, `Record ${tileName.toLowerCase()}`);
-  await getButton(page, 'Start recording').click();
+async function finishRecording(page: Page) {
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
   await getButton(page, 'Pause').click();
   await getButton(page, 'Add to note').click();
+}
+
+async function recordVideo(page: Page) {
+  await chooseComponent(page, 'Video');
+  await chooseMenuItem(page, 'Record video');
+  await getButton(page, 'Start recording').click();
+  await finishRecording(page);
 }
 
 async function expectSeekableVideo(video: Locator) {
@@ -45,7 +49,7 @@ async function expectSeekableVideo(video: Locator) {
   expect(positionSeconds).toBeCloseTo(1);
 }
 
-test('a denied microphone offers the file picker; an allowed one records audio that plays while typing @phone', async ({
+test('a denied microphone offers the file picker; an allowed one records and plays audio while typing @phone', async ({
   createUser,
   openDevice,
 }) => {
@@ -77,7 +81,14 @@ test('a denied microphone offers the file picker; an allowed one records audio t
   const uploadRoute = new Promise<Route>(resolve =>
     page.context().route('**/attachments', resolve),
   );
-  await recordClip(page, 'Audio');
+  await chooseComponent(page, 'Audio');
+  await chooseMenuItem(page, 'Record audio');
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await note.appendText('Typed while recording');
+  await note.goBack();
+  await getButton(page, 'Back to the note').click();
+  await expect(note.body).toContainText('Typed while recording');
+  await finishRecording(page);
   await page.getByRole('button', {name: /^Open Recording/}).click();
   const seekBar = player.getByRole('slider', {name: 'Position'});
   await expect(seekBar).toHaveAttribute(
@@ -107,7 +118,7 @@ test('a recorded video streams and seeks on another device, in the viewer, as a 
   const page = await openDevice(user, `/app/notes/${noteId}`, {
     permissions: ['camera', 'microphone'],
   });
-  await recordClip(page, 'Video');
+  await recordVideo(page);
   await expect
     .poll(() => listAttachments(user))
     .toMatchObject([{kind: 'video'}]);
@@ -154,7 +165,7 @@ test('a video recorded in an encrypted note plays on another device, and its URL
   await new LibraryPage(page).chooseListAction('New encrypted note');
   await setUpCertificate(page);
   await getButton(page, 'Create note').click();
-  await recordClip(page, 'Video');
+  await recordVideo(page);
   await expect
     .poll(() => listAttachments(user))
     .toMatchObject([{cipher: expect.any(String)}]);

@@ -72,8 +72,8 @@ export interface PlatformServices {
   shareInbox: ShareInbox;
   /** Hands the file to another app. A browser downloads it. */
   openFileExternally(file: LocalFile): Promise<void>;
-  /** Saves a copy where the user chooses. A browser downloads it. */
-  saveFile(file: LocalFile): Promise<void>;
+  /** Saves a copy where the user chooses. A browser downloads it. Resolves with false when the user cancels. */
+  saveFile(file: LocalFile): Promise<boolean>;
   /** Like `saveFile` for a URL that needs no token. The content streams to disk. */
   saveDownload(url: string, description: FileDescription): Promise<void>;
   /** Offers a self-contained HTML document for printing or saving as a PDF. */

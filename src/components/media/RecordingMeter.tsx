@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {View} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles} from '../../core/theme';
 import type {Recording} from '../../platform/mediaPorts';
 import {radii, spacing} from '../../utils/metrics';
@@ -10,12 +10,15 @@ import {formatPlaybackTime} from './mediaFormats';
 interface RecordingMeterProps {
   /** Undefined before the start and during a pause. */
   activeRecording: Recording | undefined;
+  /** For a recording that started before the meter was mounted. */
+  getInitialElapsedMs?(): number;
+  style?: StyleProp<ViewStyle>;
 }
 
 const SAMPLE_INTERVAL_MS = 100;
 const BAR_COUNT = 56;
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_HEIGHT = 48;
+const MAX_BAR_HEIGHT = 36;
 const SILENCE_DECIBELS = -55;
 
 function getBarHeight(decibels: number): number {
@@ -26,9 +29,13 @@ function getBarHeight(decibels: number): number {
 }
 
 /** The elapsed time and the recent input levels. */
-export function RecordingMeter({activeRecording}: RecordingMeterProps) {
+export function RecordingMeter({
+  activeRecording,
+  getInitialElapsedMs,
+  style,
+}: RecordingMeterProps) {
   const styles = useStyles();
-  const [elapsedMs, setElapsedMs] = useState(0);
+  const [elapsedMs, setElapsedMs] = useState(getInitialElapsedMs ?? 0);
   const [barHeights, setBarHeights] = useState(() =>
     Array<number>(BAR_COUNT).fill(MIN_BAR_HEIGHT),
   );
@@ -50,7 +57,7 @@ export function RecordingMeter({activeRecording}: RecordingMeterProps) {
   }, [activeRecording]);
 
   return (
-    <View style={styles.meter}>
+    <View style={[styles.meter, style]}>
       <Icon
         name={activeRecording ? 'record' : 'pause'}
         color={activeRecording ? 'destructive' : 'textSecondary'}
@@ -72,9 +79,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.inset,
-    backgroundColor: colors.inset,
   },
   time: {minWidth: 56},
   bars: {

@@ -24,7 +24,7 @@ interface RecorderDialogProps extends RecorderOptions {
   onClose(files: LocalFile[]): void;
 }
 
-function confirmDiscard(): Promise<boolean> {
+export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
     title: 'Discard this recording?',
     message: 'It hasn’t been added to the note.',
@@ -87,8 +87,9 @@ function RecorderDialog({
             message="Recording didn’t start. Close other apps that use the microphone or camera and try again."
           />
         )}
-        {recording ? (
-          <ButtonRow>
+        {/* One button starts and ends the recording, so it keeps the focus. */}
+        <ButtonRow>
+          {recording && (
             <Button
               variant="secondary"
               label={isPaused ? 'Resume' : 'Pause'}
@@ -99,21 +100,16 @@ function RecorderDialog({
                   .then(() => setIsPaused(!isPaused), showErrorToast)
               }
             />
-            <Button
-              label="Add to note"
-              icon="check"
-              isPending={save.isPending}
-              onPress={() => save.mutate(recording)}
-            />
-          </ButtonRow>
-        ) : (
+          )}
           <Button
-            label="Start recording"
-            icon="record-circle-outline"
-            isPending={start.isPending}
-            onPress={() => start.mutate()}
+            label={recording ? 'Add to note' : 'Start recording'}
+            icon={recording ? 'check' : 'record-circle-outline'}
+            isPending={start.isPending || save.isPending}
+            onPress={() =>
+              recording ? save.mutate(recording) : start.mutate()
+            }
           />
-        )}
+        </ButtonRow>
       </View>
     </Dialog>
   );

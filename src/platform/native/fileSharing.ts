@@ -37,7 +37,7 @@ export async function openFileExternally(file: LocalFile): Promise<void> {
   });
 }
 
-async function savePath(path: string, file: FileDescription): Promise<void> {
+async function savePath(path: string, file: FileDescription): Promise<boolean> {
   const [result] = await saveDocuments({
     sourceUris: [convertPathToUri(path)],
     fileName: file.fileName,
@@ -46,12 +46,13 @@ async function savePath(path: string, file: FileDescription): Promise<void> {
   if (result?.error) {
     throw new Error(`saveDocuments failed: ${result.error}`);
   }
+  return result !== undefined;
 }
 
-export async function saveFile(file: LocalFile): Promise<void> {
+export async function saveFile(file: LocalFile): Promise<boolean> {
   const path = await createNamedCopy(file);
   // The copy can be the plaintext of an encrypted note.
-  await savePath(path, file).finally(() => removePath(path));
+  return savePath(path, file).finally(() => removePath(path));
 }
 
 export async function saveDownload(

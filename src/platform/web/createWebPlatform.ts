@@ -43,7 +43,7 @@ export function createWebPlatform(): PlatformServices {
     printHtml,
     media,
     shareInbox: openShareInbox(),
-    openFileExternally: saveFile,
+    openFileExternally: file => saveDownload(file.uri, file),
     getEditorImageUrl: async uri => uri,
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,

@@ -157,6 +157,7 @@ export async function saveDownload(
   }).click();
 }
 
-export function saveFile(file: LocalFile): Promise<void> {
-  return saveDownload(file.uri, file);
+export async function saveFile(file: LocalFile): Promise<boolean> {
+  await saveDownload(file.uri, file);
+  return true;
 }

@@ -1,11 +1,5 @@
 import {saveDocuments} from '@react-native-documents/picker';
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
@@ -28,7 +22,6 @@ async function startRecording(sizeBytes = 4) {
   await pressButton('Insert component');
   await pressButton('Audio');
   await chooseMenuItem('Record audio');
-  await pressButton('Start recording');
   await pressButton('Pause');
   return recorder;
 }
@@ -62,17 +55,24 @@ it('inserts a recording as an audio block', async () => {
 
 it('discards a recording only after confirmation', async () => {
   const recorder = await startRecording();
-  await userEvent.press(screen.getAllByRole('button', {name: 'Close'}).at(-1));
+  await pressButton('Recording actions');
+  await chooseMenuItem('Discard');
+  await screen.findByText('Discard this recording?');
   expect(recorder.stopRecorder).not.toHaveBeenCalled();
   await pressButton('Discard');
   await waitFor(() => expect(recorder.stopRecorder).toHaveBeenCalled());
 });
 
-it('offers to save a recording that exceeds the plan’s limit', async () => {
+it('offers to save a recording that exceeds the plan’s limit until it is saved', async () => {
   await startRecording(60 * 1024 * 1024);
   await pressButton('Add to note');
+  jest
+    .mocked(saveDocuments)
+    .mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
   await pressButton('Save to device');
-  await waitFor(() => expect(saveDocuments).toHaveBeenCalled());
+  await screen.findByText(/Saving was cancelled/);
+  await pressButton('Save to device');
+  await waitFor(() => expect(saveDocuments).toHaveBeenCalledTimes(2));
 });
 
 it('streams uncached audio in the viewer and seeks', async () => {

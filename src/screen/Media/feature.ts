@@ -1,5 +1,7 @@
 import type {AppFeature} from '../../core/AppFeature';
+import {RecordingObserver} from './recording/RecordingObserver';
 
 export const mediaFeature: AppFeature = {
+  Background: RecordingObserver,
   loadNoteExtension: () => import('./noteExtension'),
 };

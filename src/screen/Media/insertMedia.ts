@@ -1,11 +1,10 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
-import {openRecorder} from '../../components/media/openRecorder';
-import {confirmAction} from '../../components/overlay/confirmAction';
 import {openActionMenu} from '../../components/overlay/openActionMenu';
-import {getErrorMessage, UserFacingError} from '../../utils/errorMessages';
 import {captureWithPermission} from '../Attachment/captureWithPermission';
 import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from '../Note/NoteContext';
+import {getAudioRecorder} from './recording/AudioRecorder';
+import {checkRecordings} from './recording/recordedFiles';
 
 interface MediaSources {
   kind: 'audio' | 'video';
@@ -13,57 +12,29 @@ interface MediaSources {
   picker: {label: string; pickFiles(): Promise<LocalFile[]>};
 }
 
-/** Returns the recordings if the note can take them. They exist nowhere else, so otherwise it offers to save them. */
-async function checkRecordings(
-  {editor}: OpenNote,
-  {attachmentService, platform}: ActionContext,
-  recordings: LocalFile[],
-): Promise<LocalFile[]> {
-  try {
-    if (!editor.hasView()) {
-      throw new UserFacingError(
-        'The note was closed or locked while you recorded.',
-      );
-    }
-    attachmentService.assertWithinQuota(recordings);
-    return recordings;
-  } catch (error) {
-    const shouldSave = await confirmAction({
-      title: 'This recording can’t be added',
-      message: `${getErrorMessage(error)} Save the recording to this device to keep it.`,
-      confirmLabel: 'Save to device',
-    });
-    if (shouldSave) {
-      await Promise.all(recordings.map(file => platform.saveFile(file)));
-    }
-    await Promise.all(
-      recordings.map(({uri}) => platform.fileSystem.releaseFile(uri)),
-    );
-    return [];
-  }
+export function insertFiles({editor}: OpenNote, files: LocalFile[]): void {
+  editor.dispatchEvent({
+    type: 'filesAdded',
+    files: files.map(({uri, ...file}) => ({...file, url: uri})),
+  });
 }
 
 function openSourceMenu(
-  {editor}: OpenNote,
+  openNote: OpenNote,
   {kind, recordFiles, picker}: MediaSources,
 ): void {
-  const insertFiles = (files: LocalFile[]) =>
-    editor.dispatchEvent({
-      type: 'filesAdded',
-      files: files.map(({uri, ...file}) => ({...file, url: uri})),
-    });
   openActionMenu({
     title: `Add ${kind}`,
     actions: [
       {
         label: `Record ${kind}`,
         icon: 'record-circle-outline',
-        onPress: () => recordFiles().then(insertFiles),
+        onPress: async () => insertFiles(openNote, await recordFiles()),
       },
       {
         label: picker.label,
         icon: 'folder-open-outline',
-        onPress: () => picker.pickFiles().then(insertFiles),
+        onPress: async () => insertFiles(openNote, await picker.pickFiles()),
       },
     ],
   });
@@ -79,11 +50,14 @@ export function insertAudio(openNote: OpenNote, context: ActionContext): void {
       captureWithPermission(permissions, {
         permissionName: 'microphone',
         fallback: picker,
-        captureFiles: () =>
-          openRecorder({
-            title: 'Record audio',
-            startRecording: media.startAudioRecording,
-          }).then(files => checkRecordings(openNote, context, files)),
+        // RecordingBar inserts the file when the recording ends.
+        async captureFiles() {
+          await getAudioRecorder(context.client).startRecording(
+            openNote.note.id,
+            media,
+          );
+          return [];
+        },
       }),
   });
 }

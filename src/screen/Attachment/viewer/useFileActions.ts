@@ -22,7 +22,7 @@ export function useFileExport(attachment: DeviceAttachment) {
     onSettled: () => setDownloadProgress(undefined),
   });
   // This `onSuccess` runs only for the last press, and not after the screen has closed.
-  const exportFile = (sendFile: (file: LocalFile) => Promise<void>) =>
+  const exportFile = (sendFile: (file: LocalFile) => Promise<unknown>) =>
     download.mutate(undefined, {
       onSuccess: file => sendFile(file).catch(showErrorToast),
     });

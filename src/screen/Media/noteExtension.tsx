@@ -3,11 +3,21 @@ import {insertLink} from '../LinkEmbed/linkPrompts';
 import type {NoteExtension} from '../Note/extensions';
 import {insertAudio, insertVideo} from './insertMedia';
 import {NotePlayer} from './NotePlayer';
+import {RecordingBar} from './recording/RecordingBar';
+
+function MediaFooter() {
+  return (
+    <>
+      <NotePlayer />
+      <RecordingBar />
+    </>
+  );
+}
 
 export default {
   order: 30,
   Background: LinkEmbeds,
-  Footer: NotePlayer,
+  Footer: MediaFooter,
   componentTiles: [
     {label: 'Audio', icon: 'microphone-outline', insertComponent: insertAudio},
     {label: 'Video', icon: 'video-outline', insertComponent: insertVideo},
