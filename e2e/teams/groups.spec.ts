@@ -18,18 +18,17 @@ test('an owner runs a group from creation to recovery, and a member leaves', asy
 
   await new LibraryPage(page).openDrawerItem('New group');
   await submitDialogField(page, 'Group name', 'Desing');
+  await expect(page.getByRole('textbox', {name: 'E-mail'})).toBeFocused();
   await getButton(page, 'Rename group').click();
   await submitDialogField(page, 'Group name', 'Design');
   await page.getByRole('radio', {name: 'Brown'}).click();
 
-  for (const email of [
-    `Mei <${mei.email.toUpperCase()}>`,
-    omarEmail,
-    mistypedEmail,
-  ]) {
-    await submitDialogField(page, 'E-mail', email);
-    await expect(page.getByRole('textbox', {name: 'E-mail'})).toHaveValue('');
-  }
+  await submitDialogField(
+    page,
+    'E-mail',
+    `Mei <${mei.email.toUpperCase()}>; ${omarEmail}, ${mistypedEmail}`,
+  );
+  await expect(page.getByRole('textbox', {name: 'E-mail'})).toHaveValue('');
   await submitDialogField(page, 'E-mail', mei.email);
   await expect(page.getByText('This person already has access')).toBeVisible();
   await getButton(page, `Pending invitation to ${mistypedEmail}`).click();

@@ -25,6 +25,11 @@ test('a note is shared with a person, by public link and to a group @phone', asy
   const meiLibrary = new LibraryPage(await openDevice(mei));
 
   await getButton(page, 'Share').click();
+  await getButton(page, 'Copy private link').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(page.url());
+  await getButton(page, 'Dismiss message').click();
   await page.getByRole('radio', {name: 'Reader'}).click();
   await submitDialogField(page, 'E-mail', mei.email);
   await meiLibrary.openDrawerItem('Shared with me');
@@ -47,7 +52,9 @@ test('a note is shared with a person, by public link and to a group @phone', asy
     'Trip',
     'Packing',
   ]);
-  await expect(visitorPage.getByRole('checkbox')).toBeChecked();
+  await expect(
+    visitorPage.getByRole('checkbox', {name: 'To-do'}),
+  ).toBeChecked();
   await linkSwitch.click();
   await expect(getButton(page, 'Copy link')).toBeHidden();
   await visitorPage.reload();

@@ -67,13 +67,22 @@ export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
           onChange={theme => mutateAsync({id, theme}).catch(showErrorToast)}
         />
       )}
-      <ListRow
-        title="Group inbox"
-        subtitle="Forward e-mail to save it as a note"
-        leading={<IconCircle icon="email-outline" />}
-        trailing={<Icon name="chevron-right" color="textSecondary" />}
-        onPress={() => navigate('Inbox', {spaceId: id})}
-      />
+      <View>
+        <ListRow
+          title="Notes and folders"
+          subtitle="Open this group’s Library"
+          leading={<IconCircle icon="notebook-outline" />}
+          trailing={<Icon name="chevron-right" color="textSecondary" />}
+          onPress={() => navigate('Library', {spaceId: id})}
+        />
+        <ListRow
+          title="Group inbox"
+          subtitle="Forward e-mail to save it as a note"
+          leading={<IconCircle icon="email-outline" />}
+          trailing={<Icon name="chevron-right" color="textSecondary" />}
+          onPress={() => navigate('Inbox', {spaceId: id})}
+        />
+      </View>
     </Card>
   );
 }

@@ -21,7 +21,13 @@ import {GroupProfileCard} from './GroupProfileCard';
 import {InvitationCards} from './InvitationCards';
 import {LeaveGroupCard} from './LeaveGroupCard';
 
-function GroupCards({group, role}: {group: Space; role: Role}) {
+interface GroupCardsProps {
+  group: Space;
+  role: Role;
+  shouldFocusInvite: boolean;
+}
+
+function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
   const target: InvitationTarget = {type: 'space', id: group.id};
   const members = usePeople(target);
   const canManageMembers = canActOnSpace(role, 'manageMembers');
@@ -46,7 +52,9 @@ function GroupCards({group, role}: {group: Space; role: Role}) {
           ))}
         </DividedRows>
       </FormCard>
-      {canManageMembers && <InvitationCards target={target} />}
+      {canManageMembers && (
+        <InvitationCards target={target} autoFocus={shouldFocusInvite} />
+      )}
       <LeaveGroupCard
         group={group}
         canDelete={canManageSpace}
@@ -73,7 +81,12 @@ export default function GroupSettingsScreen({
         isLoading={!hasSynced}
         onRefresh={() => client.syncNow()}>
         {space?.type === 'group' && role ? (
-          <GroupCards key={space.id} group={space} role={role} />
+          <GroupCards
+            key={space.id}
+            group={space}
+            role={role}
+            shouldFocusInvite={route.params.focus === 'invite'}
+          />
         ) : (
           <Card>
             <EmptyState

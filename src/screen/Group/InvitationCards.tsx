@@ -8,16 +8,17 @@ import {useInvitations} from '../Share/people/useInvitations';
 
 interface InvitationCardsProps {
   target: InvitationTarget;
+  autoFocus: boolean;
 }
 
-export function InvitationCards({target}: InvitationCardsProps) {
+export function InvitationCards({target, autoFocus}: InvitationCardsProps) {
   const invitationsQuery = useInvitations(target);
   return (
     <>
       <FormCard
         title="Invite people"
         description="They get an e-mail and can see all of the group’s notes.">
-        <InviteForm target={target} />
+        <InviteForm target={target} autoFocus={autoFocus} />
       </FormCard>
       <FormCard
         title="Pending invitations"

@@ -35,7 +35,8 @@ function NewGroupSheet({onCreate, onClose}: NewGroupSheetProps) {
   const [id] = useState(createId);
   const creation = useAccessMutation(createGroup);
   const closeWithAction = useCloseWithAction(onClose);
-  const usedThemes = useEntities('spaces').map(({theme}) => theme);
+  // Cyan is the personal space's theme, also before that space has synced.
+  const usedThemes = ['cyan', ...useEntities('spaces').map(({theme}) => theme)];
   const unusedTheme = THEME_NAMES.find(theme => !usedThemes.includes(theme));
 
   async function submitGroup(values: Pick<Space, 'name' | 'theme'>) {

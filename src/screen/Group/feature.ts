@@ -7,7 +7,7 @@ import {MembershipObserver} from './MembershipObserver';
 declare module '../../utils/routes' {
   interface RouteParams {
     Groups: undefined;
-    GroupSettings: {spaceId: string};
+    GroupSettings: {spaceId: string; focus?: 'invite'};
   }
 }
 

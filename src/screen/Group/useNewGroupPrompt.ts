@@ -9,7 +9,7 @@ export function useNewGroupPrompt(): () => void {
 
   function openGroup(spaceId: string) {
     selectSpace(spaceId);
-    navigate('GroupSettings', {spaceId});
+    navigate('GroupSettings', {spaceId, focus: 'invite'});
   }
 
   return () =>

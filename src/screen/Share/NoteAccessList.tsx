@@ -1,9 +1,14 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import type {InvitationTarget} from '@inkleaf/model/teamProtocol';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
+import {useCopyText} from '../../hooks/useCopyText';
 import {useEntity} from '../../hooks/useEntity';
+import {useServerUrl} from '../../hooks/useServerUrl';
+import {spacing} from '../../utils/metrics';
+import {APP_PATH} from '../../utils/routes';
 import {formatCount} from '../../utils/textFormats';
 import {IconCircle} from './people/IconCircle';
 import {InvitationRow} from './people/InvitationRow';
@@ -51,11 +56,26 @@ function SpaceRows({spaceId}: {spaceId: string}) {
 
 export function NoteAccessList({note, canInvite}: NoteAccessListProps) {
   const target: InvitationTarget = {type: 'note', id: note.id};
+  const copyText = useCopyText();
+  const noteUrl = `${useServerUrl()}/${APP_PATH}/notes/${note.id}`;
   return (
     <View>
-      <Text role="heading" variant="captionLabel" color="textSecondary">
-        People with access
-      </Text>
+      <View style={styles.heading}>
+        <Text role="heading" variant="captionLabel" color="textSecondary">
+          People with access
+        </Text>
+        <Button
+          variant="text"
+          icon="link-variant"
+          label="Copy private link"
+          onPress={() =>
+            copyText(
+              noteUrl,
+              'Link copied. It opens only for people with access.',
+            )
+          }
+        />
+      </View>
       <SpaceRows spaceId={note.spaceId} />
       {usePeople(target).map(person => (
         <PersonRow
@@ -69,3 +89,14 @@ export function NoteAccessList({note, canInvite}: NoteAccessListProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.xs,
+    marginEnd: -spacing.sm,
+  },
+});

@@ -1,12 +1,11 @@
 import type {Role} from '@inkleaf/model/entities';
-import {normalizeEmail} from '@inkleaf/model/names';
 import type {
   InvitationTarget,
   InviteRequest,
 } from '@inkleaf/model/teamProtocol';
 import {useField, type FormikHelpers} from 'formik';
 import {StyleSheet, View} from 'react-native';
-import {object} from 'yup';
+import {object, string} from 'yup';
 import {EmailField} from '../../../components/form/EmailField';
 import {Form} from '../../../components/form/Form';
 import {SubmitButton} from '../../../components/form/SubmitButton';
@@ -15,31 +14,54 @@ import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {sendInvitation} from '../../../services/sharing.api';
 import {spacing} from '../../../utils/metrics';
+import {formatCount} from '../../../utils/textFormats';
 import {emailSchema} from '../../../utils/validation';
 import {useAccessMutation} from '../useAccessMutation';
+import {parseAddressList} from './parseAddressList';
 import {getGrantableRoles, ROLE_DETAILS} from './roles';
 import {usePeople, type Person} from './usePeople';
 
 interface InviteFormProps {
   target: InvitationTarget;
+  autoFocus?: boolean;
 }
 
 const INITIAL_VALUES: InviteRequest = {email: '', role: 'editor'};
 
-/** Mail apps copy an address as `Name <address>`. */
-const NAMED_ADDRESS = /^[^<>@]*<([^<>]+)>[\s,;]*$/;
+function getNewAddresses(text: string, people: readonly Person[]): string[] {
+  return parseAddressList(text).filter(
+    address => !people.some(({email}) => email === address),
+  );
+}
+
+function getAddressError(
+  text: string,
+  people: readonly Person[],
+): string | undefined {
+  const addresses = parseAddressList(text);
+  const invalidAddress = addresses.find(
+    address => !emailSchema.isValidSync(address),
+  );
+  if (addresses.length === 0) {
+    return 'Enter an e-mail address';
+  }
+  if (invalidAddress !== undefined) {
+    return `“${invalidAddress}” isn’t an e-mail address`;
+  }
+  if (getNewAddresses(text, people).length === 0) {
+    return addresses.length === 1
+      ? 'This person already has access'
+      : 'These people already have access';
+  }
+}
 
 function createInviteSchema(people: readonly Person[]) {
   return object({
-    email: emailSchema
-      .transform((text: string) =>
-        normalizeEmail(text.replace(NAMED_ADDRESS, '$1')),
-      )
-      .required('Enter an e-mail address')
-      .notOneOf(
-        people.map(({email}) => email),
-        'This person already has access',
-      ),
+    email: string().test((text = '', {createError}) => {
+      const error = getAddressError(text, people);
+      // Yup would treat `${…}` in a string message as a placeholder.
+      return error === undefined || createError({message: () => error});
+    }),
   });
 }
 
@@ -66,38 +88,52 @@ function RoleAndSubmitRow({target}: InviteFormProps) {
   );
 }
 
-export function InviteForm({target}: InviteFormProps) {
+export function InviteForm({target, autoFocus}: InviteFormProps) {
   const people = usePeople(target);
   const invitation = useAccessMutation(sendInvitation);
 
-  async function submitInvitation(
-    {email, role}: InviteRequest,
+  async function submitInvitations(
+    {email: text, role}: InviteRequest,
     {setFormikState}: FormikHelpers<InviteRequest>,
   ) {
-    const result = await invitation.mutateAsync({target, email, role});
-    // Keeps a further address that was typed while the request was pending.
-    setFormikState(state =>
-      normalizeEmail(state.values.email).includes(email)
-        ? {...state, touched: {}, values: {...state.values, email: ''}}
-        : {...state, touched: {}},
+    const newAddresses = getNewAddresses(text, people);
+    const handledAddresses = parseAddressList(text).filter(
+      address => !newAddresses.includes(address),
     );
-    showToast({
-      type: 'success',
-      message:
-        'userId' in result
-          ? `${email} now has access`
-          : `Invitation sent to ${email}`,
-    });
+    let message = `Invited ${formatCount(newAddresses.length, 'person', 'people')}`;
+    for (const email of newAddresses) {
+      const result = await invitation.mutateAsync({target, email, role});
+      handledAddresses.push(email);
+      // The field keeps the addresses that a failure leaves unsent, and those typed meanwhile.
+      setFormikState(state => ({
+        ...state,
+        touched: {},
+        values: {
+          ...state.values,
+          email: parseAddressList(state.values.email)
+            .filter(address => !handledAddresses.includes(address))
+            .join(', '),
+        },
+      }));
+      if (newAddresses.length === 1) {
+        message =
+          'userId' in result
+            ? `${email} now has access`
+            : `Invitation sent to ${email}`;
+      }
+    }
+    showToast({type: 'success', message});
   }
 
   return (
     <Form
       initialValues={INITIAL_VALUES}
       schema={createInviteSchema(people)}
-      onSubmit={submitInvitation}>
+      onSubmit={submitInvitations}>
       <EmailField
         isLabelHidden={target.type === 'note'}
-        placeholder="name@example.com"
+        placeholder="One or more e-mail addresses"
+        autoFocus={autoFocus}
         autoComplete="off"
       />
       <RoleAndSubmitRow target={target} />
