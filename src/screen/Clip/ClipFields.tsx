@@ -7,6 +7,7 @@ import {FormField} from '../../components/form/FormField';
 import {IconButton} from '../../components/IconButton';
 import {showToast} from '../../components/overlay/toast';
 import {SwitchRow} from '../../components/SwitchRow';
+import {useLayout} from '../../hooks/useLayout';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useIsOffline} from '../../hooks/useSyncStatus';
 
@@ -18,7 +19,8 @@ export interface ClipValues {
 
 export function ClipFields() {
   const {clipboard} = usePlatform();
-  const {values, setFieldValue} = useFormikContext<ClipValues>();
+  const {values, initialValues, setFieldValue} = useFormikContext<ClipValues>();
+  const {isDesktop} = useLayout();
   const isOffline = useIsOffline();
   const url = findClipUrl(values.text);
 
@@ -38,6 +40,7 @@ export function ClipFields() {
         label="Link or text"
         placeholder="https://"
         multiline
+        autoFocus={isDesktop && initialValues.text === ''}
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={undefined}

@@ -87,6 +87,17 @@ describe('diffVersions', () => {
     ]);
   });
 
+  it('uses text but no embed as the context of a change', () => {
+    const chart = {id: 'chart', type: 'flowchart', fields: {}};
+    const lines = getChangedLines(
+      diffVersions(
+        createContent([chart, second]),
+        createContent([chart, first, second]),
+      ),
+    );
+    expect(lines.map(({block}) => block)).toEqual([first, second]);
+  });
+
   it('finds no change in a format switch', () => {
     const rich = createContent([first, second]);
     const markdown = {

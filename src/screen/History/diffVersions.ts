@@ -1,3 +1,4 @@
+import {isDiagramBlock} from '@inkleaf/diagram/fields';
 import {diffBlocks} from '@inkleaf/model/blockDiff';
 import {isEmbedBlockType, type Block} from '@inkleaf/model/blocks';
 import {getBlockText} from '@inkleaf/model/conversion/blockText';
@@ -54,7 +55,10 @@ function describeChange(
   if ('assigneeId' in op.fields || 'dueDate' in op.fields) {
     return 'Assignee or due date changed';
   }
-  return hasTextChange ? undefined : 'Formatting changed';
+  if (hasTextChange) {
+    return undefined;
+  }
+  return isDiagramBlock(block) ? 'Diagram changed' : 'Formatting changed';
 }
 
 function createLine(
@@ -129,11 +133,12 @@ export function diffVersions(
   ]);
 }
 
-/** Returns the lines that differ, each with one line of context on both sides. */
+/** Returns the lines that differ, each with one line of text as context on both sides. */
 export function getChangedLines(lines: readonly DiffLine[]): DiffLine[] {
-  return lines.filter((_line, index) =>
-    lines
-      .slice(Math.max(index - 1, 0), index + 2)
-      .some(({status}) => status !== 'unchanged'),
+  return lines.filter((line, index) =>
+    (isEmbedBlockType(line.block.type)
+      ? [line]
+      : lines.slice(Math.max(index - 1, 0), index + 2)
+    ).some(({status}) => status !== 'unchanged'),
   );
 }
