@@ -10,6 +10,7 @@ import {
   type EmbedLink,
 } from '@inkleaf/model/embedLinks/parseEmbedLink';
 import type {Attachment} from '@inkleaf/model/entities';
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 
 export interface PublicFile extends Attachment {
   url: string;
@@ -31,13 +32,6 @@ interface EmbedCard {
   url?: string;
 }
 
-const sizeFormat = new Intl.NumberFormat('en', {
-  notation: 'compact',
-  style: 'unit',
-  unit: 'byte',
-  unitDisplay: 'narrow',
-});
-
 function renderCard({badge, title, detail, url}: EmbedCard): string {
   const linkAttributes = url
     ? ` href="${escapeHtml(url)}" rel="noopener noreferrer"`
@@ -54,7 +48,7 @@ const renderFile: EmbedRenderer = (block, file) => {
     badge: /\.(\w{1,4})$/.exec(title)?.[1] ?? 'file',
     title,
     detail: file
-      ? `Download · ${sizeFormat.format(file.sizeBytes)}`
+      ? `Download · ${formatByteSize(file.sizeBytes)}`
       : 'This file isn’t available',
     url: file?.url,
   });

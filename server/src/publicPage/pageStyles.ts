@@ -72,8 +72,9 @@ article h2 { font-size: 1.25rem; }
 article h3 { font-size: 1.1rem; }
 p, li, th, td, h1, h2, h3, h4, h5, h6 { unicode-bidi: plaintext; }
 p, ul, ol, pre, blockquote, table, figure, .card { margin: .8em 0; }
-ul, ol { padding-inline-start: 1.75em; }
+ul, ol { padding: 0; }
 li, li > :is(p, ul, ol) { margin: .25em 0; }
+li { margin-inline-start: 1.75em; }
 a { color: var(--primary); text-underline-offset: 2px; }
 mark { border-radius: 3px; background: var(--highlight); color: inherit; }
 hr { margin: 1.6em 0; border: 0; border-top: 2px solid var(--line); }

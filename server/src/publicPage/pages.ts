@@ -37,7 +37,7 @@ export function renderNotePage(
     `<main>
     <h1>${escapeHtml(title)}</h1>
     <p>Updated ${dateFormat.format(new Date(note.updatedAt))}</p>
-    <article dir="auto">${bodyHtml}</article>
+    <article dir="auto">${bodyHtml.replace(/<li\b/g, '<li dir="auto"')}</article>
   </main>`,
   );
 }

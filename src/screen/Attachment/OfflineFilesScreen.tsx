@@ -1,3 +1,4 @@
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {MAX_CACHE_BYTES} from '@inkleaf/sync/files/AttachmentService';
 import {useContext} from 'react';
 import {View} from 'react-native';
@@ -13,7 +14,6 @@ import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useAttachments} from '../../hooks/useAttachments';
 import {useEntities} from '../../hooks/useEntities';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {formatByteSize} from '../../utils/byteFormats';
 import {getSpaceLabel} from '../../utils/spaces';
 import {formatCount} from '../../utils/textFormats';
 import {RemainingDownloadCountContext} from './AttachmentProvider';

@@ -1,6 +1,6 @@
 import type {Attachment, AttachmentKind} from '@inkleaf/model/entities';
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import type {DeviceAttachment} from '@inkleaf/sync/files/types';
-import {formatByteSize} from '../../utils/byteFormats';
 import {formatCount} from '../../utils/textFormats';
 
 /** White text has a contrast of at least 4.5 on each colour. */

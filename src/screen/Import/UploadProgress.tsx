@@ -1,8 +1,8 @@
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {ProgressBar} from '../../components/ProgressBar';
-import {formatByteSize} from '../../utils/byteFormats';
 import type {ImportUpload} from './useImportUpload';
 
 export function UploadProgress({file, progress, controller}: ImportUpload) {

@@ -1,9 +1,9 @@
 import type {Plan} from '@inkleaf/model/entities';
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {PLAN_LIMITS} from '@inkleaf/model/limits';
 import {View} from 'react-native';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
-import {formatByteSize} from '../../utils/byteFormats';
 import {radii, spacing} from '../../utils/metrics';
 
 const PLANS = [

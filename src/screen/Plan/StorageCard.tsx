@@ -1,9 +1,9 @@
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {PLAN_LIMITS} from '@inkleaf/model/limits';
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {ProgressRingCard} from '../../components/ProgressRingCard';
 import {useUser} from '../../hooks/useUser';
-import {formatByteSize} from '../../utils/byteFormats';
 
 export default function StorageCard({children}: PropsWithChildren) {
   const {plan, storageUsedBytes} = useUser();

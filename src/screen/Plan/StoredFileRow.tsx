@@ -1,10 +1,10 @@
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import type {StoredFile} from '@inkleaf/model/planProtocol';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {confirmAction} from '../../components/overlay/confirmAction';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
-import {formatByteSize} from '../../utils/byteFormats';
 import {FileBadge} from '../Attachment/FileBadge';
 import {useDeleteFile} from './useLargestFiles';
 

@@ -1,3 +1,4 @@
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {inferAttachmentKind} from '@inkleaf/sync/files/fileTypes';
 import {useState} from 'react';
 import {Button} from '../../components/Button';
@@ -8,7 +9,6 @@ import {FolderPickerSheet} from '../../components/notes/FolderPickerSheet';
 import {Text} from '../../components/Text';
 import {useAttachmentService} from '../../hooks/useAttachments';
 import {useSyncClient} from '../../hooks/useSyncClient';
-import {formatByteSize} from '../../utils/byteFormats';
 import {FileBadge} from '../Attachment/FileBadge';
 import type {ShareFormProps} from './feature';
 import {saveShareAsNote} from './saveShareAsNote';

@@ -1,4 +1,5 @@
 import type {Attachment} from '@inkleaf/model/entities';
+import {formatByteSize} from '@inkleaf/model/formatByteSize';
 import {decodeAttachment} from '@inkleaf/sync/files/mergeAttachments';
 import {useQuery} from '@tanstack/react-query';
 import {IconButton} from '../../../components/IconButton';
@@ -12,7 +13,6 @@ import {useAttachmentService} from '../../../hooks/useAttachments';
 import {useEntity} from '../../../hooks/useEntity';
 import {useTransport} from '../../../hooks/useTransport';
 import {deleteVersion, listVersions} from '../../../services/attachments.api';
-import {formatByteSize} from '../../../utils/byteFormats';
 import {formatDateTime} from '../../../utils/dateFormats';
 import {useFileExport} from './useFileActions';
 

@@ -55,7 +55,7 @@ export function renderImage(
 export const TASK_ITEM_START_TAG = '<li class="task-list-item">';
 
 export function renderCheckbox(isChecked: boolean): string {
-  return `<input type="checkbox" disabled${isChecked ? ' checked' : ''}>`;
+  return `<input type="checkbox" aria-label="To-do" disabled${isChecked ? ' checked' : ''}>`;
 }
 
 export function renderEmbed(block: Block, options: HtmlRenderOptions): string {

@@ -1,5 +1,3 @@
-import {formatCount} from './textFormats';
-
 const UNITS = ['KB', 'MB', 'GB'];
 
 /** Uses the units of the plan limits, multiples of 1024: "184 KB", "1.5 MB", "20 GB". */
@@ -9,7 +7,7 @@ export function formatByteSize(sizeBytes: number): string {
     UNITS.length,
   );
   if (exponent < 1) {
-    return formatCount(sizeBytes, 'byte');
+    return sizeBytes === 1 ? '1 byte' : `${sizeBytes} bytes`;
   }
   const size = sizeBytes / 1024 ** exponent;
   return `${Number(size.toFixed(size < 10 ? 1 : 0))} ${UNITS[exponent - 1]}`;
