@@ -50,7 +50,11 @@ export function createAppStore(
       ),
     },
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({serializableCheck: {ignoredActions: [PERSIST]}}),
+      // These development checks would otherwise warn of their own duration, which fails a test under CPU load.
+      getDefaultMiddleware({
+        immutableCheck: {warnAfter: Infinity},
+        serializableCheck: {ignoredActions: [PERSIST], warnAfter: Infinity},
+      }),
   });
   return {store, persistor: persistStore(store)};
 }

@@ -1,9 +1,23 @@
 import 'react-native-gesture-handler/jestSetup';
-import {configure} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {cleanupAsync, configure} from '@testing-library/react-native';
+import {Dimensions, Platform, ReactNativeVersion} from 'react-native';
+import {
+  assertNoConsoleWarnings,
+  recordConsoleWarnings,
+} from './consoleWarnings';
 import {resetBlobUtil} from './mocks/blobUtil';
 
 configure({asyncUtilTimeout: 60_000});
+recordConsoleWarnings();
+
+// The library's own clean-up first yields to the app's timers, which then render outside `act`.
+afterEach(cleanupAsync);
+afterEach(assertNoConsoleWarnings);
+
+// The preset reports 1000.0.0, for which libraries select deprecated APIs.
+const {major, minor, patch} = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, {major, minor, patch});
 
 // React Native defines WebSocket; Node 20 does not.
 globalThis.WebSocket = jest.fn();

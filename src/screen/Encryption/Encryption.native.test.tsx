@@ -131,7 +131,7 @@ it('locks in the background without losing the editor’s last text, but not for
     await completeFlushes();
     return {didCancel: true};
   });
-  await platform.pickers.takePhoto();
+  await act(platform.pickers.takePhoto);
   expect(screen.queryByText('This note is locked')).toBeNull();
 
   await enterBackground();

@@ -41,7 +41,7 @@ it('prints a note to a PDF while offline', async () => {
     },
   });
   await screen.findByRole('button', {name: 'More formatting'});
-  act(() => setOnline(false));
+  await act(async () => setOnline(false));
   fireEvent.press(screen.getByRole('button', {name: 'Note actions'}));
   fireEvent.press(await screen.findByText('Export or print'));
   fireEvent.press(await screen.findByText('Print or save as PDF'));

@@ -9,7 +9,7 @@ it('offers the three ways to share, and keeps a typed address when offline', asy
     screen.getByRole('switch', {name: 'Public read link'}),
   ).not.toBeChecked();
 
-  act(() => setOnline(false));
+  await act(async () => setOnline(false));
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'mei@example.com');
   fireEvent.press(screen.getByLabelText('Invite'));
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();

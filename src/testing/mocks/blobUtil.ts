@@ -79,10 +79,10 @@ const fs = {
 function createClient({path}: {path?: string} = {}) {
   return {
     fetch(method, url, headers, body) {
-      let cancel;
+      let cancelTask;
       let reportProgress;
       const task = new Promise((resolve, reject) => {
-        cancel = () => reject(new Error('canceled'));
+        cancelTask = () => reject(new Error('canceled'));
         Promise.resolve(handleTransfer({method, url, headers, body})).then(
           ({status = 200, content}) => {
             reportProgress?.(1, 2);
@@ -94,11 +94,15 @@ function createClient({path}: {path?: string} = {}) {
           reject,
         );
       });
-      const progress = (_options, listener) => {
+      const setProgressListener = (_options, listener) => {
         reportProgress = listener;
         return task;
       };
-      return Object.assign(task, {cancel, progress, uploadProgress: progress});
+      return Object.assign(task, {
+        cancel: cancelTask,
+        progress: setProgressListener,
+        uploadProgress: setProgressListener,
+      });
     },
   };
 }

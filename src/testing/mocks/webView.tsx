@@ -10,5 +10,3 @@ export function WebView({ref, ...props}: any) {
   useImperativeHandle(ref, () => handle);
   return <View {...props} handle={handle} />;
 }
-
-export default WebView;
