@@ -73,7 +73,9 @@ it('offers Settings and the gallery when the camera is denied', async () => {
   await pressButton('Gallery');
 
   expect(openSettings).toHaveBeenCalled();
-  expect(await files).toMatchObject([{fileName: 'sky.jpg', sizeBytes: 4}]);
+  expect(await act(() => files)).toMatchObject([
+    {fileName: 'sky.jpg', sizeBytes: 4},
+  ]);
 });
 
 it('shows a downloaded PDF in the native view, and names a password as the cause of a failure', async () => {

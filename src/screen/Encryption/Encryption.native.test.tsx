@@ -126,12 +126,14 @@ it('locks in the background without losing the editor’s last text, but not for
     }
   }
 
-  jest.mocked(launchCamera).mockImplementation(async () => {
-    await enterBackground();
-    await completeFlushes();
-    return {didCancel: true};
-  });
-  await act(platform.pickers.takePhoto);
+  let closeCamera;
+  jest
+    .mocked(launchCamera)
+    .mockReturnValue(new Promise(resolve => (closeCamera = resolve)));
+  void platform.pickers.takePhoto();
+  await enterBackground();
+  await completeFlushes();
+  await act(async () => closeCamera({didCancel: true}));
   expect(screen.queryByText('This note is locked')).toBeNull();
 
   await enterBackground();

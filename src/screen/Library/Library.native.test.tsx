@@ -1,5 +1,11 @@
 import {createId} from '@inkleaf/model/ids';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
 import {launchApp, renderApp} from '../../testing/renderApp';
 
@@ -40,8 +46,8 @@ async function renderGroupLibrary(role: string) {
 }
 
 /** Long-presses the row `name`, and returns those of `labels` that its menu has. */
-function getOfferedLabels(name: string, labels: string[]) {
-  fireEvent(screen.getByRole('button', {name}), 'longPress');
+async function getOfferedLabels(name: string, labels: string[]) {
+  await fireEventAsync(screen.getByRole('button', {name}), 'longPress');
   return labels.filter(label => screen.queryByRole('menuitem', {name: label}));
 }
 
@@ -61,7 +67,7 @@ it.each([
   expect(screen.queryByRole('button', {name: 'New Note'}) !== null).toBe(
     role === 'editor',
   );
-  expect(getOfferedLabels('Plan', NOTE_LABELS)).toEqual(expectedLabels);
+  expect(await getOfferedLabels('Plan', NOTE_LABELS)).toEqual(expectedLabels);
 });
 
 it.each([
@@ -69,7 +75,7 @@ it.each([
   ['owner', FOLDER_LABELS],
 ])('offers the role %s the folder actions %j', async (role, expectedLabels) => {
   await renderGroupLibrary(role);
-  expect(getOfferedLabels('Wiki', FOLDER_LABELS)).toEqual(expectedLabels);
+  expect(await getOfferedLabels('Wiki', FOLDER_LABELS)).toEqual(expectedLabels);
 });
 
 it('discards a new note that is closed empty after a restart', async () => {
