@@ -39,6 +39,29 @@ for (const format of ['rich', 'markdown'] as const) {
       expect(await editor.getTexts()).toEqual(['top', 'REMOTE', 'changed']);
     });
 
+    test('carries no text, history, annotation or match into the next note', async ({
+      editor,
+      page,
+    }) => {
+      await editor.load(format, createBlocks('first note'));
+      await editor.postMessage({
+        type: 'updateAnnotations',
+        annotations: {b0: {commentCount: 2}},
+      });
+      await editor.runCommand({name: 'find', query: 'note'});
+      await editor.composeText('biji');
+      await editor.postMessage({type: 'unload'});
+      await expect.poll(() => editor.getEvents('ready')).toHaveLength(1);
+      expect(await editor.getTexts()).toEqual(['first biji']);
+
+      await editor.load(format, createBlocks('second note'));
+      await editor.pressKeys('ControlOrMeta+z', 'ControlOrMeta+Shift+z');
+      await editor.typeText('a ');
+      expect(await editor.getTexts()).toEqual(['a second note']);
+      await expect(editor.textbox).toHaveText('a second note');
+      await expect(page.locator('.ink-match, .ink-aside')).toHaveCount(0);
+    });
+
     test('defers a patch to the block of an open composition', async ({
       editor,
     }) => {

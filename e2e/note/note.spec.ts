@@ -77,8 +77,15 @@ test('the toolbar, link dialog and find bar edit the note, and the Markdown togg
 }) => {
   const user = await createUser();
   const {id} = await user.createNote({title: 'Shopping'});
+  const draft = await user.createNote({title: 'Draft'});
   const page = await openDevice(user);
-  const note = await new LibraryPage(page).openNote('Shopping');
+  const library = new LibraryPage(page);
+  const note = await library.openNote('Draft');
+  await note.appendText('Only in the draft');
+  await page.keyboard.press('ControlOrMeta+f');
+  await library.openNote('Shopping');
+  await expect(page).toHaveURL(new RegExp(id));
+  await expect(page.getByRole('textbox', {name: 'Find'})).toBeHidden();
 
   await note.appendText('Tea list');
   await note.pressTool('Heading 2');
@@ -114,4 +121,10 @@ test('the toolbar, link dialog and find bar edit the note, and the Markdown togg
   await expect(note.body).toBeVisible();
 
   await expectAccessiblePage(page);
+
+  await page.goBack();
+  await expect(note.body).toHaveText('Only in the draft');
+  expect(await user.api.get(`/notes/${draft.id}`)).toMatchObject({
+    bodyText: 'Only in the draft',
+  });
 });

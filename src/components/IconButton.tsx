@@ -1,10 +1,11 @@
-import {createContext, useContext} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {Platform, type PointerEvent} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {createThemedStyles} from '../core/theme';
 import type {ColorName} from '../utils/colors';
 import {radii, sizes} from '../utils/metrics';
 import {Icon, type IconName} from './Icon';
-import {Touchable, type TouchableProps} from './Touchable';
+import {Touchable, type PressHandler, type TouchableProps} from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -17,7 +18,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 /** The default icon colour, which the dark header overrides. */
 export const IconColorContext = createContext<ColorName>('text');
 
-export function IconButton({
+const MemoizedIconButton = memo(function MemoizedIconButton({
   icon,
   size = 24,
   color,
@@ -47,6 +48,14 @@ export function IconButton({
       />
     </Touchable>
   );
+});
+
+/** A new `onPress` alone does not render the button's nine components again. */
+export function IconButton({onPress, ...props}: IconButtonProps) {
+  const handlePress = useLatestCallback<PressHandler>(event =>
+    onPress?.(event),
+  );
+  return <MemoizedIconButton {...props} onPress={onPress && handlePress} />;
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

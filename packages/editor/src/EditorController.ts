@@ -3,6 +3,7 @@ import {NoteEditor} from './NoteEditor';
 import type {
   BlockAnnotation,
   EditorEvent,
+  EditorFile,
   EditorTheme,
   HostMessage,
   RemoteCursor,
@@ -14,6 +15,9 @@ type PatchMessage = Extract<HostMessage, {type: 'patch'}>;
 /** The editor's side of the protocol. Holds the state that outlives a change of format. */
 export class EditorController {
   private editor: NoteEditor | undefined;
+  /** The editor of the unloaded note, which the next `load` may reuse. Its events are dropped. */
+  private idleEditor: NoteEditor | undefined;
+  private unloadCount = 0;
   private changeCount = 0;
   private hasRejectedPatch = false;
   private readOnly = false;
@@ -22,7 +26,7 @@ export class EditorController {
 
   constructor(
     private readonly root: HTMLElement,
-    private readonly emitEvent: (event: EditorEvent) => void,
+    private readonly onEvent: (event: EditorEvent) => void,
   ) {
     root.addEventListener('scroll', () => this.emitScrollRatio());
   }
@@ -33,6 +37,8 @@ export class EditorController {
         this.changeCount = 0;
         this.hasRejectedPatch = false;
         return this.loadNote(message.format, message.blocks);
+      case 'unload':
+        return this.scheduleUnload();
       case 'patch':
         return this.handlePatch(message);
       case 'setReadOnly':
@@ -62,15 +68,50 @@ export class EditorController {
     }
   }
 
-  destroy(): void {
-    this.editor?.destroy();
+  /** Emits `filesAdded`, unless the note is unloaded before `pendingFiles` resolves. */
+  async addFiles(pendingFiles: Promise<EditorFile[]>): Promise<void> {
+    const {unloadCount} = this;
+    const files = await pendingFiles;
+    if (unloadCount === this.unloadCount) {
+      this.emitEvent({type: 'filesAdded', files});
+    }
   }
 
-  private loadNote(format: NoteFormat, blocks: readonly Block[]): void {
-    const hadFocus = this.editor?.hasFocus();
-    const findQuery = this.editor?.find.getQuery();
-    this.editor?.destroy();
-    this.editor = new NoteEditor(format, blocks, {
+  destroy(): void {
+    (this.editor ?? this.idleEditor)?.destroy();
+  }
+
+  private readonly emitEvent = (event: EditorEvent): void => {
+    if (!this.idleEditor) {
+      this.onEvent(event);
+    }
+  };
+
+  private scheduleUnload(): void {
+    if (this.editor?.hasFocus()) {
+      // This ends a composition, whose DOM mutations reach the editor before the next task.
+      this.editor.runCommand({name: 'blur'});
+      getSelection()?.removeAllRanges();
+      setTimeout(() => this.unloadNote());
+    } else {
+      this.unloadNote();
+    }
+  }
+
+  private unloadNote(): void {
+    this.idleEditor ??= this.editor;
+    this.editor = undefined;
+    this.unloadCount++;
+    this.cursors = [];
+    this.annotations.clear();
+    this.onEvent({type: 'ready'});
+  }
+
+  private createEditor(
+    format: NoteFormat,
+    blocks: readonly Block[],
+  ): NoteEditor {
+    return new NoteEditor(format, blocks, {
       parent: this.root,
       annotations: this.annotations,
       emitEvent: this.emitEvent,
@@ -81,6 +122,22 @@ export class EditorController {
       },
       onCompositionEnd: () => this.requestRejectedPatch(),
     });
+  }
+
+  private loadNote(format: NoteFormat, blocks: readonly Block[]): void {
+    const {editor, idleEditor} = this;
+    const hadFocus = editor?.hasFocus();
+    const findQuery = editor?.find.getQuery();
+    this.idleEditor = undefined;
+    if (idleEditor?.tryReplaceNote(format, blocks)) {
+      this.editor = idleEditor;
+    } else {
+      (editor ?? idleEditor)?.destroy();
+      this.editor = this.createEditor(format, blocks);
+    }
+    if (idleEditor) {
+      this.root.scrollTop = 0;
+    }
     this.editor.setReadOnly(this.readOnly);
     this.renderCursors();
     if (findQuery) {

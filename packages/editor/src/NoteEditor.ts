@@ -67,6 +67,22 @@ export class NoteEditor {
     return this.showsPlaceholderBlock ? [] : this.surface.getBlocks();
   }
 
+  /**
+   * Shows another note in the same Tiptap editor, which costs more to construct than a short note
+   * does to draw. Returns false unless both notes are rich.
+   */
+  tryReplaceNote(format: NoteFormat, blocks: readonly Block[]): boolean {
+    if (format !== 'rich' || !(this.surface instanceof RichSurface)) {
+      return false;
+    }
+    this.surface.resetState(this.ensureOneBlock(blocks));
+    this.find.resetState();
+    this.noteLinks.dismissQuery();
+    this.lastStateEvents.clear();
+    this.emitState();
+    return true;
+  }
+
   hasFocus(): boolean {
     return document.activeElement === this.surface.contentElement;
   }

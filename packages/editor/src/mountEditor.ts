@@ -45,7 +45,7 @@ export function mountEditor(
     }
   };
   const controller = new EditorController(root, emitEvent);
-  listenForFiles(root, createFileUrl, emitEvent);
+  listenForFiles(root, createFileUrl, files => controller.addFiles(files));
   queueMicrotask(() => emitEvent({type: 'ready'}));
 
   return {

@@ -124,6 +124,8 @@ export interface ToolbarState {
  */
 export type HostMessage =
   | {type: 'load'; format: NoteFormat; blocks: readonly Block[]}
+  /** Drops the note, its annotations and cursors. The editor emits the note's last events, then `ready`. */
+  | {type: 'unload'}
   | {type: 'patch'; changeCount: number; format: NoteFormat; ops: BlockOp[]}
   | {type: 'setReadOnly'; readOnly: boolean}
   | {type: 'setTheme'; theme: EditorTheme}

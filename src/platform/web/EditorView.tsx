@@ -43,10 +43,4 @@ export function EditorView({ref, onEvent}: EditorViewProps) {
   return <div ref={containerRef} style={containerStyle} />;
 }
 
-const containerStyle: CSSProperties = {
-  position: 'relative',
-  display: 'flex',
-  flexDirection: 'column',
-  flex: 1,
-  minHeight: 0,
-};
+const containerStyle: CSSProperties = {position: 'absolute', inset: 0};

@@ -2,17 +2,12 @@ import {type ComponentProps, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import type {PlatformServices} from '../PlatformServices';
 
-function subscribeToViewport(listener: () => void) {
-  window.visualViewport?.addEventListener('resize', listener);
-  window.visualViewport?.addEventListener('scroll', listener);
-  return () => {
-    window.visualViewport?.removeEventListener('resize', listener);
-    window.visualViewport?.removeEventListener('scroll', listener);
-  };
-}
+/** Cached, because measuring forces a layout and React reads it at every render. */
+let keyboardInset: number | undefined;
+const listeners = new Set<() => void>();
 
 /** The height that the keyboard covers. Safari overlays the layout viewport instead of resizing it. */
-function getKeyboardInset(): number {
+function measureKeyboardInset(): number {
   const viewport = window.visualViewport;
   if (!viewport) {
     return 0;
@@ -23,6 +18,23 @@ function getKeyboardInset(): number {
     0,
     Math.floor(document.documentElement.clientHeight - visibleBottom),
   );
+}
+
+function handleViewportChange(): void {
+  keyboardInset = undefined;
+  listeners.forEach(listener => listener());
+}
+
+/** `handleViewportChange` is added once and stays, so that the cache is never stale. */
+function subscribeToViewport(listener: () => void) {
+  window.visualViewport?.addEventListener('resize', handleViewportChange);
+  window.visualViewport?.addEventListener('scroll', handleViewportChange);
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function getKeyboardInset(): number {
+  return (keyboardInset ??= measureKeyboardInset());
 }
 
 export function useKeyboardInset(): number {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {lazy, useCallback, useEffect, useMemo} from 'react';
+import {lazy, useCallback, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {DeferredSuspense} from '../../components/DeferredSuspense';
@@ -12,6 +12,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../utils/metrics';
 import type {NoteParams, NoteRoute} from '../Note/noteRoute';
 import {NoteThemeProvider} from '../Note/NoteThemeProvider';
+import type {NotePaneHandle} from '../Note/useOptimisticRoute';
 import {FolderCard} from './folders/FolderCard';
 import {NoteListCard} from './list/NoteListCard';
 import {useIsSplit} from './useIsSplit';
@@ -49,16 +50,17 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
     [navigation],
   );
   // Reads the params when called: a new identity would render every row again.
+  const getPaneParams = useCallback(
+    (noteParams: NoteParams) => ({
+      ...navigation.getState().routes[0]?.params,
+      ...CLOSED_NOTE_PARAMS,
+      ...noteParams,
+    }),
+    [navigation],
+  );
   const showNotePane = useCallback(
-    (noteParams: NoteParams) => {
-      const [libraryRoute] = navigation.getState().routes;
-      navigate('Library', {
-        ...libraryRoute?.params,
-        ...CLOSED_NOTE_PARAMS,
-        ...noteParams,
-      });
-    },
-    [navigate, navigation],
+    (noteParams: NoteParams) => navigate('Library', getPaneParams(noteParams)),
+    [getPaneParams, navigate],
   );
   const openNote = useCallback(
     (nextNoteId: string) =>
@@ -66,6 +68,14 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
         ? showNotePane({noteId: nextNoteId})
         : navigate('Note', {noteId: nextNoteId}),
     [isSplit, navigate, showNotePane],
+  );
+  const paneRef = useRef<NotePaneHandle>(null);
+  const handleRowPress = useCallback(
+    (nextNoteId: string) =>
+      paneRef.current
+        ? paneRef.current.switchNote(getPaneParams({noteId: nextNoteId}))
+        : openNote(nextNoteId),
+    [getPaneParams, openNote],
   );
   const noteRoute = useMemo(
     (): NoteRoute | undefined =>
@@ -111,6 +121,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
         <NoteListCard
           scope={scope}
           openNoteId={noteId}
+          onPressRow={handleRowPress}
           onOpenNote={openNote}
           onCloseNote={closeNote}
         />
@@ -119,7 +130,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
         (noteRoute ? (
           <DeferredSuspense fallback={<Card style={styles.fill} />}>
             <NoteThemeProvider noteId={noteRoute.params.noteId}>
-              <NotePane route={noteRoute} />
+              <NotePane ref={paneRef} route={noteRoute} />
             </NoteThemeProvider>
           </DeferredSuspense>
         ) : (

@@ -5,11 +5,15 @@ interface ExtensionSlotProps {
   name: 'Background' | 'HeaderActions' | 'ToolbarButtons' | 'Banner' | 'Footer';
 }
 
+/** Buttons stay mounted from one note to the next. The other slots are mounted for each note. */
 export function ExtensionSlot({name}: ExtensionSlotProps) {
-  return useNote().extensions.map(
+  const {extensions, editor} = useNote();
+  const keyPrefix =
+    name === 'HeaderActions' || name === 'ToolbarButtons' ? '' : editor.id;
+  return extensions.map(
     ({[name]: Component}, index) =>
       Component && (
-        <Suspense key={index}>
+        <Suspense key={`${keyPrefix}/${index}`}>
           <Component />
         </Suspense>
       ),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../utils/metrics';
@@ -8,7 +8,7 @@ import {NoteBanners} from './header/NoteBanners';
 import {NoteHeaderActions} from './header/NoteHeaderActions';
 import {NoteHeading} from './header/NoteHeading';
 import {SyncStatusLabel} from './header/SyncStatusLabel';
-import {useEditorEvent, useNote} from './NoteContext';
+import {useNote} from './NoteContext';
 import {NoteFrame} from './NoteFrame';
 import {useIsPreviewShown} from './preview/useIsPreviewShown';
 import {FindBar} from './toolbar/FindBar';
@@ -29,9 +29,11 @@ export function NoteLayout() {
   const [isWide, setIsWide] = useState(isDesktop);
   const [isToolbarWide, setIsToolbarWide] = useState(isDesktop);
   const [isShort, setIsShort] = useState(false);
-  const [isBodyFocused, setIsBodyFocused] = useState(false);
   const [isFormatBarOpen, setIsFormatBarOpen] = useState(false);
-  useEditorEvent('focusChange', ({focused}) => setIsBodyFocused(focused));
+  const isBodyMaximized = useSyncExternalStore(
+    editor.subscribe,
+    () => isShort && editor.isFocused,
+  );
 
   const isPreviewShown = useIsPreviewShown();
   const isSourceShown = isWide
@@ -64,11 +66,11 @@ export function NoteLayout() {
       {isToolbarInHeader && formatBar && (
         <View style={styles.topBars}>{formatBar}</View>
       )}
-      <View style={isShort && isBodyFocused && isEditing && styles.hidden}>
+      <View style={isBodyMaximized && isEditing && styles.hidden}>
         <NoteHeading />
       </View>
       <NoteBanners />
-      <FindBar />
+      <FindBar key={editor.id} />
       <NoteBody isSourceShown={isSourceShown} isPreviewShown={isPreviewShown} />
       <ExtensionSlot name="Footer" />
       <View style={styles.bottomBars}>

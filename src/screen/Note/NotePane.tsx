@@ -1,18 +1,21 @@
 import type {NoteSession} from '@inkleaf/sync/types';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ErrorState} from '../../components/ErrorState';
 import {Skeleton} from '../../components/Skeleton';
 import {useFeatures} from '../../hooks/useFeatures';
 import {MissingNote} from './MissingNote';
 import {NotePlaceholder} from './NotePlaceholder';
-import {NoteRouteContext, type NoteRoute} from './noteRoute';
+import type {NoteRoute} from './noteRoute';
+import {NoteRouteProvider} from './NoteRouteProvider';
 import {NoteWorkspace} from './NoteWorkspace';
 import {ReplicaNoteGate} from './ReplicaNoteGate';
+import {useOptimisticRoute, type NotePaneHandle} from './useOptimisticRoute';
 import {useStableNote} from './useStableNote';
 
 interface NotePaneProps {
   route: NoteRoute;
+  ref?: Ref<NotePaneHandle>;
 }
 
 function useNoteExtensions() {
@@ -32,11 +35,18 @@ function useNoteExtensions() {
   });
 }
 
-function GatedNote({noteId}: {noteId: string}) {
+/** Shows the note that `route` names, on its own screen or beside the Library's list. */
+export default function NotePane({route: committedRoute, ref}: NotePaneProps) {
+  const route = useOptimisticRoute(committedRoute, ref);
+  const {noteId} = route.params;
   const note = useStableNote(noteId);
   const {data: extensions, error, refetch} = useNoteExtensions();
   const renderPlaceholder = (content: ReactNode) => (
-    <NotePlaceholder note={note}>{content}</NotePlaceholder>
+    <NoteRouteProvider route={route}>
+      <NotePlaceholder key={noteId} note={note}>
+        {content}
+      </NotePlaceholder>
+    </NoteRouteProvider>
   );
   if (!note) {
     return renderPlaceholder(<MissingNote />);
@@ -50,27 +60,18 @@ function GatedNote({noteId}: {noteId: string}) {
       ),
     );
   }
-  const Gate =
-    extensions.find(({gate}) => gate?.matchesNote(note))?.gate?.Component ??
-    ReplicaNoteGate;
   const renderNote = (session: NoteSession) => (
-    <NoteWorkspace note={note} session={session} extensions={extensions} />
+    <NoteRouteProvider route={route}>
+      <NoteWorkspace note={note} session={session} extensions={extensions} />
+    </NoteRouteProvider>
   );
-  return (
-    <Gate
-      note={note}
-      renderNote={renderNote}
-      renderPlaceholder={renderPlaceholder}
-    />
-  );
-}
-
-/** Shows the note that `route` names, on its own screen or beside the Library's list. */
-export default function NotePane({route}: NotePaneProps) {
-  const {noteId} = route.params;
-  return (
-    <NoteRouteContext value={route}>
-      <GatedNote key={noteId} noteId={noteId} />
-    </NoteRouteContext>
+  const gateProps = {note, renderNote, renderPlaceholder};
+  const Gate = extensions.find(({gate}) => gate?.matchesNote(note))?.gate
+    ?.Component;
+  // The key keeps an encrypted note from sharing its editor or any state with another note.
+  return Gate ? (
+    <Gate key={noteId} {...gateProps} />
+  ) : (
+    <ReplicaNoteGate {...gateProps} />
   );
 }

@@ -12,7 +12,10 @@ import {useSessionValue} from './useSessionValue';
 
 type NoteWorkspaceProps = Pick<OpenNote, 'note' | 'session' | 'extensions'>;
 
-/** Provides `useNote()` to the note's card, its panel and its extensions. */
+/**
+ * Provides `useNote()` to the note's card, its panel and its extensions. It stays mounted from one
+ * note to the next, so a descendant that holds state of a note takes `editor.id` as its key.
+ */
 export function NoteWorkspace({note, session, extensions}: NoteWorkspaceProps) {
   const route = useNoteRoute();
   const editor = useEditorConnection(session);
@@ -27,10 +30,10 @@ export function NoteWorkspace({note, session, extensions}: NoteWorkspaceProps) {
     [note, session, isReadOnly, editor, route, extensions],
   );
   return (
-    <NoteContext key={editor.id} value={openNote}>
+    <NoteContext value={openNote}>
       <View style={styles.panes}>
         <NoteLayout />
-        <NotePanelHost />
+        <NotePanelHost key={editor.id} />
       </View>
       <ExtensionSlot name="Background" />
     </NoteContext>

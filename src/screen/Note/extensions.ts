@@ -28,7 +28,10 @@ export interface NoteGateProps {
   renderPlaceholder(content: ReactNode): ReactNode;
 }
 
-/** What a feature adds to an open note. Every component but the gate may call `useNote()`. */
+/**
+ * What a feature adds to an open note. Every component but the gate may call `useNote()`.
+ * `HeaderActions` and `ToolbarButtons` stay mounted when another note opens.
+ */
 export interface NoteExtension {
   /** Extensions are drawn by ascending `order`. */
   order: number;

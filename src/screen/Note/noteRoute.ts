@@ -28,6 +28,8 @@ export interface NoteRoute {
   setParams(params: Partial<NoteParams>): void;
   openNote(params: NoteParams): void;
   closeNote(): void;
+  /** Set while `params` is ahead of the navigation state. */
+  commitParams?(): void;
 }
 
 export const [NoteRouteContext, useNoteRoute] =

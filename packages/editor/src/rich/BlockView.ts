@@ -142,8 +142,8 @@ export class BlockView implements NodeView {
       this.checkbox !== undefined,
       emitAction,
     );
+    this.dom.toggleAttribute('data-aside', this.aside !== undefined);
     if (this.aside) {
-      this.dom.dataset.aside = '';
       this.dom.appendChild(this.aside);
     }
   }

@@ -1,12 +1,22 @@
 import type {Block} from '@inkleaf/model/blocks';
 import type {TextSelection as BlockSelection} from '@inkleaf/model/protocol';
 import type {Editor} from '@tiptap/core';
-import {NodeSelection, TextSelection, type Transaction} from '@tiptap/pm/state';
+import {
+  EditorState,
+  NodeSelection,
+  TextSelection,
+  type Transaction,
+} from '@tiptap/pm/state';
 import {Decoration, type EditorView} from '@tiptap/pm/view';
 import type {EditingCommand, RemoteCursor, ToolbarState} from '../protocol';
 import {getMatchClass} from '../shared/FindController';
 import type {Surface, SurfaceContext, TextRange, TextRun} from '../Surface';
-import {cacheBlocks, readBlock, readPlainText} from './blockMapping';
+import {
+  cacheBlocks,
+  createBlockNode,
+  readBlock,
+  readPlainText,
+} from './blockMapping';
 import type {BlockView} from './BlockView';
 import {moveCursorToPoint} from './clipboardPlugin';
 import {insertLink, runRichCommand} from './commands';
@@ -40,6 +50,17 @@ export class RichSurface implements Surface {
     this.editor.on('transaction', ({transaction}) =>
       this.handleTransaction(transaction),
     );
+  }
+
+  /** Replaces the document, the selection and the state of every plugin, the undo history included. */
+  resetState(blocks: readonly Block[]): void {
+    const {schema, plugins} = this.view.state;
+    const doc = schema.topNodeType.create(
+      null,
+      blocks.map(block => createBlockNode(schema, block)),
+    );
+    cacheBlocks(doc, blocks);
+    this.view.updateState(EditorState.create({doc, plugins}));
   }
 
   getBlocks(): Block[] {

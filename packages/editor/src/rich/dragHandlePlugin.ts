@@ -28,7 +28,8 @@ function createDragHandle(view: EditorView, parent: HTMLElement): PluginView {
   }
 
   function hideHandle(): void {
-    handle.hidden = true;
+    // Assigning `hidden` would invalidate the style at every keystroke.
+    handle.toggleAttribute('hidden', true);
   }
 
   function selectBlock(): void {

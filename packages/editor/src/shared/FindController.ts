@@ -29,6 +29,12 @@ export class FindController {
     this.moveToMatch(0);
   }
 
+  /** For a surface whose document was replaced. */
+  resetState(): void {
+    this.query = '';
+    this.matches = [];
+  }
+
   refreshMatches(): void {
     if (this.query !== '') {
       this.searchFrom(this.surface.getCursorPosition());

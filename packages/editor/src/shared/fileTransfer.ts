@@ -1,13 +1,13 @@
-import type {EditorEvent} from '../protocol';
+import type {EditorFile} from '../protocol';
 import {readClipboardFiles} from './clipboard';
 
-/** Emits `filesAdded` for files that are pasted into or dropped on `root`. */
+/** Calls `onFiles` for files that are pasted into or dropped on `root`. */
 export function listenForFiles(
   root: HTMLElement,
   createFileUrl: (file: File) => string | Promise<string>,
-  emitEvent: (event: EditorEvent) => void,
+  onFiles: (pendingFiles: Promise<EditorFile[]>) => void,
 ): void {
-  async function handleTransfer(event: Event, data: DataTransfer | null) {
+  function handleTransfer(event: Event, data: DataTransfer | null) {
     const transferredFiles = data ? readClipboardFiles(data) : [];
     if (transferredFiles.length === 0) {
       return;
@@ -17,7 +17,7 @@ export function listenForFiles(
     if (root.hasAttribute('data-read-only')) {
       return;
     }
-    const files = await Promise.all(
+    const pendingFiles = Promise.all(
       transferredFiles.map(async file => ({
         fileName: file.name,
         mime: file.type || 'application/octet-stream',
@@ -25,7 +25,7 @@ export function listenForFiles(
         url: await createFileUrl(file),
       })),
     );
-    emitEvent({type: 'filesAdded', files});
+    onFiles(pendingFiles);
   }
 
   root.addEventListener(

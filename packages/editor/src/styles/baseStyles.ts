@@ -20,11 +20,12 @@ export const BASE_STYLES = `
   --textFont: system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif;
   --codeFont: ui-monospace, 'SF Mono', Menlo, Consolas, 'Roboto Mono', monospace;
 
-  position: relative;
-  flex: 1;
+  /* To reveal the cursor, ProseMirror measures every ancestor up to the first sticky or fixed one. */
+  position: sticky;
+  /* A keystroke's layout starts here, provided that this is not a flex item. */
+  contain: strict;
   width: 100%;
   height: 100%;
-  min-height: 0;
   overflow: hidden auto;
   scroll-padding: ${SCROLL_MARGIN_PX}px 0;
   scrollbar-width: thin;

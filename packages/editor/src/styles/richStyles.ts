@@ -92,11 +92,9 @@ const TEXT_STYLES = `
   border-radius: 50%;
 }
 .ink-checkbox[aria-checked='true']::before {
-  --check: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 20 20'%3E%3Cpath fill-rule='evenodd' d='M0 0h20v20H0zM8.3 14.6l7-7-1.4-1.4-5.6 5.6-2.5-2.5-1.4 1.4z'/%3E%3C/svg%3E");
   border: 0;
   background: var(--primary);
-  -webkit-mask: var(--check);
-  mask: var(--check);
+  clip-path: polygon(evenodd, 0 0, 100% 0, 100% 100%, 0 100%, 0 0, 29% 46.5%, 41.5% 59%, 69.5% 31%, 76.5% 38%, 41.5% 73%, 22% 53.5%, 29% 46.5%);
 }
 .ink-todo-block[data-done] > p { color: var(--secondaryText); text-decoration: line-through; }
 .inkleaf-editor[data-read-only] .ink-checkbox { cursor: default; }

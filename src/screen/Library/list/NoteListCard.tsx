@@ -22,6 +22,7 @@ import {useScopeActions} from './useScopeActions';
 interface NoteListCardProps {
   scope: LibraryScope;
   openNoteId: string | undefined;
+  onPressRow(noteId: string): void;
   onOpenNote(noteId: string): void;
   onCloseNote(): void;
 }
@@ -29,6 +30,7 @@ interface NoteListCardProps {
 function ScopeNotes({
   scope,
   openNoteId,
+  onPressRow,
   onOpenNote,
   onCloseNote,
 }: NoteListCardProps) {
@@ -99,7 +101,7 @@ function ScopeNotes({
           selectedIds={selectedIds}
           isFolderShown={scope.type === 'space' || scope.type === 'tag'}
           bottomInset={bottomInset}
-          onPressNote={selectedIds ? toggleNote : onOpenNote}
+          onPressNote={selectedIds ? toggleNote : onPressRow}
           onOpenMenu={selectedIds ? undefined : openRowMenu}
         />
       ) : (

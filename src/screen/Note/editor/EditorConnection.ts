@@ -24,6 +24,7 @@ export class EditorConnection {
     canUndo: false,
     canRedo: false,
   };
+  isFocused = false;
   /** The `ratio` of the last `scroll` event. */
   scrollRatio: number | null = null;
   private view: EditorViewHandle | null = null;
@@ -46,6 +47,8 @@ export class EditorConnection {
     this.host.handleEvent(event);
     if (event.type === 'toolbarState') {
       this.toolbarState = event.state;
+    } else if (event.type === 'focusChange') {
+      this.isFocused = event.focused;
     } else if (event.type === 'scroll') {
       this.scrollRatio = event.ratio;
     }

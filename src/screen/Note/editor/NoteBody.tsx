@@ -1,9 +1,10 @@
-import {lazy} from 'react';
+import {lazy, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {DeferredSuspense} from '../../../components/DeferredSuspense';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useNote} from '../NoteContext';
+import {SharedEditorView} from './SharedEditorView';
 import {useEditorSettings} from './useEditorSettings';
 import {useNoteNavigation} from './useNoteNavigation';
 import {useRemovalToast} from './useRemovalToast';
@@ -18,7 +19,10 @@ const MarkdownPreview = lazy(() => import('../preview/MarkdownPreview'));
 export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   const styles = useStyles();
   const {EditorView} = usePlatform();
-  const {attachView, dispatchEvent} = useNote().editor;
+  const {editor} = useNote();
+  const [sharedView] = useState(() => new SharedEditorView(editor));
+  const {attachView, dispatchEvent} = sharedView;
+  useEffect(() => sharedView.setConnection(editor), [sharedView, editor]);
   useEditorSettings();
   useNoteNavigation();
   useRemovalToast();
@@ -31,7 +35,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
       {isPreviewShown && (
         <View style={[styles.column, isSourceShown && styles.sidePreview]}>
           <DeferredSuspense>
-            <MarkdownPreview />
+            <MarkdownPreview key={editor.id} />
           </DeferredSuspense>
         </View>
       )}

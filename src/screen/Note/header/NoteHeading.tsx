@@ -62,9 +62,9 @@ export function NoteHeading() {
           )}
         </View>
       </View>
-      <TitleInput />
+      <TitleInput key={editor.id} />
       <View style={styles.row}>
-        <NoteTags />
+        <NoteTags key={editor.id} />
         {format === 'markdown' && (
           <View>
             <Chip

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {IconButton} from '../../../components/IconButton';
 import {ToolbarPill} from '../../../components/ToolbarPill';
 import {ExtensionSlot} from '../ExtensionSlot';
-import {useEditorEvent} from '../NoteContext';
+import {useEditorEvent, useNote} from '../NoteContext';
 import {getMainTools} from './formatTools';
 import {LinkDialog} from './LinkDialog';
 import {ToolButtons} from './ToolButtons';
@@ -13,16 +13,18 @@ interface MainToolbarProps {
   onToggleFormatBar(): void;
 }
 
+function LinkDialogHost() {
+  const [isOpen, setIsOpen] = useState(false);
+  useEditorEvent('shortcut', ({name}) => name === 'link' && setIsOpen(true));
+  return isOpen && <LinkDialog onClose={() => setIsOpen(false)} />;
+}
+
 export function MainToolbar({
   isWide,
   isFormatBarOpen,
   onToggleFormatBar,
 }: MainToolbarProps) {
-  const [isLinkDialogOpen, setIsLinkDialogOpen] = useState(false);
-  useEditorEvent(
-    'shortcut',
-    ({name}) => name === 'link' && setIsLinkDialogOpen(true),
-  );
+  const {editor} = useNote();
   return (
     <>
       <ToolbarPill label="Editing tools">
@@ -36,9 +38,7 @@ export function MainToolbar({
         <ToolButtons tools={getMainTools(isWide)} />
         <ExtensionSlot name="ToolbarButtons" />
       </ToolbarPill>
-      {isLinkDialogOpen && (
-        <LinkDialog onClose={() => setIsLinkDialogOpen(false)} />
-      )}
+      <LinkDialogHost key={editor.id} />
     </>
   );
 }

@@ -1,0 +1,47 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useImperativeHandle, useMemo, useState, type Ref} from 'react';
+import type {NoteParams, NoteRoute} from './noteRoute';
+
+export interface NotePaneHandle {
+  /** Like `NoteRoute.openNote`, but draws the note first: navigating renders every navigator. */
+  switchNote(params: NoteParams): void;
+}
+
+/** Returns `route`, or the route that `switchNote` has requested and that is not yet committed. */
+export function useOptimisticRoute(
+  route: NoteRoute,
+  ref: Ref<NotePaneHandle> | undefined,
+): NoteRoute {
+  const isFocused = useIsFocused();
+  const [request, setRequest] = useState<{
+    params: NoteParams;
+    baseParams: NoteParams;
+  }>();
+  // Any other navigation supersedes the request.
+  if (request && (!isFocused || request.baseParams !== route.params)) {
+    setRequest(undefined);
+  }
+  useImperativeHandle(
+    ref,
+    () => ({
+      switchNote: params => setRequest({params, baseParams: route.params}),
+    }),
+    [route.params],
+  );
+
+  return useMemo(() => {
+    if (!request) {
+      return route;
+    }
+    const commitParams = (changes?: Partial<NoteParams>) => {
+      route.openNote({...request.params, ...changes});
+      setRequest(current => (current === request ? undefined : current));
+    };
+    return {
+      ...route,
+      params: request.params,
+      setParams: commitParams,
+      commitParams,
+    };
+  }, [request, route]);
+}
