@@ -1,9 +1,13 @@
-import {lazy, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {DeferredSuspense} from '../../../components/DeferredSuspense';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useNote} from '../NoteContext';
+import {
+  LazyMarkdownPreview,
+  usePreviewPreload,
+} from '../preview/LazyMarkdownPreview';
 import {SharedEditorView} from './SharedEditorView';
 import {useEditorSettings} from './useEditorSettings';
 import {useNoteNavigation} from './useNoteNavigation';
@@ -13,8 +17,6 @@ interface NoteBodyProps {
   isSourceShown: boolean;
   isPreviewShown: boolean;
 }
-
-const MarkdownPreview = lazy(() => import('../preview/MarkdownPreview'));
 
 export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   const styles = useStyles();
@@ -26,6 +28,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   useEditorSettings();
   useNoteNavigation();
   useRemovalToast();
+  usePreviewPreload();
   return (
     <View style={styles.columns}>
       {/* A hidden editor stays mounted, to keep its selection and undo history. */}
@@ -35,7 +38,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
       {isPreviewShown && (
         <View style={[styles.column, isSourceShown && styles.sidePreview]}>
           <DeferredSuspense>
-            <MarkdownPreview key={editor.id} />
+            <LazyMarkdownPreview key={editor.id} />
           </DeferredSuspense>
         </View>
       )}
