@@ -9,6 +9,13 @@ import {
 import {useErrorBoundary} from 'react-error-boundary';
 import type {EditorViewProps} from '../PlatformServices';
 
+/** React searches the whole component tree for a handler of each event that reaches its root. */
+const TYPING_EVENT_TYPES = ['keypress', 'beforeinput', 'textInput', 'input'];
+
+function stopPropagation(event: Event): void {
+  event.stopPropagation();
+}
+
 export function EditorView({ref, onEvent}: EditorViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const editorRef = useRef<MountedEditor>(null);
@@ -20,6 +27,12 @@ export function EditorView({ref, onEvent}: EditorViewProps) {
     () => ({postMessage: message => editorRef.current?.postMessage(message)}),
     [],
   );
+
+  useEffect(() => {
+    for (const type of TYPING_EVENT_TYPES) {
+      containerRef.current?.addEventListener(type, stopPropagation);
+    }
+  }, []);
 
   // Imported here, because a Suspense fallback would delay the first note by up to 300 ms.
   useEffect(() => {

@@ -1,7 +1,10 @@
 import type {NoteFormat} from '@inkleaf/model/blocks';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Chip} from '../../../components/Chip';
 import {Breadcrumbs} from '../../../components/notes/Breadcrumbs';
+import type {NoteLocation} from '../../../components/notes/noteLocation';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -19,6 +22,10 @@ const FORMAT_OPTIONS = [
   {value: 'markdown', label: 'Markdown'},
 ] as const;
 
+// These rarely differ between one note and the next.
+const MemoizedBreadcrumbs = memo(Breadcrumbs);
+const FormatControl = memo(SegmentedControl<NoteFormat>);
+
 /** The note's location, format, title and tags. */
 export function NoteHeading() {
   const {note, session, editor, route, isReadOnly} = useNote();
@@ -27,23 +34,25 @@ export function NoteHeading() {
   const isMember = useSpaceRole(note.spaceId) !== undefined;
   const isPreviewShown = useIsPreviewShown();
 
-  async function setFormat(nextFormat: NoteFormat) {
+  const {spaceId, folderId} = note;
+  const location = useMemo(() => ({spaceId, folderId}), [spaceId, folderId]);
+
+  const openLocation = useLatestCallback(async (target: NoteLocation) => {
+    await editor.flush();
+    showLocation(navigation, target);
+  });
+  const setFormat = useLatestCallback(async (nextFormat: NoteFormat) => {
     await editor.flush();
     if (nextFormat !== session.getView().format) {
       session.submitOps([{type: 'setFormat', format: nextFormat}]);
     }
-  }
+  });
 
   return (
     <View style={styles.heading}>
       <View style={[styles.row, styles.locationRow]}>
         {isMember ? (
-          <Breadcrumbs
-            location={note}
-            onSelect={location =>
-              editor.flush().then(() => showLocation(navigation, location))
-            }
-          />
+          <MemoizedBreadcrumbs location={location} onSelect={openLocation} />
         ) : (
           <Text variant="caption" color="textSecondary">
             Shared with me
@@ -53,7 +62,7 @@ export function NoteHeading() {
           {isReadOnly ? (
             <Chip tone="neutral" icon="pencil-off-outline" label="Read-only" />
           ) : (
-            <SegmentedControl
+            <FormatControl
               label="Format"
               options={FORMAT_OPTIONS}
               value={format}
