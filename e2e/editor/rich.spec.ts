@@ -1,5 +1,6 @@
 import {convertBlocks} from '@inkleaf/model/conversion/convertBlocks';
 import {createTable, createTableFields, readTable} from '@inkleaf/model/table';
+import AxeBuilder from '@axe-core/playwright';
 import {createTestBlock, expect, test} from './fixtures';
 
 const createTableBlock = cellRows =>
@@ -275,4 +276,50 @@ test('copies and pastes every field under new block ids', async ({editor}) => {
   expect(new Set((await editor.getBlocks()).map(block => block.id)).size).toBe(
     8,
   );
+});
+
+test('colours code in its language, with enough contrast in both schemes', async ({
+  editor,
+  page,
+}) => {
+  await editor.load('rich', [
+    createTestBlock('code', 'code', ''),
+    createTestBlock('diff', 'code', {text: '- old', language: 'diff'}),
+  ]);
+  await editor.runCommand({name: 'setCodeLanguage', language: 'javascript'});
+  await editor.typeText('const a = 1 + "');
+  await (
+    await editor.composeText('biji')
+  )('笔记');
+  await editor.typeText('" // b');
+  expect((await editor.getContents())[0]).toEqual({
+    type: 'code',
+    language: 'javascript',
+    text: 'const a = 1 + "笔记" // b',
+  });
+  await expect(page.locator('[class^="ink-token"]')).toHaveText([
+    'const',
+    'a',
+    '1',
+    '"笔记"',
+    '// b',
+    '- old',
+  ]);
+
+  for (const [colorScheme, colors] of [
+    ['light', {}],
+    [
+      'dark',
+      {text: '#f2f2f2', secondaryText: '#a8abb2', insetSurface: '#26292e'},
+    ],
+  ]) {
+    await editor.postMessage({
+      type: 'setTheme',
+      theme: {colorScheme, fontScale: 1, colors},
+    });
+    const {violations} = await new AxeBuilder({page})
+      .withRules('color-contrast')
+      .analyze();
+    expect(violations).toEqual([]);
+  }
 });

@@ -27,12 +27,14 @@ export type TableAction =
   | 'deleteColumn'
   | 'deleteTable';
 
-/** Toolbar commands that edit the note. Each works in both formats, except `editTable`. */
+/** Toolbar commands that edit the note. Each works in both formats, except `editTable` and `setCodeLanguage`. */
 export type EditingCommand =
   | {name: 'toggleMark'; mark: MarkName}
   | {name: 'toggleBlockType'; blockType: TextBlockType; level?: number}
   | {name: 'setLink'; url: string | null; text?: string}
   | {name: 'editTable'; action: TableAction}
+  /** An empty `language` is plain text. */
+  | {name: 'setCodeLanguage'; language: string}
   | {name: 'insertBlocks'; blocks: Block[]}
   | {
       name:
@@ -108,6 +110,8 @@ export interface ToolbarState {
   /** In a Markdown note, the rich type that the line denotes. */
   blockType: Block['type'] | null;
   headingLevel: number | null;
+  /** Empty for plain text, and null outside the code blocks of a rich note. */
+  codeLanguage: string | null;
   linkUrl: string | null;
   canUndo: boolean;
   canRedo: boolean;

@@ -11,6 +11,7 @@ import {SyncStatusLabel} from './header/SyncStatusLabel';
 import {useNote} from './NoteContext';
 import {NoteFrame} from './NoteFrame';
 import {useIsPreviewShown} from './preview/useIsPreviewShown';
+import {CodeLanguagePicker} from './toolbar/CodeLanguagePicker';
 import {FindBar} from './toolbar/FindBar';
 import {FormatBar} from './toolbar/FormatBar';
 import {MainToolbar} from './toolbar/MainToolbar';
@@ -75,6 +76,7 @@ export function NoteLayout() {
       <ExtensionSlot name="Footer" />
       <View style={styles.bottomBars}>
         {isEditing && <TableBar />}
+        {isEditing && <CodeLanguagePicker />}
         {!isToolbarInHeader && formatBar}
         {!isToolbarInHeader && toolbar}
       </View>

@@ -83,6 +83,7 @@ export function runMarkdownCommand(
     case 'redo':
       return redo(view);
     case 'editTable':
+    case 'setCodeLanguage':
       return false;
   }
 }

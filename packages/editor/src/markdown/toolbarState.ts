@@ -35,6 +35,7 @@ export function getToolbarState(
     blockId: block.id,
     blockType,
     headingLevel: blockType === 'heading' ? prefix.marker.trim().length : null,
+    codeLanguage: null,
     linkUrl: findLink(state)?.url ?? null,
     canUndo: undoDepth(state) > 0,
     canRedo: redoDepth(state) > 0,

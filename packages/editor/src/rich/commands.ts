@@ -6,6 +6,7 @@ import {Selection, type Command} from '@tiptap/pm/state';
 import type {EditingCommand, TableAction} from '../protocol';
 import {changeIndent, toggleBlockType} from './blockCommands';
 import {createBlockNode} from './blockMapping';
+import {getBlockNodeAt} from './positions';
 import {insertBlockNodes} from './transforms';
 import {undoOwnEdit} from './undo';
 
@@ -27,6 +28,23 @@ function insertBlocks(blocks: readonly Block[]): Command {
       );
     }
     dispatch?.(transaction.scrollIntoView());
+    return true;
+  };
+}
+
+function setCodeLanguage(language: string): Command {
+  return (state, dispatch) => {
+    const {$from} = state.selection;
+    if (getBlockNodeAt($from).type.name !== 'codeBlock') {
+      return false;
+    }
+    dispatch?.(
+      closeHistory(state.tr).setNodeAttribute(
+        $from.before(1),
+        'language',
+        language || null,
+      ),
+    );
     return true;
   };
 }
@@ -91,6 +109,8 @@ export function runRichCommand(
       return setLink(editor, command.url, command.text);
     case 'editTable':
       return editTable(editor, command.action);
+    case 'setCodeLanguage':
+      return runCommand(setCodeLanguage(command.language));
     case 'insertBlocks':
       return runCommand(insertBlocks(command.blocks));
     case 'insertTable':

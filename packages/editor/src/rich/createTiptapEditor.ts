@@ -18,6 +18,7 @@ import {BlockView} from './BlockView';
 import {createClipboardPlugin} from './clipboardPlugin';
 import {createDecorationPlugins} from './decorations';
 import {createDragHandlePlugin} from './dragHandlePlugin';
+import {createHighlightPlugin} from './highlightPlugin';
 import {createIdPlugin} from './idPlugin';
 import {BlockInputRules} from './inputRules';
 import {createInteractionPlugin} from './interactionPlugin';
@@ -58,6 +59,7 @@ export function createTiptapEditor(
       createDragHandlePlugin(context.parent),
       createIdPlugin(),
       createRemoteRangesPlugin(),
+      createHighlightPlugin(),
       history({depth: 500}),
       ...createDecorationPlugins(),
     ],

@@ -1,9 +1,10 @@
+import {getStringField} from '@inkleaf/model/blocks';
 import {MARK_NAMES} from '@inkleaf/model/richText';
 import {getMarkAttributes, isMarkActive} from '@tiptap/core';
 import {redoDepth, undoDepth} from '@tiptap/pm/history';
 import type {EditorState} from '@tiptap/pm/state';
 import type {ToolbarState} from '../protocol';
-import {getBlockType} from './blockMapping';
+import {getBlockType, readBlock} from './blockMapping';
 import {getBlockNodeAt} from './positions';
 
 export function getLinkUrl(state: EditorState): string | null {
@@ -18,6 +19,10 @@ export function getToolbarState(state: EditorState): ToolbarState {
     blockId: node.attrs.id,
     blockType,
     headingLevel: blockType === 'heading' ? (node.attrs.level ?? 1) : null,
+    codeLanguage:
+      blockType === 'code'
+        ? (getStringField(readBlock(node), 'language') ?? '')
+        : null,
     linkUrl: getLinkUrl(state),
     canUndo: undoDepth(state) > 0,
     canRedo: redoDepth(state) > 0,

@@ -123,6 +123,12 @@ const TEXT_STYLES = `
   color: var(--secondaryText);
   font: 11px var(--textFont);
 }
+.ink-token-keyword { color: var(--codeKeyword); }
+.ink-token-string { color: var(--codeText); }
+.ink-token-literal { color: var(--codeLiteral); }
+.ink-token-name { color: var(--codeName); }
+.ink-token-comment { color: var(--secondaryText); font-style: italic; }
+.ink-token-deleted { color: var(--destructive); }
 .ink-rawMarkdown-block > pre::after { content: 'Markdown'; }
 .ink-divider-block { padding: 0.6em 0; }
 .ink-block > hr { flex: 1; margin: 0; border: 0; border-top: 1px solid var(--border); }

@@ -20,6 +20,7 @@ export class EditorConnection {
     blockId: null,
     blockType: null,
     headingLevel: null,
+    codeLanguage: null,
     linkUrl: null,
     canUndo: false,
     canRedo: false,
