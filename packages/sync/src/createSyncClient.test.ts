@@ -342,6 +342,23 @@ describe('refusals and failures', () => {
     expect(first.client.getStatus(noteId)).toBe('syncing');
   });
 
+  it('moves a note to another space only after its earlier edits are committed', async () => {
+    const {server, first, noteId} = await startDevicePair(['confidential']);
+    const getServerSpaceId = () =>
+      server.database.getEntity('notes', noteId).spaceId;
+    first.network.setOnline(false);
+    await first.client.submitOps(noteId, [createTextOp('b0', 'redacted')]);
+    await first.client.updateNote(noteId, {spaceId: 'group'});
+    failRequests(server, '/ops', 503);
+    first.network.setOnline(true);
+    await first.client.syncNow();
+    expect(getServerSpaceId()).toBe(server.user.personalSpaceId);
+
+    server.interceptRequest = undefined;
+    await first.syncFully();
+    expect(getServerSpaceId()).toBe('group');
+  });
+
   it('keeps the queue after 401 for the same user only', async () => {
     const {server, first, noteId} = await startDevicePair(['']);
     failRequests(server, '/', 401);

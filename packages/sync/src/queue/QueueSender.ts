@@ -2,6 +2,7 @@ import {isContentOp} from '@inkleaf/model/encryptionProtocol';
 import type {SyncContext} from '../context';
 import {ApiError} from '../errors';
 import {getRetryDelayMs, Timer} from '../util/timers';
+import {isMoveToSpace} from './noteMutations';
 import type {MutationEntry, OpEntry} from './Queue';
 import {sendMutation} from './sendMutation';
 import {sendOps} from './sendOps';
@@ -46,6 +47,13 @@ export class QueueSender {
       await this.sendOpsBefore(entry);
       if (!entry || !this.callbacks.isConnected()) {
         break;
+      }
+      // The new readers would see the text that the deferred ops delete.
+      if (
+        isMoveToSpace(entry.mutation) &&
+        this.deferredNoteIds.has(entry.mutation.noteId)
+      ) {
+        continue;
       }
       await this.deferOnFailure(entry.mutation.noteId, () =>
         sendMutation(this.context, entry),

@@ -27,6 +27,12 @@ export function isNoteCreation({request}: Mutation): boolean {
   return request.method === 'POST' && request.path === '/notes';
 }
 
+export function isMoveToSpace({changes}: Mutation): boolean {
+  return changes.some(
+    change => change.type === 'patch' && 'spaceId' in change.changes,
+  );
+}
+
 export function buildNoteCreation(
   note: NoteSummary,
   {state, cipher}: NoteBody,
