@@ -25,6 +25,7 @@ import {
   shareTestNote,
 } from '../notes/testing/fixtures';
 import {createTestUser, useTestServer} from '../testing/testServer';
+import {planExport} from './planExport';
 
 const server = useTestServer();
 
@@ -331,4 +332,23 @@ it('returns 403 for a URL that was used, has expired or outlived its session', a
   const revokedUrl = await createUrl();
   await requestBody(user, 'POST', '/auth/signout');
   expect(await getStatus(revokedUrl)).toBe(403);
+});
+
+it('includes a note that moves to a new folder while the export is planned', async () => {
+  const user = await createTestUser(server);
+  const {id, spaceId} = await createTestNote(user);
+  const db = server.context.db.withPlugin({
+    transformQuery: ({node}) => node,
+    async transformResult({result}) {
+      const folder = await requestBody(user, 'POST', '/folders', {
+        spaceId,
+        name: createId(),
+      });
+      await requestBody(user, 'PATCH', `/notes/${id}`, {folderId: folder.id});
+      return result;
+    },
+  });
+  expect(
+    (await planExport(db, {scope: 'space', id: spaceId})).notes,
+  ).toMatchObject([{id}]);
 });

@@ -172,8 +172,7 @@ class ExportPlanner implements ExportPlan {
   }
 }
 
-/** Does not check access. */
-export async function planExport(
+async function buildPlan(
   db: Queryable,
   {scope, id}: ExportRequest,
 ): Promise<ExportPlan> {
@@ -188,5 +187,16 @@ export async function planExport(
   } else {
     await planner.addNotes(isAnyOf('notes.id', [id]), () => '');
   }
-  return planner;
+  return {directories: planner.directories, notes: planner.notes};
+}
+
+/** Does not check access. Reads one snapshot, so that a note that is being moved appears exactly once. */
+export function planExport(
+  db: Queryable,
+  request: ExportRequest,
+): Promise<ExportPlan> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(transaction => buildPlan(transaction, request));
 }
