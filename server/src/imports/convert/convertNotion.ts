@@ -110,6 +110,7 @@ export function convertNotionHtml({
 export function convertNotionDatabase(input: ConversionInput): ConvertedNote {
   const {text, properties, findTarget} = input;
   const [header = [], ...records] = parseCsv(text, {
+    recordDelimiter: ['\r\n', '\n', '\r'],
     relaxColumnCount: true,
     relaxQuotes: true,
     skipEmptyLines: true,
