@@ -3,7 +3,7 @@ import {registerCallbackRoutes} from './callbackRoutes';
 import {pruneReceipts} from './handleMessage';
 import {unlinkUser} from './links';
 import {registerSettingsRoutes} from './settingsRoutes';
-import {officialAccountMigration} from './tables';
+import {linkLocationIndexesMigration, officialAccountMigration} from './tables';
 
 declare module '../core/jobs' {
   interface JobPayloads {
@@ -12,7 +12,10 @@ declare module '../core/jobs' {
 }
 
 export const officialAccountFeature: ServerFeature = {
-  migrations: {'057_official_account': officialAccountMigration},
+  migrations: {
+    '057_official_account': officialAccountMigration,
+    '058_link_location_indexes': linkLocationIndexesMigration,
+  },
   registerFeature(server, context) {
     const {config, hooks, jobs} = context;
     registerSettingsRoutes(server, context);

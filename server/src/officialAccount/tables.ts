@@ -39,3 +39,9 @@ export const officialAccountMigration = createSqlMigration(`
     created_at timestamptz NOT NULL
   );
 `);
+
+/** Without them, deleting a folder or a space scans the table. */
+export const linkLocationIndexesMigration = createSqlMigration(`
+  CREATE INDEX ON official_account_links (space_id);
+  CREATE INDEX ON official_account_links (folder_id);
+`);
