@@ -18,6 +18,8 @@ import {MAINTENANCE_DATABASE_URL} from './testing/globalSetup';
 import {createTestDatabase} from './testing/testDatabase';
 import {createTestUser, startTestServer} from './testing/testServer';
 
+const METRICS_TOKEN = 'metrics-token-for-tests';
+
 /** A TCP proxy that closes every connection while it is not available. */
 async function startDatabaseProxy(databaseUrl) {
   const {host, port} = new pg.Client(databaseUrl);
@@ -50,16 +52,22 @@ async function startDatabaseProxy(databaseUrl) {
 async function startServerWithNote(databaseUrl) {
   const server = await startTestServer({
     databaseUrl,
-    environment: {LOG_LEVEL: 'silent'},
+    environment: {LOG_LEVEL: 'silent', METRICS_TOKEN},
   });
   onTestFinished(server.close);
   const user = await createTestUser(server);
   return {server, user, noteId: (await createTestNote(user)).id};
 }
 
-async function expectRecoveryFromOutage({user, noteId}, setAvailable) {
+async function expectRecoveryFromOutage({server, user, noteId}, setAvailable) {
   const postEdit = () => postOps(user, noteId, [createTextOp('kept')]);
   await setAvailable(false);
+  expect(
+    await server.request('GET', '/metrics', {token: METRICS_TOKEN}),
+  ).toMatchObject({
+    status: 200,
+    body: expect.stringContaining('inkleaf_database_connections'),
+  });
   for (const response of [
     await postEdit(),
     await user.request('GET', '/sync'),

@@ -2,6 +2,7 @@ import {Counter, Gauge} from 'prom-client';
 import {DAY_MS, getTimestamp} from '../core/clock';
 import type {ServerContext} from '../core/context';
 import type {HttpServer, ServerFeature} from '../core/feature';
+import {runMetricQuery} from '../core/runMetricQuery';
 import {OpWriter} from './commit/OpWriter';
 import {compactIdleLogs} from './opLog';
 import {registerNoteRoutes} from './routes';
@@ -61,16 +62,18 @@ function registerMetrics(
     help: 'Committed ops that no snapshot includes yet, across all processes',
     registers: [metrics],
     async collect() {
-      const {opCount} = await db
-        .selectFrom('noteHeads')
-        .select(({fn, eb, ref}) =>
-          fn
-            .sum<number | null>(eb('version', '-', ref('snapshotVersion')))
-            .as('opCount'),
-        )
-        .where('needsSnapshot', '=', true)
-        .executeTakeFirstOrThrow();
-      this.set(opCount ?? 0);
+      const row = await runMetricQuery(() =>
+        db
+          .selectFrom('noteHeads')
+          .select(({fn, eb, ref}) =>
+            fn
+              .sum<number | null>(eb('version', '-', ref('snapshotVersion')))
+              .as('opCount'),
+          )
+          .where('needsSnapshot', '=', true)
+          .executeTakeFirstOrThrow(),
+      );
+      this.set(row ? (row.opCount ?? 0) : NaN);
     },
   });
 }

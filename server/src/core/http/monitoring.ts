@@ -5,6 +5,7 @@ import type {ServerContext} from '../context';
 import {HttpError} from '../errors';
 import type {HttpServer} from '../feature';
 import {computeSha256} from '../hash';
+import {runMetricQuery} from '../runMetricQuery';
 import {getBearerToken} from './bearerToken';
 
 function recordRequests(server: HttpServer, {metrics}: ServerContext): void {
@@ -29,6 +30,22 @@ function recordRequests(server: HttpServer, {metrics}: ServerContext): void {
   });
 }
 
+async function countJobs(pool: ServerContext['pool']) {
+  const {rows} = await pool.query<{
+    name: string;
+    state: string;
+    count: number;
+  }>(`
+    SELECT task_identifier AS name, count(*), CASE
+      WHEN locked_at IS NOT NULL THEN 'running'
+      WHEN attempts >= max_attempts THEN 'failed'
+      WHEN attempts > 0 THEN 'retrying'
+      WHEN run_at > now() THEN 'scheduled'
+      ELSE 'waiting' END AS state
+    FROM graphile_worker.jobs GROUP BY name, state`);
+  return rows;
+}
+
 function registerDatabaseGauges({metrics, pool}: ServerContext): void {
   new Gauge({
     name: 'inkleaf_database_connections',
@@ -47,19 +64,9 @@ function registerDatabaseGauges({metrics, pool}: ServerContext): void {
     labelNames: ['name', 'state'],
     registers: [metrics],
     async collect() {
-      const {rows} = await pool.query<{
-        name: string;
-        state: string;
-        count: number;
-      }>(`
-        SELECT task_identifier AS name, count(*), CASE
-          WHEN locked_at IS NOT NULL THEN 'running'
-          WHEN attempts >= max_attempts THEN 'failed'
-          WHEN attempts > 0 THEN 'retrying'
-          ELSE 'waiting' END AS state
-        FROM graphile_worker.jobs GROUP BY name, state`);
+      const rows = await runMetricQuery(() => countJobs(pool));
       this.reset();
-      rows.forEach(({count, ...labels}) => this.set(labels, count));
+      rows?.forEach(({count, ...labels}) => this.set(labels, count));
     },
   });
 }
