@@ -1,3 +1,4 @@
+import {getButton, LibraryPage} from './library/pages';
 import {expect, test} from './support/fixtures';
 
 test('keeps each screen in the browser history, also across a reload @phone', async ({
@@ -61,19 +62,30 @@ test('traps focus in a dialog, and restores it after Escape', async ({
   }
 });
 
-test('closes an open menu when Back leaves its screen', async ({
+test('Back closes the top overlay, and asks before it discards input @phone', async ({
   createUser,
   openDevice,
 }) => {
-  const user = await createUser();
-  await user.createNote({title: 'Agenda'});
-  const page = await openDevice(user, '/app/settings');
-  await page
-    .getByRole('navigation', {name: 'Menu'})
-    .getByRole('button', {name: 'Personal'})
-    .click();
-  await page.getByRole('button', {name: /^Agenda/}).click({button: 'right'});
+  const page = await openDevice(await createUser(), '/app/settings');
+  await new LibraryPage(page).openDrawerItem('Personal');
+  await getButton(page, 'List actions').click();
   await expect(page.getByRole('menu')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('menu')).toBeHidden();
+
+  await getButton(page, 'New folder').click();
+  const nameField = page.getByRole('textbox', {name: 'Folder name'});
+  await nameField.fill('Recipes');
+  await page.goBack();
+  await expect(getButton(page, 'Discard')).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, 'Discard')).toBeHidden();
+  await expect(nameField).toHaveValue('Recipes');
+  await page.goBack();
+  await getButton(page, 'Discard').click();
+  await expect(nameField).toBeHidden();
+  await expect(page).toHaveURL(/library/);
+
+  await page.goBack();
+  await expect(getButton(page, 'Profile')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {Circle} from 'react-native-progress';
+import {ProgressCircle} from 'react-native-progress/Circle';
 import {createThemedStyles, useTheme} from '../core/theme';
 import {useLayout} from '../hooks/useLayout';
 import {radii, spacing} from '../utils/metrics';
@@ -81,7 +81,7 @@ export function ProgressRingCard({
           aria-label={label}
           aria-valuenow={percentage}
           style={styles.rim}>
-          <Circle
+          <ProgressCircle
             animated={false}
             progress={Math.min(progress, 1)}
             size={RING_SIZE - 2 * RIM_WIDTH}

@@ -1,6 +1,7 @@
-import ContentLoader, {Rect} from 'react-content-loader/native';
 import {View, type DimensionValue} from 'react-native';
+import {Rect} from 'react-native-svg';
 import {useTheme} from '../core/theme';
+import {usePlatform} from '../hooks/usePlatform';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 
 interface SkeletonProps {
@@ -31,6 +32,7 @@ const SHAPES = {
 } satisfies Record<string, {itemHeight: number; bars: Bar[]}>;
 
 export function Skeleton({variant = 'rows', count = 3}: SkeletonProps) {
+  const {ContentLoader} = usePlatform();
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
   const {itemHeight, bars} = SHAPES[variant];

@@ -21,7 +21,7 @@ function formatDocumentTitle(options: {title?: string} | undefined): string {
   return options?.title ? `${options.title} · Inkleaf` : 'Inkleaf';
 }
 
-/** The browser's Back button can change the screen under an open menu. Dialogs stay, as they may hold typed text. */
+/** A link or a notification can change the screen under an open menu. Dialogs stay, as they may hold typed text. */
 function MenuDismisser() {
   const routeKey = useCurrentRoute(route => route.key);
   useEffect(() => closeActionMenus(), [routeKey]);

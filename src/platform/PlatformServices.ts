@@ -41,6 +41,14 @@ export interface EditorViewProps {
   onEvent(event: EditorEvent): void;
 }
 
+interface ContentLoaderProps extends PropsWithChildren {
+  animate: boolean;
+  width: string;
+  height: number;
+  backgroundColor: string;
+  foregroundColor: string;
+}
+
 /** Everything that differs between phones and browsers. The entry point hands it to `App`. */
 export interface PlatformServices {
   server: {
@@ -84,6 +92,8 @@ export interface PlatformServices {
   PdfView: ComponentType<PdfViewProps>;
   /** Registers a hardware keyboard shortcut such as `Mod+k`. */
   registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
+  /** The browser's Back button calls the newest `handler` instead of navigating. */
+  interceptBrowserBack(handler: () => void): Unsubscribe;
   /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */
   subscribeToUpdates(listener: (applyUpdate: () => void) => void): Unsubscribe;
   /** Restarts the app if `error` is a failed module download, which React and browsers cache. */
@@ -93,6 +103,8 @@ export interface PlatformServices {
   hideSplashScreen(): void;
   /** Wraps the app in the providers that this platform's adapters need. */
   RootProvider: ComponentType<PropsWithChildren>;
+  /** The build of react-content-loader for this platform. */
+  ContentLoader: ComponentType<ContentLoaderProps>;
   /** Returns the height that the on-screen keyboard covers at the bottom of the window. */
   useKeyboardInset(): number;
   /** Shrinks so that its content stays above the on-screen keyboard. */

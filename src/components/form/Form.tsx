@@ -1,12 +1,18 @@
 import {NetworkError} from '@inkleaf/sync/errors';
-import {Formik, type FormikHelpers, type FormikValues} from 'formik';
-import type {ReactNode} from 'react';
+import {
+  Formik,
+  useFormikContext,
+  type FormikHelpers,
+  type FormikValues,
+} from 'formik';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AnyObjectSchema} from 'yup';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {spacing} from '../../utils/metrics';
 import {Banner} from '../Banner';
 import {showErrorToast} from '../overlay/toast';
+import {useDiscardConfirmation} from '../overlay/useDiscardConfirmation';
 
 interface FormProps<Values> {
   initialValues: Values;
@@ -14,6 +20,17 @@ interface FormProps<Values> {
   /** Receives the values as `schema` casts them. */
   onSubmit(values: Values, helpers: FormikHelpers<Values>): unknown;
   children: ReactNode;
+}
+
+function FormBody({children}: PropsWithChildren) {
+  const {status, dirty} = useFormikContext();
+  useDiscardConfirmation(dirty);
+  return (
+    <View style={styles.form}>
+      {status && <Banner tone="destructive" message={status} />}
+      {children}
+    </View>
+  );
 }
 
 /** A Formik form. A refusal is shown inline and an unreachable server as a toast; both keep the values. */
@@ -41,12 +58,7 @@ export function Form<Values extends FormikValues>({
       initialValues={initialValues}
       validationSchema={schema}
       onSubmit={submitValues}>
-      {({status}) => (
-        <View style={styles.form}>
-          {status && <Banner tone="destructive" message={status} />}
-          {children}
-        </View>
-      )}
+      <FormBody>{children}</FormBody>
     </Formik>
   );
 }

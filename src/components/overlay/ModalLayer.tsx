@@ -4,6 +4,7 @@ import {fixedColors} from '../../utils/colors';
 import {IconColorContext} from '../IconButton';
 import {MODAL_PROPS} from './modalProps';
 import {OverlayHost} from './OverlayHost';
+import {DismissalGuardContext, useDismissal} from './useDismissal';
 
 interface ModalLayerProps extends PropsWithChildren {
   label: string;
@@ -11,24 +12,30 @@ interface ModalLayerProps extends PropsWithChildren {
   onClose(): void;
 }
 
-/** Traps focus, and closes on Escape, Android's Back button and a press outside its content. */
+/** Traps focus, and closes on Escape, Back and a press outside its content. */
 export function ModalLayer({
   label,
   isDimmed,
   onClose,
   children,
 }: ModalLayerProps) {
+  const {requestDismissal, addGuard} = useDismissal(onClose);
   return (
-    <Modal {...MODAL_PROPS} aria-label={label} onRequestClose={() => onClose()}>
+    <Modal
+      {...MODAL_PROPS}
+      aria-label={label}
+      onRequestClose={requestDismissal}>
       {/* The content precedes the backdrop so that it receives the initial focus. */}
       <View style={styles.content}>
-        <IconColorContext value="text">{children}</IconColorContext>
+        <DismissalGuardContext value={addGuard}>
+          <IconColorContext value="text">{children}</IconColorContext>
+        </DismissalGuardContext>
         <OverlayHost />
       </View>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={requestDismissal}
         style={[
           StyleSheet.absoluteFill,
           styles.backdrop,

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ComponentRef} from 'react';
-import {Animated, useWindowDimensions} from 'react-native';
+import {Animated, useWindowDimensions, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import {createThemedStyles} from '../../core/theme';
 import {useLayout} from '../../hooks/useLayout';
@@ -10,6 +10,7 @@ import {Dialog} from './Dialog';
 import {MODAL_PROPS} from './modalProps';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
 import {OverlayHost} from './OverlayHost';
+import {DismissalGuardContext, useDismissal} from './useDismissal';
 import {useModalInsets} from './useModalInsets';
 
 const OPEN_DURATION_MS = 280;
@@ -19,6 +20,7 @@ function BottomSheet(props: OverlayProps) {
   const {top, bottom} = useModalInsets();
   const height = useWindowDimensions().height - top - sizes.touchTarget;
   const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
+  const {requestDismissal, addGuard, isGuarded} = useDismissal(props.onClose);
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   // The library animates to a fixed height; animating the maximum lets the sheet fit its content.
   const [maxHeight] = useState(() => new Animated.Value(0));
@@ -37,12 +39,17 @@ function BottomSheet(props: OverlayProps) {
   return (
     <RawBottomSheet
       ref={sheetRef}
-      draggable
-      closeOnPressBack
+      // The library unmounts the content before `onClose`, too early for a guard.
+      draggable={!isGuarded}
+      closeOnPressMask={!isGuarded}
       openDuration={0}
       closeDuration={0}
       onClose={props.onClose}
-      customModalProps={{...MODAL_PROPS, 'aria-label': props.title}}
+      customModalProps={{
+        ...MODAL_PROPS,
+        'aria-label': props.title,
+        onRequestClose: requestDismissal,
+      }}
       customAvoidingViewProps={{behavior: undefined, enabled: false}}
       customStyles={{
         wrapper: [styles.backdrop, {paddingTop: top}],
@@ -52,9 +59,12 @@ function BottomSheet(props: OverlayProps) {
         ],
         draggableIcon: styles.handle,
       }}>
-      <IconColorContext value="text">
-        <OverlayContent {...props} />
-      </IconColorContext>
+      {isGuarded && <View style={styles.handleSpacer} />}
+      <DismissalGuardContext value={addGuard}>
+        <IconColorContext value="text">
+          <OverlayContent {...props} />
+        </IconColorContext>
+      </DismissalGuardContext>
       <OverlayHost isAtTopEdge />
     </RawBottomSheet>
   );
@@ -75,5 +85,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
+  handleSpacer: {height: 19},
   handle: {width: 44, marginBottom: 4, backgroundColor: colors.inputBorder},
 }));

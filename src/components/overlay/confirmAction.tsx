@@ -7,6 +7,7 @@ import {requestOverlayResult} from './requestOverlayResult';
 interface ConfirmOptions {
   title: string;
   message: string;
+  cancelLabel?: string;
   confirmLabel: string;
   isDestructive?: boolean;
 }
@@ -15,6 +16,7 @@ interface ConfirmOptions {
 export function confirmAction({
   title,
   message,
+  cancelLabel = 'Cancel',
   confirmLabel,
   isDestructive,
 }: ConfirmOptions): Promise<boolean> {
@@ -26,7 +28,7 @@ export function confirmAction({
         <ButtonRow>
           <Button
             variant="secondary"
-            label="Cancel"
+            label={cancelLabel}
             onPress={() => closeWith(false)}
           />
           <Button

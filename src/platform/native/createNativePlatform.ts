@@ -1,6 +1,7 @@
 import {createHttpTransport} from '@inkleaf/sync/httpTransport';
 import {createSingleTabCoordinator} from '@inkleaf/sync/singleTabCoordinator';
 import Clipboard from '@react-native-clipboard/clipboard';
+import ContentLoader from 'react-content-loader/native';
 import BootSplash from 'react-native-bootsplash';
 import type {PlatformServices} from '../PlatformServices';
 import {trackSystemDialogs} from '../trackSystemDialogs';
@@ -58,12 +59,15 @@ export function createNativePlatform(
     // React Native has no global key events, and the app stores deliver updates.
     registerShortcut: () => () => {},
     subscribeToUpdates: () => () => {},
+    // A `Modal` receives Android's Back button in `onRequestClose`.
+    interceptBrowserBack: () => () => {},
     // The bundle contains every module.
     reloadAfterImportError: () => {},
     systemNotifier: createSystemNotifier(),
     backgroundScheduler,
     hideSplashScreen: () => void BootSplash.hide({fade: true}),
     RootProvider,
+    ContentLoader,
     useKeyboardInset,
     KeyboardAvoidingView,
     EditorView,

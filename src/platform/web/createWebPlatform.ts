@@ -1,8 +1,10 @@
 import {createHttpTransport} from '@inkleaf/sync/httpTransport';
 import {Fragment, lazy} from 'react';
+import ContentLoader from 'react-content-loader';
 import type {PlatformServices} from '../PlatformServices';
 import {trackSystemDialogs} from '../trackSystemDialogs';
 import {billing} from './billing';
+import {createBackInterceptor} from './browserBack';
 import {EditorView} from './EditorView';
 import {createFileSystem, saveDownload, saveFile} from './fileSystem';
 import {trackImportErrors} from './importErrors';
@@ -47,6 +49,7 @@ export function createWebPlatform(): PlatformServices {
     getEditorImageUrl: async uri => uri,
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,
+    interceptBrowserBack: createBackInterceptor(),
     subscribeToUpdates: createUpdateSubscriber(),
     reloadAfterImportError: trackImportErrors(),
     systemNotifier: createSystemNotifier(),
@@ -54,6 +57,7 @@ export function createWebPlatform(): PlatformServices {
     backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
     RootProvider: Fragment,
+    ContentLoader,
     useKeyboardInset,
     KeyboardAvoidingView,
     EditorView,
