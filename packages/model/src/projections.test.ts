@@ -104,6 +104,16 @@ describe('getExcerpt', () => {
     );
   });
 
+  it.each([
+    ['![IMG_1.jpg](https://example.com/1.jpg)\n\nSnow', 'Snow'],
+    ['![IMG_1.jpg](https://example.com/1.jpg)', 'IMG_1.jpg'],
+  ])(
+    'names an image only when %j has no other text',
+    (source, expectedExcerpt) => {
+      expect(getExcerpt(createSourceBlocks(source))).toBe(expectedExcerpt);
+    },
+  );
+
   it('truncates between characters', () => {
     expect(getExcerpt(createSourceBlocks(`a${'😀'.repeat(5000)}`))).toBe(
       `a${'😀'.repeat(99)}`,

@@ -71,20 +71,30 @@ function isFrontMatter({type, fields}: Block): boolean {
   );
 }
 
+function joinWords(first: string, second: string): string {
+  return `${first} ${second}`.replace(/\s+/g, ' ').trim();
+}
+
 /** Returns the start of a note's text on one line. Reads only the first blocks. */
 export function getExcerpt(blocks: readonly Block[]): string {
   const leadingBlocks = blocks
     .slice(0, MAX_EXCERPT_BLOCK_COUNT)
     .map(truncateSourceLine);
   let excerpt = '';
+  // An image's text is usually its file name, so it appears only in a note without other text.
+  let imageText = '';
   for (const block of convertBlocks(leadingBlocks, 'rich')) {
     if (excerpt.length < MAX_EXCERPT_LENGTH && !isFrontMatter(block)) {
       const text = getBlockText(block).slice(0, MAX_EXCERPT_LINE_LENGTH);
-      excerpt = `${excerpt} ${text}`.replace(/\s+/g, ' ').trim();
+      if (block.type === 'image') {
+        imageText = joinWords(imageText, text);
+      } else {
+        excerpt = joinWords(excerpt, text);
+      }
     }
   }
   // The cut must not leave half of a surrogate pair.
-  return excerpt
+  return (excerpt || imageText)
     .slice(0, MAX_EXCERPT_LENGTH)
     .replace(/[\ud800-\udbff](?![\udc00-\udfff])/g, '');
 }
