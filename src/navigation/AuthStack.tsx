@@ -111,7 +111,7 @@ export default function AuthStack({
               options={{title: 'Reset your password'}}
             />
           </Stack.Navigator>
-          <OverlayHost />
+          <OverlayHost isAtBottomEdge />
           <UpdatePrompt />
         </NavigationRoot>
       </AuthFlowContext>

@@ -122,11 +122,13 @@ const TOAST_CONFIG: ToastConfig = {
 export interface ToastHostProps {
   /** Where in its parent the host draws toasts; by default, above the tab bar. */
   isAtTopEdge?: boolean;
+  isAtBottomEdge?: boolean;
 }
 
 /** Memoized because the library sends each toast to the host that rendered last. */
 export const ToastHost = memo(function ToastHost({
   isAtTopEdge,
+  isAtBottomEdge,
 }: ToastHostProps) {
   const {top, bottom} = useSafeAreaInsets();
   // Hand a visible toast to the host below when a modal closes.
@@ -137,7 +139,7 @@ export const ToastHost = memo(function ToastHost({
       config={TOAST_CONFIG}
       position={isAtTopEdge ? 'top' : 'bottom'}
       topOffset={(isAtTopEdge ? 0 : top + sizes.header) + spacing.sm}
-      bottomOffset={bottom + sizes.tabBar + spacing.md}
+      bottomOffset={bottom + (isAtBottomEdge ? 0 : sizes.tabBar) + spacing.md}
     />
   );
 });

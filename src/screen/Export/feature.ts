@@ -24,14 +24,16 @@ function createZipAction(
 }
 
 export const exportFeature: AppFeature = {
-  screens: [
-    defineScreen({
-      name: 'Export',
-      path: 'settings/export',
-      title: 'Export',
-      component: lazy(() => import('./ExportScreen')),
-    }),
-  ],
+  tabScreens: {
+    Settings: [
+      defineScreen({
+        name: 'Export',
+        path: 'settings/export',
+        title: 'Export',
+        component: lazy(() => import('./ExportScreen')),
+      }),
+    ],
+  },
   settingsTiles: [
     {order: 72, label: 'Export', icon: 'tray-arrow-up', route: ['Export']},
   ],

@@ -10,14 +10,16 @@ declare module '../../utils/routes' {
 }
 
 export const importFeature: AppFeature = {
-  screens: [
-    defineScreen({
-      name: 'Import',
-      path: 'settings/import',
-      title: 'Import',
-      component: lazy(() => import('./ImportScreen')),
-    }),
-  ],
+  tabScreens: {
+    Settings: [
+      defineScreen({
+        name: 'Import',
+        path: 'settings/import',
+        title: 'Import',
+        component: lazy(() => import('./ImportScreen')),
+      }),
+    ],
+  },
   settingsTiles: [
     {order: 70, label: 'Import', icon: 'tray-arrow-down', route: ['Import']},
   ],

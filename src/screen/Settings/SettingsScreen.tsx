@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {Text} from '../../components/Text';
-import {TileGrid, type Tile} from '../../components/TileGrid';
+import {TileGrid} from '../../components/TileGrid';
 import {collectOrderedItems} from '../../core/AppFeature';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useFeatures} from '../../hooks/useFeatures';
@@ -20,16 +21,14 @@ export default function SettingsScreen() {
   const signOut = useSignOut();
   const {SettingsCard = Card} =
     features.find(feature => feature.SettingsCard) ?? {};
-  const tiles: Tile[] = [
-    ...collectOrderedItems(features, feature => feature.settingsTiles).map(
-      ({label, icon, route}) => ({
-        label,
-        icon,
-        onPress: () => navigate(...route),
-      }),
-    ),
-    {label: 'Sign out', icon: 'logout', onPress: signOut},
-  ];
+  const tiles = collectOrderedItems(
+    features,
+    feature => feature.settingsTiles,
+  ).map(({label, icon, route}) => ({
+    label,
+    icon,
+    onPress: () => navigate(...route),
+  }));
   return (
     <ScreenLayout onRefresh={() => syncClient.syncNow()}>
       <SettingsCard>
@@ -50,6 +49,13 @@ export default function SettingsScreen() {
         </Text>
         <ConfirmEmailBanner />
         <TileGrid tiles={tiles} />
+        <Button
+          variant="secondary"
+          icon="logout"
+          label="Sign out"
+          onPress={signOut}
+          style={styles.signOut}
+        />
       </SettingsCard>
     </ScreenLayout>
   );
@@ -57,5 +63,6 @@ export default function SettingsScreen() {
 
 const styles = StyleSheet.create({
   title: {marginTop: spacing.xs},
+  signOut: {alignSelf: 'center', marginTop: spacing.lg},
   email: {marginBottom: spacing.lg},
 });

@@ -1,4 +1,3 @@
-import type {Space} from '@inkleaf/model/entities';
 import {NavigationRow} from '../../../components/NavigationRow';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -7,7 +6,6 @@ import {useEntities} from '../../../hooks/useEntities';
 import {getSpaceIcon, getSpaceLabel, sortSpaces} from '../../../utils/spaces';
 import {useLibraryParams} from '../libraryRoute';
 import {useSharedNoteIds} from '../useLibraryNotes';
-import {SectionHint} from './SectionHint';
 
 export function SpacesSection() {
   const {navigate} = useAppNavigation();
@@ -18,10 +16,10 @@ export function SpacesSection() {
   const spaces = sortSpaces(useEntities('spaces'));
   const hasSharedNotes = useSharedNoteIds().size > 0;
 
-  const renderSpaces = (type: Space['type']) =>
-    spaces
-      .filter(space => space.type === type)
-      .map(space => (
+  return (
+    <>
+      <SectionLabel>Spaces</SectionLabel>
+      {spaces.map(space => (
         <NavigationRow
           key={space.id}
           label={getSpaceLabel(space)}
@@ -32,11 +30,7 @@ export function SpacesSection() {
             navigate('Library', {spaceId: space.id});
           }}
         />
-      ));
-
-  return (
-    <>
-      {renderSpaces('personal')}
+      ))}
       {hasSharedNotes && (
         <NavigationRow
           label="Shared with me"
@@ -44,12 +38,6 @@ export function SpacesSection() {
           isSelected={view === 'shared'}
           onPress={() => navigate('Library', {view: 'shared'})}
         />
-      )}
-      <SectionLabel>Groups</SectionLabel>
-      {spaces.some(space => space.type === 'group') ? (
-        renderSpaces('group')
-      ) : (
-        <SectionHint>No groups yet</SectionHint>
       )}
     </>
   );
