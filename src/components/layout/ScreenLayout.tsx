@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {
+  Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -17,6 +18,7 @@ import {Card} from '../Card';
 import {showErrorToast} from '../overlay/toast';
 import {Skeleton} from '../Skeleton';
 import {BackHeader} from './BackHeader';
+import {FocusAnchor} from './FocusAnchor';
 import {GradientBackground} from './GradientBackground';
 import {MainHeader} from './MainHeader';
 
@@ -71,6 +73,7 @@ export function ScreenLayout({
   );
   return (
     <GradientBackground>
+      {Platform.OS === 'web' && <FocusAnchor />}
       {title === undefined ? (
         !isDesktop && header
       ) : (
