@@ -87,6 +87,24 @@ test('notes are pinned, duplicated, tagged and moved, one by one or together', a
   await expect(note.title).toHaveValue('Third');
   await library.openDrawerItem('urgent');
   await expect.poll(() => library.getTitles()).toEqual(['First']);
+
+  await library.chooseListAction('Rename tag');
+  await submitDialogField(page, 'Tag', 'Soon');
+  await library.expectHeading('#Soon');
+  await expect(getButton(library.drawer, 'urgent')).toBeHidden();
+  await library.chooseListAction('Delete tag');
+  await getButton(page, 'Delete tag').click();
+  await expect(getButton(library.drawer, 'Soon')).toBeHidden();
+  await expect(library.rows).toHaveCount(4);
+
+  await library.getRow('First').click({modifiers: ['ControlOrMeta']});
+  await expect(library.rows.getByRole('checkbox').first()).toBeFocused();
+  for (const key of ['ArrowDown', 'ArrowDown', 'Shift+Space']) {
+    await page.keyboard.press(key);
+  }
+  await expect(library.list.getByText('3 selected')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(library.rows.getByRole('button').nth(2)).toBeFocused();
 });
 
 test('Trash undoes, restores, purges and empties, and never holds an untouched new note @phone', async ({

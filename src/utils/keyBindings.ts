@@ -1,13 +1,17 @@
+/** Browsers report these with key and press events. */
+export interface ModifierKeys {
+  ctrlKey?: boolean;
+  metaKey?: boolean;
+  altKey?: boolean;
+  shiftKey?: boolean;
+}
+
 /** A key event. Only browsers report the optional properties. */
 export interface KeyEvent {
-  nativeEvent: {
+  nativeEvent: ModifierKeys & {
     key: string;
     keyCode?: number;
     isComposing?: boolean;
-    ctrlKey?: boolean;
-    metaKey?: boolean;
-    altKey?: boolean;
-    shiftKey?: boolean;
   };
   preventDefault(): void;
 }
@@ -45,4 +49,9 @@ export function runKeyBinding(event: KeyEvent, bindings: KeyBindings): void {
   if (handler && !isCompositionKey(event) && handler() !== false) {
     event.preventDefault();
   }
+}
+
+/** Returns the props that run `bindings` for keys pressed inside a `View`. React Native's types omit them. */
+export function getKeyDownProps(bindings: KeyBindings): object {
+  return {onKeyDown: (event: KeyEvent) => runKeyBinding(event, bindings)};
 }

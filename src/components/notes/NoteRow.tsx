@@ -10,10 +10,13 @@ import {radii, spacing} from '../../utils/metrics';
 import {Chip} from '../Chip';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
-import {Touchable, type PressHandler} from '../Touchable';
+import {Touchable, type TouchableProps} from '../Touchable';
 import {formatDaysLeft, getNoteTitle} from './noteLabels';
 
-interface NoteRowProps {
+interface NoteRowProps extends Pick<
+  TouchableProps,
+  'ref' | 'tabIndex' | 'onFocus' | 'onPress' | 'onContextMenu'
+> {
   note: NoteSummary;
   /** Marks the note that is open beside the list. */
   isOpen?: boolean;
@@ -22,8 +25,6 @@ interface NoteRowProps {
   isFolderShown?: boolean;
   /** Icons after the title. */
   badges?: ReactNode;
-  onPress: PressHandler;
-  onContextMenu?: PressHandler;
 }
 
 const MAX_SHOWN_TAG_COUNT = 2;
@@ -77,8 +78,7 @@ export function NoteRow({
   isChecked,
   isFolderShown,
   badges,
-  onPress,
-  onContextMenu,
+  ...touchableProps
 }: NoteRowProps) {
   const styles = useStyles();
   const height = useNoteRowHeight();
@@ -96,8 +96,7 @@ export function NoteRow({
       accessibilityHint={`${byline}. ${excerpt}`}
       aria-checked={isChecked}
       aria-current={isOpen}
-      onPress={onPress}
-      onContextMenu={onContextMenu}
+      {...touchableProps}
       style={[
         styles.row,
         {height},
@@ -168,6 +167,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     padding: spacing.gutter,
     borderRadius: radii.inset,
     outlineOffset: -2,
+    // Shift-click selects rows.
+    userSelect: 'none',
   },
   highlighted: {backgroundColor: colors.tint},
   lines: {flex: 1},

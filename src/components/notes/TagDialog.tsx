@@ -1,12 +1,10 @@
-import {MAX_TAG_LENGTH} from '@inkleaf/model/limits';
 import {getNameKey} from '@inkleaf/model/names';
 import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {spacing} from '../../utils/metrics';
-import {getMaxLengthMessage} from '../../utils/validation';
 import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {Chip} from '../Chip';
@@ -14,7 +12,7 @@ import {Form} from '../form/Form';
 import {FormField} from '../form/FormField';
 import {SubmitButton} from '../form/SubmitButton';
 import {Dialog} from '../overlay/Dialog';
-import {listSpaceTags, parseTags} from './tags';
+import {listSpaceTags, parseTags, tagTextSchema} from './tags';
 
 interface TagDialogProps {
   /** The space whose tags are suggested. */
@@ -26,13 +24,7 @@ interface TagDialogProps {
 
 const MAX_SUGGESTION_COUNT = 8;
 
-const tagFormSchema = object({
-  text: string()
-    .test('required', 'Enter a tag', (text = '') => parseTags(text).length > 0)
-    .test('max', getMaxLengthMessage({max: MAX_TAG_LENGTH}), (text = '') =>
-      parseTags(text).every(tag => tag.length <= MAX_TAG_LENGTH),
-    ),
-});
+const tagFormSchema = object({text: tagTextSchema});
 
 function TagSuggestions({tags}: {tags: readonly string[]}) {
   const {values, setValues, submitForm} = useFormikContext<{text: string}>();

@@ -1,9 +1,11 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {MAX_TAG_COUNT} from '@inkleaf/model/limits';
+import {MAX_TAG_COUNT, MAX_TAG_LENGTH} from '@inkleaf/model/limits';
 import {getNameKey, normalizeName} from '@inkleaf/model/names';
 import type {Op} from '@inkleaf/model/ops';
 import {compareNames} from '../../utils/comparators';
+import {string} from 'yup';
 import {UserFacingError} from '../../utils/errorMessages';
+import {getMaxLengthMessage} from '../../utils/validation';
 
 function indexTagsByKey(tags: Iterable<string>): Map<string, string> {
   return new Map([...tags].map(tag => [getNameKey(tag), tag]));
@@ -37,6 +39,13 @@ export function parseTags(
     ([key, tag]) => knownTagsByKey.get(key) ?? tag,
   );
 }
+
+/** Validates the input of `parseTags`. */
+export const tagTextSchema = string()
+  .test('required', 'Enter a tag', (text = '') => parseTags(text).length > 0)
+  .test('max', getMaxLengthMessage({max: MAX_TAG_LENGTH}), (text = '') =>
+    parseTags(text).every(tag => tag.length <= MAX_TAG_LENGTH),
+  );
 
 /** Returns the ops that add the missing `tags`. Throws when the total exceeds `MAX_TAG_COUNT`. */
 export function createAddTagOps(

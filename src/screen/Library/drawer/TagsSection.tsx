@@ -1,9 +1,12 @@
 import {useMemo, useState} from 'react';
+import type {GestureResponderEvent} from 'react-native';
 import {NavigationRow} from '../../../components/NavigationRow';
 import {listSpaceTags} from '../../../components/notes/tags';
+import {openActionMenu} from '../../../components/overlay/openActionMenu';
 import {SectionLabel} from '../../../components/SectionLabel';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {getTagMenuActions} from '../actions/tagActions';
+import {useActionContext} from '../actions/useActionContext';
 import {useLibraryParams} from '../libraryRoute';
 import {useLibraryNotes} from '../useLibraryNotes';
 import {SectionHint} from './SectionHint';
@@ -11,12 +14,20 @@ import {SectionHint} from './SectionHint';
 const COLLAPSED_TAG_COUNT = 5;
 
 export function TagsSection() {
-  const {navigate} = useAppNavigation();
+  const context = useActionContext();
   const {spaceId} = useCurrentSpace();
   const selectedTag = useLibraryParams(({tag}) => tag);
   const notes = useLibraryNotes();
   const tags = useMemo(() => listSpaceTags(notes, spaceId), [notes, spaceId]);
   const [isExpanded, setIsExpanded] = useState(false);
+
+  function openTagMenu(tag: string, event: GestureResponderEvent) {
+    const actions = getTagMenuActions(context, {type: 'tag', spaceId, tag});
+    if (actions.length > 0) {
+      openActionMenu({title: `#${tag}`, actions}, event);
+    }
+  }
+
   return (
     <>
       <SectionLabel>Tags</SectionLabel>
@@ -32,7 +43,10 @@ export function TagsSection() {
             label={tag}
             icon="tag-outline"
             isSelected={tag === selectedTag}
-            onPress={() => navigate('Library', {spaceId, tag})}
+            onPress={() =>
+              context.navigation.navigate('Library', {spaceId, tag})
+            }
+            onContextMenu={event => openTagMenu(tag, event)}
           />
         ))}
       {tags.length > COLLAPSED_TAG_COUNT && (

@@ -7,11 +7,12 @@ import {SyncedList} from '../../../components/SyncedList';
 import {useFeatures} from '../../../hooks/useFeatures';
 import {useMinuteCount} from '../../../hooks/useMinuteCount';
 import {spacing} from '../../../utils/metrics';
+import {useRovingFocus, useRowFocus, type RowRegistry} from './useRovingFocus';
 
 /** These props must keep their identity, or every row renders again. */
 interface SharedRowProps {
   isFolderShown: boolean;
-  onPressNote(noteId: string): void;
+  onPressNote(noteId: string, event: GestureResponderEvent): void;
   onOpenMenu?(
     note: NoteSummary,
     isOpen: boolean,
@@ -30,6 +31,8 @@ interface NoteItemProps extends SharedRowProps {
   note: NoteSummary;
   isOpen: boolean;
   isChecked: boolean | undefined;
+  isTabStop: boolean;
+  rowRegistry: RowRegistry;
   /** Changes every minute, to refresh the relative time. */
   minuteCount: number;
 }
@@ -41,21 +44,29 @@ const NoteItem = memo(function NoteItem({
   isOpen,
   isChecked,
   isFolderShown,
+  isTabStop,
+  rowRegistry,
   onPressNote,
   onOpenMenu,
 }: NoteItemProps) {
   const badges = useFeatures()
     .flatMap(feature => feature.library?.RowBadge ?? [])
     .map((RowBadge, index) => <RowBadge key={index} note={note} />);
+  const focusProps = useRowFocus(rowRegistry, {
+    itemId: note.id,
+    isTabStop,
+    isCheckbox: isChecked !== undefined,
+  });
   return (
     <View role="listitem" style={styles.item}>
       <NoteRow
+        {...focusProps}
         note={note}
         isOpen={isOpen}
         isChecked={isChecked}
         isFolderShown={isFolderShown}
         badges={badges}
-        onPress={() => onPressNote(note.id)}
+        onPress={event => onPressNote(note.id, event)}
         onContextMenu={onOpenMenu && (event => onOpenMenu(note, isOpen, event))}
       />
     </View>
@@ -71,9 +82,11 @@ export const NoteList = memo(function NoteList({
 }: NoteListProps) {
   const minuteCount = useMinuteCount();
   const itemHeight = useNoteRowHeight() + SEPARATOR_HEIGHT;
+  const {tabStopId, rowRegistry, keyHandlers} = useRovingFocus(notes);
 
   return (
     <SyncedList
+      {...keyHandlers}
       data={notes}
       keyExtractor={note => note.id}
       renderItem={({item}) => (
@@ -81,6 +94,8 @@ export const NoteList = memo(function NoteList({
           note={item}
           isOpen={item.id === openNoteId}
           isChecked={selectedIds?.has(item.id)}
+          isTabStop={item.id === tabStopId}
+          rowRegistry={rowRegistry}
           minuteCount={minuteCount}
           {...rowProps}
         />
@@ -92,7 +107,6 @@ export const NoteList = memo(function NoteList({
         offset: index * itemHeight,
       })}
       windowSize={5}
-
       contentContainerStyle={{paddingBottom: bottomInset + spacing.gutter}}
     />
   );

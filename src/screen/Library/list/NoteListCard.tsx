@@ -5,6 +5,7 @@ import {Card} from '../../../components/Card';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';
 import {useBottomInset} from '../../../hooks/useBottomInset';
+import {getKeyDownProps, type ModifierKeys} from '../../../utils/keyBindings';
 import {spacing} from '../../../utils/metrics';
 import {getNoteMenuActions} from '../actions/noteMenu';
 import {useActionContext} from '../actions/useActionContext';
@@ -40,11 +41,26 @@ function ScopeNotes({
     () => listScopeNotes(allNotes, scope),
     [allNotes, scope],
   );
-  const {selectedIds, selectNotes, toggleNote, endSelection} =
-    useNoteSelection();
+  const {selectedIds, selectNotes, toggleNote, selectRange, endSelection} =
+    useNoteSelection(notes, openNoteId);
+  const isSelecting = selectedIds !== undefined;
   const {newNoteButton, getMenuActions} = useScopeActions(scope, onOpenNote);
   const tabBarInset = useBottomInset();
   const bottomInset = useIsSplit() ? 0 : tabBarInset;
+
+  const pressRow = useCallback(
+    (noteId: string, {nativeEvent}: GestureResponderEvent) => {
+      const {shiftKey, ctrlKey, metaKey} = nativeEvent as ModifierKeys;
+      if (shiftKey) {
+        selectRange(noteId);
+      } else if (isSelecting || ctrlKey || metaKey) {
+        toggleNote(noteId);
+      } else {
+        onPressRow(noteId);
+      }
+    },
+    [isSelecting, onPressRow, selectRange, toggleNote],
+  );
 
   const openRowMenu = useCallback(
     (note: NoteSummary, isOpen: boolean, event: GestureResponderEvent) => {
@@ -73,8 +89,13 @@ function ScopeNotes({
   useLetterShortcut('j', () => openAdjacentNote(1));
   useLetterShortcut('k', () => openAdjacentNote(-1));
 
+  const keyHandlers = getKeyDownProps({
+    Escape: isSelecting ? endSelection : undefined,
+    'Mod+a': () => notes.length > 0 && selectNotes(notes.map(note => note.id)),
+  });
+
   return (
-    <>
+    <View style={styles.fill} {...keyHandlers}>
       {selectedIds ? (
         <SelectionBar
           notes={notes}
@@ -101,7 +122,7 @@ function ScopeNotes({
           selectedIds={selectedIds}
           isFolderShown={scope.type === 'space' || scope.type === 'tag'}
           bottomInset={bottomInset}
-          onPressNote={selectedIds ? toggleNote : onPressRow}
+          onPressNote={pressRow}
           onOpenMenu={selectedIds ? undefined : openRowMenu}
         />
       ) : (
@@ -109,7 +130,7 @@ function ScopeNotes({
           <EmptyList scopeType={scope.type} newNoteButton={newNoteButton} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -127,6 +148,7 @@ export function NoteListCard(props: NoteListCardProps) {
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   card: {flex: 1, overflow: 'hidden', padding: 0},
   behindTabBar: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
   emptyState: {flex: 1, paddingHorizontal: spacing.lg},

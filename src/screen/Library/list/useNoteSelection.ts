@@ -1,22 +1,61 @@
-import {useMemo, useState} from 'react';
+import type {NoteSummary} from '@inkleaf/model/entities';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {useBrowserBack} from '../../../hooks/useBrowserBack';
 
-/** `selectedIds` is undefined outside selection mode. The functions keep their identity. */
-export function useNoteSelection() {
+/** Returns the ids from `anchorId` to `targetId` inclusive, or only `targetId` when the anchor is not listed. */
+function getIdRange(
+  notes: readonly NoteSummary[],
+  anchorId: string | undefined,
+  targetId: string,
+): string[] {
+  const noteIds = notes.map(note => note.id);
+  const bounds = noteIds.flatMap((noteId, index) =>
+    noteId === anchorId || noteId === targetId ? index : [],
+  );
+  return noteIds.slice(Math.min(...bounds), Math.max(...bounds) + 1);
+}
+
+/**
+ * `selectedIds` is undefined outside selection mode, where `toggleNote` and `selectRange` start
+ * from the open note. The functions keep their identity.
+ */
+export function useNoteSelection(
+  notes: readonly NoteSummary[],
+  openNoteId: string | undefined,
+) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
-  const setters = useMemo(
-    () => ({
+  const listRef = useRef({notes, openNoteId});
+  useEffect(() => {
+    listRef.current = {notes, openNoteId};
+  });
+  const setters = useMemo(() => {
+    function updateSelection(getNextIds: (noteIds: string[]) => string[]) {
+      const initialIds = [listRef.current.openNoteId ?? []].flat();
+      setSelectedIds(
+        previousIds => new Set(getNextIds([...(previousIds ?? initialIds)])),
+      );
+    }
+    return {
       selectNotes: (noteIds: readonly string[]) =>
         setSelectedIds(new Set(noteIds)),
       toggleNote: (noteId: string) =>
-        setSelectedIds(previousIds => {
-          const nextIds = new Set(previousIds);
-          return nextIds.delete(noteId) ? nextIds : nextIds.add(noteId);
-        }),
+        updateSelection(noteIds =>
+          noteIds.includes(noteId)
+            ? noteIds.filter(id => id !== noteId)
+            : [...noteIds, noteId],
+        ),
+      selectRange: (noteId: string) =>
+        updateSelection(noteIds => [
+          ...noteIds,
+          ...getIdRange(listRef.current.notes, noteIds.at(-1), noteId),
+        ]),
       endSelection: () => setSelectedIds(undefined),
-    }),
-    [],
-  );
-  useAndroidBack(setters.endSelection, selectedIds !== undefined);
+    };
+  }, []);
+  const isSelecting = useIsFocused() && selectedIds !== undefined;
+  useAndroidBack(setters.endSelection, isSelecting);
+  useBrowserBack(setters.endSelection, isSelecting);
   return {selectedIds, ...setters};
 }

@@ -7,6 +7,7 @@ import {
   getFolderMenuActions,
   getSpaceMenuActions,
 } from '../actions/folderActions';
+import {getTagMenuActions} from '../actions/tagActions';
 import {useActionContext} from '../actions/useActionContext';
 import {useCreateNote} from '../actions/useCreateNote';
 import type {LibraryScope} from '../libraryScope';
@@ -64,6 +65,7 @@ export function useScopeActions(
     getMenuActions: () => [
       ...(canCreateNote ? getNewNoteActions() : []),
       ...(folder ? getFolderMenuActions(context, folder) : []),
+      ...(scope.type === 'tag' ? getTagMenuActions(context, scope) : []),
       ...(scope.type === 'space'
         ? getSpaceMenuActions(context, scope.spaceId)
         : []),
