@@ -114,6 +114,31 @@ test('every screen survives a reload and has no serious axe finding', async ({
   });
 });
 
+test('the phone layout and its overlays have no serious axe finding in the dark scheme', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  const folder = await user.createFolder('Work');
+  await user.createNote({folderId: folder.id, tags: ['planning']});
+  const page = await openDevice(user, '/app/', {
+    viewport: {width: 360, height: 740},
+    colorScheme: 'dark',
+  });
+  await new LibraryPage(page).getRow('Note').waitFor();
+  await expectAccessible(page);
+  for (const [triggerName, itemName] of [
+    ['List actions', 'Close'],
+    ['New folder', 'Create'],
+    ['Open menu', 'Trash'],
+  ]) {
+    await getButton(page, triggerName).click();
+    await expect(getButton(page, itemName)).toBeInViewport({ratio: 1});
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+  }
+});
+
 test('a note is written, commented on, deleted and restored by keyboard alone', async ({
   createUser,
   openDevice,

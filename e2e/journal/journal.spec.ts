@@ -1,5 +1,10 @@
 import type {Page} from '@playwright/test';
-import {getButton, LibraryPage, NotePage} from '../library/pages';
+import {
+  chooseMenuItem,
+  getButton,
+  LibraryPage,
+  NotePage,
+} from '../library/pages';
 import {expect, test} from '../support/fixtures';
 import {waitForServiceWorker} from '../support/serviceWorker';
 
@@ -52,6 +57,15 @@ test('the journal dates entries in the writer’s time zone, and keeps the entri
     getButton(laptop, 'Wednesday 15 January 2020, has an entry'),
   ).toHaveAttribute('aria-pressed', 'true');
   await expect(getEntries(laptop)).toHaveText([/First snow/]);
+
+  const monthButton = laptop.getByRole('button', {name: /go to another date/});
+  await monthButton.click();
+  await chooseMenuItem(laptop, 'Today');
+  await expect(getEntries(laptop)).toHaveCount(3);
+  await monthButton.click();
+  await chooseMenuItem(laptop, '2020');
+  await getButton(laptop, 'Tuesday 14 January 2020').press('ArrowDown');
+  await expect(getButton(laptop, 'Tuesday 21 January 2020')).toBeFocused();
 });
 
 test('a link made with [[ survives a rename and is listed as a backlink @phone', async ({

@@ -1,16 +1,21 @@
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
 import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {createContext, useContext, useState} from 'react';
 import {View} from 'react-native';
-import {
-  Calendar,
-  type CalendarProps,
-  type DateData,
-} from 'react-native-calendars';
+import {Calendar} from 'react-native-calendars';
 import {createThemedStyles} from '../../core/theme';
-import {formatLongDate} from '../../utils/dateFormats';
+import {useRovingFocus} from '../../hooks/useRovingFocus';
+import {useToday} from '../../hooks/useToday';
+import {formatIsoDate} from '../../utils/dateFormats';
 import {radii, sizes, spacing} from '../../utils/metrics';
+import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {Touchable, type PressHandler} from '../Touchable';
+import {DayCell, DayGridContext} from './DayCell';
 
 /** Dates are YYYY-MM-DD. */
 interface MonthCalendarProps {
@@ -21,6 +26,8 @@ interface MonthCalendarProps {
   onSelectDate(date: string): void;
   /** Receives a date in the month that is now shown. */
   onChangeMonth?(date: string): void;
+  /** Makes the month's name a menu button. */
+  onPressTitle?: PressHandler;
 }
 
 interface MonthHeaderProps {
@@ -28,18 +35,23 @@ interface MonthHeaderProps {
   addMonth(monthCount: number): void;
 }
 
-type DayCellProps = Pick<CalendarProps, 'marking' | 'onPress'> & {
-  date?: DateData;
-};
-
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
   weekVerticalMargin: 1,
 };
 
+const TitlePressContext = createContext<PressHandler | undefined>(undefined);
+
 function MonthHeader({month, addMonth}: MonthHeaderProps) {
   const styles = useStyles();
+  const onPressTitle = useContext(TitlePressContext);
+  const monthName = format(month.getTime(), 'MMMM yyyy');
+  const title = (
+    <Text aria-live="polite" variant="subheading" align="center">
+      {monthName}
+    </Text>
+  );
   return (
     <>
       <View style={styles.row}>
@@ -48,13 +60,19 @@ function MonthHeader({month, addMonth}: MonthHeaderProps) {
           label="Previous month"
           onPress={() => addMonth(-1)}
         />
-        <Text
-          aria-live="polite"
-          variant="subheading"
-          align="center"
-          style={styles.fill}>
-          {format(month.getTime(), 'MMMM yyyy')}
-        </Text>
+        <View style={styles.fill}>
+          {onPressTitle ? (
+            <Touchable
+              label={`${monthName}, go to another date`}
+              onPress={onPressTitle}
+              style={styles.titleButton}>
+              {title}
+              <Icon name="menu-down" />
+            </Touchable>
+          ) : (
+            title
+          )}
+        </View>
         <IconButton
           icon="chevron-right"
           label="Next month"
@@ -77,35 +95,6 @@ function MonthHeader({month, addMonth}: MonthHeaderProps) {
   );
 }
 
-function DayCell({date, marking, onPress}: DayCellProps) {
-  const styles = useStyles();
-  const {selected = false, marked = false, accessibilityLabel} = marking ?? {};
-  const unselectedColor = marked ? 'primary' : 'text';
-  return (
-    date && (
-      <Touchable
-        label={[formatLongDate(date.dateString), accessibilityLabel]
-          .filter(Boolean)
-          .join(', ')}
-        aria-pressed={selected}
-        accessibilityState={{selected}}
-        onPress={() => onPress?.(date)}
-        style={[
-          styles.day,
-          marked && styles.tinted,
-          selected && styles.selected,
-        ]}>
-        <Text
-          variant={selected || marked ? 'label' : 'body'}
-          color={selected ? 'onPrimary' : unselectedColor}
-          maxFontSizeMultiplier={1.5}>
-          {date.day}
-        </Text>
-      </Touchable>
-    )
-  );
-}
-
 /** Import it with `lazy`: react-native-calendars is large. */
 export default function MonthCalendar({
   selectedDate,
@@ -113,7 +102,21 @@ export default function MonthCalendar({
   tintedLabel,
   onSelectDate,
   onChangeMonth,
+  onPressTitle,
 }: MonthCalendarProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const [month, setMonth] = useState(() => parseISO(selectedDate ?? today));
+  const days = eachDayOfInterval({
+    start: startOfMonth(month),
+    end: endOfMonth(month),
+  }).map(day => ({id: formatIsoDate(day)}));
+  const {focusedId, focusRegistry, keyHandlers} = useRovingFocus(
+    days,
+    WEEKDAY_INITIALS.length,
+  );
+  const tabStopDate =
+    focusedId ?? (days.find(day => day.id === selectedDate) ?? days[0])?.id;
   const tintedMarkings = Object.fromEntries(
     tintedDates.map(date => [
       date,
@@ -127,18 +130,27 @@ export default function MonthCalendar({
     }),
   };
   return (
-    <Calendar
-      hideExtraDays
-      firstDay={1}
-      initialDate={selectedDate}
-      markedDates={markedDates}
-      onDayPress={day => onSelectDate(day.dateString)}
-      onMonthChange={day => onChangeMonth?.(day.dateString)}
-      customHeader={MonthHeader}
-      dayComponent={DayCell}
-      theme={CALENDAR_THEME}
-      style={useStyles().calendar}
-    />
+    <TitlePressContext value={onPressTitle}>
+      <DayGridContext value={{today, tabStopDate, focusRegistry}}>
+        <View {...keyHandlers}>
+          <Calendar
+            hideExtraDays
+            firstDay={1}
+            initialDate={selectedDate}
+            markedDates={markedDates}
+            onDayPress={day => onSelectDate(day.dateString)}
+            onMonthChange={day => {
+              setMonth(parseISO(day.dateString));
+              onChangeMonth?.(day.dateString);
+            }}
+            customHeader={MonthHeader}
+            dayComponent={DayCell}
+            theme={CALENDAR_THEME}
+            style={styles.calendar}
+          />
+        </View>
+      </DayGridContext>
+    </TitlePressContext>
   );
 }
 
@@ -147,14 +159,13 @@ const useStyles = createThemedStyles(({colors}) => ({
   row: {flexDirection: 'row', alignItems: 'center'},
   weekdays: {paddingBottom: spacing.xs},
   fill: {flex: 1},
-  day: {
-    alignSelf: 'stretch',
-    height: sizes.touchTarget,
+  titleButton: {
+    minHeight: sizes.touchTarget,
+    alignSelf: 'center',
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: 1,
-    borderRadius: radii.tile,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    borderRadius: radii.pill,
   },
-  tinted: {backgroundColor: colors.tint},
-  selected: {backgroundColor: colors.primary},
 }));

@@ -1,10 +1,11 @@
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {parseISO} from 'date-fns/parseISO';
 import {useMemo} from 'react';
-import {View} from 'react-native';
+import {View, type GestureResponderEvent} from 'react-native';
 import MonthCalendar from '../../components/calendar/MonthCalendar';
 import {Card} from '../../components/Card';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {openActionMenu} from '../../components/overlay/openActionMenu';
 import {SyncedList} from '../../components/SyncedList';
 import type {ScreenProps} from '../../core/AppFeature';
 import {createThemedStyles} from '../../core/theme';
@@ -14,7 +15,11 @@ import {useToday} from '../../hooks/useToday';
 import {parseIsoDate} from '../../utils/dateFormats';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {useIsSplit} from '../Library/useIsSplit';
-import {getMonthSelection, listJournalEntries} from './journalEntries';
+import {
+  getMonthSelection,
+  listJournalEntries,
+  listYearEndDates,
+} from './journalEntries';
 import {TimelineHeader} from './TimelineHeader';
 import {TimelineRow} from './TimelineRow';
 
@@ -48,6 +53,17 @@ export default function JournalScreen({
     }
   }
 
+  function openDateMenu(event: GestureResponderEvent) {
+    const actions = [
+      {label: 'Today', onPress: () => selectDate(today)},
+      ...listYearEndDates(entries).map(date => ({
+        label: String(parseISO(date).getFullYear()),
+        onPress: () => selectDate(date),
+      })),
+    ];
+    openActionMenu({title: 'Go to', actions}, event);
+  }
+
   const calendar = (
     <Card
       role="region"
@@ -59,6 +75,7 @@ export default function JournalScreen({
         tintedLabel="has an entry"
         onSelectDate={selectDate}
         onChangeMonth={selectMonth}
+        onPressTitle={openDateMenu}
       />
     </Card>
   );

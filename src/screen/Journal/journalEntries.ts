@@ -49,3 +49,13 @@ export function getMonthSelection(
     ) ?? formatIsoDate(endOfMonth(month))
   );
 }
+
+/** Returns the date of each year's last entry, the latest first. */
+export function listYearEndDates(entries: readonly JournalEntry[]): string[] {
+  return entries
+    .map(entry => entry.journalDate)
+    .filter(
+      (date, index, dates) =>
+        date.slice(0, 4) !== dates[index - 1]?.slice(0, 4),
+    );
+}

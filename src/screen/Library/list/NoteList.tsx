@@ -6,8 +6,12 @@ import {NoteRow, useNoteRowHeight} from '../../../components/notes/NoteRow';
 import {SyncedList} from '../../../components/SyncedList';
 import {useFeatures} from '../../../hooks/useFeatures';
 import {useMinuteCount} from '../../../hooks/useMinuteCount';
+import {
+  useRovingFocus,
+  useRovingItem,
+  type FocusRegistry,
+} from '../../../hooks/useRovingFocus';
 import {spacing} from '../../../utils/metrics';
-import {useRovingFocus, useRowFocus, type RowRegistry} from './useRovingFocus';
 
 /** These props must keep their identity, or every row renders again. */
 interface SharedRowProps {
@@ -32,7 +36,7 @@ interface NoteItemProps extends SharedRowProps {
   isOpen: boolean;
   isChecked: boolean | undefined;
   isTabStop: boolean;
-  rowRegistry: RowRegistry;
+  focusRegistry: FocusRegistry;
   /** Changes every minute, to refresh the relative time. */
   minuteCount: number;
 }
@@ -45,14 +49,14 @@ const NoteItem = memo(function NoteItem({
   isChecked,
   isFolderShown,
   isTabStop,
-  rowRegistry,
+  focusRegistry,
   onPressNote,
   onOpenMenu,
 }: NoteItemProps) {
   const badges = useFeatures()
     .flatMap(feature => feature.library?.RowBadge ?? [])
     .map((RowBadge, index) => <RowBadge key={index} note={note} />);
-  const focusProps = useRowFocus(rowRegistry, {
+  const focusProps = useRovingItem(focusRegistry, {
     itemId: note.id,
     isTabStop,
     isCheckbox: isChecked !== undefined,
@@ -82,7 +86,9 @@ export const NoteList = memo(function NoteList({
 }: NoteListProps) {
   const minuteCount = useMinuteCount();
   const itemHeight = useNoteRowHeight() + SEPARATOR_HEIGHT;
-  const {tabStopId, rowRegistry, keyHandlers} = useRovingFocus(notes);
+  const {focusedId, focusRegistry, keyHandlers} = useRovingFocus(notes);
+  // Virtualization never unmounts the first rows.
+  const tabStopId = focusedId ?? notes[0]?.id;
 
   return (
     <SyncedList
@@ -95,7 +101,7 @@ export const NoteList = memo(function NoteList({
           isOpen={item.id === openNoteId}
           isChecked={selectedIds?.has(item.id)}
           isTabStop={item.id === tabStopId}
-          rowRegistry={rowRegistry}
+          focusRegistry={focusRegistry}
           minuteCount={minuteCount}
           {...rowProps}
         />
