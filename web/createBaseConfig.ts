@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import type {ConfigEnv, UserConfig} from 'vite';
 import {createIconSubsetPlugin} from './plugins/iconSubset.ts';
 import {createPwaPlugin} from './plugins/pwa.ts';
+import {createSourceWatcherPlugin} from './plugins/sourceWatcher.ts';
 import {createWorkletsPlugin} from './plugins/worklets.ts';
 
 const PROJECT_DIRECTORY = join(import.meta.dirname, '..');
@@ -40,6 +41,9 @@ export function createBaseConfig({command}: ConfigEnv): UserConfig {
       react({exclude: [/\/node_modules\//, /\/\.data\//]}),
       createIconSubsetPlugin(join(PROJECT_DIRECTORY, 'src')),
       createPwaPlugin(import.meta.dirname),
+      createSourceWatcherPlugin(
+        ['src', 'packages'].map(name => join(PROJECT_DIRECTORY, name)),
+      ),
     ],
   };
 }
