@@ -1,4 +1,5 @@
 import {getButton, LibraryPage} from './library/pages';
+import {expectAccessiblePage} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 
 test('keeps each screen in the browser history, also across a reload @phone', async ({
@@ -78,6 +79,7 @@ test('Back closes the top overlay, and asks before it discards input @phone', as
   await nameField.fill('Recipes');
   await page.goBack();
   await expect(getButton(page, 'Discard')).toBeVisible();
+  await expectAccessiblePage(page);
   await page.goBack();
   await expect(getButton(page, 'Discard')).toBeHidden();
   await expect(nameField).toHaveValue('Recipes');

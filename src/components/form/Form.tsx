@@ -19,6 +19,8 @@ interface FormProps<Values> {
   schema: AnyObjectSchema;
   /** Receives the values as `schema` casts them. */
   onSubmit(values: Values, helpers: FormikHelpers<Values>): unknown;
+  /** The field that shows a refusal. By default it appears above the form. */
+  errorFieldName?: string;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function Form<Values extends FormikValues>({
   initialValues,
   schema,
   onSubmit,
+  errorFieldName,
   children,
 }: FormProps<Values>) {
   async function submitValues(values: Values, helpers: FormikHelpers<Values>) {
@@ -47,6 +50,8 @@ export function Form<Values extends FormikValues>({
     } catch (error) {
       if (error instanceof NetworkError) {
         showErrorToast(error);
+      } else if (errorFieldName) {
+        helpers.setFieldError(errorFieldName, getErrorMessage(error));
       } else {
         helpers.setStatus(getErrorMessage(error));
       }

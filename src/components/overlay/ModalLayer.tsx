@@ -2,9 +2,9 @@ import type {PropsWithChildren} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {fixedColors} from '../../utils/colors';
 import {IconColorContext} from '../IconButton';
-import {MODAL_PROPS} from './modalProps';
 import {OverlayHost} from './OverlayHost';
 import {DismissalGuardContext, useDismissal} from './useDismissal';
+import {useModalProps} from './useModalProps';
 
 interface ModalLayerProps extends PropsWithChildren {
   label: string;
@@ -20,11 +20,9 @@ export function ModalLayer({
   children,
 }: ModalLayerProps) {
   const {requestDismissal, addGuard} = useDismissal(onClose);
+  const modalProps = useModalProps(label, requestDismissal);
   return (
-    <Modal
-      {...MODAL_PROPS}
-      aria-label={label}
-      onRequestClose={requestDismissal}>
+    <Modal {...modalProps}>
       {/* The content precedes the backdrop so that it receives the initial focus. */}
       <View style={styles.content}>
         <DismissalGuardContext value={addGuard}>

@@ -7,11 +7,11 @@ import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {radii, sizes} from '../../utils/metrics';
 import {IconColorContext} from '../IconButton';
 import {Dialog} from './Dialog';
-import {MODAL_PROPS} from './modalProps';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
 import {OverlayHost} from './OverlayHost';
 import {DismissalGuardContext, useDismissal} from './useDismissal';
 import {useModalInsets} from './useModalInsets';
+import {useModalProps} from './useModalProps';
 
 const OPEN_DURATION_MS = 280;
 
@@ -21,6 +21,7 @@ function BottomSheet(props: OverlayProps) {
   const height = useWindowDimensions().height - top - sizes.touchTarget;
   const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
   const {requestDismissal, addGuard, isGuarded} = useDismissal(props.onClose);
+  const modalProps = useModalProps(props.title, requestDismissal);
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   // The library animates to a fixed height; animating the maximum lets the sheet fit its content.
   const [maxHeight] = useState(() => new Animated.Value(0));
@@ -45,11 +46,7 @@ function BottomSheet(props: OverlayProps) {
       openDuration={0}
       closeDuration={0}
       onClose={props.onClose}
-      customModalProps={{
-        ...MODAL_PROPS,
-        'aria-label': props.title,
-        onRequestClose: requestDismissal,
-      }}
+      customModalProps={modalProps}
       customAvoidingViewProps={{behavior: undefined, enabled: false}}
       customStyles={{
         wrapper: [styles.backdrop, {paddingTop: top}],

@@ -18,6 +18,8 @@ export interface MenuAction {
   /** Marks the current value in a menu of choices. */
   isSelected?: boolean;
   hasDividerAbove?: boolean;
+  /** The depth of the item in a tree, from 0. */
+  level?: number;
 }
 
 interface MenuOptions {
@@ -76,6 +78,7 @@ function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
               icon={action.icon}
               color={action.isDestructive ? 'destructive' : 'text'}
               isSelected={action.isSelected}
+              style={{marginStart: (action.level ?? 0) * spacing.md}}
               onFocus={() => {
                 focusedIndexRef.current = index;
               }}

@@ -41,6 +41,7 @@ export function promptText({
       <Form
         initialValues={{text: initialValue}}
         schema={object({text: schema})}
+        errorFieldName="text"
         onSubmit={async ({text}) => {
           await onSubmit(text);
           close();

@@ -1,16 +1,17 @@
-import {getFolderPath} from '@inkleaf/model/folderTree';
 import type {SearchFilters} from '@inkleaf/model/search/protocol';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import type {IconName} from '../../components/Icon';
+import {getFolderRows} from '../../components/notes/folderRows';
 import {listSpaceTags} from '../../components/notes/tags';
 import {openActionMenu} from '../../components/overlay/openActionMenu';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useEntities} from '../../hooks/useEntities';
 import {compareNames} from '../../utils/comparators';
 import {spacing} from '../../utils/metrics';
-import {getSpaceLabel} from '../../utils/spaces';
+import {getSpaceLabel, sortSpaces} from '../../utils/spaces';
+import {isolateDirection} from '../../utils/textFormats';
 import type {SearchParams} from './feature';
 
 interface SearchFilterBarProps {
@@ -22,7 +23,7 @@ interface FilterChipProps {
   name: string;
   icon: IconName;
   selectedLabel: string | undefined;
-  listOptions(): {label: string; value: string}[];
+  listOptions(): {label: string; value: string; level?: number}[];
   onChange(value: string | undefined): void;
 }
 
@@ -51,9 +52,11 @@ function FilterChip({
   }
   const title = `Filter by ${name.toLowerCase()}`;
   const listActions = () =>
-    listOptions()
-      .sort((first, second) => compareNames(first.label, second.label))
-      .map(({label, value}) => ({label, icon, onPress: () => onChange(value)}));
+    listOptions().map(({value, ...option}) => ({
+      ...option,
+      icon,
+      onPress: () => onChange(value),
+    }));
   return (
     <Chip
       tone="neutral"
@@ -78,21 +81,27 @@ export function SearchFilterBar({filters, onChange}: SearchFilterBarProps) {
     ({spaceId}) => !filters.space || spaceId === filters.space,
   );
   const tags = useMemo(
-    () => [...new Set(spaces.flatMap(({id}) => listSpaceTags(notes, id)))],
+    () =>
+      [...new Set(spaces.flatMap(({id}) => listSpaceTags(notes, id)))].sort(
+        compareNames,
+      ),
     [notes, spaces],
   );
 
   function listFolderOptions() {
-    return folders.map(({id, spaceId}) => {
-      const names = getFolderPath(folders, id).map(folder => folder.name);
-      const spaceLabel = getSpaceLabel(
-        spaces.find(space => space.id === spaceId),
-      );
-      return {
-        value: id,
-        label: (spaces.length > 1 ? [spaceLabel, ...names] : names).join(' › '),
-      };
-    });
+    return sortSpaces(spaces).flatMap(space =>
+      getFolderRows(
+        folders.filter(({spaceId}) => spaceId === space.id),
+        () => true,
+      ).map(({folder, level}) => ({
+        value: folder.id,
+        label:
+          level === 0 && spaces.length > 1
+            ? `${isolateDirection(folder.name)} · ${getSpaceLabel(space)}`
+            : folder.name,
+        level,
+      })),
+    );
   }
 
   return (

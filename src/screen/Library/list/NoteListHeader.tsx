@@ -1,9 +1,11 @@
 import {TRASH_RETENTION_DAYS} from '@inkleaf/model/limits';
 import {canActOnSpace} from '@inkleaf/model/permissions';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {Breadcrumbs} from '../../../components/notes/Breadcrumbs';
+import {countNotesByFolder} from '../../../components/notes/folderRows';
 import {
   openActionMenu,
   type MenuAction,
@@ -11,6 +13,7 @@ import {
 import {showErrorToast} from '../../../components/overlay/toast';
 import {Text} from '../../../components/Text';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {useEntities} from '../../../hooks/useEntities';
 import {useEntity} from '../../../hooks/useEntity';
 import {useIsOffline} from '../../../hooks/useSyncStatus';
 import {sizes, spacing} from '../../../utils/metrics';
@@ -19,6 +22,7 @@ import {emptyTrash} from '../actions/trashActions';
 import {useActionContext} from '../actions/useActionContext';
 import {showLocation} from '../libraryRoute';
 import type {LibraryScope} from '../libraryScope';
+import {useLibraryNotes} from '../useLibraryNotes';
 import type {ScopeActions} from './useScopeActions';
 
 interface NoteListHeaderProps extends ScopeActions {
@@ -33,6 +37,17 @@ const SCOPE_TITLES = {
   trash: 'Trash',
   shared: 'Shared with me',
 };
+
+/** Returns the count that the folder tree shows, which includes subfolders. */
+function useSubtreeNoteCount(folderId: string | undefined): number {
+  const folders = useEntities('folders');
+  const notes = useLibraryNotes();
+  return useMemo(
+    () =>
+      folderId ? (countNotesByFolder(folders, notes).get(folderId) ?? 0) : 0,
+    [folderId, folders, notes],
+  );
+}
 
 export function NoteListHeader({
   scope,
@@ -54,8 +69,11 @@ export function NoteListHeader({
       : (folder?.name ?? SCOPE_TITLES[scope.type]);
   const hasNotes = noteCount > 0;
   const isTrash = scope.type === 'trash';
+  const nestedNoteCount = useSubtreeNoteCount(folder?.id) - noteCount;
   const summary = [
     hasNotes && formatCount(noteCount, 'note'),
+    nestedNoteCount > 0 &&
+      `${hasNotes ? nestedNoteCount : formatCount(nestedNoteCount, 'note')} in subfolders`,
     isOffline && 'Offline',
   ]
     .filter(Boolean)
