@@ -1,5 +1,4 @@
 import Type, {type Static, type TSchema} from 'typebox';
-import type {Session} from '../auth/sessions';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import type {HttpServer} from '../core/feature';

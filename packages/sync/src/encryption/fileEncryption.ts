@@ -1,5 +1,4 @@
 import {Keyring} from '@inkleaf/crypto/Keyring';
-import type {Attachment} from '@inkleaf/model/entities';
 import {
   UNKNOWN_MIME,
   type FileDescription,
