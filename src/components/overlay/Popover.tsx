@@ -47,9 +47,13 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
       </Sheet>
     );
   }
+  const maxTop = window.height - height - MARGIN;
+  const fittingTop = [anchor.y + MARGIN, anchor.y - MARGIN - height].find(
+    top => top >= MARGIN && top <= maxTop,
+  );
   const position = {
     left: Math.min(anchor.x, window.width - WIDTH - MARGIN),
-    top: Math.min(anchor.y + MARGIN, window.height - height - MARGIN),
+    top: fittingTop ?? maxTop,
     maxHeight: window.height - 2 * MARGIN,
     opacity: height === 0 ? 0 : 1,
   };

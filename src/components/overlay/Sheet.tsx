@@ -78,6 +78,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   backdrop: {backgroundColor: colors.backdrop},
   sheet: {
     flexShrink: 1,
+    alignSelf: 'center',
+    maxWidth: sizes.content,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,

@@ -38,7 +38,12 @@ const menuEvents = new Emitter<{closeRequested: []}>();
 
 function ActionMenu({title, actions, anchor, onClose}: ActionMenuProps) {
   const itemsRef = useRef<(View | null)[]>([]);
-  const focusedIndexRef = useRef(0);
+  const focusedIndexRef = useRef(
+    Math.max(
+      actions.findIndex(action => action.isSelected),
+      0,
+    ),
+  );
   const closeWithAction = useCloseWithAction(onClose);
   useEffect(() => menuEvents.subscribe('closeRequested', onClose), [onClose]);
 

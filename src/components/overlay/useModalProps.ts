@@ -16,7 +16,7 @@ function subscribeToModals(listener: () => void) {
 }
 
 /** Returns the props of an overlay's `Modal`. Screen readers skip it while a newer one covers it. */
-export function useModalProps(label: string, onRequestClose: () => void) {
+export function useModalProps(label: string, onRequestClose?: () => void) {
   const modalId = useId();
   useEffect(() => {
     setModalIds([...modalIds, modalId]);

@@ -6,6 +6,7 @@ import {ErrorState} from '../../../components/ErrorState';
 import {IconButton} from '../../../components/IconButton';
 import {MODAL_PROPS} from '../../../components/overlay/modalProps';
 import {PageList} from '../../../components/pages/PageList';
+import {useBrowserBack} from '../../../hooks/useBrowserBack';
 import {useContentQuery} from '../useContentQuery';
 import {PendingPreview} from './PreviewMessage';
 import {ZoomFrame} from './ZoomFrame';
@@ -24,6 +25,7 @@ export function ImagePreview({attachment}: ImagePreviewProps) {
   );
   const [isFullScreen, setIsFullScreen] = useState(false);
   const {bottom} = useSafeAreaInsets();
+  useBrowserBack(() => setIsFullScreen(false), isFullScreen);
   if (!uri) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
