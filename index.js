@@ -4,6 +4,7 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {registerHeadlessTask} from './src/platform/native/backgroundScheduler';
+import {registerBackgroundTimers} from './src/platform/native/backgroundTimers';
 import {createNativePlatform} from './src/platform/native/createNativePlatform';
 import {refreshAlertsHeadless} from './src/screen/Notifications/deviceAlerts';
 
@@ -20,4 +21,5 @@ export function registerApp(platformServices) {
 }
 
 registerApp(platform);
+registerBackgroundTimers();
 registerHeadlessTask(() => refreshAlertsHeadless(platform));

@@ -101,6 +101,8 @@ export interface PlatformServices {
   systemNotifier: SystemNotifier;
   backgroundScheduler: BackgroundScheduler;
   hideSplashScreen(): void;
+  /** Hides the app from the app switcher's snapshot and, on Android, from screenshots. */
+  setCaptureBlocked(isBlocked: boolean): void;
   /** Wraps the app in the providers that this platform's adapters need. */
   RootProvider: ComponentType<PropsWithChildren>;
   /** The build of react-content-loader for this platform. */

@@ -89,6 +89,13 @@ jest.mock('../platform/native/specs/NativeBilling', () => ({
   purchase: jest.fn(),
   getReceipt: jest.fn(async () => null),
 }));
+jest.mock('../platform/native/specs/NativeTimersAndroid', () => ({
+  startHeadlessTask: jest.fn(),
+}));
+jest.mock('../platform/native/specs/NativeWindow', () => ({
+  setCaptureBlocked: jest.fn(),
+  setScreenKeptOn: jest.fn(),
+}));
 
 // Chromium tests cover the editor bundle.
 jest.mock(

@@ -1,5 +1,6 @@
 import BackgroundFetch from 'react-native-background-fetch';
 import {backgroundScheduler, registerHeadlessTask} from './backgroundScheduler';
+import NativeTimersAndroid from './specs/NativeTimersAndroid';
 
 it('finishes a fetch whose task fails or times out', async () => {
   await backgroundScheduler.startTask(() =>
@@ -24,4 +25,15 @@ it('runs the headless task, except for a timeout event', async () => {
   await handleEvent({taskId: 'fetch', timeout: true});
   expect(task).toHaveBeenCalledTimes(1);
   expect(BackgroundFetch.finish).toHaveBeenCalledTimes(2);
+});
+
+it('resumes timers before it runs a task', async () => {
+  const task = jest.fn(
+    async () =>
+      jest.mocked(NativeTimersAndroid.startHeadlessTask).mock.calls.length,
+  );
+  await backgroundScheduler.startTask(task);
+  const [, handleFetch] = jest.mocked(BackgroundFetch.configure).mock.lastCall;
+  await handleFetch('fetch');
+  expect(await task.mock.results[0].value).toBe(1);
 });

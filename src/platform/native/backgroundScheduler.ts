@@ -1,10 +1,12 @@
 import BackgroundFetch from 'react-native-background-fetch';
 import type {BackgroundScheduler} from '../notificationPorts';
+import {resumeTimers} from './backgroundTimers';
 
 const FETCH_INTERVAL_MINUTES = 15;
 
 /** A failed task is not reported: there is no screen to show it on, and the next fetch repeats it. */
 async function runTask(taskId: string, task: () => Promise<void>) {
+  resumeTimers();
   await Promise.allSettled([task()]);
   BackgroundFetch.finish(taskId);
 }

@@ -20,6 +20,7 @@ import {permissions} from './permissions';
 import {pickers} from './pickers';
 import {printHtml} from './printHtml';
 import {RootProvider} from './RootProvider';
+import {createCaptureBlocker} from './screenCapture';
 import {shareInbox} from './shareInbox';
 import {createSystemNotifier} from './systemNotifier';
 import {webCrypto} from './webCrypto';
@@ -66,6 +67,7 @@ export function createNativePlatform(
     systemNotifier: createSystemNotifier(),
     backgroundScheduler,
     hideSplashScreen: () => void BootSplash.hide({fade: true}),
+    setCaptureBlocked: createCaptureBlocker(),
     RootProvider,
     ContentLoader,
     useKeyboardInset,

@@ -56,6 +56,8 @@ export function createWebPlatform(): PlatformServices {
     // A hidden tab keeps its socket open, so it needs no periodic task.
     backgroundScheduler: {startTask: async () => {}, stopTask: async () => {}},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),
+    // Browsers give a page no control over screenshots or tab previews.
+    setCaptureBlocked: () => {},
     RootProvider: Fragment,
     ContentLoader,
     useKeyboardInset,

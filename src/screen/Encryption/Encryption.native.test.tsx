@@ -4,32 +4,22 @@ import {createEncryptedBody} from '@inkleaf/crypto/noteBody';
 import {createId} from '@inkleaf/model/ids';
 import {createNoteState} from '@inkleaf/model/merge/noteState';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {launchCamera} from 'react-native-image-picker';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
+import NativeWindow from '../../platform/native/specs/NativeWindow';
 import {webCrypto} from '../../platform/native/webCrypto';
+import {mockAppState} from '../../testing/appState';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
 import {renderApp} from '../../testing/renderApp';
 import {pressButton, submitForm} from '../../testing/userActions';
 import {IDLE_TIMEOUT_MINUTES} from './useAutoLock';
 
 const PASSWORD = 'violet tulip lantern';
-const appStateListeners = new Set();
+let setAppState;
 
 beforeEach(() => {
-  jest
-    .mocked(AppState.addEventListener)
-    .mockImplementation((_type, listener) => {
-      appStateListeners.add(listener);
-      return {remove: () => appStateListeners.delete(listener)};
-    });
+  setAppState = mockAppState();
 });
-
-function enterBackground() {
-  return act(async () =>
-    [...appStateListeners].forEach(listener => listener('background')),
-  );
-}
 
 async function unlockNote() {
   await submitForm({'Certificate password': PASSWORD}, 'Unlock');
@@ -131,12 +121,12 @@ it('locks in the background without losing the editor’s last text, but not for
     .mocked(launchCamera)
     .mockReturnValue(new Promise(resolve => (closeCamera = resolve)));
   void platform.pickers.takePhoto();
-  await enterBackground();
+  await setAppState('background');
   await completeFlushes();
   await act(async () => closeCamera({didCancel: true}));
   expect(screen.queryByText('This note is locked')).toBeNull();
 
-  await enterBackground();
+  await setAppState('background');
   await emitEditorEvent({
     type: 'change',
     ops: [{type: 'updateBlock', blockId: 'first', fields: {text: 'Gate 15'}}],
@@ -146,4 +136,22 @@ it('locks in the background without losing the editor’s last text, but not for
   await waitFor(() =>
     expect(JSON.stringify(getEditorMessages())).toContain('Gate 15'),
   );
+});
+
+it('blocks screen capture from the unlock until the locked app is active again', async () => {
+  const {setCaptureBlocked} = jest.mocked(NativeWindow);
+  await renderLockedNote();
+  await setAppState('active');
+  expect(setCaptureBlocked).not.toHaveBeenCalledWith(true);
+  await unlockNote();
+  expect(setCaptureBlocked).toHaveBeenLastCalledWith(true);
+
+  setCaptureBlocked.mockClear();
+  await setAppState('background');
+  await screen.findByText('This note is locked');
+  await setAppState('inactive');
+  expect(setCaptureBlocked).not.toHaveBeenCalledWith(false);
+
+  await setAppState('active');
+  expect(setCaptureBlocked).toHaveBeenLastCalledWith(false);
 });

@@ -67,8 +67,19 @@ function useRefusalNotice(): void {
   }, [refusedCount, navigate]);
 }
 
+/** Keeps decrypted text out of the app switcher, which stores its snapshot before a lock renders. */
+function useCaptureBlock(): void {
+  const platform = usePlatform();
+  const isUnlocked = useLockStatus() === 'unlocked';
+  useEffect(() => {
+    platform.setCaptureBlocked(isUnlocked);
+    return () => platform.setCaptureBlocked(false);
+  }, [platform, isUnlocked]);
+}
+
 export default function EncryptionBackground() {
   useAutoLock();
+  useCaptureBlock();
   usePlaintextCleanup();
   useRefusalNotice();
   return null;

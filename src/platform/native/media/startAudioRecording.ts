@@ -3,6 +3,7 @@ import {createCaptureFileName} from '../../../components/media/mediaFormats';
 import type {Recording} from '../../mediaPorts';
 import {convertPathToUri, createTemporaryPath} from '../filePaths';
 import {createLocalFile} from '../pickers';
+import NativeWindow from '../specs/NativeWindow';
 
 /** The default format on both platforms is AAC in MP4. */
 const AUDIO_SETTINGS = {
@@ -20,12 +21,15 @@ export async function startAudioRecording(): Promise<Recording> {
     levelDecibels = currentMetering;
   });
   await recorder.startRecorder(path, AUDIO_SETTINGS, true);
+  // Both systems take the microphone from the app when the screen locks.
+  NativeWindow.setScreenKeptOn(true);
   return {
     getLevelDecibels: () => levelDecibels,
     async setIsPaused(isPaused) {
       await (isPaused ? recorder.pauseRecorder() : recorder.resumeRecorder());
     },
     async stop() {
+      NativeWindow.setScreenKeptOn(false);
       recorder.removeRecordBackListener();
       await recorder.stopRecorder();
       return createLocalFile(convertPathToUri(path), fileName, 'audio/mp4');
