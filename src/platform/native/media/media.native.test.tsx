@@ -1,9 +1,11 @@
 import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {launchCamera} from 'react-native-image-picker';
+import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {mockFiles} from '../../../testing/mocks/blobUtil';
 import {pickers} from '../pickers';
+import NativeWindow from '../specs/NativeWindow';
 import {media} from './media';
 
 function createOptions(uri) {
@@ -40,6 +42,19 @@ it('does not play audio that was released while loading', async () => {
   media.loadAudio(createOptions('file:///memo.m4a')).release();
   await waitFor(() => expect(getLastSound().release).toHaveBeenCalledTimes(2));
   expect(getLastSound().play).not.toHaveBeenCalled();
+});
+
+it('keeps the screen on until an audio recording stops', async () => {
+  jest.mocked(createSound).mockReturnValue({
+    startRecorder: async path => mockFiles.set(path, Buffer.from('audio')),
+    stopRecorder: jest.fn(),
+    addRecordBackListener: jest.fn(),
+    removeRecordBackListener: jest.fn(),
+  });
+  const recording = await media.startAudioRecording();
+  expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(true);
+  await recording.stop();
+  expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(false);
 });
 
 it('keeps the video source unchanged as playback advances', () => {
