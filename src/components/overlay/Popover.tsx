@@ -4,6 +4,7 @@ import {
   useWindowDimensions,
   type GestureResponderEvent,
 } from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../core/theme';
 import {useLayout} from '../../hooks/useLayout';
 import {radii, shadows, spacing} from '../../utils/metrics';
@@ -38,6 +39,7 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
   const styles = useStyles();
   const {isWide} = useLayout();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
 
   if (!isWide || !anchor) {
@@ -47,14 +49,16 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
       </Sheet>
     );
   }
-  const maxTop = window.height - height - MARGIN;
+  const minTop = insets.top + MARGIN;
+  const maxBottom = window.height - insets.bottom - MARGIN;
+  const maxTop = maxBottom - height;
   const fittingTop = [anchor.y + MARGIN, anchor.y - MARGIN - height].find(
-    top => top >= MARGIN && top <= maxTop,
+    top => top >= minTop && top <= maxTop,
   );
   const position = {
-    left: Math.min(anchor.x, window.width - WIDTH - MARGIN),
+    left: Math.min(anchor.x, window.width - insets.right - WIDTH - MARGIN),
     top: fittingTop ?? maxTop,
-    maxHeight: window.height - 2 * MARGIN,
+    maxHeight: maxBottom - minTop,
     opacity: height === 0 ? 0 : 1,
   };
   return (

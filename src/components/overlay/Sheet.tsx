@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState, type ComponentRef} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../core/theme';
 import {useLayout} from '../../hooks/useLayout';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
@@ -18,6 +19,7 @@ const OPEN_DURATION_MS = 280;
 function BottomSheet(props: OverlayProps) {
   const styles = useStyles();
   const {top, bottom} = useModalInsets();
+  const {left, right} = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - sizes.touchTarget;
   const duration = useReducedMotion() ? 0 : OPEN_DURATION_MS;
   const {requestDismissal, addGuard, isGuarded} = useDismissal(props.onClose);
@@ -53,6 +55,7 @@ function BottomSheet(props: OverlayProps) {
         container: [
           styles.sheet,
           {height: 'auto', maxHeight, paddingBottom: bottom},
+          {paddingLeft: left, paddingRight: right},
         ],
         draggableIcon: styles.handle,
       }}>
