@@ -33,7 +33,7 @@ function decryptWithNode(
   cipherJson,
   fileEnvelope,
 ) {
-  const decode = text => Buffer.from(text, 'base64');
+  const decodeBase64 = text => Buffer.from(text, 'base64');
   function openEnvelope(keys, scope, envelope) {
     const key = keys.find(candidate =>
       hash('sha256', candidate).startsWith(envelope.toString('hex', 1, 17)),
@@ -52,11 +52,11 @@ function decryptWithNode(
     ]);
   }
 
-  const fingerprint = hash('sha256', decode(encPublicKey));
+  const fingerprint = hash('sha256', decodeBase64(encPublicKey));
   const wrapped = JSON.parse(encPrivateKeyWrapped);
   const passwordKey = pbkdf2Sync(
     PASSWORD.normalize('NFKC'),
-    decode(wrapped.salt),
+    decodeBase64(wrapped.salt),
     200_000,
     32,
     'sha256',
@@ -64,7 +64,7 @@ function decryptWithNode(
   const pkcs8 = openEnvelope(
     [passwordKey],
     `certificate/${fingerprint}`,
-    decode(wrapped.privateKey),
+    decodeBase64(wrapped.privateKey),
   );
   const privateKey = createPrivateKey({
     key: pkcs8,
@@ -78,15 +78,21 @@ function decryptWithNode(
   );
   const noteKey = privateDecrypt(
     {key: privateKey, oaepHash: 'sha256'},
-    decode(wrappedKey),
+    decodeBase64(wrappedKey),
   );
   const previousKeys = JSON.parse(
-    openEnvelope([noteKey], `${noteId}/keys`, decode(cipher.previousKeys)),
+    openEnvelope(
+      [noteKey],
+      `${noteId}/keys`,
+      decodeBase64(cipher.previousKeys),
+    ),
   );
-  const keys = [noteKey, ...previousKeys.map(decode)];
+  const keys = [noteKey, ...previousKeys.map(decodeBase64)];
   return {
     modulusLength: privateKey.asymmetricKeyDetails.modulusLength,
-    body: JSON.parse(openEnvelope(keys, `${noteId}/body`, decode(cipher.body))),
+    body: JSON.parse(
+      openEnvelope(keys, `${noteId}/body`, decodeBase64(cipher.body)),
+    ),
     file: openEnvelope(
       keys,
       `${noteId}/file/attachment`,

@@ -65,7 +65,7 @@ export async function completeEmailChange(
       async (transaction, previous) => {
         await consumeCode(transaction);
         await confirmEmail(context, transaction, session.userId, email);
-        // An unconfirmed address may be a typing error, and so belong to a stranger.
+        // An unconfirmed address may be mistyped, and so belong to a third party.
         if (previous.emailConfirmed) {
           await context.jobs.enqueueJob(
             transaction,

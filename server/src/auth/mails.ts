@@ -22,7 +22,7 @@ const CODE_MAIL_WORDING = {
 
 export type CodePurpose = keyof typeof CODE_MAIL_WORDING;
 
-/** Includes nothing that the requester typed, since the recipient may be a stranger to them. */
+/** Includes nothing that the requester typed, since the recipient may be a third party. */
 export function createCodeMail(
   email: string,
   purpose: CodePurpose,

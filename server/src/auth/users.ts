@@ -111,7 +111,7 @@ export async function updateUser(
   await hooks.runHandlers(transaction, 'userUpdated', {userId});
 }
 
-/** Records that the user has proved that `email` is theirs. */
+/** Records that the user has verified `email`. */
 export async function confirmEmail(
   context: ServerContext,
   transaction: DatabaseTransaction,

@@ -35,9 +35,9 @@ it("delivers a reader's comment once, and keeps it when its block is deleted", a
 
 it('adds typed names to mentions and drops users without access', async () => {
   const {noteId, owner, editor, reader} = await createTestGroup(server);
-  const outsider = await createTestUser(server, {displayName: 'Otto'});
+  const nonMember = await createTestUser(server, {displayName: 'Otto'});
   const {mentions} = await postComment(owner, noteId, '@rita and @Otto', {
-    mentions: [outsider.user.id, editor.user.id],
+    mentions: [nonMember.user.id, editor.user.id],
   });
   expect(mentions).toEqual([editor.user.id, reader.user.id]);
 });
@@ -61,16 +61,16 @@ it('keeps threads one level deep, and resolves and reopens them', async () => {
 it('reveals nothing of a comment in another note through id or parentId', async () => {
   const {noteId, owner} = await createTestGroup(server);
   const {id} = await postComment(owner, noteId, 'private', {blockId: 'first'});
-  const outsider = await createTestUser(server);
-  const note = await createTestNote(outsider);
-  const response = await outsider.request(
+  const nonMember = await createTestUser(server);
+  const note = await createTestNote(nonMember);
+  const response = await nonMember.request(
     'POST',
     `/notes/${note.id}/comments`,
     {id, text: 'x'},
   );
   expect(response.status).toBe(409);
   expect(
-    await postComment(outsider, note.id, 'x', {parentId: id}),
+    await postComment(nonMember, note.id, 'x', {parentId: id}),
   ).toMatchObject({parentId: null, blockId: null});
 });
 

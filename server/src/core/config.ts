@@ -20,7 +20,7 @@ export type Environment = Record<string, string | undefined>;
 
 /** Collects the invalid settings in `problems` instead of throwing at the first. */
 function createSettingsReader(environment: Environment) {
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
 
   function readSetting<Value>(
     name: string,
@@ -30,7 +30,7 @@ function createSettingsReader(environment: Environment) {
     try {
       return text ? parseText(text) : undefined;
     } catch (error) {
-      problems.push(`${name} must be ${(error as Error).message}`);
+      errorMessages.push(`${name} must be ${(error as Error).message}`);
       return undefined;
     }
   }
@@ -40,12 +40,12 @@ function createSettingsReader(environment: Environment) {
     parseText: SettingParser<string>,
   ): string {
     if (!environment[name]?.trim()) {
-      problems.push(`${name} must be set`);
+      errorMessages.push(`${name} must be set`);
     }
     return readSetting(name, parseText) ?? '';
   }
 
-  return {readSetting, readRequiredSetting, problems};
+  return {readSetting, readRequiredSetting, errorMessages};
 }
 
 type SettingsReader = ReturnType<typeof createSettingsReader>;
@@ -96,7 +96,7 @@ function readStoreSettings({readSetting, readRequiredSetting}: SettingsReader) {
 /** Validates the settings of .env.example, and reports every invalid one in a single error. */
 export function loadConfig(environment: Environment) {
   const reader = createSettingsReader(environment);
-  const {readSetting, readRequiredSetting, problems} = reader;
+  const {readSetting, readRequiredSetting, errorMessages} = reader;
   const port = readSetting('PORT', parsePort) ?? 3000;
   const publicUrl =
     readSetting('PUBLIC_URL', parseHttpUrl) ?? `http://localhost:${port}`;
@@ -130,9 +130,9 @@ export function loadConfig(environment: Environment) {
     metricsToken: readSetting('METRICS_TOKEN', parseToken),
     logLevel: readSetting('LOG_LEVEL', parseLogLevel) ?? 'info',
   };
-  if (problems.length > 0) {
+  if (errorMessages.length > 0) {
     throw new StartupError(
-      ['Invalid settings (see .env.example):', ...problems].join('\n  '),
+      ['Invalid settings (see .env.example):', ...errorMessages].join('\n  '),
     );
   }
   return config;

@@ -1,12 +1,12 @@
 import type {DatabaseTransaction} from './database';
 
-/** Payloads by event name. Features add theirs with `declare module '../core/hooks'`. */
+/** Payloads by event name. Features add entries with `declare module '../core/hooks'`. */
 export interface HookEvents {
   /** A handler creates the personal space with this id. */
   userCreated: {userId: string; personalSpaceId: string};
   /** A field of `User` changed. */
   userUpdated: {userId: string};
-  /** The user proved that `email` is theirs, at first or after changing it. */
+  /** The user verified `email`, at sign-up or after changing it. */
   emailConfirmed: {userId: string; email: string};
   /** The account may have been registered by someone else: handlers revoke every grant that it has. */
   credentialsRevoked: {userId: string};

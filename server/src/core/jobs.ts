@@ -11,7 +11,7 @@ import type {Queryable} from './database';
 import {JobRunner} from './jobRunner';
 import {createJobLogger} from './logger';
 
-/** Payloads by job name. Features add theirs with `declare module '../core/jobs'`. */
+/** Payloads by job name. Features add entries with `declare module '../core/jobs'`. */
 export interface JobPayloads {
   purgeRateLimits: object;
   deleteAbandonedWrites: object;

@@ -35,8 +35,8 @@ describe('groups', () => {
     expect(repeatedGroup).toEqual(group);
     expect((await pullPage(owner)).spaces).toContainEqual(group);
 
-    const outsider = await createTestUser(server);
-    expect((await outsider.request('POST', '/spaces', request)).status).toBe(
+    const nonMember = await createTestUser(server);
+    expect((await nonMember.request('POST', '/spaces', request)).status).toBe(
       403,
     );
   });

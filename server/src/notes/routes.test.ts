@@ -54,10 +54,10 @@ describe('POST /notes', () => {
     ]);
     expect(second).toEqual(first);
 
-    const outsider = await createTestUser(server);
-    const response = await outsider.request('POST', '/notes', {
+    const nonMember = await createTestUser(server);
+    const response = await nonMember.request('POST', '/notes', {
       id,
-      spaceId: outsider.user.personalSpaceId,
+      spaceId: nonMember.user.personalSpaceId,
     });
     expect(response.status).toBe(403);
   });

@@ -21,13 +21,13 @@ function createAssignOp(blockId, assigneeId) {
 
 it('notifies an assignee once, and not of a format toggle or a self-assignment', async () => {
   const {spaceId, owner, editor} = await createTestGroup(server);
-  const outsider = await createTestUser(server);
+  const nonMember = await createTestUser(server);
   const blocks = ['a', 'b', 'c', 'd'].map(id => createTodo(id));
   const {id: noteId} = await createTestNote(owner, {spaceId, blocks});
   await editNote(server, owner, noteId, [
     createAssignOp('a', editor.user.id),
     createAssignOp('b', owner.user.id),
-    createAssignOp('c', outsider.user.id),
+    createAssignOp('c', nonMember.user.id),
     createAssignOp('d', 'not a UUID'),
   ]);
   const assignments = await listNotifications(editor, 'assignment');
@@ -43,7 +43,7 @@ it('notifies an assignee once, and not of a format toggle or a self-assignment',
   await editNote(server, editor, noteId, [{type: 'setFormat', format: 'rich'}]);
   expect(await listNotifications(editor, 'assignment')).toEqual(assignments);
   expect(await listNotifications(owner, 'assignment')).toEqual([]);
-  expect(await listNotifications(outsider)).toEqual([]);
+  expect(await listNotifications(nonMember)).toEqual([]);
 });
 
 it('notifies the assignees of a new note', async () => {

@@ -16,14 +16,14 @@ import {createTestUser, useTestServer} from '../testing/testServer';
 import {plansFeature} from './feature';
 
 /** By receipt: the store's answer, or the error with which it fails. */
-const storeAnswers = new Map();
+const storeResponses = new Map();
 
 async function verifyReceipt(receipt) {
-  const answer = storeAnswers.get(receipt) ?? null;
-  if (answer instanceof Error) {
-    throw answer;
+  const storeResponse = storeResponses.get(receipt) ?? null;
+  if (storeResponse instanceof Error) {
+    throw storeResponse;
   }
-  return answer;
+  return storeResponse;
 }
 
 const server = useTestServer({
@@ -34,7 +34,7 @@ function setSubscription(receipt, remainingMs, fields = {}) {
   const expiresAt = remainingMs
     ? getTimestamp(server.clock, remainingMs)
     : null;
-  storeAnswers.set(receipt, {subscriptionId: receipt, expiresAt, ...fields});
+  storeResponses.set(receipt, {subscriptionId: receipt, expiresAt, ...fields});
   return receipt;
 }
 
@@ -104,7 +104,7 @@ it('follows a renewal, a refund and a recovered payment without the app', async 
   setSubscription(receipt, 30 * DAY_MS);
   expect(await getPlanAfter(user, HOUR_MS)).toBe('premium');
   expect((await requestBody(user, 'GET', '/plan')).subscription.expiresAt).toBe(
-    storeAnswers.get(receipt).expiresAt,
+    storeResponses.get(receipt).expiresAt,
   );
   setSubscription(receipt, 0);
   expect(await getPlanAfter(user, DAY_MS)).toBe('free');
@@ -116,7 +116,7 @@ it('keeps Premium for three days of a store outage', async () => {
   const user = await createTestUser(server);
   const receipt = setSubscription(createId(), HOUR_MS);
   await postReceipt(user, receipt);
-  storeAnswers.set(receipt, new Error('connection refused'));
+  storeResponses.set(receipt, new Error('connection refused'));
   expect(await getPlanAfter(user, 2 * DAY_MS)).toBe('premium');
   expect(await getPlanAfter(user, 2 * DAY_MS)).toBe('free');
 });

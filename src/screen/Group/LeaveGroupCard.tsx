@@ -24,7 +24,7 @@ export function LeaveGroupCard({
 }: LeaveGroupCardProps) {
   const {goBack} = useAppNavigation();
   const userId = useUser().id;
-  const leaving = useAccessMutation(revokeGrant);
+  const leaveMutation = useAccessMutation(revokeGrant);
   const deletion = useAccessMutation(deleteGroup);
 
   async function confirmLeaving() {
@@ -36,7 +36,7 @@ export function LeaveGroupCard({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await leaving.mutateAsync({target: {type: 'space', id}, userId});
+      await leaveMutation.mutateAsync({target: {type: 'space', id}, userId});
       goBack();
       showToast({message: `You left ${name}`});
     }
@@ -71,7 +71,7 @@ export function LeaveGroupCard({
           variant={canDelete ? 'secondary' : 'destructive'}
           label="Leave group"
           disabled={isOnlyOwner}
-          isPending={leaving.isPending}
+          isPending={leaveMutation.isPending}
           onPress={() => confirmLeaving().catch(showErrorToast)}
         />
         {canDelete && (

@@ -56,7 +56,7 @@ export class AnnotationWidget extends WidgetType {
     const {embed = {}} = annotation;
     const isEmbed = block.type !== 'sourceLine';
     const title = getEmbedTitle(block, embed);
-    const picture = createEmbedImage(embed, title);
+    const embedImage = createEmbedImage(embed, title);
     const emitAction = (action: string) =>
       this.emitEvent({type: 'blockAction', blockId: block.id, action});
     return createElement(
@@ -65,11 +65,11 @@ export class AnnotationWidget extends WidgetType {
       isEmbed &&
         createButton(
           {
-            class: picture ? 'ink-line-picture' : 'ink-action',
+            class: embedImage ? 'ink-line-picture' : 'ink-action',
             'aria-label': `Open ${title}`,
           },
           () => emitAction('open'),
-          picture || 'Open',
+          embedImage || 'Open',
         ),
       isEmbed && createEmbedStatus(embed, emitAction),
       createAsideElement(annotation, this.isTodo, emitAction),

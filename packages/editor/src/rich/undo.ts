@@ -23,14 +23,14 @@ function mapRanges(ranges: TextRange[], mapping: Mappable): TextRange[] {
 
 /** Adds `range` to sorted, disjoint `ranges`, joining it with those that it touches. */
 function addRange(ranges: TextRange[], range: TextRange): TextRange[] {
-  const touching = ranges.filter(
+  const intersectingRanges = ranges.filter(
     ({from, to}) => from <= range.to && to >= range.from,
   );
   return [
     ...ranges.filter(({to}) => to < range.from),
     {
-      from: Math.min(range.from, touching[0]?.from ?? Infinity),
-      to: Math.max(range.to, touching.at(-1)?.to ?? 0),
+      from: Math.min(range.from, intersectingRanges[0]?.from ?? Infinity),
+      to: Math.max(range.to, intersectingRanges.at(-1)?.to ?? 0),
     },
     ...ranges.filter(({from}) => from > range.to),
   ];

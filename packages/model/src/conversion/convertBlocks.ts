@@ -110,19 +110,19 @@ function restoreTableIds(
   firstLine: Block,
 ): Readonly<BlockFields> {
   const {rows, columns} = readTable(block);
-  const former = readTable(firstLine);
+  const previousTable = readTable(firstLine);
   if (
-    former.rows.length !== rows.length ||
-    former.columns.length !== columns.length
+    previousTable.rows.length !== rows.length ||
+    previousTable.columns.length !== columns.length
   ) {
     return block.fields;
   }
   const tableFields = createTableFields({
-    columns: former.columns.map((column, index) => ({
+    columns: previousTable.columns.map((column, index) => ({
       ...column,
       alignment: columns[index]?.alignment,
     })),
-    rows: former.rows.map((row, index) => ({
+    rows: previousTable.rows.map((row, index) => ({
       ...row,
       cells: rows[index]?.cells ?? [],
     })),

@@ -36,7 +36,7 @@ export function pullFeed(
   const {store, replica, queue} = context;
   return store.runExclusive('feed', async () => {
     await replica.reloadEntities();
-    // Pages that continue an interrupted pull show an old snapshot, so a fresh pull follows them.
+    // Pages that continue an interrupted pull show an old snapshot, so a new pull follows them.
     let includedMutations: MutationEntry[] | undefined;
     do {
       if (!replica.feedState.hasMore) {

@@ -35,7 +35,7 @@ function selectRows(
     .execute();
 }
 
-/** Commits like a process that dies before its snapshot: this writer has no scheduler. */
+/** Commits like a process that exits before its snapshot: this writer has no scheduler. */
 function commitWithoutSnapshot(noteId: string, title: string) {
   const ops = [
     {id: 'op', baseVersion: 0, op: {type: 'setTitle' as const, title}},

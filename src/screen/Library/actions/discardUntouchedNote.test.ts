@@ -49,7 +49,7 @@ it('keeps a note whose only content is an embed', async () => {
 it('restores a note that another device wrote in while this one was offline', async () => {
   const {server, client, network, note} = await createEmptyNote();
   network.setOnline(false);
-  const discarding = discardUntouchedNote(client, note);
+  const discardPromise = discardUntouchedNote(client, note);
   await vi.waitUntil(
     () => client.getEntity('notes', note.id).deletedAt,
     10_000,
@@ -59,7 +59,7 @@ it('restores a note that another device wrote in while this one was offline', as
   await otherClient.submitOps(note.id, [{type: 'setTitle', title: 'Plan'}]);
   await otherClient.syncNow();
   network.setOnline(true);
-  await discarding;
+  await discardPromise;
   await client.syncNow();
 
   expect(server.database.listEntities('notes')).toMatchObject([
