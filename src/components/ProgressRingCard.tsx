@@ -3,6 +3,7 @@ import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {ProgressCircle} from 'react-native-progress/Circle';
 import {createThemedStyles, useTheme} from '../core/theme';
 import {useLayout} from '../hooks/useLayout';
+import type {ColorName} from '../utils/colors';
 import {radii, spacing} from '../utils/metrics';
 import {Card} from './Card';
 import {Text} from './Text';
@@ -17,6 +18,7 @@ interface ProgressRingCardProps extends PropsWithChildren {
   label: string;
   /** From 0 to 1. */
   progress: number;
+  color?: ColorName;
   startFigure: FigureProps;
   endFigure: FigureProps;
   /** The card's style. */
@@ -50,6 +52,7 @@ function Figure({value, label}: FigureProps) {
 export function ProgressRingCard({
   label,
   progress,
+  color = 'progress',
   startFigure,
   endFigure,
   style,
@@ -79,7 +82,7 @@ export function ProgressRingCard({
           accessible
           role="progressbar"
           aria-label={label}
-          aria-valuenow={percentage}
+          aria-valuenow={Math.min(percentage, 100)}
           style={styles.rim}>
           <ProgressCircle
             animated={false}
@@ -88,7 +91,7 @@ export function ProgressRingCard({
             thickness={ARC_WIDTH}
             borderWidth={0}
             fill="none"
-            color={colors.progress}
+            color={colors[color]}
             unfilledColor={colors.track}
           />
           <View style={styles.center}>

@@ -13,6 +13,7 @@ export default function StorageCard({children}: PropsWithChildren) {
       <ProgressRingCard
         label="Storage used"
         progress={storageUsedBytes / storageBytes}
+        color={storageUsedBytes >= storageBytes ? 'destructive' : undefined}
         startFigure={{value: formatByteSize(storageUsedBytes), label: 'Used'}}
         endFigure={{
           value: formatByteSize(storageBytes),
