@@ -224,6 +224,9 @@ test('a reader’s link survives a reload of sign-in, and its preview contacts n
 
   const {preview} = new NotePage(page);
   await expect(preview.getByText(owner.displayName)).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /^Switch space/}),
+  ).not.toContainText('Personal');
   await getButton(preview, '1 comment').click();
   await expect(page.getByText('By Friday?')).toBeVisible();
   expect(imageRequestCount).toBe(0);

@@ -14,6 +14,7 @@ import {useShortcut} from '../hooks/useShortcut';
 import {radii, sizes, spacing} from '../utils/metrics';
 import {DrawerContent} from './DrawerContent';
 import {MAIN_ROUTE, TABS_ROUTE, WORKSPACE_ROUTE} from './navigationActions';
+import {NoteSpaceSelector} from './NoteSpaceSelector';
 import {ScreenStack} from './ScreenStack';
 import {TabNavigator} from './TabNavigator';
 import {isTabRoot} from './tabs';
@@ -54,6 +55,7 @@ function DrawerNavigator() {
   return (
     <GradientBackground>
       {isDesktop && <MainHeader />}
+      {isDesktop && <NoteSpaceSelector />}
       <Drawer.Navigator
         drawerContent={({navigation}) => (
           <DrawerPanel navigation={navigation} />

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import type {ScreenProps} from '../../core/AppFeature';
+import {useCurrentRoute} from '../../hooks/useCurrentRoute';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useEntity} from '../../hooks/useEntity';
 import type {LibraryScope} from './libraryScope';
@@ -16,19 +17,21 @@ export function useLibraryScope({
   const folderId = folder?.spaceId === spaceId ? folder.id : undefined;
   const sharedNoteIds = useSharedNoteIds();
   const previousSpaceIdRef = useRef(spaceId);
+  // A note's screen may select its own space; Back from it returns to the route's.
+  const isBelowNote = useCurrentRoute(({name}) => name === 'Note');
 
   useEffect(() => {
     const hasSpaceChanged = previousSpaceIdRef.current !== spaceId;
     previousSpaceIdRef.current = spaceId;
-    if (routeSpaceId === spaceId) {
+    if (routeSpaceId === spaceId || isBelowNote) {
       return;
     }
-    if (hasSpaceChanged) {
+    if (hasSpaceChanged || (routeSpaceId && !navigation.isFocused())) {
       navigation.replaceParams({spaceId});
     } else if (routeSpaceId) {
       selectSpace(routeSpaceId);
     }
-  }, [navigation, routeSpaceId, selectSpace, spaceId]);
+  }, [isBelowNote, navigation, routeSpaceId, selectSpace, spaceId]);
 
   return useMemo(() => {
     if (view === 'shared') {
