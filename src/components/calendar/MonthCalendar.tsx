@@ -4,9 +4,8 @@ import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {createContext, useContext, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Calendar} from 'react-native-calendars';
-import {createThemedStyles} from '../../core/theme';
 import {useRovingFocus} from '../../hooks/useRovingFocus';
 import {useToday} from '../../hooks/useToday';
 import {formatIsoDate} from '../../utils/dateFormats';
@@ -44,7 +43,6 @@ const CALENDAR_THEME = {
 const TitlePressContext = createContext<PressHandler | undefined>(undefined);
 
 function MonthHeader({month, addMonth}: MonthHeaderProps) {
-  const styles = useStyles();
   const onPressTitle = useContext(TitlePressContext);
   const monthName = format(month.getTime(), 'MMMM yyyy');
   const title = (
@@ -104,7 +102,6 @@ export default function MonthCalendar({
   onChangeMonth,
   onPressTitle,
 }: MonthCalendarProps) {
-  const styles = useStyles();
   const today = useToday();
   const [month, setMonth] = useState(() => parseISO(selectedDate ?? today));
   const days = eachDayOfInterval({
@@ -154,7 +151,7 @@ export default function MonthCalendar({
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   calendar: {paddingLeft: 0, paddingRight: 0},
   row: {flexDirection: 'row', alignItems: 'center'},
   weekdays: {paddingBottom: spacing.xs},
@@ -168,4 +165,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingEnd: spacing.xs,
     borderRadius: radii.pill,
   },
-}));
+});
