@@ -48,7 +48,7 @@ export default function MarkdownPreview() {
         renderItem={({item}) => (
           <NoteHtml html={item.html} contentWidth={contentWidth} />
         )}
-        initialNumToRender={25}
+        initialNumToRender={12}
         ListEmptyComponent={<EmptyState message="Nothing to preview yet" />}
         onContentSizeChange={(width, height) => {
           setContentWidth(width - 2 * NOTE_PADDING);

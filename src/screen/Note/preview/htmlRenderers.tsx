@@ -1,3 +1,4 @@
+import {isRightToLeft} from '@inkleaf/model/isRightToLeft';
 import {
   TNodeChildrenRenderer,
   useContentWidth,
@@ -8,6 +9,7 @@ import {
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../utils/metrics';
 import {BODY_LINE_HEIGHT} from './htmlStyles';
 import {ImageRenderer} from './ImageRenderer';
 import {PreviewAside} from './PreviewAside';
@@ -24,6 +26,12 @@ function findLeadingNode(
   return !node || node.tagName === tagName
     ? node
     : findLeadingNode(node.children[0], tagName);
+}
+
+function getTextContent(node: TNode): string {
+  return node.type === 'text'
+    ? node.data
+    : node.children.map(getTextContent).join('');
 }
 
 function ListMarker({item, label}: {item: TNode; label: string}) {
@@ -55,7 +63,13 @@ const ListRenderer: CustomBlockRenderer = ({tnode}) => {
   return (
     <View role="list">
       {tnode.children.map((item, index) => (
-        <View key={index} role="listitem" style={styles.listItem}>
+        <View
+          key={index}
+          role="listitem"
+          style={[
+            styles.listItem,
+            isRightToLeft(getTextContent(item)) && styles.rightToLeftItem,
+          ]}>
           <View style={styles.marker}>
             <ListMarker
               item={item}
@@ -70,6 +84,18 @@ const ListRenderer: CustomBlockRenderer = ({tnode}) => {
     </View>
   );
 };
+
+const QuoteRenderer: CustomBlockRenderer = ({TDefaultRenderer, ...props}) => (
+  <TDefaultRenderer
+    {...props}
+    style={[
+      props.style,
+      isRightToLeft(getTextContent(props.tnode))
+        ? styles.rightToLeftQuote
+        : styles.quote,
+    ]}
+  />
+);
 
 const TableRenderer: CustomBlockRenderer = ({TDefaultRenderer, ...props}) => {
   const columnCount = findLeadingNode(props.tnode, 'tr')?.children.length ?? 1;
@@ -102,6 +128,7 @@ const AsideRenderer: CustomTextualRenderer = ({tnode}) => (
 export const HTML_RENDERERS = {
   ul: ListRenderer,
   ol: ListRenderer,
+  blockquote: QuoteRenderer,
   table: TableRenderer,
   pre: CodeBlockRenderer,
   img: ImageRenderer,
@@ -111,6 +138,7 @@ export const HTML_RENDERERS = {
 
 const styles = StyleSheet.create({
   listItem: {flexDirection: 'row', gap: 6, marginVertical: 1},
+  rightToLeftItem: {flexDirection: 'row-reverse'},
   marker: {
     minWidth: 20,
     height: BODY_LINE_HEIGHT,
@@ -119,5 +147,7 @@ const styles = StyleSheet.create({
   },
   markerText: {fontSize: 15},
   listItemContent: {flex: 1},
+  quote: {paddingLeft: spacing.md, borderLeftWidth: 3},
+  rightToLeftQuote: {paddingRight: spacing.md, borderRightWidth: 3},
   codeBlock: {flexGrow: 1},
 });

@@ -67,9 +67,7 @@ export function createHtmlStyles(
         ...blockMargins,
         marginLeft: 0,
         marginRight: 0,
-        paddingLeft: spacing.md,
-        borderLeftWidth: 3,
-        borderLeftColor: colors.primary,
+        borderColor: colors.primary,
         color: colors.textSecondary,
       },
       hr: {

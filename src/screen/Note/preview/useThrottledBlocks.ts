@@ -30,7 +30,7 @@ export function useThrottledBlocks(): readonly Block[] {
       const extraDelayMs = session.getView().blocks.length * DELAY_PER_BLOCK_MS;
       timer.schedule(Math.min(MIN_DELAY_MS + extraDelayMs, MAX_DELAY_MS));
     });
-    updateBlocks();
+    timer.schedule(MIN_DELAY_MS);
     return () => {
       unsubscribe();
       timer.cancel();
