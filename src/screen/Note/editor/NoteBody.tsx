@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {DeferredSuspense} from '../../../components/DeferredSuspense';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
+import {useLetterShortcut} from '../../Library/useLetterShortcut';
 import {useNote} from '../NoteContext';
 import {
   LazyMarkdownPreview,
@@ -29,6 +30,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   useNoteNavigation();
   useRemovalToast();
   usePreviewPreload();
+  useLetterShortcut('e', () => editor.runCommand({name: 'focus'}));
   return (
     <View style={styles.columns}>
       {/* A hidden editor stays mounted, to keep its selection and undo history. */}

@@ -78,8 +78,9 @@ export function NoteHeading() {
           <View>
             <Chip
               tone={isPreviewShown ? 'primary' : 'neutral'}
-              icon={isPreviewShown ? 'eye-off-outline' : 'eye-outline'}
-              label={isPreviewShown ? 'Close preview' : 'Preview'}
+              icon={isPreviewShown ? 'close' : 'eye-outline'}
+              label="Preview"
+              actionLabel={isPreviewShown ? 'Close preview' : 'Preview'}
               onPress={() =>
                 route.setParams({preview: isPreviewShown ? 'off' : 'on'})
               }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {TagDialog} from '../../../components/notes/TagDialog';
 import {createAddTagOps} from '../../../components/notes/tags';
@@ -11,26 +11,31 @@ export function NoteTags() {
   const tags = useNoteView('tags');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.tags}>
-        {tags.map(tag =>
-          isReadOnly ? (
-            <Chip key={tag} label={tag} />
-          ) : (
-            <Chip
-              key={tag}
-              label={tag}
-              trailingIcon="close"
-              actionLabel={`Remove tag ${tag}`}
-              onPress={() => session.submitOps([{type: 'removeTag', tag}])}
-            />
-          ),
-        )}
-        {!isReadOnly && (
+    <View style={styles.row}>
+      {tags.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.tags}>
+          {tags.map(tag =>
+            isReadOnly ? (
+              <Chip key={tag} label={tag} />
+            ) : (
+              <Chip
+                key={tag}
+                label={tag}
+                trailingIcon="close"
+                actionLabel={`Remove tag ${tag}`}
+                onPress={() => session.submitOps([{type: 'removeTag', tag}])}
+              />
+            ),
+          )}
+        </ScrollView>
+      )}
+      {/* Outside the scroll view, so that many tags cannot hide it. */}
+      {!isReadOnly && (
+        <View>
           <Chip
             tone="neutral"
             icon="plus"
@@ -38,8 +43,8 @@ export function NoteTags() {
             actionLabel="Add tag"
             onPress={() => setIsDialogOpen(true)}
           />
-        )}
-      </ScrollView>
+        </View>
+      )}
       {isDialogOpen && (
         <TagDialog
           spaceId={note.spaceId}
@@ -50,11 +55,12 @@ export function NoteTags() {
           onClose={() => setIsDialogOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: {flex: 1},
-  tags: {alignItems: 'center', gap: 6, paddingVertical: spacing.xs / 2},
+  row: {flex: 1, flexDirection: 'row', gap: 6, paddingVertical: spacing.xs / 2},
+  scrollView: {flexGrow: 0},
+  tags: {alignItems: 'center', gap: 6},
 });
