@@ -323,3 +323,40 @@ test('colours code in its language, with enough contrast in both schemes', async
     expect(violations).toEqual([]);
   }
 });
+
+test('starts before a leading image, and draws it as a card when it fails to load', async ({
+  editor,
+  page,
+}) => {
+  await editor.load('rich', [
+    createTestBlock('image', 'image', {attachmentId: 'a', alt: 'Map'}),
+  ]);
+  await editor.pressKeys('Backspace');
+  await editor.typeText('above');
+  expect(await editor.getContents()).toMatchObject([
+    {type: 'paragraph', text: 'above'},
+    {type: 'image'},
+  ]);
+
+  await editor.postMessage({
+    type: 'updateAnnotations',
+    annotations: {image: {embed: {imageUrl: 'data:image/png,invalid'}}},
+  });
+  await expect(page.locator('.ink-embed-title')).toHaveText('Map');
+  await expect(page.locator('.ink-embed img')).toHaveCount(0);
+});
+
+test('a table that overflows is reachable by keyboard, also when read-only', async ({
+  editor,
+  page,
+}) => {
+  await editor.load('rich', [createTableBlock([Array(16).fill('cell')])]);
+  for (const readOnly of [false, true]) {
+    await editor.postMessage({type: 'setReadOnly', readOnly});
+    const results = await new AxeBuilder({page})
+      .withRules('scrollable-region-focusable')
+      .analyze();
+    expect(results.violations).toEqual([]);
+    expect(results.passes).toHaveLength(1);
+  }
+});

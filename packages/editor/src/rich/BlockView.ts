@@ -59,7 +59,8 @@ export class BlockView implements NodeView {
     if (name === 'table') {
       this.body = createElement(
         'div',
-        {class: 'ink-table-scroller'},
+        // `inherit` tells accessibility checkers that the cursor scrolls this element.
+        {class: 'ink-table-scroller', contenteditable: 'inherit'},
         createElement('table', {}, this.body),
       );
     }
@@ -77,6 +78,7 @@ export class BlockView implements NodeView {
       );
     }
     this.renderLayout();
+    this.renderTabStop();
     this.renderCheckbox();
     this.renderAnnotation();
     registry.add(this);
@@ -145,6 +147,18 @@ export class BlockView implements NodeView {
     this.dom.toggleAttribute('data-aside', this.aside !== undefined);
     if (this.aside) {
       this.dom.appendChild(this.aside);
+    }
+  }
+
+  /** A read-only note has no cursor, so the keyboard scrolls a wide table by focusing it. */
+  renderTabStop(): void {
+    if (this.node.type.name !== 'table') {
+      return;
+    }
+    if (this.view.editable) {
+      this.body.removeAttribute('tabindex');
+    } else {
+      this.body.tabIndex = 0;
     }
   }
 

@@ -1,9 +1,12 @@
 import type {Block} from '@inkleaf/model/blocks';
 import type {TextSelection as BlockSelection} from '@inkleaf/model/protocol';
 import type {Editor} from '@tiptap/core';
+import {GapCursor} from '@tiptap/pm/gapcursor';
+import type {Node} from '@tiptap/pm/model';
 import {
   EditorState,
   NodeSelection,
+  Selection,
   TextSelection,
   type Transaction,
 } from '@tiptap/pm/state';
@@ -33,6 +36,13 @@ import {findChildById, getTextPosition, resolveTextPosition} from './positions';
 import {createReplaceTransaction} from './replace';
 import {getToolbarState} from './toolbarState';
 
+/** ProseMirror would select a leading embed, which Backspace or a paste would then remove. */
+function getInitialSelection(doc: Node): Selection {
+  return doc.firstChild?.isAtom
+    ? new GapCursor(doc.resolve(0))
+    : Selection.atStart(doc);
+}
+
 export class RichSurface implements Surface {
   readonly contentElement: HTMLElement;
   private readonly editor: Editor;
@@ -46,7 +56,11 @@ export class RichSurface implements Surface {
     this.editor = createTiptapEditor(blocks, context, this.blockViews);
     this.view = this.editor.view;
     this.contentElement = this.view.dom;
-    cacheBlocks(this.view.state.doc, blocks);
+    const {doc, selection, tr} = this.view.state;
+    cacheBlocks(doc, blocks);
+    if (selection instanceof NodeSelection) {
+      this.view.dispatch(tr.setSelection(getInitialSelection(doc)));
+    }
     this.editor.on('transaction', ({transaction}) =>
       this.handleTransaction(transaction),
     );
@@ -60,7 +74,9 @@ export class RichSurface implements Surface {
       blocks.map(block => createBlockNode(schema, block)),
     );
     cacheBlocks(doc, blocks);
-    this.view.updateState(EditorState.create({doc, plugins}));
+    this.view.updateState(
+      EditorState.create({doc, plugins, selection: getInitialSelection(doc)}),
+    );
   }
 
   getBlocks(): Block[] {
@@ -184,6 +200,7 @@ export class RichSurface implements Surface {
   setReadOnly(readOnly: boolean): void {
     this.editor.setEditable(!readOnly, false);
     this.contentElement.setAttribute('aria-readonly', String(readOnly));
+    this.blockViews.forEach(blockView => blockView.renderTabStop());
   }
 
   setCursors(cursors: RemoteCursor[]): void {

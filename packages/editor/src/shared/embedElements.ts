@@ -84,7 +84,7 @@ export function createEmbedImage(
     : undefined;
 }
 
-/** A picture without a `title` is drawn alone; any other embed has a caption. */
+/** A picture without a `title` is drawn alone, unless it fails to load; any other embed has a caption. */
 export function createEmbedElement(
   block: Block,
   presentation: EmbedPresentation,
@@ -93,6 +93,11 @@ export function createEmbedElement(
 ): HTMLElement {
   const title = getEmbedTitle(block, presentation);
   const hasCaption = !presentation.imageUrl || Boolean(presentation.title);
+  const image = createEmbedImage(presentation, title);
+  image?.addEventListener('error', () => {
+    image.closest('.ink-picture')?.classList.remove('ink-picture');
+    image.replaceWith(hasCaption ? '' : createCaption(block, presentation));
+  });
   return createElement(
     'div',
     {
@@ -102,7 +107,7 @@ export function createEmbedElement(
     createButton(
       {class: 'ink-embed-open', 'aria-label': `Open ${title}`},
       () => onAction('open'),
-      createEmbedImage(presentation, title),
+      image,
       hasCaption && createCaption(block, presentation),
     ),
     createEmbedStatus(presentation, onAction),

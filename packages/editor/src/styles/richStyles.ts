@@ -99,6 +99,12 @@ const TEXT_STYLES = `
 .ink-todo-block[data-done] > p { color: var(--secondaryText); text-decoration: line-through; }
 .inkleaf-editor[data-read-only] .ink-checkbox { cursor: default; }
 .ink-todo-block:not(:hover, .ink-current) .ink-todo-prompt { visibility: hidden; }
+/* The chips move below a text that they would squeeze. */
+@media (max-width: 480px) {
+  .ink-todo-block:has(.ink-chip) { flex-wrap: wrap; }
+  .ink-todo-block:has(.ink-chip) > p { flex-basis: min(13em, 100% - 2em); min-width: 2em; max-width: max-content; }
+  .ink-todo-block > .ink-aside { margin-inline-start: auto; }
+}
 @media (pointer: coarse) {
   .ink-todo-block { margin: 18px 0; }
   .ink-checkbox { margin-block: -9px; padding-block: 9px; }
