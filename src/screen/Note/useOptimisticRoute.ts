@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useImperativeHandle, useMemo, useState, type Ref} from 'react';
+import {useImperativeHandle, useMemo, useRef, useState, type Ref} from 'react';
 import type {NoteParams, NoteRoute} from './noteRoute';
 
 export interface NotePaneHandle {
@@ -17,6 +17,7 @@ export function useOptimisticRoute(
     params: NoteParams;
     baseParams: NoteParams;
   }>();
+  const latestParamsRef = useRef<NoteParams>(undefined);
   // Any other navigation supersedes the request.
   if (request && (!isFocused || request.baseParams !== route.params)) {
     setRequest(undefined);
@@ -24,7 +25,10 @@ export function useOptimisticRoute(
   useImperativeHandle(
     ref,
     () => ({
-      switchNote: params => setRequest({params, baseParams: route.params}),
+      switchNote: params => {
+        latestParamsRef.current = params;
+        setRequest({params, baseParams: route.params});
+      },
     }),
     [route.params],
   );
@@ -34,8 +38,11 @@ export function useOptimisticRoute(
       return route;
     }
     const commitParams = (changes?: Partial<NoteParams>) => {
-      route.openNote({...request.params, ...changes});
-      setRequest(current => (current === request ? undefined : current));
+      // This note stays mounted while a later request loads, and must not supersede it.
+      if (latestParamsRef.current === request.params) {
+        route.openNote({...request.params, ...changes});
+        setRequest(undefined);
+      }
     };
     return {
       ...route,
