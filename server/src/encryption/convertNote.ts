@@ -129,7 +129,10 @@ export async function encryptNote(
   await replaceComments(transaction, noteId, request, true);
   await replaceFiles(context, transaction, actor, request, true);
   // The snapshot of this op empties the projections.
-  await commitEmptyOp(context, transaction, actor, true);
+  await commitEmptyOp(context, transaction, actor, {
+    version: note.version,
+    startsVersion: true,
+  });
   await eraseHistory(transaction, noteId);
   await context.hooks.runHandlers(transaction, 'noteEncrypted', {noteId});
 }

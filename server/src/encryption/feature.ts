@@ -3,7 +3,7 @@ import {clearUnusedCertificate} from './certificates';
 import {registerEncryptionRoutes} from './routes';
 import {purgeStagedFiles} from './stagedFiles';
 import {registerStagingRoute} from './stagingRoute';
-import {encryptionMigration} from './tables';
+import {cipherStorageMigration, encryptionMigration} from './tables';
 
 declare module '../core/bus' {
   interface BusMessages {
@@ -19,7 +19,10 @@ declare module '../core/jobs' {
 }
 
 export const encryptionFeature: ServerFeature = {
-  migrations: {'060_encryption': encryptionMigration},
+  migrations: {
+    '060_encryption': encryptionMigration,
+    '061_cipher_storage': cipherStorageMigration,
+  },
   async registerFeature(server, context) {
     const {hooks, bus, jobs} = context;
     registerEncryptionRoutes(server, context);

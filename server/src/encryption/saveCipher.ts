@@ -19,14 +19,14 @@ export async function commitEmptyOp(
   context: ServerContext,
   transaction: DatabaseTransaction,
   {noteId, userId}: NoteActor,
-  startsVersion: boolean,
+  {version, startsVersion}: {version: number; startsVersion: boolean},
 ): Promise<void> {
-  const {state} = await getNote(transaction, noteId);
   const op: Op = startsVersion
     ? {type: 'startVersion'}
     : {type: 'group', ops: []};
-  const sequence = state.version;
-  const ops = [{id: createShortId(), op, baseVersion: state.version, sequence}];
+  const ops = [
+    {id: createShortId(), op, baseVersion: version, sequence: version},
+  ];
   await commitSubmission(context, transaction, {
     noteId,
     userId,
@@ -42,13 +42,16 @@ export async function saveCipher(
   {baseHash, cipher, conflictCopies, startsVersion}: SaveCipherRequest,
 ): Promise<void> {
   const {noteId, userId} = actor;
-  const {policy} = await lockNoteKeys(transaction, actor, 'edit');
+  const {
+    policy,
+    note: {version},
+  } = await lockNoteKeys(transaction, actor, 'edit');
   const previousCipher = await readNoteCipher(transaction, noteId, baseHash);
   policy.assertHoldsKey(previousCipher);
   policy.assertKeyIsPrivate(parseNoteCipher(cipher), previousCipher);
 
   // First, because an edit session that this op ends keeps the note's present cipher.
-  await commitEmptyOp(context, transaction, actor, startsVersion);
+  await commitEmptyOp(context, transaction, actor, {version, startsVersion});
   await transaction
     .updateTable('notes')
     .set({cipher})

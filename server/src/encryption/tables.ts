@@ -25,3 +25,8 @@ export const encryptionMigration = createSqlMigration(`
   ALTER TABLE comments ALTER text SET STATISTICS 0;
   ALTER TABLE attachment_versions ALTER file_name SET STATISTICS 0;
 `);
+
+/** Ciphertext does not compress, and the attempt would cost time on every save. */
+export const cipherStorageMigration = createSqlMigration(`
+  ALTER TABLE notes ALTER cipher SET STORAGE EXTERNAL;
+`);

@@ -21,6 +21,7 @@ export async function purgeNoteBatch(
   {hooks}: ServerContext,
   transaction: DatabaseTransaction,
   condition: Expression<SqlBool>,
+  {isSpacePurged = false} = {},
 ): Promise<number> {
   const notes = await transaction
     .selectFrom('notes')
@@ -43,7 +44,12 @@ export async function purgeNoteBatch(
       .deleteFrom('notes')
       .where(isAnyOf('id', noteIds))
       .execute();
-    await recordRemovals(transaction, 'notes', [...notes, ...shares]);
+    // The removals of a space are deleted with it.
+    await recordRemovals(
+      transaction,
+      'notes',
+      isSpacePurged ? shares : [...notes, ...shares],
+    );
   }
   return noteIds.length;
 }
@@ -81,6 +87,7 @@ export async function purgeSpaces(
       context,
       transaction,
       isAnyOf('spaceId', spaceIds),
+      {isSpacePurged: true},
     );
   } while (purgedCount > 0);
   await transaction
