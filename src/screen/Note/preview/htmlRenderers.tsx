@@ -132,6 +132,8 @@ export const HTML_RENDERERS = {
   table: TableRenderer,
   pre: CodeBlockRenderer,
   img: ImageRenderer,
+  // `ListMarker` draws a to-do's checkbox.
+  input: () => null,
   [EMBED_TAG_NAME]: EmbedRenderer,
   [ASIDE_TAG_NAME]: AsideRenderer,
 };
