@@ -124,6 +124,12 @@ test('the toolbar, link dialog and find bar edit the note, and the Markdown togg
 
   await page.goBack();
   await expect(note.body).toHaveText('Only in the draft');
+  await note.chooseAction('Files');
+  const panel = page.getByRole('complementary', {name: 'Files'});
+  await expect(getButton(panel, 'Close')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(panel).toBeHidden();
+  await expect(note.body).toBeFocused();
   expect(await user.api.get(`/notes/${draft.id}`)).toMatchObject({
     bodyText: 'Only in the draft',
   });

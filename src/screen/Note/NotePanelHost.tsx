@@ -1,13 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
 import {DeferredSuspense} from '../../components/DeferredSuspense';
-import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/overlay/Sheet';
 import {Skeleton} from '../../components/Skeleton';
 import {useLayout} from '../../hooks/useLayout';
-import {sizes, spacing} from '../../utils/metrics';
 import {useNote} from './NoteContext';
+import {SidePanel} from './SidePanel';
 
 /** Shows the panel that the route names: beside the note on desktop, otherwise in a sheet. */
 export function NotePanelHost() {
@@ -38,26 +35,11 @@ export function NotePanelHost() {
     );
   }
   return (
-    <Card
-      role="complementary"
-      aria-label={panel.title}
+    <SidePanel
+      key={route.params.panel}
       title={panel.title}
-      actions={
-        <IconButton
-          icon="close"
-          label="Close"
-          size={22}
-          onPress={closePanel}
-          style={styles.closeButton}
-        />
-      }
-      style={styles.panel}>
+      onClose={closePanel}>
       {content}
-    </Card>
+    </SidePanel>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: {width: sizes.listPane, paddingTop: spacing.md},
-  closeButton: {marginEnd: -spacing.gutter},
-});

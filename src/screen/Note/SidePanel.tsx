@@ -1,0 +1,60 @@
+import {useEffect, useRef, type PropsWithChildren} from 'react';
+import {StyleSheet, type View} from 'react-native';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {sizes, spacing} from '../../utils/metrics';
+import {useNote} from './NoteContext';
+
+interface SidePanelProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+}
+
+/** The part of the DOM event that is used. React Native's types omit it. */
+interface KeyEvent {
+  key: string;
+  target: unknown;
+  currentTarget: {contains(node: unknown): boolean};
+}
+
+/** A card beside the note. It takes the focus, and Escape closes it and focuses the note's text. */
+export function SidePanel({title, onClose, children}: SidePanelProps) {
+  const {editor} = useNote();
+  const closeButtonRef = useRef<View>(null);
+  useEffect(() => closeButtonRef.current?.focus(), []);
+
+  const domHandlers: object = {
+    onKeyDown({key, target, currentTarget}: KeyEvent) {
+      // React also bubbles the events of a dialog that the panel has opened in a portal.
+      if (key === 'Escape' && currentTarget.contains(target)) {
+        onClose();
+        editor.runCommand({name: 'focus'});
+      }
+    },
+  };
+  return (
+    <Card
+      role="complementary"
+      aria-label={title}
+      title={title}
+      actions={
+        <IconButton
+          ref={closeButtonRef}
+          icon="close"
+          label="Close"
+          size={22}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      }
+      style={styles.panel}
+      {...domHandlers}>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {width: sizes.listPane, paddingTop: spacing.md},
+  closeButton: {marginEnd: -spacing.gutter},
+});
