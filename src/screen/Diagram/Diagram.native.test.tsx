@@ -7,7 +7,7 @@ import {getBlocks} from '@inkleaf/model/merge/noteState';
 import {saveDocuments} from '@react-native-documents/picker';
 import {
   act,
-  fireEvent,
+  fireEventAsync,
   screen,
   userEvent,
   waitFor,
@@ -41,7 +41,7 @@ async function renderDiagram(type, fields = {}) {
 }
 
 async function layOutCanvas(width = 370, height = 600) {
-  await fireEvent(await screen.findByLabelText(/canvas$/), 'layout', {
+  await fireEventAsync(await screen.findByLabelText(/canvas$/), 'layout', {
     nativeEvent: {layout: {width, height}},
   });
 }
@@ -66,7 +66,7 @@ it('inserts a flowchart, opens it and shows its picture after Back', async () =>
   await emitEditorEvent({type: 'flushed', requestId});
 
   await pressButton('Add the first shape');
-  await fireEvent.changeText(screen.getByLabelText('Label'), 'Draft');
+  await fireEventAsync.changeText(screen.getByLabelText('Label'), 'Draft');
   await userEvent.press(
     within(screen.UNSAFE_getByType(Modal)).getByLabelText('Back'),
   );
@@ -87,8 +87,8 @@ it('edits a flowchart, saves it as SVG and becomes view-only after a 403', async
   await layOutCanvas();
   await pressButton('Select next');
   await pressButton('Add decision');
-  await fireEvent.changeText(screen.getByLabelText('Label'), '同意？');
-  await fireEvent.changeText(
+  await fireEventAsync.changeText(screen.getByLabelText('Label'), '同意？');
+  await fireEventAsync.changeText(
     screen.getByLabelText('Label'),
     'x'.repeat(MAX_LABEL_LENGTH + 1),
   );
@@ -153,8 +153,10 @@ it('renders no untouched node while one of 300 is dragged and dropped', async ()
 
   const start = {x: 2600, y: 1500};
   const pan = createGestureController('canvas-pan');
-  pan.begin(start);
-  pan.activate(start);
+  await act(async () => {
+    pan.begin(start);
+    pan.activate(start);
+  });
   for (const offset of [20, 30, 40]) {
     renderPath.mockClear();
     await act(async () => pan.update({...start, x: start.x - offset}));

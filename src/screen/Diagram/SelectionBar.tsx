@@ -1,4 +1,4 @@
-import type {PropsWithChildren, Ref} from 'react';
+import {useState, type PropsWithChildren, type Ref} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {TextField} from '../../components/form/TextField';
 import {Text} from '../../components/Text';
+import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../utils/metrics';
 import {getLabelInputProps} from './labelInput';
 
@@ -20,7 +21,10 @@ interface SelectionBarProps extends PropsWithChildren {
   onFinishEditing(): void;
 }
 
-/** The label field and the actions of a canvas's selection. Its height is constant, so the canvas stays still. */
+/**
+ * The label field and the actions of a canvas's selection. Its height is constant, so the canvas stays still.
+ * On a phone the focused field takes the whole width.
+ */
 export function SelectionBar({
   element,
   hint,
@@ -31,6 +35,12 @@ export function SelectionBar({
 }: SelectionBarProps) {
   const height =
     sizes.touchTarget * Math.max(useWindowDimensions().fontScale * 0.75, 1);
+  const {isWide} = useLayout();
+  const [isFocused, setIsFocused] = useState(false);
+  // A field that unmounts reports no blur.
+  if (isFocused && !element) {
+    setIsFocused(false);
+  }
   return (
     <View style={[styles.bar, {minHeight: height + spacing.xs}]}>
       {element ? (
@@ -47,8 +57,15 @@ export function SelectionBar({
           enterKeyHint="done"
           // react-native-web selects after a timeout, which would include the first typed character.
           selectTextOnFocus={Platform.OS !== 'web'}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           containerStyle={styles.fill}
-          style={[styles.input, {height}]}
+          style={[
+            {height},
+            isFocused
+              ? styles.focusedInput
+              : [styles.idleInput, {lineHeight: height}],
+          ]}
         />
       ) : (
         <Text
@@ -59,7 +76,7 @@ export function SelectionBar({
           {hint}
         </Text>
       )}
-      {children}
+      {(isWide || !isFocused) && children}
     </View>
   );
 }
@@ -67,6 +84,7 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   fill: {flex: 1},
-  input: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  idleInput: {paddingTop: 0, paddingBottom: 0},
+  focusedInput: {paddingTop: spacing.md, paddingBottom: spacing.sm},
   hint: {paddingHorizontal: spacing.sm},
 });

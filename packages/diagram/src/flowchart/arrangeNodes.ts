@@ -68,6 +68,8 @@ export function arrangeNodes(
       : geometry.edges;
   const graph = new dagre.graphlib.Graph().setGraph({
     rankdir: direction === 'down' ? 'TB' : 'LR',
+    // The default averages four alignments, which puts a bend in most edges of a chart with a loop.
+    align: 'UL',
     nodesep: 56,
     ranksep: 56,
   });

@@ -225,3 +225,19 @@ describe('displaceNeighbors', () => {
     expect(renameDecision('Berth free?').changes).toEqual({});
   });
 });
+
+it('arranges the main path of a chart with a loop in one column', () => {
+  const fields = createChartFields(
+    {a: [0, 0], b: [0, 100], c: [0, 200], d: [0, 300]},
+    [
+      ['a', 'b'],
+      ['b', 'c'],
+      ['b', 'd'],
+      ['d', 'a'],
+    ],
+  );
+  const {nodes} = getGeometry(
+    applyFieldChanges(fields, arrangeNodes(getGeometry(fields), 'down')),
+  );
+  expect(new Set(nodes.slice(0, 3).map(({x}) => x)).size).toBe(1);
+});

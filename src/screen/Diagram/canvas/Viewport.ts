@@ -57,9 +57,14 @@ export class Viewport {
 
   setSize(size: Size): void {
     const x = this.transform.x + (size.width - this.size.width) / 2;
+    const isFirstLayout = this.size.width === 0;
     this.size = size;
-    this.setTransform({...this.transform, x}, false);
-    this.followContent(this.selectionBounds, false);
+    if (isFirstLayout) {
+      this.fitContent(false);
+    } else {
+      this.setTransform({...this.transform, x}, false);
+      this.followContent(this.selectionBounds, false);
+    }
   }
 
   setContent(contentBounds: Box, selectionBounds: Box | undefined): void {
@@ -127,9 +132,7 @@ export class Viewport {
   ): void {
     if (
       this.isAutoFitting &&
-      (!this.selectionBounds ||
-        !isAnimated ||
-        this.getFitScale() >= MIN_LEGIBLE_SCALE)
+      (!this.selectionBounds || this.getFitScale() >= MIN_LEGIBLE_SCALE)
     ) {
       this.fitContent(isAnimated);
     } else if (revealedBox) {
