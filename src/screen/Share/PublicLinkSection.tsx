@@ -56,7 +56,10 @@ function LinkRow({publicLink}: {publicLink: string}) {
 
 export function PublicLinkSection({note}: PublicLinkSectionProps) {
   const canPublish = useNotePermission(note, 'publish');
-  const {mutateAsync, isPending, variables} = useAccessMutation(setPublicLink);
+  const {mutateAsync, isPending, variables} = useAccessMutation(
+    setPublicLink,
+    note.publicLink === null ? note.id : undefined,
+  );
   const publicLink = note.encrypted ? null : note.publicLink;
   return (
     <View>

@@ -1,4 +1,6 @@
+import {ApiError} from '@inkleaf/sync/errors';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {emitEditorEvent} from '../../testing/editorBridge';
 import {renderNote} from '../Note/testing/renderNote';
 
 it('offers the three ways to share, and keeps a typed address when offline', async () => {
@@ -14,4 +16,31 @@ it('offers the three ways to share, and keeps a typed address when offline', asy
   fireEvent.press(screen.getByLabelText('Invite'));
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('mei@example.com');
+});
+
+it('shares no note whose edits the server has not accepted', async () => {
+  const {server} = await renderNote({
+    note: {
+      blocks: [{id: 'secret', type: 'paragraph', fields: {text: 'Salary'}}],
+    },
+  });
+  const requestPaths = [];
+  server.interceptRequest = ({path}) => {
+    requestPaths.push(path);
+    if (path.endsWith('/ops')) {
+      throw new ApiError(503, {code: 'unavailable', message: 'Unavailable'});
+    }
+  };
+  fireEvent.press(await screen.findByLabelText('Share'));
+  const linkSwitch = await screen.findByRole('switch', {
+    name: 'Public read link',
+  });
+  await emitEditorEvent({type: 'ready'});
+  await emitEditorEvent({
+    type: 'change',
+    ops: [{type: 'deleteBlock', blockId: 'secret'}],
+  });
+  fireEvent.press(linkSwitch);
+  expect(await screen.findByText(/edits aren’t saved yet/)).toBeOnTheScreen();
+  expect(requestPaths.join()).not.toContain('public-link');
 });

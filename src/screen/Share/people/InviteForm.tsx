@@ -3,6 +3,7 @@ import type {
   InvitationTarget,
   InviteRequest,
 } from '@inkleaf/model/teamProtocol';
+import {ApiError} from '@inkleaf/sync/errors';
 import {useField, type FormikHelpers} from 'formik';
 import {StyleSheet, View} from 'react-native';
 import {object, string} from 'yup';
@@ -13,6 +14,7 @@ import {showToast} from '../../../components/overlay/toast';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {Text} from '../../../components/Text';
 import {sendInvitation} from '../../../services/sharing.api';
+import {UserFacingError} from '../../../utils/errorMessages';
 import {spacing} from '../../../utils/metrics';
 import {formatCount} from '../../../utils/textFormats';
 import {emailSchema} from '../../../utils/validation';
@@ -90,7 +92,10 @@ function RoleAndSubmitRow({target}: InviteFormProps) {
 
 export function InviteForm({target, autoFocus}: InviteFormProps) {
   const people = usePeople(target);
-  const invitation = useAccessMutation(sendInvitation);
+  const invitation = useAccessMutation(
+    sendInvitation,
+    target.type === 'note' ? target.id : undefined,
+  );
 
   async function submitInvitations(
     {email: text, role}: InviteRequest,
@@ -102,7 +107,13 @@ export function InviteForm({target, autoFocus}: InviteFormProps) {
     );
     let message = `Invited ${formatCount(newAddresses.length, 'person', 'people')}`;
     for (const email of newAddresses) {
-      const result = await invitation.mutateAsync({target, email, role});
+      const result = await invitation
+        .mutateAsync({target, email, role})
+        .catch(error => {
+          throw error instanceof ApiError
+            ? new UserFacingError(`Couldn’t invite ${email}. ${error.message}`)
+            : error;
+        });
       handledAddresses.push(email);
       // The field keeps the addresses that a failure leaves unsent, and those typed meanwhile.
       setFormikState(state => ({
