@@ -5,7 +5,6 @@ import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {promptText} from '../../components/overlay/promptText';
-import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {updateGroup} from '../../services/groups.api';
@@ -16,7 +15,6 @@ import {IconCircle} from '../Share/people/IconCircle';
 import {useAccessMutation} from '../Share/useAccessMutation';
 import {GroupMark} from './GroupMark';
 import {groupNameSchema} from './groupNameSchema';
-import {ThemePicker} from './ThemePicker';
 
 interface GroupProfileCardProps {
   group: Space;
@@ -26,7 +24,7 @@ interface GroupProfileCardProps {
 export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
   const {id} = group;
   const {navigate} = useAppNavigation();
-  const {mutateAsync, isPending, variables} = useAccessMutation(updateGroup);
+  const {mutateAsync} = useAccessMutation(updateGroup);
 
   function promptRename() {
     promptText({
@@ -61,12 +59,6 @@ export function GroupProfileCard({group, canManage}: GroupProfileCardProps) {
         )}
       </View>
       <OfflineBanner />
-      {canManage && (
-        <ThemePicker
-          value={(isPending && variables.theme) || group.theme}
-          onChange={theme => mutateAsync({id, theme}).catch(showErrorToast)}
-        />
-      )}
       <View>
         <ListRow
           title="Notes and folders"

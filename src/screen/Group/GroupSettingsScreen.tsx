@@ -18,6 +18,7 @@ import {formatCount} from '../../utils/textFormats';
 import {PersonRow} from '../Share/people/PersonRow';
 import {usePeople} from '../Share/people/usePeople';
 import {GroupProfileCard} from './GroupProfileCard';
+import {GroupThemeCard} from './GroupThemeCard';
 import {InvitationCards} from './InvitationCards';
 import {LeaveGroupCard} from './LeaveGroupCard';
 
@@ -55,6 +56,7 @@ function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
       {canManageMembers && (
         <InvitationCards target={target} autoFocus={shouldFocusInvite} />
       )}
+      {canManageSpace && <GroupThemeCard group={group} />}
       <LeaveGroupCard
         group={group}
         canDelete={canManageSpace}

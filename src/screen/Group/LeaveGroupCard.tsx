@@ -29,9 +29,8 @@ export function LeaveGroupCard({
 
   async function confirmLeaving() {
     const isConfirmed = await confirmAction({
-      title: `Leave ${name}?`,
-      message:
-        'Its notes are removed from your devices. To come back you need a new invitation.',
+      title: 'Leave this group?',
+      message: `The notes of “${name}” are removed from your devices. To come back you need a new invitation.`,
       confirmLabel: 'Leave',
       isDestructive: true,
     });
@@ -44,8 +43,8 @@ export function LeaveGroupCard({
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-      title: `Delete ${name}?`,
-      message: `Everyone loses access to its notes and files at once. An owner can recover it for ${TRASH_RETENTION_DAYS} days; after that it is gone for good.`,
+      title: 'Delete this group?',
+      message: `Everyone loses access to the notes and files of “${name}” at once. An owner can recover it for ${TRASH_RETENTION_DAYS} days; after that it is gone for good.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -2,6 +2,7 @@ import {THEME_NAMES, type Space, type ThemeName} from '@inkleaf/model/entities';
 import {createId} from '@inkleaf/model/ids';
 import {useField} from 'formik';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {object} from 'yup';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -14,6 +15,7 @@ import {Sheet} from '../../components/overlay/Sheet';
 import {Text} from '../../components/Text';
 import {useEntities} from '../../hooks/useEntities';
 import {createGroup} from '../../services/groups.api';
+import {spacing} from '../../utils/metrics';
 import {useAccessMutation} from '../Share/useAccessMutation';
 import {groupNameSchema} from './groupNameSchema';
 import {ThemePicker} from './ThemePicker';
@@ -27,7 +29,12 @@ const newGroupSchema = object({name: groupNameSchema});
 
 function ThemeField() {
   const [{value}, , {setValue}] = useField<ThemeName>('theme');
-  return <ThemePicker value={value} onChange={theme => void setValue(theme)} />;
+  return (
+    <View style={styles.field}>
+      <Text variant="label">Theme</Text>
+      <ThemePicker value={value} onChange={theme => void setValue(theme)} />
+    </View>
+  );
 }
 
 function NewGroupSheet({onCreate, onClose}: NewGroupSheetProps) {
@@ -70,3 +77,5 @@ export function openNewGroupSheet(onCreate: (spaceId: string) => void): void {
     <NewGroupSheet onCreate={onCreate} onClose={close} />
   ));
 }
+
+const styles = StyleSheet.create({field: {gap: spacing.xs}});

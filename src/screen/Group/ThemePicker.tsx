@@ -44,21 +44,17 @@ function ThemeOption({value, onChange}: ThemePickerProps) {
 export function ThemePicker(props: ThemePickerProps) {
   const styles = useStyles();
   return (
-    <View style={styles.field}>
-      <Text variant="label">Theme</Text>
-      <View role="radiogroup" aria-label="Theme" style={styles.options}>
-        {THEME_NAMES.map(themeName => (
-          <ThemeProvider key={themeName} themeName={themeName}>
-            <ThemeOption {...props} />
-          </ThemeProvider>
-        ))}
-      </View>
+    <View role="radiogroup" aria-label="Theme" style={styles.options}>
+      {THEME_NAMES.map(themeName => (
+        <ThemeProvider key={themeName} themeName={themeName}>
+          <ThemeOption {...props} />
+        </ThemeProvider>
+      ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  field: {gap: spacing.xs},
   options: {flexDirection: 'row', gap: spacing.sm},
   option: {
     flex: 1,
