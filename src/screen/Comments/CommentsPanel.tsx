@@ -55,7 +55,7 @@ function OfflineBanner() {
 /** The route's `itemId` is the comment to show, or the block to comment on. */
 export default function CommentsPanel() {
   const {note, session, route} = useNote();
-  const {isLandscapePhone} = useLayout();
+  const {isDesktop, isLandscapePhone} = useLayout();
   const {itemId} = route.params;
   const threads = useThreads(note.id);
   const selectedRoot = findThread(threads, itemId)?.root;
@@ -116,7 +116,7 @@ export default function CommentsPanel() {
       <View style={isLandscapePhone ? styles.sideComposer : styles.composer}>
         <CommentComposer
           requestedTarget={requestedTarget}
-          autoFocus={threads.length === 0}
+          autoFocus={isDesktop || threads.length === 0}
           onSent={commentId => route.setParams({itemId: commentId})}
         />
       </View>

@@ -16,11 +16,14 @@ export function useMentionPicker(
     TextInputProps['selection']
   >({start: text.length, end: text.length});
   const [activeOffset, setActiveOffset] = useState(0);
-  const suggestions = suggestMentions(
-    text,
-    cursorIndex,
-    people.filter(person => person.id !== ownUserId),
-  );
+  const [isDismissed, setIsDismissed] = useState(false);
+  const suggestions = isDismissed
+    ? []
+    : suggestMentions(
+        text,
+        cursorIndex,
+        people.filter(person => person.id !== ownUserId),
+      );
   const activePerson = suggestions.at(activeOffset % suggestions.length);
 
   function selectPerson(person: Mentionable) {
@@ -40,6 +43,10 @@ export function useMentionPicker(
       setActiveOffset(activeOffset + (key === 'ArrowDown' ? 1 : -1));
       return true;
     }
+    if (activePerson && key === 'Escape') {
+      setIsDismissed(true);
+      return true;
+    }
     return false;
   }
 
@@ -49,6 +56,7 @@ export function useMentionPicker(
     onChangeText(nextText) {
       setForcedSelection(undefined);
       setActiveOffset(0);
+      setIsDismissed(false);
       onChangeText(nextText);
     },
     onSelectionChange({nativeEvent}) {

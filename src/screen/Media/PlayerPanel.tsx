@@ -1,6 +1,7 @@
 import {getStringField, type Block} from '@inkleaf/model/blocks';
 import {getEmbedLabel} from '@inkleaf/model/conversion/embedReference';
 import {getEmbedLink} from '@inkleaf/model/embedLinks/parseEmbedLink';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
@@ -8,6 +9,7 @@ import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useBrowserBack} from '../../hooks/useBrowserBack';
 import {radii, spacing} from '../../utils/metrics';
 import {OpenLinkButton} from '../LinkEmbed/OpenLinkButton';
 import {useNote} from '../Note/NoteContext';
@@ -26,6 +28,7 @@ export default function PlayerPanel({block, onClose}: PlayerPanelProps) {
   const link = getEmbedLink(block);
   const attachmentId = getStringField(block, 'attachmentId');
   useAndroidBack(onClose, isExpanded);
+  useBrowserBack(onClose, useIsFocused() && isExpanded);
 
   // Typing must not reach the text that the expanded panel covers.
   useEffect(() => {
