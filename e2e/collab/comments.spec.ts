@@ -33,6 +33,9 @@ test('acceptance 11: a mention notifies the member and opens the note', async ({
   await getButton(anaPage, 'Comments').click();
   await getComposer(anaPage).pressSequentially('Hi @');
   await expect(anaPage.getByRole('menuitem')).toHaveCount(1);
+  await anaPage.keyboard.down('Escape');
+  await expect(anaPage.getByRole('menuitem')).toHaveCount(0);
+  await anaPage.keyboard.type('M');
   await chooseMenuItem(anaPage, 'Mei Lin');
   await anaPage.keyboard.type('see https://example.com/q1');
   await getButton(anaPage, 'Send').click();

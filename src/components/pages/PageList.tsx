@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -61,6 +62,15 @@ function PageScroller({
     onPageChange?.(currentPageNumber, pageCount),
   );
   useEffect(() => reportPage(), [currentPageNumber, pageCount]);
+
+  // A browser scrolls by keyboard only the element that has the focus.
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      verticalRef.current
+        ?.getScrollableNode()
+        .focus({focusVisible: false, preventScroll: true});
+    }
+  }, []);
 
   const scrollToPage = useEffectEvent((pageNumber: number) =>
     verticalRef.current?.scrollTo({

@@ -125,7 +125,7 @@ it('builds a mind map in the outline and draws it', async () => {
   });
   await pressButton('Indent');
   await userEvent.type(screen.getByLabelText('Topic, level 2'), 'Tea');
-  await fireEvent.changeText(
+  await fireEventAsync.changeText(
     screen.getByLabelText('Topic, level 2'),
     'Tea\n- Rice',
   );

@@ -13,8 +13,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {GradientBackground} from '../../components/layout/GradientBackground';
-import {MODAL_PROPS} from '../../components/overlay/modalProps';
 import {OverlayHost} from '../../components/overlay/OverlayHost';
+import {useModalProps} from '../../components/overlay/useModalProps';
 import {Skeleton} from '../../components/Skeleton';
 import {useLayout} from '../../hooks/useLayout';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -51,12 +51,13 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
     }
   });
   useEffect(() => () => restoreFocus(), []);
+  // A browser requests closing on every Escape, which here first clears the selection or cancels a composition.
+  const modalProps = useModalProps(
+    title,
+    Platform.OS === 'web' ? undefined : closeDiagram,
+  );
   return (
-    <Modal
-      {...MODAL_PROPS}
-      aria-label={title}
-      // A browser requests this on Escape, which here clears the selection or cancels a composition.
-      onRequestClose={Platform.OS === 'web' ? undefined : closeDiagram}>
+    <Modal {...modalProps}>
       <GestureHandlerRootView style={styles.fill}>
         <GradientBackground>
           <DiagramHeader
