@@ -1,52 +1,68 @@
+import {once} from 'node:events';
 import {addAbortSignal, Readable} from 'node:stream';
-import {noop} from 'es-toolkit';
+import {setImmediate} from 'node:timers/promises';
+import ZipStream from 'zip-stream';
 import {getOriginalKey} from '../attachments/blobKeys';
 import type {BlobStore} from '../core/blobStore/BlobStore';
 import type {ZipEntry} from './renderNotes.worker';
-import {ZipEncoder} from './ZipEncoder';
 
+/** Below this size, setting up a deflate stream costs more time than the saved bytes do. */
+const MIN_COMPRESSED_BYTES = 8 * 1024;
 const MIN_CHUNK_BYTES = 64 * 1024;
 
-/** Each header and small file would otherwise cost a write to the socket. */
-async function* joinChunks(
-  chunks: AsyncIterable<Buffer>,
-): AsyncGenerator<Buffer> {
+/** The zip writer emits each header field separately, and each would cost a write to the socket. */
+function joinChunks(zip: ZipStream, canPause: () => boolean): Readable {
+  const output = new Readable({read: () => zip.resume()});
   const pendingChunks: Buffer[] = [];
   let pendingBytes = 0;
-  for await (const chunk of chunks) {
+  function flushChunks() {
+    pendingBytes = 0;
+    return output.push(Buffer.concat(pendingChunks.splice(0)));
+  }
+  zip.on('data', (chunk: Buffer) => {
     pendingChunks.push(chunk);
     pendingBytes += chunk.length;
-    if (pendingBytes >= MIN_CHUNK_BYTES) {
-      yield Buffer.concat(pendingChunks.splice(0));
-      pendingBytes = 0;
+    if (pendingBytes >= MIN_CHUNK_BYTES && !flushChunks() && canPause()) {
+      zip.pause();
     }
-  }
-  yield Buffer.concat(pendingChunks);
+  });
+  zip.once('end', () => {
+    flushChunks();
+    output.push(null);
+  });
+  zip.on('error', error => output.destroy(error));
+  return output.once('close', () => zip.destroy());
 }
 
-async function* encodeEntries(
-  entries: AsyncIterable<ZipEntry>,
+async function appendEntry(
+  zip: ZipStream,
+  entry: ZipEntry,
   blobStore: BlobStore,
   signal: AbortSignal,
-): AsyncGenerator<Buffer> {
-  // The listener covers an error before the encoder starts reading, which then rethrows it.
-  const openBlob = async (storageKey: string) =>
-    addAbortSignal(
-      signal,
-      await blobStore.readBlob(getOriginalKey(storageKey)),
-    ).on('error', noop);
-  const encoder = new ZipEncoder();
-  for await (const entry of entries) {
-    yield* encoder.encodeFile({
-      path: entry.path,
-      modifiedAt: new Date(entry.modifiedAt ?? Date.now()),
-      content:
-        'text' in entry
-          ? Buffer.from(entry.text)
-          : await openBlob(entry.storageKey),
-    });
+): Promise<void> {
+  const content =
+    'text' in entry
+      ? Buffer.from(entry.text)
+      : addAbortSignal(
+          signal,
+          await blobStore.readBlob(getOriginalKey(entry.storageKey)),
+        );
+  // Most attachments are compressed already.
+  const store =
+    !Buffer.isBuffer(content) || content.length < MIN_COMPRESSED_BYTES;
+  await new Promise<void>((resolve, reject) => {
+    if (!Buffer.isBuffer(content)) {
+      content.once('error', reject);
+    }
+    zip.entry(
+      content,
+      {name: entry.path, date: entry.modifiedAt, store},
+      error => (error ? reject(error) : resolve()),
+    );
+  });
+  if (zip.writableNeedDrain) {
+    await once(zip, 'drain', {signal});
   }
-  yield* encoder.encodeDirectory();
 }
 
 /** Streams `entries` at the pace of the reader. An error destroys the stream, so a partial zip never looks complete. */
@@ -54,9 +70,21 @@ export function createZipStream(
   entries: AsyncIterable<ZipEntry>,
   blobStore: BlobStore,
 ): Readable {
+  const zip = new ZipStream();
   const controller = new AbortController();
-  return Readable.from(
-    joinChunks(encodeEntries(entries, blobStore, controller.signal)),
-    {objectMode: false},
-  ).once('close', () => controller.abort());
+  zip.once('close', () => controller.abort());
+  let isFinalizing = false;
+  async function appendEntries() {
+    for await (const entry of entries) {
+      controller.signal.throwIfAborted();
+      await appendEntry(zip, entry, blobStore, controller.signal);
+    }
+    // The index is written synchronously. A paused writer would queue about 20 buffers for each entry.
+    isFinalizing = true;
+    zip.resume();
+    await setImmediate(undefined, {signal: controller.signal});
+    zip.finalize();
+  }
+  appendEntries().catch(error => zip.destroy(error));
+  return joinChunks(zip, () => !isFinalizing);
 }
