@@ -72,7 +72,10 @@ export class NoteDecryptor {
   ): Promise<DecryptedNote & {edits: PendingEdit[]}> {
     // Listed first: an edit is discarded only after the replica's cipher includes it.
     const sealedEdits = this.context.client.sealedEdits.edits.filter(
-      edit => edit.noteId === noteId && !edit.isRefused,
+      edit =>
+        edit.noteId === noteId &&
+        !edit.isRefused &&
+        edit.type !== 'lostComment',
     );
     const note = await this.readNote(noteId);
     // Versions repeat after a restore. Version 0 treats every write as unseen.

@@ -5,7 +5,7 @@ import {getRetryDelayMs, Timer} from '../util/timers';
 import type {CertificateStore} from './CertificateStore';
 import type {EncryptionContext} from './context';
 import {ignoreKeyError, type NoteDecryptor} from './NoteDecryptor';
-import {restoreEncryption} from './restoreEncryption';
+import {restoreComments, restoreEncryption} from './restoreEncryption';
 import {saveNote} from './saveNote';
 import {sealPlaintext} from './sealPlaintext';
 
@@ -129,7 +129,10 @@ export class SealedEditSender {
       if (!isRefusal(error) || error.status === 409) {
         throw error;
       }
-      refuseEdits();
+      return refuseEdits();
+    }
+    if (!lostEncryption) {
+      await restoreComments(this.context, edits);
     }
   }
 }

@@ -31,6 +31,10 @@ export async function readRefusedText(
       blocks = mergeBlocks(blocks, content.blocks);
     } else if (type === 'text') {
       texts.push(await decryptor.unsealValue(noteId, payload));
+    } else if (type === 'lostComment') {
+      const {keyring} = await decryptor.readNote(noteId);
+      const {cipher} = JSON.parse(payload).body;
+      texts.push(await keyring.decryptJson('comment', cipher));
     } else {
       const {body} = await decryptor.decryptCipher(noteId, payload);
       texts.push(getBodyText(getBlocks(body.state)));

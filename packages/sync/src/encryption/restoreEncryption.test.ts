@@ -56,6 +56,9 @@ it('S4: a locked device uploads the certificate, the encryption and the encrypte
     title: 'Renamed',
   });
   await device.editNote(newNote.id, createInsertOp(null, 'b0', 'new text'));
+  const {keyring} = await device.encryption.requireDecryptor().readNote(noteId);
+  const cipher = await keyring.encryptJson('comment', 'later comment');
+  await requestBody(account, 'POST', `/notes/${noteId}/comments`, {cipher});
   await device.syncFully();
   await device.encryption.lockTab();
 
@@ -74,6 +77,9 @@ it('S4: a locked device uploads the certificate, the encryption and the encrypte
   await newDevice.unlockNotes();
   await newDevice.waitForTexts(noteId, ['later text', 'early text']);
   await newDevice.waitForTexts(newNote.id, ['new text']);
+  await waitFor(() =>
+    expect(newDevice.client.getEntities('comments')).toMatchObject([{cipher}]),
+  );
 });
 
 it.each(['plaintext', 'encrypted'])(

@@ -1,5 +1,5 @@
 import {isCommentDeleted} from '@inkleaf/model/commentProtocol';
-import {hasStatus} from '../errors';
+import {hasStatus, isRefusal} from '../errors';
 import type {SealedEdit} from '../queue/SealedEdits';
 import {changeNote, fetchNote, fetchReaders} from './api';
 import type {EncryptionContext} from './context';
@@ -54,4 +54,24 @@ export async function restoreEncryption(
     }
   }
   context.client.sealedEdits.discardEdits([key]);
+}
+
+/** Sends the `lostComment` edits among `edits`. Rejects with 409 while the server's note is plaintext. */
+export async function restoreComments(
+  {client, transport}: EncryptionContext,
+  edits: readonly SealedEdit[],
+): Promise<void> {
+  for (const {key, payload} of edits.filter(
+    ({type}) => type === 'lostComment',
+  )) {
+    try {
+      await transport.sendRequest(JSON.parse(payload));
+      client.sealedEdits.discardEdits([key]);
+    } catch (error) {
+      if (!isRefusal(error) || error.status === 409) {
+        throw error;
+      }
+      client.sealedEdits.refuseEdits([key]);
+    }
+  }
 }

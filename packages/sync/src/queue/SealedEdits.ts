@@ -10,10 +10,11 @@ export interface SealedEdit {
   key: string;
   noteId: string;
   /**
-   * `ops` and `text` are sealed values. The others are the cipher that the device had when a restored
-   * server delivered another one (`lostCipher`) or plaintext (`lostEncryption`).
+   * `ops` and `text` are sealed values. `lostCipher` and `lostEncryption` are the cipher that the
+   * device had when a restored server delivered another one, or plaintext. `lostComment` is the JSON
+   * of a comment's request that the server refused because it had the note in plaintext.
    */
-  type: 'ops' | 'text' | 'lostCipher' | 'lostEncryption';
+  type: 'ops' | 'text' | 'lostCipher' | 'lostEncryption' | 'lostComment';
   payload: string;
   /** For `lostEncryption`: the version of the server's plaintext, if the cipher includes all of it. */
   includedVersion?: number;

@@ -90,6 +90,13 @@ async function handleRefusal(
       payload: sealedText,
       isRefused: true,
     });
+  } else if (noteId && isReplay && error.code === 'note_not_encrypted') {
+    context.sealedEdits.addEdit({
+      noteId,
+      type: 'lostComment',
+      payload: JSON.stringify(request),
+      isRefused: false,
+    });
   } else if (recoverableText) {
     recoveredEdits.saveEdit({
       noteId: noteId ?? null,
