@@ -126,6 +126,7 @@ export class NotePreparer {
     await this.convertDrafts(
       unsavedDrafts.filter(({task}) => task.targets.size > 0),
     );
+    unsavedDrafts.forEach(draft => this.reportUndecodedText(draft));
     return compact(
       unsavedDrafts.map(({reserved, result, attachments}) =>
         result && 'failureReason' in result
@@ -137,6 +138,19 @@ export class NotePreparer {
             },
       ),
     );
+  }
+
+  private reportUndecodedText({reserved, task}: Draft): void {
+    const {title} = reserved.source.properties;
+    if (
+      title.includes('\ufffd') ||
+      Buffer.from(task.bytes).includes('\ufffd')
+    ) {
+      this.report.addAdaptation(
+        title,
+        'Some characters couldn’t be read and show as “\ufffd”. Save the file as UTF-8 and import it again.',
+      );
+    }
   }
 
   private reportFailure({source}: ReservedNote, reason: string): undefined {

@@ -70,6 +70,25 @@ describe('Evernote', () => {
     });
   });
 
+  it.each([
+    ['\ufeff', 'utf16le', 'Café', 0],
+    ['<?xml version="1.0" encoding="windows-1252"?>', 'latin1', 'Café', 0],
+    ['<?xml version="1.0" encoding="UTF-8"?>', 'latin1', 'Caf\ufffd', 1],
+  ])(
+    'reads the declared encoding, and reports bytes outside it, case %#',
+    async (prolog, encoding, expectedTitle, expectedRemarkCount) => {
+      const {notes, summary} = await importAsNewUser(
+        'a.enex',
+        Buffer.from(
+          `${prolog}<en-export>${formatEnexNote('Café', 'Text')}</en-export>`,
+          encoding,
+        ),
+      );
+      expect(notes).toMatchObject([{title: expectedTitle}]);
+      expect(summary.adaptations).toHaveLength(expectedRemarkCount);
+    },
+  );
+
   it('puts each notebook of a zip in a folder', async () => {
     const {notes} = await importAsNewUser(
       'a.zip',

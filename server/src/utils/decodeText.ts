@@ -1,11 +1,17 @@
 import {isUtf8} from 'node:buffer';
 // Node 20's own TextDecoder reads windows-1252 as Latin-1, which loses curly quotes and the euro sign.
-import {legacyHookDecode, normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {
+  legacyHookDecode,
+  normalizeEncoding,
+  TextDecoder,
+} from '@exodus/bytes/encoding.js';
 import {analyse} from 'chardet';
 import {getEncoding} from 'encoding-sniffer';
 
 /** The standard's 1,024 bytes miss a `meta` element that follows long comments or scripts. */
 const META_SCAN_BYTES = 64 * 1024;
+/** Ends before any `meta` element in the document's content. */
+const XML_DECLARATION_BYTES = 80;
 
 /** Labels that mail programs write and the Encoding Standard lacks. */
 const CHARSET_ALIASES = new Map([
@@ -59,4 +65,20 @@ export function decodeText(
     bytes,
     getDeclaredEncoding(charset) ?? detectEncoding(bytes, isHtml),
   );
+}
+
+/** Takes the encoding from the byte order mark or the XML declaration in the first chunk. */
+export async function* decodeXmlStream(
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncGenerator<string> {
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  for await (const chunk of chunks) {
+    decoder ??= new TextDecoder(
+      getEncoding(chunk, {
+        defaultEncoding: 'utf-8',
+        maxBytes: XML_DECLARATION_BYTES,
+      }),
+    );
+    yield decoder.decode(chunk, {stream: true});
+  }
 }

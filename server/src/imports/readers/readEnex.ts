@@ -1,5 +1,6 @@
 import {createHash, hash} from 'node:crypto';
 import {Parser} from 'htmlparser2';
+import {decodeXmlStream} from '../../utils/decodeText';
 import {MAX_NOTE_SOURCE_BYTES} from '../limits';
 import type {Scratch} from '../Scratch';
 import {
@@ -168,9 +169,7 @@ export async function* readEnex(
     {xmlMode: true},
   );
   let inputLength = 0;
-  for await (const chunk of (await entry.content.openStream()).setEncoding(
-    'utf8',
-  )) {
+  for await (const chunk of decodeXmlStream(await entry.content.openStream())) {
     parser.write(chunk);
     await scratch.flush();
     yield* items.splice(0);
