@@ -1,8 +1,10 @@
 import {once} from 'node:events';
+import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {setImmediate} from 'node:timers/promises';
 import {unzipSync} from 'fflate';
 import {expect, it, vi} from 'vitest';
+import {BlobNotFoundError} from '../core/blobStore/BlobStore';
 import {createZipStream} from './createZipStream';
 
 const ENTRY_COUNT = 2_000;
@@ -40,6 +42,16 @@ it('closes its source when the reader aborts', async () => {
   stream.destroy();
   await vi.waitUntil(() => progress.isClosed, {timeout: 30_000});
   expect(progress.entryCount).toBeLessThan(ENTRY_COUNT);
+});
+
+it('marks a file that the store lacks, and writes the other entries', async () => {
+  const entries = Readable.from([
+    {path: 'a.png', storageKey: 'a'},
+    {path: 'b.md', text: 'b'},
+  ]);
+  const readBlob = key => Promise.reject(new BlobNotFoundError(key));
+  const files = unzipSync(await buffer(createZipStream(entries, {readBlob})));
+  expect(Object.keys(files)).toEqual(['a.png.missing', 'b.md']);
 });
 
 it('fails instead of ending when its source fails', async () => {

@@ -3,7 +3,7 @@ import {addAbortSignal, Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import ZipStream from 'zip-stream';
 import {getOriginalKey} from '../attachments/blobKeys';
-import type {BlobStore} from '../core/blobStore/BlobStore';
+import {BlobNotFoundError, type BlobStore} from '../core/blobStore/BlobStore';
 import type {ZipEntry} from './renderNotes.worker';
 
 /** Below this size, setting up a deflate stream costs more time than the saved bytes do. */
@@ -65,6 +65,13 @@ async function appendEntry(
   }
 }
 
+function markEntryMissing({path}: ZipEntry): ZipEntry {
+  return {
+    path: `${path}.missing`,
+    text: 'This file is missing from the server, so it could not be exported.\n',
+  };
+}
+
 /** Streams `entries` at the pace of the reader. An error destroys the stream, so a partial zip never looks complete. */
 export function createZipStream(
   entries: AsyncIterable<ZipEntry>,
@@ -77,7 +84,17 @@ export function createZipStream(
   async function appendEntries() {
     for await (const entry of entries) {
       controller.signal.throwIfAborted();
-      await appendEntry(zip, entry, blobStore, controller.signal);
+      await appendEntry(zip, entry, blobStore, controller.signal).catch(
+        error =>
+          error instanceof BlobNotFoundError
+            ? appendEntry(
+                zip,
+                markEntryMissing(entry),
+                blobStore,
+                controller.signal,
+              )
+            : Promise.reject(error),
+      );
     }
     // The index is written synchronously. A paused writer would queue about 20 buffers for each entry.
     isFinalizing = true;
