@@ -73,7 +73,7 @@ export function ProgressRingCard({
       </Card>
     );
   }
-  const percentage = Math.round(progress * 100);
+  const percentage = Math.min(Math.round(progress * 100), 100);
   return (
     <View style={styles.container}>
       <View style={styles.summary}>
@@ -82,7 +82,7 @@ export function ProgressRingCard({
           accessible
           role="progressbar"
           aria-label={label}
-          aria-valuenow={Math.min(percentage, 100)}
+          aria-valuenow={percentage}
           style={styles.rim}>
           <ProgressCircle
             animated={false}
