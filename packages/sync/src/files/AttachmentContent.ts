@@ -65,8 +65,13 @@ export class AttachmentContent {
     return this.cache.loadPage(attachment, pageNumber);
   }
 
+  /** Returns the URI of the cached original, without downloading or decoding it. */
+  findOriginal(attachment: DeviceAttachment): Promise<string | null> {
+    return this.cache.findOriginal(attachment);
+  }
+
   async isDownloaded(attachment: DeviceAttachment): Promise<boolean> {
-    return (await this.cache.findOriginal(attachment)) !== null;
+    return (await this.findOriginal(attachment)) !== null;
   }
 
   /** Downloads what the note and the viewer need to show the attachment offline. */
