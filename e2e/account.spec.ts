@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {expectAccessiblePage} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {composeWithEnter} from './support/ime';
-import {waitForServiceWorker} from './support/serviceWorker';
+import {setDeviceOffline, waitForServiceWorker} from './support/serviceWorker';
 import {waitForCode} from './support/users';
 
 const NEW_PASSWORD = 'another long password';
@@ -115,7 +115,7 @@ test('signs up, confirms the address and edits the profile @phone', async ({
   ).toBeVisible();
 });
 
-test('keeps the form after a failed sign-in, then opens the requested link', async ({
+test('keeps the form after a failed sign-in, then opens the requested link @serviceWorker', async ({
   page,
   createUser,
 }) => {
@@ -126,7 +126,7 @@ test('keeps the form after a failed sign-in, then opens the requested link', asy
     /password/i,
   );
 
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await signIn(page, user);
   await expect(page.getByText('Can’t reach the server')).toBeVisible();
   await expect(getField(page, 'Password')).toHaveValue(user.password);
@@ -196,7 +196,7 @@ test('resets the password, changes the credentials and deletes the account', asy
   expect(response.status).toBe(401);
 });
 
-test('sends the unsent changes of a revoked device after it signs in again', async ({
+test('sends the unsent changes of a revoked device after it signs in again @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -205,7 +205,7 @@ test('sends the unsent changes of a revoked device after it signs in again', asy
   await user.api.post('/auth/signout');
   const revokedPage = await openDevice(user, `/app/notes/${note.id}`);
   await expect(getField(revokedPage, 'Title')).toHaveValue('Flight');
-  await revokedPage.context().setOffline(true);
+  await setDeviceOffline(revokedPage);
   await getField(revokedPage, 'Title').fill('Flight from gate 14');
 
   const page = await openDevice(user, '/app/settings/devices');
@@ -225,7 +225,7 @@ test('sends the unsent changes of a revoked device after it signs in again', asy
   await expect(page.getByText('Flight from gate 14')).toBeVisible();
 });
 
-test('warns of unsent changes at sign-out, then clears the device in every tab', async ({
+test('warns of unsent changes at sign-out, then clears the device in every tab @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -236,7 +236,7 @@ test('warns of unsent changes at sign-out, then clears the device in every tab',
   await noteTab.goto(`/app/notes/${note.id}`);
   await expect(getField(noteTab, 'Title')).toHaveValue('Diary');
   await Promise.all([settingsTab, noteTab].map(waitForServiceWorker));
-  await noteTab.context().setOffline(true);
+  await setDeviceOffline(noteTab);
   const entryCount = await countReplicaEntries(noteTab, user.id);
   await getField(noteTab, 'Title').fill('Unsent title');
   await expect

@@ -84,8 +84,6 @@ async function activateByKeyboard(target: Locator) {
   await keyboard.press('Enter');
 }
 
-test.use({serviceWorkers: 'block'});
-
 test('every screen survives a reload and has no serious axe finding', async ({
   page: signedOutPage,
   createUser,

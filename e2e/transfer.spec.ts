@@ -3,6 +3,7 @@ import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import sharp from 'sharp';
 import {getButton, LibraryPage, NotePage} from './library/pages';
 import {expect, test} from './support/fixtures';
+import {setDeviceOffline} from './support/serviceWorker';
 
 async function createVault() {
   const image = await sharp({
@@ -36,7 +37,7 @@ async function readDownload(page, control) {
   };
 }
 
-test('imports a vault, exports it, and saves and prints a note offline', async ({
+test('imports a vault, exports it, and saves and prints a note offline @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -67,7 +68,7 @@ test('imports a vault, exports it, and saves and prints a note offline', async (
     /^# Day one[^]*!\[\]\(data:image\/webp/,
   );
 
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   const html = await readDownload(page, await openExportItem('Save as HTML'));
   expect(html.fileName).toBe('Kyoto.html');
   expect(String(html.bytes)).toMatch(

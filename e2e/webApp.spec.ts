@@ -10,7 +10,7 @@ function getNoteBody(page: Page) {
   return page.getByRole('textbox', {name: 'Note body'});
 }
 
-test('starts offline, and keeps queued edits across a closed tab and an update', async ({
+test('starts offline, and keeps queued edits across a closed tab and an update @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -47,7 +47,7 @@ test('starts offline, and keeps queued edits across a closed tab and an update',
     .toBe('gate 14');
 });
 
-test('is installable', async ({page, api}) => {
+test('is installable @serviceWorker', async ({page, api}) => {
   await page.goto('/');
   await waitForServiceWorker(page);
   const devTools = await page.context().newCDPSession(page);

@@ -8,9 +8,9 @@ import {
 import {readImage} from '../files/support';
 import {getButton, LibraryPage, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 
-test('a link that is clipped offline is fetched on reconnect, and Retry follows a failure', async ({
+test('a link that is clipped offline is fetched on reconnect, and Retry follows a failure @serviceWorker', async ({
   server,
   createUser,
   openDevice,
@@ -21,8 +21,7 @@ test('a link that is clipped offline is fetched on reconnect, and Retry follows 
   const page = await openDevice(user);
   const [library, note] = [new LibraryPage(page), new NotePage(page)];
   await library.chooseListAction('Clip a web page');
-  await waitForServiceWorker(page);
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await page
     .getByRole('textbox', {name: 'Link or text'})
     .fill(`For Friday: ${url}`);

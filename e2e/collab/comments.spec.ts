@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {chooseMenuItem, getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {composeWithEnter} from '../support/ime';
 import {createGroup} from '../teams/createGroup';
 
@@ -66,7 +67,7 @@ test('acceptance 11: a mention notifies the member and opens the note', async ({
   await expect(new NotePage(meiPage).title).toHaveValue('Quarterly plan');
 });
 
-test('an anchored thread is drafted, written offline, edited, resolved and deleted @phone', async ({
+test('an anchored thread is drafted, written offline, edited, resolved and deleted @phone @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -86,7 +87,7 @@ test('an anchored thread is drafted, written offline, edited, resolved and delet
   await page.reload();
   await expect(getComposer(page)).toHaveValue('Too low?');
 
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await getButton(page, 'Send').click();
   await expect(thread).toContainText('Budget is 40k');
   await getButton(thread, 'Comment actions').click();

@@ -1,5 +1,6 @@
 import {chooseMenuItem, getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {createGroup} from '../teams/createGroup';
 
 async function openTaskBoard(page) {
@@ -9,7 +10,7 @@ async function openTaskBoard(page) {
     .click();
 }
 
-test('the Task board lists, ticks, assigns and filters to-dos @phone', async ({
+test('the Task board lists, ticks, assigns and filters to-dos @phone @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -79,7 +80,7 @@ test('the Task board lists, ticks, assigns and filters to-dos @phone', async ({
   await expect(
     readerPage.getByRole('button', {name: 'Ana assigned you a task'}),
   ).toContainText('Invite press');
-  await readerPage.context().setOffline(true);
+  await setDeviceOffline(readerPage);
   await getButton(readerPage, 'Mark all read').click();
   await expect(getButton(readerPage, 'Mark as read')).toHaveCount(0);
   await readerPage.context().setOffline(false);

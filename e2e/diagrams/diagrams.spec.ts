@@ -313,28 +313,24 @@ test('shows diagrams to a reader and on the public page', async ({
   await expect(map.topicFields.first()).not.toBeEditable();
 });
 
-test.describe('without the service worker', () => {
-  test.use({serviceWorkers: 'block'});
-
-  test('opens a diagram that is inserted while the editor is loading', async ({
-    createUser,
-    openDevice,
-  }) => {
-    const user = await createUser();
-    const {id} = await user.createNote();
-    const page = await openDevice(user, '/app/settings');
-    let releaseEditor!: () => void;
-    const editorReleased = new Promise<void>(
-      resolve => (releaseEditor = resolve),
-    );
-    await page.route('**/mountEditor-*.js', route =>
-      editorReleased.then(() => route.continue()),
-    );
-    await page.goto(`/app/notes/${id}`, {waitUntil: 'commit'});
-    const chart = new DiagramPage(page, 'Flowchart');
-    await chart.insertDiagram();
-    await expect(page.locator('.ProseMirror')).toHaveCount(0);
-    releaseEditor();
-    await expect(chart.root).toBeVisible();
-  });
+test('opens a diagram that is inserted while the editor is loading', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  const {id} = await user.createNote();
+  const page = await openDevice(user, '/app/settings');
+  let releaseEditor!: () => void;
+  const editorReleased = new Promise<void>(
+    resolve => (releaseEditor = resolve),
+  );
+  await page.route('**/mountEditor-*.js', route =>
+    editorReleased.then(() => route.continue()),
+  );
+  await page.goto(`/app/notes/${id}`, {waitUntil: 'commit'});
+  const chart = new DiagramPage(page, 'Flowchart');
+  await chart.insertDiagram();
+  await expect(page.locator('.ProseMirror')).toHaveCount(0);
+  releaseEditor();
+  await expect(chart.root).toBeVisible();
 });

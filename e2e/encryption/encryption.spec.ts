@@ -8,7 +8,7 @@ import {
 } from '../files/support';
 import {getButton, LibraryPage, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {createGroup} from '../teams/createGroup';
 import {
   dumpBrowserStorage,
@@ -70,7 +70,7 @@ test('acceptance 7: an encrypted note is stored only as ciphertext and refuses a
   await expect(composer).toHaveValue(`Draft ${marker}`);
 });
 
-test('a new encrypted note sends and stores no plaintext, shows its files and opens offline', async ({
+test('a new encrypted note sends and stores no plaintext, shows its files and opens offline @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -101,8 +101,7 @@ test('a new encrypted note sends and stores no plaintext, shows its files and op
     );
   }
 
-  await waitForServiceWorker(page);
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await note.body.press('ControlOrMeta+Home');
   await page.keyboard.type(`Offline ${marker}. `);
   await note.expectStatus('Offline');

@@ -10,7 +10,7 @@ import {
   submitDialogField,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {
   chooseFile,
   createTestFile,
@@ -22,7 +22,7 @@ import {
   uploadFile,
 } from './support';
 
-test('acceptance 9: an edited docx returns through the share target and replaces the attachment', async ({
+test('acceptance 9: an edited docx returns through the share target and replaces the attachment @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -87,7 +87,7 @@ test('acceptance 12: a 60 MB video is refused on the free plan', async ({
   expect(await listAttachments(user)).toEqual([]);
 });
 
-test('files added offline open, survive a restart and upload on reconnection', async ({
+test('files added offline open, survive a restart and upload on reconnection @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -99,9 +99,8 @@ test('files added offline open, survive a restart and upload on reconnection', a
   const note = new NotePage(page);
   const pdf = createTestFile('Lease.pdf', createPdf(['One', 'Two', 'Three']));
   await note.expectStatus('Saved');
-  await waitForServiceWorker(page);
 
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await chooseFile(page, 'Attach file', [
     await createTestImage('Sky.png'),
     pdf,
@@ -213,7 +212,7 @@ test('files without a block are listed, a 600-page PDF mounts few pages and a da
   await expect(getButton(page, 'Open in…')).toBeVisible();
 });
 
-test('a folder kept offline has its files without opening them', async ({
+test('a folder kept offline has its files without opening them @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -232,14 +231,13 @@ test('a folder kept offline has its files without opening them', async ({
   await expect(
     page.getByText('All their files are on this device'),
   ).toBeVisible();
-  await waitForServiceWorker(page);
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await page.goto(`/app/files/${id}`);
 
   expect(ticket).toMatchObject(await downloadFile(page, 'Open in…'));
 });
 
-test('a file shared while signed out becomes a note after sign-in', async ({
+test('a file shared while signed out becomes a note after sign-in @serviceWorker', async ({
   createUser,
   page,
 }) => {

@@ -6,7 +6,7 @@ import {
   NotePage,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 
 function getEntries(page: Page) {
   return page.getByRole('button', {name: /^Entry for/});
@@ -18,7 +18,7 @@ async function writeEntry(page: Page, text: string) {
   await page.goBack();
 }
 
-test('the journal dates entries in the writer’s time zone, and keeps the entries of two offline devices @phone', async ({
+test('the journal dates entries in the writer’s time zone, and keeps the entries of two offline devices @phone @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -33,8 +33,7 @@ test('the journal dates entries in the writer’s time zone, and keeps the entri
   // An entry that is left empty is discarded.
   await writeEntry(phone, '');
   await expect(getEntries(phone)).toHaveText([/First snow/]);
-  await waitForServiceWorker(phone);
-  await phone.context().setOffline(true);
+  await setDeviceOffline(phone);
   await writeEntry(phone, 'Morning');
   await writeEntry(phone, ' walk');
   await writeEntry(laptop, 'Evening');

@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {getButton, LibraryPage, NotePage} from './pages';
 
 const SECOND_DEVICE_TIMEOUT_MS = 5000;
@@ -70,7 +71,7 @@ test('acceptance 3: the Markdown preview renders a heading and a bullet list', a
   );
 });
 
-test('acceptance 4: an offline edit reaches the other device after reconnecting', async ({
+test('acceptance 4: an offline edit reaches the other device after reconnecting @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -83,7 +84,7 @@ test('acceptance 4: an offline edit reaches the other device after reconnecting'
   const secondNote = new NotePage(await openDevice(user, `/app/notes/${id}`));
   await expect(firstNote.body).toHaveText('Pack');
 
-  await firstNote.page.context().setOffline(true);
+  await setDeviceOffline(firstNote.page);
   await firstNote.appendText(' the tent');
   await firstNote.expectStatus('Offline');
   await expect(secondNote.body).toHaveText('Pack');

@@ -1,7 +1,8 @@
 import {expect, test} from '../support/fixtures';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {getButton, LibraryPage, submitDialogField} from './pages';
 
-test('folders are created, renamed, moved and deleted offline, within the folder rules', async ({
+test('folders are created, renamed, moved and deleted offline, within the folder rules @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -12,7 +13,7 @@ test('folders are created, renamed, moved and deleted offline, within the folder
   const page = await openDevice(user);
   const library = new LibraryPage(page);
   await library.getRow('Old plan').waitFor();
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
 
   await getButton(page, 'New folder').click();
   await submitDialogField(page, 'Folder name', ' work ');

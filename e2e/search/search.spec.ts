@@ -6,7 +6,7 @@ import {
   NotePage,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 
 /** Opens the Search screen from the tab bar, or on desktop from the header. */
 async function openSearch(page: Page) {
@@ -25,7 +25,7 @@ async function openSearch(page: Page) {
   };
 }
 
-test('acceptance 10: search lists matching notes with the term highlighted, online and offline', async ({
+test('acceptance 10: search lists matching notes with the term highlighted, online and offline @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -48,8 +48,7 @@ test('acceptance 10: search lists matching notes with the term highlighted, onli
   await expect(search.rows).toHaveText([/Quarterly plan/, /Review/]);
   await expect(search.highlights).toHaveText(['Quarterly', 'quarterly']);
 
-  await waitForServiceWorker(page);
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await expect(search.root.getByText('Results from this device')).toBeVisible();
   await expect(search.highlights).toHaveText(['Quarterly', 'quarterly']);
 
@@ -77,7 +76,7 @@ test('search filters and pages, finds unsent text, and survives a server that do
     ),
   );
   await user.createNote({title: 'Tagged', body: 'budget', tags: ['money']});
-  const page = await openDevice(user, '/app/', {serviceWorkers: 'block'});
+  const page = await openDevice(user);
   await page.route('**/notes', route =>
     route.fulfill({
       status: 500,

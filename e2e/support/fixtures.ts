@@ -39,6 +39,11 @@ export const test = baseTest.extend<TestFixtures, {server: ServerInfo}>({
     {scope: 'worker', timeout: 300_000},
   ],
 
+  // Precaching the app costs each device more CPU time than most tests take.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
+  serviceWorkers: ({}, provide, {tags}) =>
+    provide(tags.includes('@serviceWorker') ? 'allow' : 'block'),
+
   baseURL: ({server}, provide) => provide(server.url),
 
   api: ({server}, provide) => provide(createApiClient(server.url)),

@@ -6,3 +6,8 @@ export async function waitForServiceWorker(page: Page) {
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
 }
+
+export async function setDeviceOffline(page: Page) {
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
+}

@@ -1,12 +1,12 @@
 import {getButton, LibraryPage, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {waitForServiceWorker} from '../support/serviceWorker';
+import {setDeviceOffline} from '../support/serviceWorker';
 
 function createParagraph(id: string, text: string) {
   return {id, type: 'paragraph', fields: {text}};
 }
 
-test('S3: the app restarts offline with its queued edit, which then reaches a second device', async ({
+test('S3: the app restarts offline with its queued edit, which then reaches a second device @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -17,9 +17,8 @@ test('S3: the app restarts offline with its queued edit, which then reaches a se
   });
   const context = page.context();
   const note = await new LibraryPage(page).openNote('Flight');
-  await waitForServiceWorker(page);
 
-  await context.setOffline(true);
+  await setDeviceOffline(page);
   await note.appendText('gate 14');
   await note.expectStatus('Offline');
   await page.close();
@@ -72,7 +71,7 @@ test('E8: typing in a 50,000-word note sends only the changed block, and it reop
   expect((await user.api.get(`/notes/${id}`)).blocks).toEqual(blocks);
 });
 
-test('text typed offline into a note that was purged meanwhile is saved from Recovered edits', async ({
+test('text typed offline into a note that was purged meanwhile is saved from Recovered edits @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -86,7 +85,7 @@ test('text typed offline into a note that was purged meanwhile is saved from Rec
   const note = await library.openNote('Lab');
   await note.body.waitFor();
 
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await note.appendText(' result 42');
   await user.api.delete(`/notes/${id}`);
   await user.api.delete(`/spaces/${user.spaceId}/trash`);

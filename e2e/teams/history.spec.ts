@@ -1,8 +1,9 @@
 import {getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {setDeviceOffline} from '../support/serviceWorker';
 import {createGroup} from './createGroup';
 
-test('a conflict copy is kept from its toast, and a version is restored and undone @phone', async ({
+test('a conflict copy is kept from its toast, and a version is restored and undone @phone @serviceWorker', async ({
   createUser,
   openDevice,
 }) => {
@@ -20,7 +21,7 @@ test('a conflict copy is kept from its toast, and a version is restored and undo
   await expect(page.getByText('Created by Ana')).toBeVisible();
   await getButton(page, 'Close').click();
   await expect(note.body).toHaveText('Launch');
-  await page.context().setOffline(true);
+  await setDeviceOffline(page);
   await note.expectStatus('Offline');
   await note.appendText(' on Friday');
   const op = {
