@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {chooseFile, createTestImage, readImage} from '../files/support';
 import {
   chooseMenuItem,
   getButton,
@@ -137,4 +138,33 @@ test('a note starts from a built-in template or from a marked note', async ({
     isTemplate: true,
     bodyText: 'What went well',
   });
+});
+
+test('a timeline photo stays readable between its upload and its thumbnail', async ({
+  createUser,
+  openDevice,
+}) => {
+  const user = await createUser();
+  const page = await openDevice(user, '/app/journal');
+  const photo = await createTestImage('Snow.png');
+  let releaseUpload!: () => void;
+  const uploadReleased = new Promise<void>(
+    resolve => (releaseUpload = resolve),
+  );
+  await page.route(/\/attachments\/.*small/, () => {});
+  await page.route('**/attachments', route =>
+    uploadReleased.then(() => route.continue()),
+  );
+
+  await getButton(page, 'Write today').first().click();
+  const {body} = new NotePage(page);
+  await body.click();
+  await chooseFile(page, 'Attach file', photo);
+  await expect(body.locator('img[src^="blob:"]')).toBeVisible();
+  await page.goBack();
+  const thumbnail = getEntries(page).locator('img');
+  const queuedUri = await thumbnail.getAttribute('src');
+  releaseUpload();
+  await expect(thumbnail).not.toHaveAttribute('src', queuedUri!);
+  expect(await readImage(page, photo.name)).toEqual(photo.buffer);
 });
