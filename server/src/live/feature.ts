@@ -47,7 +47,8 @@ async function joinNote(
     try {
       const {clientId, ops} = validateOps(message);
       const {state, conflictCopies, deletedAt} = await opWriter.commitOps({
-        noteId,
+        // One string for all of the note's sockets, which maps compare by identity.
+        noteId: room.noteId,
         userId,
         clientId,
         epoch: member.epoch,
