@@ -3,6 +3,7 @@ import {Keyring} from '@inkleaf/crypto/Keyring';
 import {createEncryptedBody} from '@inkleaf/crypto/noteBody';
 import {createId} from '@inkleaf/model/ids';
 import {createNoteState} from '@inkleaf/model/merge/noteState';
+import {ApiError} from '@inkleaf/sync/errors';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {launchCamera} from 'react-native-image-picker';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
@@ -10,7 +11,7 @@ import NativeWindow from '../../platform/native/specs/NativeWindow';
 import {webCrypto} from '../../platform/native/webCrypto';
 import {mockAppState} from '../../testing/appState';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
-import {renderApp} from '../../testing/renderApp';
+import {launchApp, renderApp} from '../../testing/renderApp';
 import {pressButton, submitForm} from '../../testing/userActions';
 import {IDLE_TIMEOUT_MINUTES} from './useAutoLock';
 
@@ -27,7 +28,7 @@ async function unlockNote() {
 }
 
 /** Opens a locked note on a device that has gone offline. */
-async function renderLockedNote() {
+async function renderLockedNote(getRoutes = _noteId => ({})) {
   const server = new InMemoryServer();
   Object.assign(server.user, await createCertificate(webCrypto, PASSWORD));
   const id = createId();
@@ -45,6 +46,7 @@ async function renderLockedNote() {
   const device = await renderApp({
     server,
     deepLink: `inkleaf://app/notes/${id}`,
+    routes: getRoutes(id),
   });
   await screen.findByText('This note is locked');
   await act(async () => device.setOnline(false));
@@ -136,6 +138,27 @@ it('locks in the background without losing the editor’s last text, but not for
   await waitFor(() =>
     expect(JSON.stringify(getEditorMessages())).toContain('Gate 15'),
   );
+});
+
+it('shows "Not saved" after a refused edit, and leads from Recovered edits to its text', async () => {
+  const device = await renderLockedNote(noteId => ({
+    [`GET /notes/${noteId}/readers`]() {
+      throw new ApiError(403, {code: 'forbidden', message: ''});
+    },
+  }));
+  await unlockNote();
+  await emitEditorEvent({
+    type: 'change',
+    ops: [{type: 'updateBlock', blockId: 'first', fields: {text: 'Gate 15'}}],
+  });
+  await act(async () => device.setOnline(true));
+  await screen.findByText('Not saved');
+
+  screen.unmount();
+  await launchApp(device, 'inkleaf://app/recovered-edits');
+  await pressButton('View');
+  await submitForm({'Certificate password': PASSWORD}, 'Unlock');
+  await screen.findByText('Gate 15');
 });
 
 it('blocks screen capture from the unlock until the locked app is active again', async () => {

@@ -56,6 +56,7 @@ it('becomes read-only after a 403 and offers the refused text', async () => {
   await insertParagraph('unsent text');
 
   await screen.findByText('Read-only');
+  await screen.findByText('Not saved');
   expect(getEditorMessages()).toContainEqual({
     type: 'setReadOnly',
     readOnly: true,

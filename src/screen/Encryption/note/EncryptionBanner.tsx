@@ -8,13 +8,14 @@ import {IconButton} from '../../../components/IconButton';
 import {Sheet} from '../../../components/overlay/Sheet';
 import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useHasRefusedSealedEdit} from '../../../hooks/useRefusedSealedEdits';
 import {spacing} from '../../../utils/metrics';
 import {useNote} from '../../Note/NoteContext';
 import {useSessionValue} from '../../Note/useSessionValue';
 import {ReaderList} from '../access/ReaderList';
 import {useGrantAccess} from '../access/useAccessChange';
 import {useReaderAccess} from '../access/useReaderAccess';
-import {useEncryptionService, useSealedEdits} from '../useEncryption';
+import {useEncryptionService} from '../useEncryption';
 
 interface AccessPromptProps {
   readers: readonly ReaderAccess[];
@@ -67,9 +68,7 @@ function UnlockedBanner({session}: {session: EncryptedSession}) {
     session.getKeyring().getRecipientCount(),
   );
   const {data: readers = []} = useReaderAccess(note, recipientCount);
-  const hasRefusedEdits = useSealedEdits().some(
-    edit => edit.noteId === note.id && edit.isRefused,
-  );
+  const hasRefusedEdits = useHasRefusedSealedEdit(note.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.banners}>

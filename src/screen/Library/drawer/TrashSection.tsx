@@ -3,6 +3,7 @@ import {NavigationRow} from '../../../components/NavigationRow';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentRoute} from '../../../hooks/useCurrentRoute';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {useRefusedSealedNoteCount} from '../../../hooks/useRefusedSealedEdits';
 import {useSyncValue} from '../../../hooks/useSyncValue';
 import {useLibraryParams} from '../libraryRoute';
 
@@ -11,10 +12,11 @@ export function TrashSection() {
   const {spaceId} = useCurrentSpace();
   const routeName = useCurrentRoute(route => route.name);
   const isTrashShown = useLibraryParams(({view}) => view) === 'trash';
-  const recoveredEditCount = useSyncValue(
-    'recoveredEdits',
-    client => client.getRecoveredEdits().length,
-  );
+  const recoveredEditCount =
+    useSyncValue(
+      'recoveredEdits',
+      client => client.getRecoveredEdits().length,
+    ) + useRefusedSealedNoteCount();
   return (
     <>
       {recoveredEditCount > 0 && (

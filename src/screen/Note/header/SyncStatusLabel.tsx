@@ -5,6 +5,8 @@ import {Icon, type IconName} from '../../../components/Icon';
 import {IconColorContext} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useUploads} from '../../../hooks/useAttachments';
+import {useHasRefusedSealedEdit} from '../../../hooks/useRefusedSealedEdits';
+import {useSyncValue} from '../../../hooks/useSyncValue';
 import type {ColorName} from '../../../utils/colors';
 import {spacing} from '../../../utils/metrics';
 import {useNote} from '../NoteContext';
@@ -17,7 +19,7 @@ interface StatusAppearance {
   headerColor: ColorName;
 }
 
-type NoteStatus = SyncStatus | 'fileRefused';
+type NoteStatus = SyncStatus | 'refused';
 
 const STATUS_APPEARANCES: Record<NoteStatus, StatusAppearance> = {
   saved: {
@@ -38,7 +40,7 @@ const STATUS_APPEARANCES: Record<NoteStatus, StatusAppearance> = {
     cardColor: 'warning',
     headerColor: 'star',
   },
-  fileRefused: {
+  refused: {
     label: 'Not saved',
     icon: 'cloud-alert-outline',
     cardColor: 'warning',
@@ -46,16 +48,25 @@ const STATUS_APPEARANCES: Record<NoteStatus, StatusAppearance> = {
   },
 };
 
-/** A note with an unsent file is not saved. */
+/** A note is not saved while the device has a file or refused text of it that the server lacks. */
 function useNoteStatus(noteId: string): NoteStatus {
   const status = useDebouncedStatus(noteId);
   const uploads = useUploads().filter(upload => upload.noteId === noteId);
-  if (status === 'offline' || uploads.length === 0) {
+  const hasRefusedSealedEdit = useHasRefusedSealedEdit(noteId);
+  const hasRecoveredEdit = useSyncValue('recoveredEdits', client =>
+    client.getRecoveredEdits().some(edit => edit.noteId === noteId),
+  );
+  if (status === 'offline') {
     return status;
   }
-  return uploads.some(({refusal}) => refusal !== null)
-    ? 'fileRefused'
-    : 'syncing';
+  if (
+    hasRecoveredEdit ||
+    hasRefusedSealedEdit ||
+    uploads.some(({refusal}) => refusal !== null)
+  ) {
+    return 'refused';
+  }
+  return uploads.length > 0 ? 'syncing' : status;
 }
 
 export function SyncStatusLabel() {
