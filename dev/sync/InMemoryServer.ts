@@ -17,6 +17,7 @@ export class InMemoryServer {
     storageUsedBytes: 0,
     encPublicKey: null,
     encPrivateKeyWrapped: null,
+    certificateSuspended: false,
     inboxAddress: 'ada@inbox.example.com',
     personalSpaceId: createId(),
   };

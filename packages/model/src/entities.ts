@@ -22,6 +22,8 @@ export interface User {
   storageUsedBytes: number;
   encPublicKey: string | null;
   encPrivateKeyWrapped: string | null;
+  /** True from the reset of an unconfirmed account until a device unlocks or sets the certificate. */
+  certificateSuspended: boolean;
   inboxAddress: string;
   personalSpaceId: string;
 }

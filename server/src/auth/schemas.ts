@@ -35,6 +35,7 @@ export const UserSchema = Type.Object({
   storageUsedBytes: Type.Integer(),
   encPublicKey: NullableStringSchema,
   encPrivateKeyWrapped: NullableStringSchema,
+  certificateSuspended: Type.Boolean(),
   inboxAddress: Type.String(),
   personalSpaceId: Type.String(),
 });

@@ -14,6 +14,7 @@ export interface UsersTable {
   storageUsedBytes: Generated<number>;
   encPublicKey: string | null;
   encPrivateKeyWrapped: string | null;
+  certificateSuspended: Generated<boolean>;
   personalSpaceId: string;
   createdAt: string;
   /** A trigger sets it on every update. */

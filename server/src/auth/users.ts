@@ -31,6 +31,7 @@ export function getUser(
       'storageUsedBytes',
       'encPublicKey',
       'encPrivateKeyWrapped',
+      'certificateSuspended',
       'personalSpaceId',
       sql<string>`(
         SELECT inbox_local_part || '@' || ${config.inboxDomain}
@@ -39,6 +40,14 @@ export function getUser(
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(createUnauthorizedError);
+}
+
+/** The public key of a row of `users`, or null if it is suspended and not that of `viewerId`. */
+export function selectVisiblePublicKey(viewerId: string) {
+  return sql<
+    string | null
+  >`CASE WHEN users.id = ${viewerId} OR NOT certificate_suspended
+    THEN enc_public_key END`.as('encPublicKey');
 }
 
 export interface Credentials {

@@ -9,9 +9,7 @@ import {runAccountTransaction} from '../account/reauthentication';
 import type {Session} from '../auth/sessions';
 import {getUser, updateUser} from '../auth/users';
 import type {ServerContext} from '../core/context';
-import type {DatabaseTransaction} from '../core/database';
 import {HttpError} from '../core/errors';
-import {isNoteReadable} from '../policy/grants';
 import {WrappedPrivateKeySchema} from './schemas';
 
 const MODULUS_BIT_COUNT = 2048;
@@ -65,30 +63,9 @@ export function setCertificate(
         'Your certificate password was just set on another device.',
       );
     }
-    await updateUser(context, transaction, user.id, certificate);
-  });
-}
-
-/**
- * Whoever registered an address before its owner knows the password of its certificate. It stays
- * while the account has an encrypted note, which would otherwise be unreadable for good.
- */
-export async function clearUnusedCertificate(
-  context: ServerContext,
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<void> {
-  const encryptedNote = await transaction
-    .selectFrom('notes')
-    .select('id')
-    .where('encrypted', '=', true)
-    .where(isNoteReadable(transaction, userId))
-    .limit(1)
-    .executeTakeFirst();
-  if (!encryptedNote) {
-    await updateUser(context, transaction, userId, {
-      encPublicKey: null,
-      encPrivateKeyWrapped: null,
+    await updateUser(context, transaction, user.id, {
+      ...certificate,
+      certificateSuspended: false,
     });
-  }
+  });
 }

@@ -6,41 +6,12 @@ import {
   uploadTestFile,
 } from '../attachments/testing/fixtures';
 import {DAY_MS} from '../core/clock';
-import {
-  createTestNote,
-  postOps,
-  pullPage,
-  readNote,
-  runTransaction,
-} from '../notes/testing/fixtures';
+import {createTestNote, postOps, readNote} from '../notes/testing/fixtures';
 import {dumpDatabase} from '../testing/dumpDatabase';
 import {createTestUser, useTestServer} from '../testing/testServer';
 import {createTestCipher, getTestCertificate} from './testing/fixtures';
 
 const server = useTestServer();
-
-it.each([false, true])(
-  'keeps the certificate after revoked credentials only for an encrypted note (%s)',
-  async hasEncryptedNote => {
-    const account = await createTestUser(server);
-    const id = createId();
-    const cipher = await createTestCipher(id, [account]);
-    await createTestNote(
-      account,
-      hasEncryptedNote ? {id, cipher, blocks: undefined} : {},
-    );
-    await runTransaction(server, transaction =>
-      server.context.hooks.runHandlers(transaction, 'credentialsRevoked', {
-        userId: account.user.id,
-      }),
-    );
-    expect((await pullPage(account)).user).toMatchObject(
-      hasEncryptedNote
-        ? await getTestCertificate(account.user.id)
-        : {encPublicKey: null, encPrivateKeyWrapped: null},
-    );
-  },
-);
 
 it.each([
   {encPublicKey: 'AAAA'},

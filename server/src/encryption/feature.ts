@@ -1,9 +1,13 @@
+import {updateUser} from '../auth/users';
 import type {HttpServer, ServerFeature} from '../core/feature';
-import {clearUnusedCertificate} from './certificates';
 import {registerEncryptionRoutes} from './routes';
 import {purgeStagedFiles} from './stagedFiles';
 import {registerStagingRoute} from './stagingRoute';
-import {cipherStorageMigration, encryptionMigration} from './tables';
+import {
+  certificateSuspensionMigration,
+  cipherStorageMigration,
+  encryptionMigration,
+} from './tables';
 
 declare module '../core/bus' {
   interface BusMessages {
@@ -22,6 +26,7 @@ export const encryptionFeature: ServerFeature = {
   migrations: {
     '060_encryption': encryptionMigration,
     '061_cipher_storage': cipherStorageMigration,
+    '062_certificate_suspension': certificateSuspensionMigration,
   },
   async registerFeature(server, context) {
     const {hooks, bus, jobs} = context;
@@ -39,9 +44,9 @@ export const encryptionFeature: ServerFeature = {
     bus.subscribe('noteEncrypted', ({noteId}) =>
       server.opWriter.evictNote(noteId),
     );
-    // The spaces feature has already revoked the user's grants.
+    // The certificate is either a stranger's, or the only key to notes of the address's owner.
     hooks.addHandler('credentialsRevoked', (transaction, {userId}) =>
-      clearUnusedCertificate(context, transaction, userId),
+      updateUser(context, transaction, userId, {certificateSuspended: true}),
     );
   },
 };

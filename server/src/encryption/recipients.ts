@@ -6,6 +6,7 @@ import type {
 } from '@inkleaf/model/encryptionProtocol';
 import type {Profile} from '@inkleaf/model/entities';
 import type {NoteAction} from '@inkleaf/model/permissions';
+import {selectVisiblePublicKey} from '../auth/users';
 import type {DatabaseTransaction, Queryable} from '../core/database';
 import {createForbiddenError, HttpError} from '../core/errors';
 import {lockNote} from '../notes/lockNotes';
@@ -21,11 +22,12 @@ export interface NoteActor {
 
 export async function listReaders(
   db: Queryable,
+  viewerId: string,
   note: {id: string; spaceId: string},
 ): Promise<Profile[]> {
   return db
     .selectFrom('users')
-    .select(['id', 'email', 'displayName', 'encPublicKey'])
+    .select(['id', 'email', 'displayName', selectVisiblePublicKey(viewerId)])
     .where(isAnyOf('id', await listNoteReaderIds(db, note)))
     .orderBy('displayName')
     .execute();
@@ -92,7 +94,10 @@ export async function lockNoteKeys(
   await authorizeNote(transaction, userId, noteId, action);
   return {
     note,
-    policy: new RecipientPolicy(userId, await listReaders(transaction, note)),
+    policy: new RecipientPolicy(
+      userId,
+      await listReaders(transaction, userId, note),
+    ),
   };
 }
 

@@ -84,7 +84,7 @@ export function registerEncryptionRoutes(
     },
     async ({session, params: {id}}) => {
       const {spaceId} = await authorizeNote(db, session.userId, id, 'read');
-      return {readers: await listReaders(db, {id, spaceId})};
+      return {readers: await listReaders(db, session.userId, {id, spaceId})};
     },
   );
 

@@ -30,3 +30,7 @@ export const encryptionMigration = createSqlMigration(`
 export const cipherStorageMigration = createSqlMigration(`
   ALTER TABLE notes ALTER cipher SET STORAGE EXTERNAL;
 `);
+
+export const certificateSuspensionMigration = createSqlMigration(`
+  ALTER TABLE users ADD certificate_suspended boolean NOT NULL DEFAULT false;
+`);

@@ -1,5 +1,6 @@
 import type {Profile} from '@inkleaf/model/entities';
 import {sql} from 'kysely';
+import {selectVisiblePublicKey} from '../auth/users';
 import type {DatabaseTransaction} from '../core/database';
 import {isAnyOf} from '../utils/sqlConditions';
 import {isChangedSince, type FeedAccess} from './scope';
@@ -7,11 +8,11 @@ import {isChangedSince, type FeedAccess} from './scope';
 /** Returns the new and changed profiles of the people who have a space or a note in common with the user. */
 export async function listProfiles(
   transaction: DatabaseTransaction,
-  {since, spaces, sharedNotes}: FeedAccess,
+  {userId, since, spaces, sharedNotes}: FeedAccess,
 ): Promise<Profile[]> {
   const isNewGrant = isChangedSince(since, 'granted.grantXid');
   const {rows} = await sql<Profile>`
-    SELECT DISTINCT users.id, email, display_name, enc_public_key FROM users JOIN (
+    SELECT DISTINCT users.id, email, display_name, ${selectVisiblePublicKey(userId)} FROM users JOIN (
       SELECT user_id, ${isNewGrant} OR ${isAnyOf('spaceId', spaces.grantedIds)} AS is_new
       FROM memberships granted WHERE ${isAnyOf('spaceId', spaces.ids)}
       UNION ALL

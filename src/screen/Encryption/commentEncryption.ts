@@ -43,15 +43,18 @@ async function convertDraft(
     'notes',
     noteId,
   )?.encrypted;
-  const status = service.getStatus();
-  if (isEncrypted && text !== '' && status !== 'noCertificate') {
+  if (isEncrypted && text !== '' && service.certificates.canSealValues()) {
     return {
       text: '',
       cipher: null,
       sealedText: await service.certificates.sealValue(noteId, text),
     };
   }
-  if (isEncrypted === false && sealedText && status === 'unlocked') {
+  if (
+    isEncrypted === false &&
+    sealedText &&
+    service.getStatus() === 'unlocked'
+  ) {
     return {
       text: await service.requireDecryptor().unsealValue(noteId, sealedText),
       cipher: null,

@@ -1,4 +1,4 @@
-import {getSerialNumber} from '@inkleaf/crypto/certificate';
+import {getSerialNumber, type KeyPair} from '@inkleaf/crypto/certificate';
 import {createSealer, type Sealer} from '@inkleaf/crypto/sealing';
 import type {
   Certificate,
@@ -43,6 +43,17 @@ export class CertificateStore {
     return certificate;
   }
 
+  /** True when the certificate may belong to someone who registered the address before its owner. */
+  isSuspended(): boolean {
+    const {certificateSuspended, encPublicKey} = this.context.client.getUser();
+    return certificateSuspended && encPublicKey !== null;
+  }
+
+  /** False when text that is sealed without an unlock might be unreadable to the user. */
+  canSealValues(): boolean {
+    return this.getCertificate() !== undefined && !this.isSuspended();
+  }
+
   readonly sealValue: Sealer = async (noteId, value) => {
     const {encPublicKey} = this.requireCertificate();
     const sealer = await getOrInsert(this.sealers, encPublicKey, () =>
@@ -73,10 +84,16 @@ export class CertificateStore {
     }
   }
 
-  /** Overwrites the older of the two copies. */
-  async syncCertificate(): Promise<void> {
+  /** Overwrites the older of the two copies. A suspended certificate waits for an unlock, which ends the suspension. */
+  async syncCertificate(keyPair: KeyPair | undefined): Promise<void> {
     const certificate = this.getCertificate();
     const serverCertificate = this.getServerCertificate();
+    if (certificate && this.isSuspended()) {
+      if (keyPair?.encPublicKey === certificate.encPublicKey) {
+        await this.replaceCertificate(certificate, serverCertificate);
+      }
+      return;
+    }
     if (
       !certificate ||
       getSerialNumber(serverCertificate) ===

@@ -61,7 +61,9 @@ export class SealedEditSender {
           hasFailed = true;
         });
     await runStep('seal', () => this.sealNotes());
-    await runStep('certificate', () => this.certificates.syncCertificate());
+    await runStep('certificate', () =>
+      this.certificates.syncCertificate(decryptor?.keyPair),
+    );
     for (const noteId of new Set(
       client.sealedEdits.edits.map(edit => edit.noteId),
     )) {
@@ -81,7 +83,7 @@ export class SealedEditSender {
 
   private async sealNotes(): Promise<void> {
     const {client} = this.context;
-    if (this.certificates.getCertificate()) {
+    if (this.certificates.canSealValues()) {
       for (const note of client
         .getEntities('notes')
         .filter(({encrypted}) => encrypted)) {

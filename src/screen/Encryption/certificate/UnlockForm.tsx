@@ -1,10 +1,12 @@
 import {object} from 'yup';
+import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Form} from '../../../components/form/Form';
 import {FormField} from '../../../components/form/FormField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {presentOverlay} from '../../../components/overlay/OverlayHost';
+import {useUser} from '../../../hooks/useUser';
 import {passwordSchema} from '../../../utils/validation';
 import {useEncryptionService} from '../useEncryption';
 import {NewCertificateDialog} from './NewCertificateDialog';
@@ -14,6 +16,7 @@ const schema = object({password: passwordSchema});
 
 export function UnlockForm() {
   const service = useEncryptionService();
+  const {certificateSuspended} = useUser();
   return (
     <Form
       initialValues={{password: ''}}
@@ -21,6 +24,9 @@ export function UnlockForm() {
       onSubmit={({password}, helpers) =>
         service.unlockNotes(password).catch(reportIncorrectPassword(helpers))
       }>
+      {certificateSuspended && (
+        <Banner message="This password was set before you confirmed your address. If you didn’t set it, choose “Forgot password?” to set your own." />
+      )}
       <FormField
         autoFocus
         secureTextEntry
