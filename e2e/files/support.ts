@@ -97,7 +97,7 @@ export async function shareFile(
 export async function readImage(page: Page, name: string): Promise<Buffer> {
   const image = page.locator(`img[alt="${name}"]`).filter({visible: true});
   let bytes: number[] = [];
-  // A queued file's URL is revoked when its upload ends, just before the image changes.
+  // `decode` rejects when the resized copy replaces the queued file meanwhile.
   await expect(async () => {
     bytes = await image.evaluate(async (element: HTMLImageElement) => {
       await element.decode();

@@ -140,7 +140,7 @@ test('a note starts from a built-in template or from a marked note', async ({
   });
 });
 
-test('a timeline photo stays readable between its upload and its thumbnail', async ({
+test('a photo stays readable in the note and the timeline between its upload and its resized copies', async ({
   createUser,
   openDevice,
 }) => {
@@ -151,20 +151,20 @@ test('a timeline photo stays readable between its upload and its thumbnail', asy
   const uploadReleased = new Promise<void>(
     resolve => (releaseUpload = resolve),
   );
-  await page.route(/\/attachments\/.*small/, () => {});
+  await page.route(/\/attachments\/.*(small|large)/, () => {});
   await page.route('**/attachments', route =>
     uploadReleased.then(() => route.continue()),
   );
 
   await getButton(page, 'Write today').first().click();
-  const {body} = new NotePage(page);
-  await body.click();
+  const note = new NotePage(page);
+  await note.body.click();
   await chooseFile(page, 'Attach file', photo);
-  await expect(body.locator('img[src^="blob:"]')).toBeVisible();
-  await page.goBack();
-  const thumbnail = getEntries(page).locator('img');
-  const queuedUri = await thumbnail.getAttribute('src');
+  await expect(note.body.locator('img[src^="blob:"]')).toBeVisible();
   releaseUpload();
-  await expect(thumbnail).not.toHaveAttribute('src', queuedUri!);
+  await note.expectStatus('Saved');
+  expect(await readImage(page, photo.name)).toEqual(photo.buffer);
+  await page.goBack();
+  await expect(note.body).toBeHidden();
   expect(await readImage(page, photo.name)).toEqual(photo.buffer);
 });

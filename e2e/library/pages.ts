@@ -37,7 +37,9 @@ export class NotePage {
 
   async expectStatus(status: 'Saved' | 'Syncing' | 'Offline') {
     await expect(
-      this.root.getByRole('status', {name: 'Sync status'}).getByText(status),
+      this.root
+        .getByRole('status', {name: 'Sync status'})
+        .getByText(status, {exact: true}),
     ).toBeInViewport({ratio: 1});
   }
 

@@ -11,27 +11,11 @@ import {useContentQuery} from '../Attachment/useContentQuery';
 const MAX_PHOTO_COUNT = 3;
 const PHOTO_SIZE = 62;
 
-function useThumbnailUri(attachment: DeviceAttachment) {
-  const {data: thumbnailUri, isPlaceholderData} = useContentQuery(
-    attachment,
-    'thumbnail',
-    content => content.loadImage(attachment, 'small'),
-  );
-  const {data: originalUri} = useContentQuery(
-    attachment,
-    'cachedOriginal',
-    content => content.findOriginal(attachment),
-  );
-  // When an upload ends, the placeholder data is the URI of its deleted queue file. The URI of
-  // an encrypted attachment is a decoded copy, which stays valid.
-  const isUriStale =
-    isPlaceholderData && !attachment.upload && !attachment.cipher;
-  return isUriStale ? originalUri : thumbnailUri;
-}
-
 function Photo({attachment}: {attachment: DeviceAttachment}) {
   const styles = useStyles();
-  const uri = useThumbnailUri(attachment);
+  const {data: uri} = useContentQuery(attachment, 'thumbnail', content =>
+    content.loadImage(attachment, 'small'),
+  );
   return uri ? (
     <Image
       aria-label={attachment.fileName}

@@ -3,6 +3,7 @@ import {
   type ImageSize,
 } from '@inkleaf/model/attachmentProtocol';
 import {ApiError, isRefusal} from '../errors';
+import type {Unsubscribe} from '../ports';
 import {getOrInsert} from '../util/getOrInsert';
 import type {FileCache, ProgressListener} from './FileCache';
 import {inferAttachmentKind} from './fileTypes';
@@ -45,6 +46,11 @@ export class AttachmentContent {
     return file && this.decodeFile({...upload, id: upload.attachmentId}, file);
   }
 
+  /** Keeps the URI of a queued file valid after its upload, until the returned function is called. */
+  retainQueuedFile(upload: Upload): Unsubscribe {
+    return this.queue.retainFile(upload);
+  }
+
   /** Returns the URI of an image's resized copy, or of the original when only that is at hand. */
   async loadImage(
     attachment: DeviceAttachment,
@@ -65,13 +71,8 @@ export class AttachmentContent {
     return this.cache.loadPage(attachment, pageNumber);
   }
 
-  /** Returns the URI of the cached original, without downloading or decoding it. */
-  findOriginal(attachment: DeviceAttachment): Promise<string | null> {
-    return this.cache.findOriginal(attachment);
-  }
-
   async isDownloaded(attachment: DeviceAttachment): Promise<boolean> {
-    return (await this.findOriginal(attachment)) !== null;
+    return (await this.cache.findOriginal(attachment)) !== null;
   }
 
   /** Downloads what the note and the viewer need to show the attachment offline. */

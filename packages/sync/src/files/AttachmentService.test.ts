@@ -235,3 +235,14 @@ it('evicts the oldest files above MAX_CACHE_BYTES, except those of an offline fo
     ids[3],
   ]);
 });
+
+it('deletes a retained queue file only after its release', async () => {
+  const {device, service, noteId} = await setUpDevice({isOnline: false});
+  const {files} = device.stores.uploadFiles;
+  await service.addFile(noteId, createTextFile('shown'));
+  const releaseFile = service.content.retainQueuedFile(service.getUploads()[0]);
+  await service.cancelUpload(service.getUploads()[0].id);
+  expect([...files.values()]).toEqual(['shown']);
+  releaseFile();
+  await waitFor(() => expect(files.size).toBe(0));
+});

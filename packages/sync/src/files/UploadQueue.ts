@@ -29,6 +29,7 @@ function getFileKey({id, fileName}: Upload): string {
 export class UploadQueue extends Emitter<{changed: []; progress: []}> {
   uploads: readonly Upload[] = [];
   activeTransfer: ActiveTransfer | undefined;
+  private readonly retainedFiles = new Set<{key: string}>();
 
   constructor(
     private readonly stores: AttachmentStores,
@@ -84,13 +85,27 @@ export class UploadQueue extends Emitter<{changed: []; progress: []}> {
   deleteOrphanedFiles(): Promise<void> {
     const {uploadFiles} = this.stores;
     return this.updateUploads(async uploads => {
-      const usedKeys = new Set(uploads.map(getFileKey));
+      const usedKeys = new Set([
+        ...uploads.map(getFileKey),
+        ...[...this.retainedFiles].map(({key}) => key),
+      ]);
       const orphanedKeys = (await uploadFiles.listKeys()).filter(
         key => !usedKeys.has(key),
       );
       await Promise.all(orphanedKeys.map(key => uploadFiles.deleteFile(key)));
       return uploads;
     });
+  }
+
+  /** Keeps the file after its upload is removed, until the returned function is called. */
+  retainFile(upload: Upload): Unsubscribe {
+    const file = {key: getFileKey(upload)};
+    this.retainedFiles.add(file);
+    return () => {
+      this.retainedFiles.delete(file);
+      // The next start repeats a deletion that failed.
+      this.deleteOrphanedFiles().catch(() => {});
+    };
   }
 
   /** Returns undefined once the upload has been removed. */
