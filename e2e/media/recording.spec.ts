@@ -14,19 +14,38 @@ import {
   submitDialogField,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import type {TestUser} from '../support/users';
 import {chooseComponent, getPlayer, publishNote} from './support';
 
-async function finishRecording(page: Page) {
+async function waitForRecordedMedia(page: Page) {
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
+}
+
+async function finishRecording(page: Page) {
+  await waitForRecordedMedia(page);
   await getButton(page, 'Pause').click();
   await getButton(page, 'Add to note').click();
 }
 
-async function recordVideo(page: Page) {
+/** Counts the recorded chunks that the browser has stored for `user`. */
+function countStoredChunks(page: Page, user: TestUser) {
+  return page.evaluate(async databaseName => {
+    const getResult = request =>
+      new Promise<any>(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    const database = await getResult(indexedDB.open(databaseName));
+    return getResult(
+      database.transaction('chunks').objectStore('chunks').count(),
+    );
+  }, `inkleaf.recordings.${user.id}`);
+}
+
+async function startVideoRecording(page: Page) {
   await chooseComponent(page, 'Video');
   await chooseMenuItem(page, 'Record video');
   await getButton(page, 'Start recording').click();
-  await finishRecording(page);
+  await waitForRecordedMedia(page);
 }
 
 async function expectSeekableVideo(video: Locator) {
@@ -108,17 +127,25 @@ test('a denied microphone offers the file picker; an allowed one records and pla
   ]);
 });
 
-test('a recorded video streams and seeks on another device, in the viewer, as a link and on the public page', async ({
+test('a video survives the closing of the tab that records it, then streams and seeks on another device, in the viewer, as a link and on the public page', async ({
   createUser,
   openDevice,
   page: visitorPage,
 }) => {
   const user = await createUser();
   const {id: noteId} = await user.createNote();
-  const page = await openDevice(user, `/app/notes/${noteId}`, {
+  const recordingPage = await openDevice(user, `/app/notes/${noteId}`, {
     permissions: ['camera', 'microphone'],
   });
-  await recordVideo(page);
+  await startVideoRecording(recordingPage);
+  await expect
+    .poll(() => countStoredChunks(recordingPage, user))
+    .toBeGreaterThan(2);
+  await recordingPage.close();
+  const page = await recordingPage.context().newPage();
+  await page.goto('/app/');
+  await getButton(page, 'Add to note').click();
+  await expect.poll(() => countStoredChunks(page, user)).toBe(0);
   await expect
     .poll(() => listAttachments(user))
     .toMatchObject([{kind: 'video'}]);
@@ -151,7 +178,9 @@ test('a recorded video streams and seeks on another device, in the viewer, as a 
 
   await visitorPage.route(linkUrl, route => route.abort());
   await visitorPage.goto(await publishNote(user, noteId));
-  await expectSeekableVideo(visitorPage.locator('video').first());
+  await expectSeekableVideo(
+    visitorPage.locator(`video:not([src="${linkUrl}"])`),
+  );
 });
 
 test('a video recorded in an encrypted note plays on another device, and its URL is revoked on lock', async ({
@@ -165,7 +194,9 @@ test('a video recorded in an encrypted note plays on another device, and its URL
   await new LibraryPage(page).chooseListAction('New encrypted note');
   await setUpCertificate(page);
   await getButton(page, 'Create note').click();
-  await recordVideo(page);
+  await startVideoRecording(page);
+  expect(await countStoredChunks(page, user)).toBe(0);
+  await finishRecording(page);
   await expect
     .poll(() => listAttachments(user))
     .toMatchObject([{cipher: expect.any(String)}]);

@@ -1,12 +1,13 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import type {PageControls} from '../components/pages/PageList';
+import type {RecordingTarget} from './mediaPorts';
 
 /** Each method resolves with no files when the user cancels. Release the files after use. */
 export interface FilePickers {
   /** Needs the camera permission. */
   takePhoto(): Promise<LocalFile[]>;
   /** Needs the camera and microphone permissions. */
-  recordVideo(): Promise<LocalFile[]>;
+  recordVideo(target: RecordingTarget): Promise<LocalFile[]>;
   pickAudio(): Promise<LocalFile[]>;
   pickFromGallery(mediaType: 'photo' | 'video'): Promise<LocalFile[]>;
   pickDocuments(options: {isMultiple: boolean}): Promise<LocalFile[]>;

@@ -40,6 +40,26 @@ export interface EmbedViewProps {
   title: string;
 }
 
+export interface RecordingTarget {
+  userId: string;
+  noteId: string;
+  /** A recording for an encrypted note stays out of the `RecordingStore`. */
+  isNoteEncrypted(): boolean;
+}
+
+export interface InterruptedRecording {
+  noteId: string;
+  file: LocalFile;
+}
+
+/** Holds each recording durably, from its start until its file is released. */
+export interface RecordingStore {
+  countRecordings(userId: string): Promise<number>;
+  /** Omits the recordings that other tabs are making. Call it before this one starts any. */
+  listInterruptedRecordings(userId: string): Promise<InterruptedRecording[]>;
+  clearRecordings(userId: string): Promise<void>;
+}
+
 export interface Recording {
   /** Returns the microphone's current level in dBFS. */
   getLevelDecibels(): number;
@@ -51,7 +71,8 @@ export interface Recording {
 export interface MediaServices {
   loadAudio(options: AudioOptions): AudioPlayback;
   /** Needs the microphone permission. */
-  startAudioRecording(): Promise<Recording>;
+  startAudioRecording(target: RecordingTarget): Promise<Recording>;
+  recordingStore: RecordingStore;
   SeekBar: ComponentType<SeekBarProps>;
   /** Fills its parent and has the system's controls. */
   VideoView: ComponentType<PlaybackOptions>;

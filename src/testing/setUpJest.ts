@@ -50,7 +50,10 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('react-native-nitro-sound', () => ({createSound: jest.fn()}));
+jest.mock('react-native-nitro-sound', () => ({
+  ...jest.requireActual('react-native-nitro-sound'),
+  createSound: jest.fn(),
+}));
 jest.mock('react-native-sound', () => require('./mocks/sound'));
 jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-pdf', () => 'Pdf');

@@ -12,6 +12,7 @@ export function formatPlaybackTime(totalSeconds: number): string {
 export function createCaptureFileName(
   prefix: string,
   extension: string,
+  timeMs = Date.now(),
 ): string {
-  return `${prefix} ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.${extension}`;
+  return `${prefix} ${format(timeMs, 'yyyy-MM-dd HH.mm.ss')}.${extension}`;
 }

@@ -42,6 +42,7 @@ function RecorderDialog({
   const {fileSystem} = usePlatform();
   const [isPaused, setIsPaused] = useState(false);
   const unsavedRecordingRef = useRef<Promise<Recording>>(null);
+  const isDiscardedRef = useRef(false);
   const start = useMutation({
     mutationFn: () => (unsavedRecordingRef.current = startRecording()),
   });
@@ -58,18 +59,22 @@ function RecorderDialog({
   });
   const recording = start.data;
 
-  // Discards the recording, even one that is still starting. A failure leaves nothing to free.
+  // Stops the recording, even one that is still starting. A failure leaves nothing to free.
+  // Unless the user discarded it, the session has ended, and it stays in the `RecordingStore`.
   useEffect(
     () => () =>
       void unsavedRecordingRef.current
         ?.then(unsavedRecording => unsavedRecording.stop())
-        .then(({uri}) => fileSystem.releaseFile(uri))
+        .then(({uri}) =>
+          isDiscardedRef.current ? fileSystem.releaseFile(uri) : undefined,
+        )
         .catch(() => {}),
     [fileSystem],
   );
 
   async function requestClose() {
     if (save.isIdle && (!recording || (await confirmDiscard()))) {
+      isDiscardedRef.current = true;
       onClose([]);
     }
   }

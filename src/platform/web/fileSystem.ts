@@ -33,6 +33,16 @@ export function createLocalFile(file: File): LocalFile {
   };
 }
 
+const releaseHandlers = new Map<string, () => Promise<void>>();
+
+/** `releaseFile` calls `handler` for `file`. */
+export function setReleaseHandler(
+  file: LocalFile,
+  handler: () => Promise<void>,
+): void {
+  releaseHandlers.set(file.uri, handler);
+}
+
 async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
@@ -131,7 +141,11 @@ export function createFileSystem(): FileSystem {
     },
     clearTemporaryFiles: async () =>
       temporaryUris.splice(0).forEach(URL.revokeObjectURL),
-    releaseFile: async uri => URL.revokeObjectURL(uri),
+    async releaseFile(uri) {
+      URL.revokeObjectURL(uri);
+      await releaseHandlers.get(uri)?.();
+      releaseHandlers.delete(uri);
+    },
     async uploadFile({uri, fileName, mime}, fields, request) {
       const form = new FormData();
       for (const [name, value] of Object.entries(fields)) {

@@ -25,7 +25,8 @@ function openFileChooser(
 
 export const pickers: FilePickers = {
   takePhoto: async () => (await import('./CameraDialog')).openCameraDialog(),
-  recordVideo: async () => (await import('./media/recordVideo')).recordVideo(),
+  recordVideo: async target =>
+    (await import('./media/recordVideo')).recordVideo(target),
   // iOS offers no files for `audio/*` alone.
   pickAudio: () => openFileChooser('audio/*,.mp3,.m4a,.wav', true),
   pickFromGallery: mediaType =>

@@ -4,6 +4,7 @@ import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
 import {mockFiles} from '../../testing/mocks/blobUtil';
+import {launchApp} from '../../testing/renderApp';
 import {chooseMenuItem, pressButton} from '../../testing/userActions';
 import {renderAttachment} from '../Attachment/testing/renderAttachment';
 import {renderNote} from '../Note/testing/renderNote';
@@ -17,13 +18,13 @@ async function startRecording(sizeBytes = 4) {
     removeRecordBackListener: jest.fn(),
   };
   jest.mocked(createSound).mockReturnValue(recorder);
-  await renderNote();
+  const device = await renderNote();
   await emitEditorEvent({type: 'ready'});
   await pressButton('Insert component');
   await pressButton('Audio');
   await chooseMenuItem('Record audio');
   await pressButton('Pause');
-  return recorder;
+  return {recorder, device};
 }
 
 function renderAudio(signedUrl) {
@@ -37,7 +38,7 @@ function renderAudio(signedUrl) {
 }
 
 it('inserts a recording as an audio block', async () => {
-  const recorder = await startRecording();
+  const {recorder} = await startRecording();
   expect(recorder.pauseRecorder).toHaveBeenCalled();
   await pressButton('Add to note');
   await waitFor(() =>
@@ -46,7 +47,7 @@ it('inserts a recording as an audio block', async () => {
     ).toMatchObject([
       {
         type: 'audio',
-        fields: {fileName: expect.stringMatching(/^Recording.*m4a$/)},
+        fields: {fileName: expect.stringMatching(/^Recording.*aac$/)},
       },
     ]),
   );
@@ -54,13 +55,32 @@ it('inserts a recording as an audio block', async () => {
 });
 
 it('discards a recording only after confirmation', async () => {
-  const recorder = await startRecording();
+  const {recorder} = await startRecording();
   await pressButton('Recording actions');
   await chooseMenuItem('Discard');
   await screen.findByText('Discard this recording?');
   expect(recorder.stopRecorder).not.toHaveBeenCalled();
   await pressButton('Discard');
   await waitFor(() => expect(recorder.stopRecorder).toHaveBeenCalled());
+});
+
+it('adds an interrupted recording to its note at the next start, and deletes the stored copy', async () => {
+  const {device} = await startRecording();
+  const {platform, server} = device;
+  const {recordingStore} = platform.media;
+  screen.unmount();
+  expect(await recordingStore.countRecordings('another-user')).toBe(0);
+  await launchApp(device);
+  await screen.findByText(/Your recording in “Plan” was interrupted/);
+  await pressButton('Add to note');
+  await waitFor(() =>
+    expect(server.database.listEntities('notes')).toMatchObject([
+      {state: {entries: [{block: {type: 'audio'}}]}},
+    ]),
+  );
+  await waitFor(async () =>
+    expect(await recordingStore.countRecordings(server.user.id)).toBe(0),
+  );
 });
 
 it('offers to save a recording that exceeds the plan’s limit until it is saved', async () => {

@@ -1,5 +1,6 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {openActionMenu} from '../../components/overlay/openActionMenu';
+import type {RecordingTarget} from '../../platform/mediaPorts';
 import {captureWithPermission} from '../Attachment/captureWithPermission';
 import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from '../Note/NoteContext';
@@ -17,6 +18,18 @@ export function insertFiles({editor}: OpenNote, files: LocalFile[]): void {
     type: 'filesAdded',
     files: files.map(({uri, ...file}) => ({...file, url: uri})),
   });
+}
+
+function getRecordingTarget(
+  {note}: OpenNote,
+  {client}: ActionContext,
+): RecordingTarget {
+  return {
+    userId: client.getUser().id,
+    noteId: note.id,
+    isNoteEncrypted: () =>
+      (client.getEntity('notes', note.id) ?? note).encrypted,
+  };
 }
 
 function openSourceMenu(
@@ -53,7 +66,7 @@ export function insertAudio(openNote: OpenNote, context: ActionContext): void {
         // RecordingBar inserts the file when the recording ends.
         async captureFiles() {
           await getAudioRecorder(context.client).startRecording(
-            openNote.note.id,
+            getRecordingTarget(openNote, context),
             media,
           );
           return [];
@@ -73,7 +86,11 @@ export function insertVideo(openNote: OpenNote, context: ActionContext): void {
       permissionName: 'microphone',
       fallback: picker,
       captureFiles: async () =>
-        checkRecordings(openNote, context, await pickers.recordVideo()),
+        checkRecordings(
+          openNote,
+          context,
+          await pickers.recordVideo(getRecordingTarget(openNote, context)),
+        ),
     });
   openSourceMenu(openNote, {
     kind: 'video',

@@ -44,15 +44,20 @@ it('does not play audio that was released while loading', async () => {
   expect(getLastSound().play).not.toHaveBeenCalled();
 });
 
-it('keeps the screen on until an audio recording stops', async () => {
+it('keeps the screen on until an audio recording stops, and does not store one for an encrypted note', async () => {
   jest.mocked(createSound).mockReturnValue({
     startRecorder: async path => mockFiles.set(path, Buffer.from('audio')),
     stopRecorder: jest.fn(),
     addRecordBackListener: jest.fn(),
     removeRecordBackListener: jest.fn(),
   });
-  const recording = await media.startAudioRecording();
+  const recording = await media.startAudioRecording({
+    userId: 'user',
+    noteId: 'note',
+    isNoteEncrypted: () => true,
+  });
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(true);
+  expect(await media.recordingStore.countRecordings('user')).toBe(0);
   await recording.stop();
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(false);
 });

@@ -1,20 +1,20 @@
-import {createSound} from 'react-native-nitro-sound';
-import {createCaptureFileName} from '../../../components/media/mediaFormats';
-import type {Recording} from '../../mediaPorts';
-import {convertPathToUri, createTemporaryPath} from '../filePaths';
-import {createLocalFile} from '../pickers';
+import {createSound, OutputFormatAndroidType} from 'react-native-nitro-sound';
+import type {Recording, RecordingTarget} from '../../mediaPorts';
 import NativeWindow from '../specs/NativeWindow';
+import {createRecordingPath, readRecordedFile} from './recordingStore';
 
-/** The default format on both platforms is AAC in MP4. */
+/** ADTS plays up to its last frame after a kill, whereas MP4 gets its index only at the end. */
 const AUDIO_SETTINGS = {
+  OutputFormatAndroid: OutputFormatAndroidType.AAC_ADTS,
   AudioChannels: 1,
   AudioSamplingRate: 44_100,
   AudioEncodingBitRate: 96_000,
 };
 
-export async function startAudioRecording(): Promise<Recording> {
-  const fileName = createCaptureFileName('Recording', 'm4a');
-  const path = await createTemporaryPath('recording.m4a');
+export async function startAudioRecording(
+  target: RecordingTarget,
+): Promise<Recording> {
+  const path = await createRecordingPath(target);
   const recorder = createSound();
   let levelDecibels = -Infinity;
   recorder.addRecordBackListener(({currentMetering = -Infinity}) => {
@@ -32,7 +32,7 @@ export async function startAudioRecording(): Promise<Recording> {
       NativeWindow.setScreenKeptOn(false);
       recorder.removeRecordBackListener();
       await recorder.stopRecorder();
-      return createLocalFile(convertPathToUri(path), fileName, 'audio/mp4');
+      return readRecordedFile(path);
     },
   };
 }

@@ -1,7 +1,15 @@
+import {createId} from '@inkleaf/model/ids';
 import {createCaptureFileName} from '../../../components/media/mediaFormats';
-import type {Recording} from '../../mediaPorts';
-import {createLocalFile} from '../fileSystem';
-import {remuxRecording} from './remuxRecording';
+import type {Recording, RecordingTarget} from '../../mediaPorts';
+import {createRecordedFile} from './createRecordedFile';
+import {
+  addChunk,
+  addRecording,
+  deleteRecording,
+  type RecordingMetadata,
+} from './recordingStore';
+
+const CHUNK_DURATION_MS = 1000;
 
 /** `mimeTypes` is in order of preference: iOS plays only AAC and H.264 in MP4. */
 const FORMATS = {
@@ -37,14 +45,52 @@ function preventUnload(event: BeforeUnloadEvent) {
   event.preventDefault();
 }
 
+/** Stores each chunk as it arrives. Resolves with them all at `stop`, or when the device is unplugged. */
+function collectChunks(
+  recorder: MediaRecorder,
+  metadata: RecordingMetadata,
+  {isNoteEncrypted}: RecordingTarget,
+): Promise<Blob[]> {
+  const chunks: Blob[] = [];
+  let lastWrite = isNoteEncrypted()
+    ? Promise.resolve()
+    : addRecording(metadata);
+  recorder.ondataavailable = ({data}) => {
+    const chunkIndex = chunks.push(data) - 1;
+    // A failed write skips the later ones, so the stored part has no gap. `chunks` stays complete.
+    lastWrite = isNoteEncrypted()
+      ? deleteRecording(metadata)
+      : lastWrite.then(() => addChunk(metadata, chunkIndex, data));
+    lastWrite.catch(() => {});
+  };
+  return new Promise(resolve => {
+    recorder.onstop = () => resolve(chunks);
+  });
+}
+
+/** Resolves with the function that releases the lock. The browser releases it when the tab ends. */
+function acquireLock(lockName: string): Promise<() => void> {
+  return new Promise(
+    resolve =>
+      void navigator.locks.request(lockName, () => new Promise<void>(resolve)),
+  );
+}
+
 export async function startRecording(
   kind: keyof typeof FORMATS,
   constraints: MediaStreamConstraints,
+  target: RecordingTarget,
 ): Promise<Recording> {
   const {namePrefix, extensions, mimeTypes} = FORMATS[kind];
   const mimeType = mimeTypes.find(type => MediaRecorder.isTypeSupported(type));
   const container = mimeType?.endsWith('webm') ? 'webm' : 'mp4';
-  const fileName = createCaptureFileName(namePrefix, extensions[container]);
+  const metadata = {
+    id: createId(),
+    userId: target.userId,
+    noteId: target.noteId,
+    fileName: createCaptureFileName(namePrefix, extensions[container]),
+    mime: `${kind}/${container}`,
+  };
   const stream = await navigator.mediaDevices.getUserMedia(constraints);
   const meter = createLevelMeter(stream);
   const recorder = new MediaRecorder(stream, {
@@ -52,11 +98,9 @@ export async function startRecording(
     audioBitsPerSecond: 96_000,
     videoBitsPerSecond: 1_500_000,
   });
-  // Without a timeslice there is one event, at `stop` or when the device is unplugged.
-  const recordedBlob = new Promise<Blob>(resolve => {
-    recorder.ondataavailable = ({data}) => resolve(data);
-  });
-  recorder.start();
+  const releaseLock = await acquireLock(metadata.id);
+  const recordedChunks = collectChunks(recorder, metadata, target);
+  recorder.start(CHUNK_DURATION_MS);
   window.addEventListener('beforeunload', preventUnload);
 
   return {
@@ -65,15 +109,13 @@ export async function startRecording(
       isPaused ? recorder.pause() : recorder.resume(),
     async stop() {
       recorder.stop();
-      const blob = await recordedBlob;
+      const chunks = await recordedChunks;
       stream.getTracks().forEach(track => track.stop());
       await meter.close();
-      // A recording without an index still plays, so it is kept.
-      const content = await remuxRecording(blob, container).catch(() => blob);
+      releaseLock();
+      const file = await createRecordedFile(metadata, chunks);
       window.removeEventListener('beforeunload', preventUnload);
-      return createLocalFile(
-        new File([content], fileName, {type: `${kind}/${container}`}),
-      );
+      return file;
     },
   };
 }

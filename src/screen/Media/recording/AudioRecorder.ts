@@ -1,11 +1,14 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import type {SyncClient} from '@inkleaf/sync/types';
 import {Emitter} from '@inkleaf/sync/util/Emitter';
-import type {MediaServices, Recording} from '../../../platform/mediaPorts';
+import type {
+  MediaServices,
+  Recording,
+  RecordingTarget,
+} from '../../../platform/mediaPorts';
 import {UserFacingError} from '../../../utils/errorMessages';
 
-export interface NoteRecording {
-  noteId: string;
+export interface NoteRecording extends RecordingTarget {
   recording: Recording;
   isPaused: boolean;
 }
@@ -19,15 +22,18 @@ export class AudioRecorder extends Emitter<{changed: []}> {
   private elapsedBeforeResumeMs = 0;
   private resumedAt = 0;
 
-  async startRecording(noteId: string, media: MediaServices): Promise<void> {
+  async startRecording(
+    target: RecordingTarget,
+    media: MediaServices,
+  ): Promise<void> {
     if (this.current || this.isStarting) {
       throw new UserFacingError('Finish the current recording first.');
     }
     this.isStarting = true;
     try {
-      const recording = await media.startAudioRecording();
+      const recording = await media.startAudioRecording(target);
       this.elapsedBeforeResumeMs = 0;
-      this.setCurrent({noteId, recording, isPaused: false});
+      this.setCurrent({...target, recording, isPaused: false});
     } catch {
       throw new UserFacingError(
         'Recording didn’t start. Close other apps that use the microphone and try again.',

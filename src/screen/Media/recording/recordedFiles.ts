@@ -7,7 +7,7 @@ import type {ActionContext} from '../../Library/extensions';
 import type {OpenNote} from '../../Note/NoteContext';
 
 /** Asks until `file` is saved or the user confirms discarding it, and then releases it. */
-async function offerToSave(
+export async function offerToSave(
   platform: PlatformServices,
   file: LocalFile,
   reason: string,
