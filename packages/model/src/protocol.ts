@@ -69,7 +69,10 @@ export type SyncResponse = {[Name in CollectionName]: FeedEntities[Name][]} & {
 };
 
 /** A changed note with, in place of its state, the ops after the version that the device has. */
-export type FeedNoteDelta = Omit<SyncedNote, 'state'> & {ops: CommittedOp[]};
+export type FeedNoteDelta = Omit<
+  SyncedNote,
+  'state' | 'title' | 'format' | 'tags'
+> & {ops: CommittedOp[]};
 
 export const MAX_KNOWN_NOTE_COUNT = 20;
 

@@ -3,18 +3,20 @@ import {
   type EventsServerMessage,
   type SyncResponse,
 } from '@inkleaf/model/protocol';
-import {mapValues} from 'es-toolkit';
+import {mapValues, sumBy} from 'es-toolkit';
 import Type from 'typebox';
 import {UserSchema} from '../auth/schemas';
 import type {ServerFeature} from '../core/feature';
+import {MAX_INLINE_NOTE_SIZE, WORKER_TIMEOUT_MS} from '../notes/projectNote';
 import {listSpaceIds} from '../policy/grants';
 import {registerSocketRoute} from '../sockets/registerSocketRoute';
 import {createEmptyCollections} from './collections';
 import {decodeCursor} from './cursor';
 import {regenerateEpoch, regenerateEpochIfRestored} from './epoch';
 import {EventsHub} from './EventsHub';
-import {extractNoteDeltas} from './noteDeltas';
-import {addPageProjections, readFeedPage} from './readFeedPage';
+import type projectPage from './projectPage.worker';
+import {addPageProjections} from './projectPage.worker';
+import {readFeedPage} from './readFeedPage';
 import {feedMigration, removalsMigration} from './tables';
 
 const SyncQuerySchema = Type.Object({
@@ -93,24 +95,39 @@ export const feedFeature: ServerFeature = {
           response: {200: SyncResponseSchema},
         },
       },
-      async ({session, query}) => {
+      async ({session, query}, reply) => {
         const cursor = decodeCursor(query.since);
         const page = await db
           .transaction()
           .setIsolationLevel('repeatable read')
           .setAccessMode('read only')
-          .execute(async transaction => {
-            const fullPage = await readFeedPage(
+          .execute(transaction =>
+            readFeedPage(
               context,
               transaction,
               session.userId,
               cursor,
-            );
-            return query.known && cursor?.epoch === fullPage.epoch
-              ? extractNoteDeltas(transaction, fullPage, query.known)
-              : fullPage;
-          });
-        return query.projections ? addPageProjections(context, page) : page;
+              query.known,
+            ),
+          );
+        if (!query.projections) {
+          return page;
+        }
+        const markdownSize = sumBy(page.notes, ({state}) =>
+          state.format === 'markdown' ? state.size : 0,
+        );
+        if (markdownSize <= MAX_INLINE_NOTE_SIZE) {
+          return addPageProjections(page);
+        }
+        const pageJson = await context.workers.runTask<typeof projectPage>(
+          'feed/projectPage.worker',
+          JSON.stringify(page),
+          WORKER_TIMEOUT_MS,
+        );
+        return reply
+          .type('application/json')
+          .serializer(() => pageJson)
+          .send(page);
       },
     );
 

@@ -9,18 +9,30 @@ import {
 } from '../notes/testing/fixtures';
 import {createTestUser, useTestServer} from '../testing/testServer';
 
-const server = useTestServer();
+/** The notes whose state the last pull loaded. */
+let loadedNotes;
+const server = useTestServer({
+  extendServer({context}) {
+    context.hooks.addHandler(
+      'feedPageLoading',
+      async (_transaction, {collections}) => {
+        loadedNotes = collections.notes;
+      },
+    );
+  },
+});
 
 function pullWithKnown(user, since, known) {
   return requestBody(user, 'GET', `/sync?since=${since}&known=${known}`);
 }
 
-it('sends a known note as the ops after its version', async () => {
+it('sends a known note as the ops after its version, without loading its state', async () => {
   const {noteId, owner, reader} = await createTestGroup(server);
   const {version: since} = await pullPage(reader);
   await postOps(owner, noteId, [createTextOp('one'), createTextOp('two')]);
 
   const page = await pullWithKnown(reader, since, `${noteId}:1`);
+  expect(loadedNotes).toEqual([]);
   expect(page.notes).toEqual([]);
   expect(page.noteDeltas).toMatchObject([
     {id: noteId, version: 2, ops: [{op: createTextOp('two')}]},

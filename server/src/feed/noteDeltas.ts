@@ -1,6 +1,11 @@
-import type {FeedNoteDelta, SyncResponse} from '@inkleaf/model/protocol';
+import type {FeedNoteDelta} from '@inkleaf/model/protocol';
 import type {DatabaseTransaction} from '../core/database';
-import {getNoteDelta} from '../notes/opLog';
+import {selectNotes} from '../notes/loadNotes';
+import {
+  getReplayableOps,
+  readLogTails,
+  RETAINED_OP_COUNT,
+} from '../notes/opLog';
 import {authorizeNote} from '../policy/authorization';
 
 /** Parses `noteId:version` pairs that are separated by commas. */
@@ -13,35 +18,42 @@ function parseKnownVersions(text: string): Map<string, number> {
   );
 }
 
-/** Moves each note that the log can bring up to date from its version in `known` to `noteDeltas`. */
-export async function extractNoteDeltas(
+/** Returns those of `noteIds` that the log can bring up to date from their version in `known`. Reads no snapshot. */
+export async function listNoteDeltas(
   transaction: DatabaseTransaction,
-  page: SyncResponse,
+  userId: string,
+  noteIds: readonly string[],
   known: string,
-): Promise<SyncResponse> {
+): Promise<FeedNoteDelta[]> {
   const knownVersions = parseKnownVersions(known);
+  const knownIds = noteIds.filter(id => knownVersions.has(id));
+  if (knownIds.length === 0) {
+    return [];
+  }
+  const rows = await selectNotes(transaction, knownIds)
+    .select('head.version')
+    .where('encrypted', '=', false)
+    .execute();
   const noteDeltas: FeedNoteDelta[] = [];
-  for (const {state, ...note} of page.notes.filter(
-    ({id, encrypted}) => knownVersions.has(id) && !encrypted,
-  )) {
+  for (const {accessStamp, epoch, ...note} of rows) {
+    const afterVersion = knownVersions.get(note.id) ?? 0;
     const {historyFloor} = await authorizeNote(
       transaction,
-      page.user.id,
+      userId,
       note.id,
       'read',
     );
-    const {ops} = await getNoteDelta(transaction, {
-      noteId: note.id,
-      state,
-      knownVersion: knownVersions.get(note.id),
-      historyFloor,
-      recentOps: [],
-    });
-    if (ops) {
-      noteDeltas.push({...note, ops});
+    if (
+      afterVersion >= Math.max(historyFloor, note.version - RETAINED_OP_COUNT)
+    ) {
+      const [tail] = await readLogTails(transaction, [
+        {noteId: note.id, afterVersion},
+      ]);
+      const ops = tail && getReplayableOps(tail, afterVersion);
+      if (ops) {
+        noteDeltas.push({...note, ops});
+      }
     }
   }
-  const deltaIds = new Set(noteDeltas.map(delta => delta.id));
-  const notes = page.notes.filter(note => !deltaIds.has(note.id));
-  return {...page, notes, noteDeltas};
+  return noteDeltas;
 }

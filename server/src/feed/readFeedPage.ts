@@ -1,13 +1,10 @@
-import type {Component} from '@inkleaf/model/entities';
-import {getComponents} from '@inkleaf/model/projections';
 import type {SyncResponse} from '@inkleaf/model/protocol';
-import {flatMapAsync, mapAsync} from 'es-toolkit';
+import {difference} from 'es-toolkit';
 import {sql} from 'kysely';
 import {getUser} from '../auth/users';
 import type {ServerContext} from '../core/context';
 import type {DatabaseTransaction} from '../core/database';
 import {loadNotes} from '../notes/loadNotes';
-import {addProjections, listNoteTodos} from '../notes/projectNote';
 import {selectActiveMemberships, selectActiveShares} from '../policy/grants';
 import {toSpace} from '../spaces/spaces';
 import {createEmptyCollections} from './collections';
@@ -17,6 +14,7 @@ import {
   precedesTransaction,
   type Cursor,
 } from './cursor';
+import {listNoteDeltas} from './noteDeltas';
 import {selectNotePage, type PageEntry} from './notePage';
 import {listProfiles} from './profiles';
 import {listRemovals} from './removals';
@@ -78,6 +76,7 @@ export async function readFeedPage(
   transaction: DatabaseTransaction,
   userId: string,
   requestCursor: Cursor | undefined,
+  known: string | undefined,
 ): Promise<SyncResponse> {
   const {epoch, prunedXid, snapshot} = await transaction
     .selectFrom('syncEpoch')
@@ -119,7 +118,12 @@ export async function readFeedPage(
   const noteIds = entries
     .filter(entry => entry.isGranted || entry.isChanged)
     .map(entry => entry.id);
-  collections.notes = (await loadNotes(transaction, noteIds)).map(
+  const noteDeltas =
+    known && requestCursor?.epoch === epoch
+      ? await listNoteDeltas(transaction, userId, noteIds, known)
+      : undefined;
+  const wholeNoteIds = difference(noteIds, noteDeltas?.map(({id}) => id) ?? []);
+  collections.notes = (await loadNotes(transaction, wholeNoteIds)).map(
     ({note}) => note,
   );
   await context.hooks.runHandlers(transaction, 'feedPageLoading', {
@@ -137,22 +141,7 @@ export async function readFeedPage(
     user: await getUser(context, transaction, userId),
     // A device without a cursor has nothing to remove.
     removals: requestCursor ? await listRemovals(transaction, scope) : [],
+    noteDeltas,
     ...collections,
-  };
-}
-
-/** Adds `body`, `bodyText`, `todos` and `components`, which a replica can also derive from each note's `state`. */
-export async function addPageProjections(
-  context: ServerContext,
-  page: SyncResponse,
-): Promise<SyncResponse & {components: Component[]}> {
-  const notes = await mapAsync(page.notes, note =>
-    addProjections(context, note),
-  );
-  return {
-    ...page,
-    notes: notes.map(({blocks, ...note}) => note),
-    todos: await flatMapAsync(notes, note => listNoteTodos(context, note)),
-    components: notes.flatMap(({id, blocks}) => getComponents(id, blocks)),
   };
 }

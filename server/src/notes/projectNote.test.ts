@@ -21,3 +21,21 @@ it('projects the text and to-dos of a large Markdown note in a thread', async ()
     {noteId: note.id, text: 'Pack', done: true},
   ]);
 });
+
+it('projects a feed page in a thread when its Markdown notes are large together', async () => {
+  const owner = await createTestUser(server);
+  const text = 'x'.repeat(20_000);
+  const body = `- [ ] **Pack**\n\n${text}`;
+  const note = {spaceId: owner.user.personalSpaceId, format: 'markdown', body};
+  await requestBody(owner, 'POST', '/notes', note);
+  await requestBody(owner, 'POST', '/notes', note);
+  const runTask = vi.spyOn(server.context.workers, 'runTask');
+
+  expect(await requestBody(owner, 'GET', '/sync')).toMatchObject({
+    notes: Array(2).fill({body, bodyText: `Pack\n${text}`}),
+    todos: Array(2).fill({text: 'Pack'}),
+  });
+  expect(runTask.mock.calls.map(([path]) => path)).toContain(
+    'feed/projectPage.worker',
+  );
+});

@@ -16,8 +16,8 @@ import type {ServerContext} from '../core/context';
 import type parseMarkdown from './parseMarkdown.worker';
 
 /** Larger Markdown notes are parsed in a thread, so that they cannot stall live editing. */
-const MAX_INLINE_NOTE_SIZE = 30_000;
-const WORKER_TIMEOUT_MS = 2 * MINUTE_MS;
+export const MAX_INLINE_NOTE_SIZE = 30_000;
+export const WORKER_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_CACHED_NOTE_COUNT = 8;
 
 /** By a hash of the source, so an entry is never stale. A request often projects one note several times. */

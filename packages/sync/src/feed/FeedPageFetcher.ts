@@ -40,8 +40,13 @@ export class FeedPageFetcher {
       });
     const notes = page.notes.concat(
       noteDeltas.flatMap(({ops, ...note}) => {
-        const state = knownStates.get(note.id);
-        return state ? {...note, state: applyOps(state, ops).state} : [];
+        const knownState = knownStates.get(note.id);
+        if (!knownState) {
+          return [];
+        }
+        const {state} = applyOps(knownState, ops);
+        const {title, format, tags} = state;
+        return {...note, title, format, tags, state};
       }),
     );
     if (notes.length > 0) {
