@@ -1,3 +1,4 @@
+import {createTokenCss} from '@inkleaf/editor/code/tokenStyles';
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 
@@ -83,6 +84,8 @@ pre, code { border-radius: 6px; background: var(--inset); font: .875rem/1.55 ui-
 code { padding: .15em .35em; }
 pre { padding: 14px 16px; border-radius: 16px; white-space: pre-wrap; }
 pre code { padding: 0; }
+${createTokenCss('light', 'pre')}
+@media screen and (prefers-color-scheme: dark) { ${createTokenCss('dark', 'pre')} }
 table { display: block; overflow-x: auto; border-collapse: collapse; font-size: .9375rem; }
 th, td { padding: 8px 14px; border: 1px solid var(--line); vertical-align: top; }
 th { background: var(--inset); }

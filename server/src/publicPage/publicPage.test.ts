@@ -61,6 +61,16 @@ it('serves the current text without comments, addresses, scripts or indexing', a
   expect(server.logLines.join('')).not.toContain(path);
 });
 
+it('colours the syntax of a code block in both schemes', async () => {
+  const html = await renderNewNote({
+    blocks: [
+      {id: 'code', type: 'code', fields: {text: 'let a;', language: 'js'}},
+    ],
+  });
+  expect(html).toContain('<span class="ink-token-keyword">let</span>');
+  expect(html.match(/\.ink-token-keyword \{ color/g)).toHaveLength(2);
+});
+
 it.each([
   [
     'switched off',

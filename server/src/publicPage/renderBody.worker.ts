@@ -1,3 +1,4 @@
+import {highlightHtml} from '@inkleaf/editor/code/highlightHtml';
 import {getStringField} from '@inkleaf/model/blocks';
 import {convertBlocksToHtml} from '@inkleaf/model/conversion/blocksToHtml';
 import {convertMarkdownNoteToHtml} from '@inkleaf/model/conversion/markdownToHtml';
@@ -16,7 +17,7 @@ export default function renderBody({
   );
   const convertToHtml =
     format === 'markdown' ? convertMarkdownNoteToHtml : convertBlocksToHtml;
-  return convertToHtml(blocks, {
+  const html = convertToHtml(blocks, {
     resolveLink: url => filesById.get(parseAttachmentLink(url))?.url,
     renderEmbed: block =>
       EMBED_RENDERERS[block.type]?.(
@@ -24,4 +25,5 @@ export default function renderBody({
         filesById.get(getStringField(block, 'attachmentId')),
       ),
   });
+  return highlightHtml(html);
 }

@@ -2,14 +2,14 @@ import {getSchema} from '@tiptap/core';
 import {EditorState} from '@tiptap/pm/state';
 import fc from 'fast-check';
 import {beforeAll, expect, it, vi} from 'vitest';
-import {CODE_LANGUAGES} from '../codeLanguages';
+import {CODE_LANGUAGES} from '../code/languages';
+import {MAX_TOKENIZED_LENGTH, tokenizeCode} from '../code/tokenizeCode';
 import {createBlockNode} from './blockMapping';
 import {createHighlightPlugin, loadTokenizer} from './highlightPlugin';
 import {createPatchTransaction} from './patch';
 import {SCHEMA_EXTENSIONS} from './schema';
-import {MAX_TOKENIZED_LENGTH, tokenizeCode} from './tokenizeCode';
 
-vi.mock('./tokenizeCode', {spy: true});
+vi.mock('../code/tokenizeCode', {spy: true});
 
 const schema = getSchema(SCHEMA_EXTENSIONS);
 const plugin = createHighlightPlugin();

@@ -2,10 +2,10 @@ import type {Node} from '@tiptap/pm/model';
 import {Plugin, PluginKey, type Transaction} from '@tiptap/pm/state';
 import {Mapping, StepMap} from '@tiptap/pm/transform';
 import {Decoration, DecorationSet, type EditorView} from '@tiptap/pm/view';
-import {findCodeLanguage} from '../codeLanguages';
+import {findCodeLanguage} from '../code/languages';
 import {findChangedRange} from './documentDiff';
 
-type Tokenizer = typeof import('./tokenizeCode');
+type Tokenizer = typeof import('../code/tokenizeCode');
 
 /** `'pending'` means that the document has code and the tokenizer is not loaded. */
 type HighlightState = DecorationSet | 'pending';
@@ -15,7 +15,7 @@ const highlightKey = new PluginKey<HighlightState>('highlight');
 let tokenizer: Tokenizer | undefined;
 
 export async function loadTokenizer(): Promise<void> {
-  tokenizer = await import('./tokenizeCode');
+  tokenizer = await import('../code/tokenizeCode');
 }
 
 function sumNodeSizes(nodes: readonly Node[]): number {

@@ -14,9 +14,6 @@ export const BASE_STYLES = `
 
   --destructive: #ca023e;
   --codeText: #00796b;
-  --codeKeyword: #8023b0;
-  --codeLiteral: #a84300;
-  --codeName: #0b5cad;
   --highlight: #fff1a1;
   --currentMatch: #ffb74d;
   --gutter: 20px;
@@ -41,9 +38,6 @@ export const BASE_STYLES = `
 .inkleaf-editor[data-color-scheme='dark'] {
   --destructive: #ff7a9c;
   --codeText: #4dd0b8;
-  --codeKeyword: #d0a9f5;
-  --codeLiteral: #ffb074;
-  --codeName: #82bfff;
   --highlight: #5c4d0a;
   --currentMatch: #8f4a00;
   color-scheme: dark;

@@ -1,4 +1,5 @@
 import {MAX_INDENT} from '@inkleaf/model/limits';
+import {createTokenCss} from '../code/tokenStyles';
 import {PLACEHOLDER_TEXT} from '../Surface';
 
 const BULLETS = ['•', '◦', '▪'];
@@ -129,12 +130,8 @@ const TEXT_STYLES = `
   color: var(--secondaryText);
   font: 11px var(--textFont);
 }
-.ink-token-keyword { color: var(--codeKeyword); }
-.ink-token-string { color: var(--codeText); }
-.ink-token-literal { color: var(--codeLiteral); }
-.ink-token-name { color: var(--codeName); }
-.ink-token-comment { color: var(--secondaryText); font-style: italic; }
-.ink-token-deleted { color: var(--destructive); }
+${createTokenCss('light', '.inkleaf-editor')}
+${createTokenCss('dark', ".inkleaf-editor[data-color-scheme='dark']")}
 .ink-rawMarkdown-block > pre::after { content: 'Markdown'; }
 .ink-divider-block { padding: 0.6em 0; }
 .ink-block > hr { flex: 1; margin: 0; border: 0; border-top: 1px solid var(--border); }

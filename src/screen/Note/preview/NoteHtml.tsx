@@ -1,3 +1,4 @@
+import {getTokenStyles} from '@inkleaf/editor/code/tokenStyles';
 import {
   defaultHTMLElementModels,
   HTMLContentModel,
@@ -16,6 +17,7 @@ import {MONOSPACE_FONT_FAMILY} from '../../../utils/fonts';
 import {HTML_RENDERERS} from './htmlRenderers';
 import {BODY_FONT_FAMILY, createHtmlStyles} from './htmlStyles';
 import {ASIDE_TAG_NAME, EMBED_TAG_NAME} from './previewHtml';
+import {useHighlightedHtml} from './useHighlightedHtml';
 
 interface NoteHtmlProviderProps extends PropsWithChildren {
   onOpenLink(url: string): void;
@@ -68,8 +70,9 @@ export function NoteHtmlProvider({
   onOpenLink,
   children,
 }: NoteHtmlProviderProps) {
-  const {colors} = useTheme();
+  const {colors, colorScheme} = useTheme();
   const styles = useMemo(() => createHtmlStyles(colors), [colors]);
+  const tokenStyles = useMemo(() => getTokenStyles(colorScheme), [colorScheme]);
   const renderersProps = useMemo(
     (): RenderHTMLProps['renderersProps'] => ({
       a: {onPress: (_event, _url, {href = ''}) => onOpenLink(href)},
@@ -79,6 +82,7 @@ export function NoteHtmlProvider({
   return (
     <TRenderEngineProvider
       {...styles}
+      classesStyles={tokenStyles}
       customHTMLElementModels={ELEMENT_MODELS}
       systemFonts={SYSTEM_FONTS}>
       <RenderHTMLConfigProvider
@@ -99,6 +103,7 @@ export const NoteHtml = memo(function NoteHtml({
   html: string;
   contentWidth: number;
 }) {
-  const source = useMemo(() => ({html}), [html]);
+  const highlightedHtml = useHighlightedHtml(html);
+  const source = useMemo(() => ({html: highlightedHtml}), [highlightedHtml]);
   return <RenderHTMLSource source={source} contentWidth={contentWidth} />;
 });

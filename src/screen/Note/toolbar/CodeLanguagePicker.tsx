@@ -1,4 +1,4 @@
-import {CODE_LANGUAGES, findCodeLanguage} from '@inkleaf/editor/codeLanguages';
+import {CODE_LANGUAGES, findCodeLanguage} from '@inkleaf/editor/code/languages';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';

@@ -26,10 +26,11 @@ import {toml} from '@codemirror/legacy-modes/mode/toml';
 import {html, xml} from '@codemirror/legacy-modes/mode/xml';
 import {yaml} from '@codemirror/legacy-modes/mode/yaml';
 import {highlightTree, tagHighlighter, tags} from '@lezer/highlight';
-import type {CodeLanguage} from '../codeLanguages';
-import type {TextRange} from '../Surface';
+import type {CodeLanguage} from './languages';
 
-export interface CodeToken extends TextRange {
+export interface CodeToken {
+  from: number;
+  to: number;
   className: string;
 }
 
