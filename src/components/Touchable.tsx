@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactNode, type Ref} from 'react';
+import {useContext, useRef, useState, type ReactNode, type Ref} from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {createThemedStyles} from '../core/theme';
+import {OverlayThemeContext, setNextOverlayTheme} from './overlay/overlayTheme';
 
 export type PressHandler = (event: GestureResponderEvent) => void;
 
@@ -28,6 +29,7 @@ export interface TouchableProps extends Omit<
 export function Touchable({
   label,
   role = 'button',
+  onPress,
   onContextMenu,
   style,
   ...pressableProps
@@ -35,7 +37,18 @@ export function Touchable({
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
   const isLongPressRef = useRef(false);
-  const {disabled, onPress} = pressableProps;
+  const overlayThemeName = useContext(OverlayThemeContext);
+  const {disabled} = pressableProps;
+
+  function handlePress(event: GestureResponderEvent) {
+    setNextOverlayTheme(overlayThemeName);
+    onPress?.(event);
+  }
+
+  function handleContextMenu(event: GestureResponderEvent) {
+    setNextOverlayTheme(overlayThemeName);
+    onContextMenu?.(event);
+  }
 
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
   const domHandlers: object = {
@@ -45,14 +58,14 @@ export function Touchable({
         // Pressable prevents the event of a touch, which it reports as a long press.
         if (!event.defaultPrevented) {
           event.preventDefault();
-          onContextMenu(event);
+          handleContextMenu(event);
         }
       }),
     // react-native-web activates only the button role with Space.
     onKeyDown(event: GestureResponderEvent & {key?: string}) {
       if (event.key === ' ' && role !== 'button' && !disabled) {
         event.preventDefault();
-        onPress?.(event);
+        handlePress(event);
       }
     },
   };
@@ -61,11 +74,12 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      onPress={handlePress}
       onLongPress={
         onContextMenu &&
         (event => {
           isLongPressRef.current = true;
-          onContextMenu(event);
+          handleContextMenu(event);
         })
       }
       onTouchEnd={event => {

@@ -14,6 +14,7 @@ import {Button} from '../Button';
 import {ButtonRow} from '../ButtonRow';
 import {EmptyState} from '../EmptyState';
 import {NavigationRow} from '../NavigationRow';
+import {OverlayThemeProvider} from '../overlay/overlayTheme';
 import {Sheet} from '../overlay/Sheet';
 import {getFolderRows} from './folderRows';
 import {FolderTreeRow} from './FolderTreeRow';
@@ -116,36 +117,40 @@ export function FolderPickerSheet({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
-      {spaces.length === 0 && (
-        <EmptyState message="There is no space that you can add notes to." />
-      )}
-      {spaces.map(space => (
-        <Fragment key={space.id}>
-          <NavigationRow
-            label={getSpaceLabel(space)}
-            icon={getSpaceIcon(space)}
-            isSelected={space === selectedSpace && location.folderId === null}
-            onPress={() => selectLocation(space.id, null)}
-          />
-          {space === selectedSpace && folders.length > 0 && (
-            <View role="list" aria-label="Folders" style={styles.tree}>
-              {getFolderRows(folders, id => expansionById[id] ?? false).map(
-                row => (
-                  <FolderTreeRow
-                    key={row.folder.id}
-                    row={row}
-                    isSelected={row.folder.id === location.folderId}
-                    onPress={() => selectLocation(space.id, row.folder.id)}
-                    onToggle={() => setExpanded(row.folder.id, !row.isExpanded)}
-                  />
-                ),
-              )}
-            </View>
-          )}
-        </Fragment>
-      ))}
-    </Sheet>
+    <OverlayThemeProvider themeName={selectedSpace?.theme}>
+      <Sheet title={title} footer={footer} onClose={onClose}>
+        {spaces.length === 0 && (
+          <EmptyState message="There is no space that you can add notes to." />
+        )}
+        {spaces.map(space => (
+          <Fragment key={space.id}>
+            <NavigationRow
+              label={getSpaceLabel(space)}
+              icon={getSpaceIcon(space)}
+              isSelected={space === selectedSpace && location.folderId === null}
+              onPress={() => selectLocation(space.id, null)}
+            />
+            {space === selectedSpace && folders.length > 0 && (
+              <View role="list" aria-label="Folders" style={styles.tree}>
+                {getFolderRows(folders, id => expansionById[id] ?? false).map(
+                  row => (
+                    <FolderTreeRow
+                      key={row.folder.id}
+                      row={row}
+                      isSelected={row.folder.id === location.folderId}
+                      onPress={() => selectLocation(space.id, row.folder.id)}
+                      onToggle={() =>
+                        setExpanded(row.folder.id, !row.isExpanded)
+                      }
+                    />
+                  ),
+                )}
+              </View>
+            )}
+          </Fragment>
+        ))}
+      </Sheet>
+    </OverlayThemeProvider>
   );
 }
 

@@ -1,15 +1,12 @@
-import {
-  Fragment,
-  useEffect,
-  useId,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import type {ThemeName} from '@inkleaf/model/entities';
+import {useEffect, useId, useSyncExternalStore, type ReactNode} from 'react';
+import {getNextOverlayTheme, OverlayThemeProvider} from './overlayTheme';
 import {ToastHost, type ToastHostProps} from './toast';
 
 interface Overlay {
   key: number;
   hostId: string | undefined;
+  themeName: ThemeName | undefined;
   element: ReactNode;
 }
 
@@ -49,7 +46,10 @@ export function presentOverlay(
   const element = renderOverlay(() =>
     setOverlays(overlays.filter(overlay => overlay.key !== key)),
   );
-  setOverlays([...overlays, {key, hostId: hostIds.at(-1), element}]);
+  setOverlays([
+    ...overlays,
+    {key, hostId: hostIds.at(-1), themeName: getNextOverlayTheme(), element},
+  ]);
 }
 
 /**
@@ -67,8 +67,10 @@ export function OverlayHost(toastHostProps: ToastHostProps) {
     <>
       {allOverlays
         .filter(overlay => overlay.hostId === hostId)
-        .map(({key, element}) => (
-          <Fragment key={key}>{element}</Fragment>
+        .map(({key, themeName, element}) => (
+          <OverlayThemeProvider key={key} themeName={themeName}>
+            {element}
+          </OverlayThemeProvider>
         ))}
       <ToastHost {...toastHostProps} />
     </>

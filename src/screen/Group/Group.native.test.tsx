@@ -2,6 +2,7 @@ import {createId} from '@inkleaf/model/ids';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
 import {renderApp} from '../../testing/renderApp';
+import {getPalette} from '../../utils/colors';
 
 const spaceId = createId();
 const mei = {id: createId(), displayName: 'Mei', email: 'mei@example.com'};
@@ -53,6 +54,16 @@ it('lists members and invitations, and changes a role', async () => {
   await waitFor(() =>
     expect(changeRole).toHaveBeenCalledWith({role: 'reader'}),
   );
+});
+
+it('opens a dialog in the theme of its group while the personal space is selected', async () => {
+  await renderWithGroup(`groups/${spaceId}`, {
+    [`GET /spaces/${spaceId}/invitations`]: () => ({invitations: []}),
+  });
+  fireEvent.press(await screen.findByLabelText('Rename group'));
+  expect(await screen.findByRole('button', {name: 'Rename'})).toHaveStyle({
+    backgroundColor: getPalette('navy', 'light').primary,
+  });
 });
 
 it('lists current and recoverable groups', async () => {

@@ -6,6 +6,7 @@ import {DividedRows} from '../../components/DividedRows';
 import {EmptyState} from '../../components/EmptyState';
 import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
+import {SpaceThemeProvider} from '../../components/SpaceThemeProvider';
 import type {ScreenProps} from '../../core/AppFeature';
 import {ThemeProvider} from '../../core/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
@@ -37,7 +38,7 @@ function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
   const isOnlyOwner = (memberRole: Role) =>
     memberRole === 'owner' && ownerCount === 1;
   return (
-    <ThemeProvider themeName={group.theme}>
+    <SpaceThemeProvider spaceId={group.id}>
       <GroupProfileCard group={group} canManage={canManageSpace} />
       <FormCard
         title="Members"
@@ -62,7 +63,7 @@ function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
         canDelete={canManageSpace}
         isOnlyOwner={isOnlyOwner(role)}
       />
-    </ThemeProvider>
+    </SpaceThemeProvider>
   );
 }
 

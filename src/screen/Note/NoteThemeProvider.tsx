@@ -1,6 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {ThemeProvider} from '../../core/theme';
-import {useEntity} from '../../hooks/useEntity';
+import {SpaceThemeProvider} from '../../components/SpaceThemeProvider';
 import {useSyncValue} from '../../hooks/useSyncValue';
 
 interface NoteThemeProviderProps extends PropsWithChildren {
@@ -13,9 +12,5 @@ export function NoteThemeProvider({noteId, children}: NoteThemeProviderProps) {
     'notes',
     client => client.getEntity('notes', noteId)?.spaceId,
   );
-  return (
-    <ThemeProvider themeName={useEntity('spaces', spaceId)?.theme}>
-      {children}
-    </ThemeProvider>
-  );
+  return <SpaceThemeProvider spaceId={spaceId}>{children}</SpaceThemeProvider>;
 }

@@ -7,8 +7,8 @@ import {useNotePermission} from '../../components/notes/noteAccess';
 import {getNoteTitle} from '../../components/notes/noteLabels';
 import {presentOverlay} from '../../components/overlay/OverlayHost';
 import {Sheet} from '../../components/overlay/Sheet';
+import {SpaceThemeProvider} from '../../components/SpaceThemeProvider';
 import {Text} from '../../components/Text';
-import {ThemeProvider} from '../../core/theme';
 import {useEntity} from '../../hooks/useEntity';
 import {spacing} from '../../utils/metrics';
 import {NoteAccessList} from './NoteAccessList';
@@ -51,9 +51,8 @@ function ShareOptions({note, onMove}: {note: NoteSummary; onMove(): void}) {
 
 function ShareSheet({noteId, onClose}: ShareSheetProps) {
   const note = useEntity('notes', noteId);
-  const space = useEntity('spaces', note?.spaceId);
   return (
-    <ThemeProvider themeName={space?.theme}>
+    <SpaceThemeProvider spaceId={note?.spaceId}>
       <Sheet
         title={note ? `Share “${getNoteTitle(note)}”` : 'Share'}
         onClose={onClose}>
@@ -67,7 +66,7 @@ function ShareSheet({noteId, onClose}: ShareSheetProps) {
           <EmptyState message="You no longer have access to this note." />
         )}
       </Sheet>
-    </ThemeProvider>
+    </SpaceThemeProvider>
   );
 }
 
