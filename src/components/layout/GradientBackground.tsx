@@ -1,15 +1,23 @@
-import {useId, type PropsWithChildren} from 'react';
+import type {ThemeName} from '@inkleaf/model/entities';
+import {createContext, useContext, useId, type PropsWithChildren} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {createThemedStyles, useTheme} from '../../core/theme';
+import {useLayout} from '../../hooks/useLayout';
 import {GRADIENT_STOPS} from '../../utils/colors';
+
+const OuterThemeContext = createContext<ThemeName | undefined>(undefined);
 
 /** Fills its parent. The gradient has the window's height and is aligned to the bottom, so adjacent ones join. */
 export function GradientBackground({children}: PropsWithChildren) {
   const styles = useStyles();
   const gradientId = useId();
   const {height} = useWindowDimensions();
-  const stops = GRADIENT_STOPS[useTheme().themeName];
+  const ownThemeName = useTheme().themeName;
+  const outerThemeName = useContext(OuterThemeContext) ?? ownThemeName;
+  // On desktop the gradient continues behind the drawer, which has the current space's theme.
+  const themeName = useLayout().isDesktop ? outerThemeName : ownThemeName;
+  const stops = GRADIENT_STOPS[themeName];
   return (
     <View style={styles.page}>
       <View aria-hidden style={styles.gradientClip}>
@@ -29,7 +37,7 @@ export function GradientBackground({children}: PropsWithChildren) {
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
       </View>
-      {children}
+      <OuterThemeContext value={themeName}>{children}</OuterThemeContext>
     </View>
   );
 }

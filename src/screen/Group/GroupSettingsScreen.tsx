@@ -8,10 +8,8 @@ import {FormCard} from '../../components/FormCard';
 import {ScreenLayout} from '../../components/layout/ScreenLayout';
 import {SpaceThemeProvider} from '../../components/SpaceThemeProvider';
 import type {ScreenProps} from '../../core/AppFeature';
-import {ThemeProvider} from '../../core/theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useEntity} from '../../hooks/useEntity';
-import {useLayout} from '../../hooks/useLayout';
 import {useSpaceRole} from '../../hooks/useSpaceRole';
 import {useSyncClient} from '../../hooks/useSyncClient';
 import {useHasSynced} from '../../hooks/useSyncStatus';
@@ -38,7 +36,7 @@ function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
   const isOnlyOwner = (memberRole: Role) =>
     memberRole === 'owner' && ownerCount === 1;
   return (
-    <SpaceThemeProvider spaceId={group.id}>
+    <>
       <GroupProfileCard group={group} canManage={canManageSpace} />
       <FormCard
         title="Members"
@@ -63,7 +61,7 @@ function GroupCards({group, role, shouldFocusInvite}: GroupCardsProps) {
         canDelete={canManageSpace}
         isOnlyOwner={isOnlyOwner(role)}
       />
-    </SpaceThemeProvider>
+    </>
   );
 }
 
@@ -75,10 +73,8 @@ export default function GroupSettingsScreen({
   const space = useEntity('spaces', route.params.spaceId);
   const role = useSpaceRole(space?.id);
   const hasSynced = useHasSynced();
-  // On desktop the gradient continues behind the drawer, which has the current space's theme.
-  const {isDesktop} = useLayout();
   return (
-    <ThemeProvider themeName={isDesktop ? undefined : space?.theme}>
+    <SpaceThemeProvider spaceId={space?.id}>
       <ScreenLayout
         title="Group settings"
         isLoading={!hasSynced}
@@ -102,6 +98,6 @@ export default function GroupSettingsScreen({
           </Card>
         )}
       </ScreenLayout>
-    </ThemeProvider>
+    </SpaceThemeProvider>
   );
 }
