@@ -1,9 +1,17 @@
-import {useState} from 'react';
-import {FlatList, type FlatListProps, type ViewStyle} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {FlatList, View, type FlatListProps, type ViewStyle} from 'react-native';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useLayout} from '../hooks/useLayout';
 import {useSyncClient} from '../hooks/useSyncClient';
 import {spacing} from '../utils/metrics';
+import {ToastSpacer} from './overlay/ToastSpacer';
+
+interface SyncedListProps<Item> extends Omit<
+  FlatListProps<Item>,
+  'ListFooterComponent'
+> {
+  footer?: ReactNode;
+}
 
 /** Returns the style of a card that a `SyncedList` fills. Under a tab bar it extends to the screen's edge. */
 export function useListCardStyle(): ViewStyle {
@@ -22,9 +30,12 @@ export function useListCardStyle(): ViewStyle {
 }
 
 /** A virtualized list of replica entities that syncs when pulled and scrolls clear of the tab bar. */
-export function SyncedList<Item>(listProps: FlatListProps<Item>) {
+export function SyncedList<Item>({
+  footer,
+  ...listProps
+}: SyncedListProps<Item>) {
   const client = useSyncClient();
-  const paddingBottom = useBottomInset() + spacing.gutter;
+  const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshReplica() {
@@ -40,7 +51,13 @@ export function SyncedList<Item>(listProps: FlatListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       refreshing={isRefreshing}
       onRefresh={refreshReplica}
-      contentContainerStyle={{paddingBottom}}
+      contentContainerStyle={{paddingBottom: bottomInset + spacing.gutter}}
+      ListFooterComponent={
+        <View>
+          {footer}
+          <ToastSpacer padding={bottomInset} />
+        </View>
+      }
       {...listProps}
     />
   );

@@ -16,6 +16,7 @@ import {fixedColors} from '../../utils/colors';
 import {sizes, spacing} from '../../utils/metrics';
 import {Card} from '../Card';
 import {showErrorToast} from '../overlay/toast';
+import {ToastSpacer} from '../overlay/ToastSpacer';
 import {Skeleton} from '../Skeleton';
 import {BackHeader} from './BackHeader';
 import {FocusAnchor} from './FocusAnchor';
@@ -105,6 +106,7 @@ export function ScreenLayout({
               contentStyle,
             ]}>
             {content}
+            <ToastSpacer padding={paddingBottom} />
           </ScrollView>
         ) : (
           <View

@@ -4,6 +4,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {ModalLayer} from './ModalLayer';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
+import {ToastSpacer} from './ToastSpacer';
 import {useModalInsets} from './useModalInsets';
 
 export function Dialog(props: OverlayProps) {
@@ -22,6 +23,7 @@ export function Dialog(props: OverlayProps) {
           ]}>
           <OverlayContent {...props} />
         </View>
+        <ToastSpacer padding={bottom + margin - spacing.sm} />
       </View>
     </ModalLayer>
   );

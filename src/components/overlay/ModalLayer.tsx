@@ -3,6 +3,7 @@ import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {fixedColors} from '../../utils/colors';
 import {IconColorContext} from '../IconButton';
 import {OverlayHost} from './OverlayHost';
+import {ToastLayoutProvider} from './toastLayout';
 import {DismissalGuardContext, useDismissal} from './useDismissal';
 import {useModalProps} from './useModalProps';
 
@@ -25,10 +26,12 @@ export function ModalLayer({
     <Modal {...modalProps}>
       {/* The content precedes the backdrop so that it receives the initial focus. */}
       <View style={styles.content}>
-        <DismissalGuardContext value={addGuard}>
-          <IconColorContext value="text">{children}</IconColorContext>
-        </DismissalGuardContext>
-        <OverlayHost />
+        <ToastLayoutProvider>
+          <DismissalGuardContext value={addGuard}>
+            <IconColorContext value="text">{children}</IconColorContext>
+          </DismissalGuardContext>
+          <OverlayHost isAtBottomEdge />
+        </ToastLayoutProvider>
       </View>
       <Pressable
         aria-hidden

@@ -10,6 +10,8 @@ import {IconColorContext} from '../IconButton';
 import {Dialog} from './Dialog';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
 import {OverlayHost} from './OverlayHost';
+import {ToastLayoutProvider} from './toastLayout';
+import {ToastSpacer} from './ToastSpacer';
 import {DismissalGuardContext, useDismissal} from './useDismissal';
 import {useModalInsets} from './useModalInsets';
 import {useModalProps} from './useModalProps';
@@ -59,13 +61,16 @@ function BottomSheet(props: OverlayProps) {
         ],
         draggableIcon: styles.handle,
       }}>
-      {isGuarded && <View style={styles.handleSpacer} />}
-      <DismissalGuardContext value={addGuard}>
-        <IconColorContext value="text">
-          <OverlayContent {...props} />
-        </IconColorContext>
-      </DismissalGuardContext>
-      <OverlayHost isAtTopEdge />
+      <ToastLayoutProvider>
+        <ToastSpacer />
+        {isGuarded && <View style={styles.handleSpacer} />}
+        <DismissalGuardContext value={addGuard}>
+          <IconColorContext value="text">
+            <OverlayContent {...props} />
+          </IconColorContext>
+        </DismissalGuardContext>
+        <OverlayHost isAtTopEdge />
+      </ToastLayoutProvider>
     </RawBottomSheet>
   );
 }

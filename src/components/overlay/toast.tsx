@@ -8,6 +8,7 @@ import {radii, shadows, sizes, spacing} from '../../utils/metrics';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {ToastFrame} from './ToastFrame';
 
 export interface ToastOptions {
   message: string;
@@ -114,11 +115,6 @@ function ToastCard({message, type = 'info', action}: ToastOptions) {
   );
 }
 
-// The library keeps a hidden toast mounted off screen, where it would still take keyboard focus.
-const TOAST_CONFIG: ToastConfig = {
-  message: ({isVisible, props}) => isVisible && <ToastCard {...props} />,
-};
-
 export interface ToastHostProps {
   /** Where in its parent the host draws toasts; by default, above the tab bar. */
   isAtTopEdge?: boolean;
@@ -133,21 +129,31 @@ export const ToastHost = memo(function ToastHost({
   const {top, bottom} = useSafeAreaInsets();
   // Hand a visible toast to the host below when a modal closes.
   useEffect(() => renderVisibleToast, []);
+  const topOffset = (isAtTopEdge ? 0 : top + sizes.header) + spacing.sm;
+  const bottomOffset =
+    bottom + (isAtBottomEdge ? 0 : sizes.tabBar) + spacing.md;
+  const config: ToastConfig = {
+    // The library keeps a hidden toast mounted off screen, where it would still take keyboard focus.
+    message: ({isVisible, props}) =>
+      isVisible && (
+        <ToastFrame offset={isAtTopEdge ? topOffset : bottomOffset}>
+          <ToastCard {...props} />
+        </ToastFrame>
+      ),
+  };
   return (
     <Toast
       type="message"
-      config={TOAST_CONFIG}
+      config={config}
       position={isAtTopEdge ? 'top' : 'bottom'}
-      topOffset={(isAtTopEdge ? 0 : top + sizes.header) + spacing.sm}
-      bottomOffset={bottom + (isAtBottomEdge ? 0 : sizes.tabBar) + spacing.md}
+      topOffset={topOffset}
+      bottomOffset={bottomOffset}
     />
   );
 });
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {
-    width: '92%',
-    maxWidth: 440,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Circle} from 'react-native-svg';
+import {ToastSpacer} from '../../components/overlay/ToastSpacer';
 import {Text} from '../../components/Text';
 import {createThemedStyles, useTheme} from '../../core/theme';
 import {usePlatform} from '../../hooks/usePlatform';
@@ -85,6 +86,7 @@ export function AuthLayout({title, footer, children}: AuthLayoutProps) {
               {children}
             </View>
             {footer}
+            <ToastSpacer padding={bottom + spacing.xl} />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

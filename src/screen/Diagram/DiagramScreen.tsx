@@ -14,6 +14,7 @@ import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {GradientBackground} from '../../components/layout/GradientBackground';
 import {OverlayHost} from '../../components/overlay/OverlayHost';
+import {ToastLayoutProvider} from '../../components/overlay/toastLayout';
 import {useModalProps} from '../../components/overlay/useModalProps';
 import {Skeleton} from '../../components/Skeleton';
 import {useLayout} from '../../hooks/useLayout';
@@ -59,43 +60,45 @@ export default function DiagramScreen({blockId}: DiagramScreenProps) {
   return (
     <Modal {...modalProps}>
       <GestureHandlerRootView style={styles.fill}>
-        <GradientBackground>
-          <DiagramHeader
-            title={title}
-            block={block}
-            store={store}
-            onBack={closeDiagram}
-          />
-          <KeyboardAvoidingView style={styles.fill}>
-            <Card
-              style={[
-                styles.card,
-                isWide ? styles.wideCard : styles.narrowCard,
-                {
-                  paddingBottom: bottom + spacing.gutter,
-                  paddingLeft: left + spacing.gutter,
-                  paddingRight: right + spacing.gutter,
-                },
-              ]}>
-              {block ? (
-                <Suspense fallback={<Skeleton />}>
-                  <Editor
-                    fields={block.fields}
-                    store={store}
-                    isReadOnly={isReadOnly}
-                    onClose={closeDiagram}
+        <ToastLayoutProvider>
+          <GradientBackground>
+            <DiagramHeader
+              title={title}
+              block={block}
+              store={store}
+              onBack={closeDiagram}
+            />
+            <KeyboardAvoidingView style={styles.fill}>
+              <Card
+                style={[
+                  styles.card,
+                  isWide ? styles.wideCard : styles.narrowCard,
+                  {
+                    paddingBottom: bottom + spacing.gutter,
+                    paddingLeft: left + spacing.gutter,
+                    paddingRight: right + spacing.gutter,
+                  },
+                ]}>
+                {block ? (
+                  <Suspense fallback={<Skeleton />}>
+                    <Editor
+                      fields={block.fields}
+                      store={store}
+                      isReadOnly={isReadOnly}
+                      onClose={closeDiagram}
+                    />
+                  </Suspense>
+                ) : (
+                  <EmptyState
+                    message="This diagram is no longer in the note."
+                    action={{label: 'Back to the note', onPress: closeDiagram}}
                   />
-                </Suspense>
-              ) : (
-                <EmptyState
-                  message="This diagram is no longer in the note."
-                  action={{label: 'Back to the note', onPress: closeDiagram}}
-                />
-              )}
-            </Card>
-          </KeyboardAvoidingView>
-        </GradientBackground>
-        <OverlayHost />
+                )}
+              </Card>
+            </KeyboardAvoidingView>
+          </GradientBackground>
+          <OverlayHost />
+        </ToastLayoutProvider>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -7,6 +7,7 @@ import {
   type TextInput,
 } from 'react-native';
 import {TextField} from '../../components/form/TextField';
+import {ToastObstacle} from '../../components/overlay/ToastObstacle';
 import {Text} from '../../components/Text';
 import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../utils/metrics';
@@ -43,6 +44,7 @@ export function SelectionBar({
   }
   return (
     <View style={[styles.bar, {minHeight: height + spacing.xs}]}>
+      <ToastObstacle />
       {element ? (
         <TextField
           {...getLabelInputProps(

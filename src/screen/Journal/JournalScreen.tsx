@@ -108,7 +108,7 @@ export default function JournalScreen({
               />
             </>
           }
-          ListFooterComponent={<View style={styles.timelineEnd} />}
+          footer={<View style={styles.timelineEnd} />}
         />
       </View>
     </ScreenLayout>

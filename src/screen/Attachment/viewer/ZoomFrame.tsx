@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {string} from 'yup';
 import {IconButton, IconColorContext} from '../../../components/IconButton';
 import {promptText} from '../../../components/overlay/promptText';
+import {ToastObstacle} from '../../../components/overlay/ToastObstacle';
 import type {PageControls} from '../../../components/pages/PageList';
 import {clampZoom, MAX_ZOOM, MIN_ZOOM} from '../../../components/pages/zoom';
 import {Text} from '../../../components/Text';
@@ -62,6 +63,7 @@ export function ZoomFrame({actions, children}: ZoomFrameProps) {
           setPosition({pageNumber, pageCount}),
       })}
       <View role="toolbar" aria-label="View" style={styles.toolbar}>
+        <ToastObstacle />
         <IconColorContext value="onHeader">
           <IconButton
             icon="magnify-minus-outline"
