@@ -23,6 +23,9 @@ const NotePane = lazy(() => import('../Note/NotePane'));
 /** Below this window width, a note's side panel takes the room of the list. */
 const FOUR_PANE_WIDTH = 1600;
 
+/** Below this window height, as at a high browser zoom, the folders scroll with the notes. */
+const MIN_STACKED_CARDS_HEIGHT = 560;
+
 const CLOSED_NOTE_PARAMS = {
   noteId: undefined,
   blockId: undefined,
@@ -40,7 +43,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
   const {navigate} = useAppNavigation();
   const {isDesktop, isLandscapePhone} = useLayout();
   const isSplit = useIsSplit();
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
   const noteId = params?.noteId;
@@ -101,6 +104,10 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
 
   const isListHidden =
     isDesktop && Boolean(noteId && params?.panel) && width < FOUR_PANE_WIDTH;
+  const hasFolders =
+    !isDesktop && (scope.type === 'space' || scope.type === 'folder');
+  const areFoldersInList =
+    hasFolders && !isLandscapePhone && height < MIN_STACKED_CARDS_HEIGHT;
   return (
     <ScreenLayout
       isScrollable={false}
@@ -115,11 +122,10 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
           isLandscapePhone && styles.panes,
           isListHidden && styles.hidden,
         ]}>
-        {!isDesktop && (scope.type === 'space' || scope.type === 'folder') && (
-          <FolderCard />
-        )}
+        {hasFolders && !areFoldersInList && <FolderCard />}
         <NoteListCard
           scope={scope}
+          folders={areFoldersInList ? <FolderCard isInList /> : undefined}
           openNoteId={noteId}
           onPressRow={handleRowPress}
           onOpenNote={openNote}

@@ -17,8 +17,13 @@ import {useLibraryParams} from '../libraryRoute';
 import {FolderTree} from './FolderTree';
 import {NewFolderButton} from './NewFolderButton';
 
+interface FolderCardProps {
+  /** Shows the whole tree, for a parent that scrolls it. */
+  isInList?: boolean;
+}
+
 /** The folder tree above or beside the list, for widths without a permanent drawer. */
-export function FolderCard() {
+export function FolderCard({isInList}: FolderCardProps) {
   const dispatch = useDispatch();
   const {navigate} = useAppNavigation();
   const {spaceId, role} = useCurrentSpace();
@@ -44,7 +49,9 @@ export function FolderCard() {
     <Card
       style={[
         styles.card,
-        isLandscapePhone ? [styles.sideCard, {marginBottom}] : styles.topCard,
+        isLandscapePhone
+          ? [styles.sideCard, {marginBottom}]
+          : !isInList && styles.topCard,
       ]}>
       <View style={styles.titleRow}>
         <Text
@@ -71,11 +78,15 @@ export function FolderCard() {
           />
         )}
       </View>
-      {folders.length > 0 && (isLandscapePhone || !isCollapsed) && (
-        <ScrollView ref={scrollViewRef} style={styles.tree}>
-          <FolderTree folders={folders} onRevealRow={revealRow} />
-        </ScrollView>
-      )}
+      {folders.length > 0 &&
+        (isLandscapePhone || !isCollapsed) &&
+        (isInList ? (
+          <FolderTree folders={folders} />
+        ) : (
+          <ScrollView ref={scrollViewRef} style={styles.tree}>
+            <FolderTree folders={folders} onRevealRow={revealRow} />
+          </ScrollView>
+        ))}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import type {ButtonProps} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Skeleton} from '../../../components/Skeleton';
@@ -24,13 +25,25 @@ export function EmptyList({scopeType, newNoteButton}: EmptyListProps) {
     return <Skeleton />;
   }
   return (
-    <EmptyState
-      message={
-        hasSynced
-          ? EMPTY_MESSAGES[scopeType]
-          : 'Your notes will appear when you’re back online'
-      }
-      action={newNoteButton}
-    />
+    <View style={styles.container}>
+      <EmptyState
+        message={
+          hasSynced
+            ? EMPTY_MESSAGES[scopeType]
+            : 'Your notes will appear when you’re back online'
+        }
+        action={newNoteButton}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // With little height, the empty state's padding is clipped before its button.
+  container: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

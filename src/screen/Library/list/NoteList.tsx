@@ -1,5 +1,5 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {memo} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {RowSeparator} from '../../../components/Divider';
 import {NoteRow, useNoteRowHeight} from '../../../components/notes/NoteRow';
@@ -25,6 +25,7 @@ interface SharedRowProps {
 }
 
 interface NoteListProps extends SharedRowProps {
+  header: ReactElement | undefined;
   notes: readonly NoteSummary[];
   openNoteId: string | undefined;
   selectedIds: ReadonlySet<string> | undefined;
@@ -78,6 +79,7 @@ const NoteItem = memo(function NoteItem({
 });
 
 export const NoteList = memo(function NoteList({
+  header,
   notes,
   openNoteId,
   selectedIds,
@@ -85,6 +87,7 @@ export const NoteList = memo(function NoteList({
   ...rowProps
 }: NoteListProps) {
   const minuteCount = useMinuteCount();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const itemHeight = useNoteRowHeight() + SEPARATOR_HEIGHT;
   const {focusedId, focusRegistry, keyHandlers} = useRovingFocus(notes);
   // Virtualization never unmounts the first rows.
@@ -106,11 +109,23 @@ export const NoteList = memo(function NoteList({
           {...rowProps}
         />
       )}
+      ListHeaderComponent={
+        header && (
+          // A list may contain only list items.
+          <View
+            role="listitem"
+            onLayout={event =>
+              setHeaderHeight(event.nativeEvent.layout.height)
+            }>
+            {header}
+          </View>
+        )
+      }
       ItemSeparatorComponent={RowSeparator}
       getItemLayout={(_notes, index) => ({
         index,
         length: itemHeight,
-        offset: index * itemHeight,
+        offset: (header ? headerHeight : 0) + index * itemHeight,
       })}
       windowSize={5}
       contentContainerStyle={{paddingBottom: bottomInset + spacing.gutter}}

@@ -1,9 +1,11 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {Card} from '../../../components/Card';
+import {Divider} from '../../../components/Divider';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';
+import {ToastSpacer} from '../../../components/overlay/ToastSpacer';
 import {useBottomInset} from '../../../hooks/useBottomInset';
 import {getKeyDownProps, type ModifierKeys} from '../../../utils/keyBindings';
 import {spacing} from '../../../utils/metrics';
@@ -22,14 +24,17 @@ import {useScopeActions} from './useScopeActions';
 
 interface NoteListCardProps {
   scope: LibraryScope;
+  /** When set, these and the list's title scroll with the notes. */
+  folders: ReactElement | undefined;
   openNoteId: string | undefined;
   onPressRow(noteId: string): void;
   onOpenNote(noteId: string): void;
   onCloseNote(): void;
 }
 
-function ScopeNotes({
+export function NoteListCard({
   scope,
+  folders,
   openNoteId,
   onPressRow,
   onOpenNote,
@@ -41,12 +46,14 @@ function ScopeNotes({
     () => listScopeNotes(allNotes, scope),
     [allNotes, scope],
   );
+  const scopeKey = JSON.stringify(scope);
   const {selectedIds, selectNotes, toggleNote, selectRange, endSelection} =
-    useNoteSelection(notes, openNoteId);
+    useNoteSelection(notes, openNoteId, scopeKey);
   const isSelecting = selectedIds !== undefined;
   const {newNoteButton, getMenuActions} = useScopeActions(scope, onOpenNote);
   const tabBarInset = useBottomInset();
-  const bottomInset = useIsSplit() ? 0 : tabBarInset;
+  const isSplit = useIsSplit();
+  const bottomInset = isSplit ? 0 : tabBarInset;
 
   const pressRow = useCallback(
     (noteId: string, {nativeEvent}: GestureResponderEvent) => {
@@ -94,9 +101,34 @@ function ScopeNotes({
     'Mod+a': () => notes.length > 0 && selectNotes(notes.map(note => note.id)),
   });
 
+  const titleBar = !isSelecting && (
+    <NoteListHeader
+      scope={scope}
+      noteCount={notes.length}
+      newNoteButton={newNoteButton}
+      getMenuActions={getMenuActions}
+      onStartSelection={() => selectNotes([])}
+    />
+  );
+  const emptyState = notes.length === 0 && (
+    <EmptyList scopeType={scope.type} newNoteButton={newNoteButton} />
+  );
+  const listHeader = folders && (
+    <>
+      {folders}
+      <Divider />
+      {titleBar}
+      {emptyState}
+    </>
+  );
+
   return (
-    <View style={styles.fill} {...keyHandlers}>
-      {selectedIds ? (
+    <Card
+      role="region"
+      aria-label="Notes"
+      style={[styles.card, !isSplit && styles.behindTabBar]}
+      {...keyHandlers}>
+      {selectedIds && (
         <SelectionBar
           notes={notes}
           selectedIds={selectedIds}
@@ -106,17 +138,18 @@ function ScopeNotes({
           }
           onClose={endSelection}
         />
-      ) : (
-        <NoteListHeader
-          scope={scope}
-          noteCount={notes.length}
-          newNoteButton={newNoteButton}
-          getMenuActions={getMenuActions}
-          onStartSelection={() => selectNotes([])}
-        />
       )}
-      {notes.length > 0 ? (
+      {!listHeader && titleBar}
+      {emptyState && !listHeader ? (
+        <View style={[styles.emptyState, {paddingBottom: bottomInset}]}>
+          {emptyState}
+          <ToastSpacer padding={tabBarInset} />
+        </View>
+      ) : (
         <NoteList
+          // A new key resets the scroll position, and would take the focus from a pressed folder.
+          key={listHeader ? scope.spaceId : scopeKey}
+          header={listHeader}
           notes={notes}
           openNoteId={openNoteId}
           selectedIds={selectedIds}
@@ -125,30 +158,12 @@ function ScopeNotes({
           onPressNote={pressRow}
           onOpenMenu={selectedIds ? undefined : openRowMenu}
         />
-      ) : (
-        <View style={[styles.emptyState, {paddingBottom: bottomInset}]}>
-          <EmptyList scopeType={scope.type} newNoteButton={newNoteButton} />
-        </View>
       )}
-    </View>
-  );
-}
-
-export function NoteListCard(props: NoteListCardProps) {
-  const isSplit = useIsSplit();
-  return (
-    <Card
-      role="region"
-      aria-label="Notes"
-      style={[styles.card, !isSplit && styles.behindTabBar]}>
-      {/* The key resets the selection and the scroll position when the scope changes. */}
-      <ScopeNotes key={JSON.stringify(props.scope)} {...props} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: {flex: 1},
   card: {flex: 1, overflow: 'hidden', padding: 0},
   behindTabBar: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
   emptyState: {flex: 1, paddingHorizontal: spacing.lg},

@@ -19,13 +19,19 @@ function getIdRange(
 
 /**
  * `selectedIds` is undefined outside selection mode, where `toggleNote` and `selectRange` start
- * from the open note. The functions keep their identity.
+ * from the open note. A change of `scopeKey` ends the selection. The functions keep their identity.
  */
 export function useNoteSelection(
   notes: readonly NoteSummary[],
   openNoteId: string | undefined,
+  scopeKey: string,
 ) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+  const [previousScopeKey, setPreviousScopeKey] = useState(scopeKey);
+  if (scopeKey !== previousScopeKey) {
+    setPreviousScopeKey(scopeKey);
+    setSelectedIds(undefined);
+  }
   const listRef = useRef({notes, openNoteId});
   useEffect(() => {
     listRef.current = {notes, openNoteId};
