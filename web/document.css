@@ -34,6 +34,23 @@ body {
   touch-action: pan-x pan-y;
 }
 
+/* Drawn behind the app, only for the browser to capture as a drag image. */
+.drag-label {
+  position: fixed;
+  z-index: -1;
+  max-width: 240px;
+  padding: 8px 16px;
+  overflow: hidden;
+  border-radius: 20px;
+  background: #212121;
+  color: #fff;
+  font:
+    14px Poppins,
+    sans-serif;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 /* A modal's focus trap starts on the bottom sheet's backdrop, which accepts no style. */
 [aria-modal] div[tabindex]:empty {
   outline: none;

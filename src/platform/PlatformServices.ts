@@ -15,6 +15,7 @@ import type {
 import type {ComponentType, PropsWithChildren, Ref} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {BillingService} from './BillingService';
+import type {DragAndDrop} from './dragPorts';
 import type {
   DevicePermissions,
   FilePickers,
@@ -92,6 +93,8 @@ export interface PlatformServices {
   PdfView: ComponentType<PdfViewProps>;
   /** Registers a hardware keyboard shortcut such as `Mod+k`. */
   registerShortcut(shortcut: string, handler: () => void): Unsubscribe;
+  /** Absent on phones, where a long press opens a menu with the same actions. */
+  dragAndDrop?: DragAndDrop;
   /** The browser's Back button calls the newest `handler` instead of navigating. */
   interceptBrowserBack(handler: () => void): Unsubscribe;
   /** Calls `listener` when a new version of the app is ready; `applyUpdate` restarts into it. */

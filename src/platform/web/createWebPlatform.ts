@@ -5,6 +5,7 @@ import type {PlatformServices} from '../PlatformServices';
 import {trackSystemDialogs} from '../trackSystemDialogs';
 import {billing} from './billing';
 import {createBackInterceptor} from './browserBack';
+import {dragAndDrop} from './dragAndDrop';
 import {EditorView} from './EditorView';
 import {createFileSystem, saveDownload, saveFile} from './fileSystem';
 import {trackImportErrors} from './importErrors';
@@ -49,6 +50,7 @@ export function createWebPlatform(): PlatformServices {
     getEditorImageUrl: async uri => uri,
     PdfView: lazy(() => import('./PdfView')),
     registerShortcut,
+    dragAndDrop,
     interceptBrowserBack: createBackInterceptor(),
     subscribeToUpdates: createUpdateSubscriber(),
     reloadAfterImportError: trackImportErrors(),

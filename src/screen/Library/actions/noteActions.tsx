@@ -28,7 +28,7 @@ function getAccessNotice(space: Space): string {
     : 'The members of this group will lose access.';
 }
 
-async function moveNotes(
+export async function moveNotes(
   client: SyncClient,
   notes: NoteBatch,
   {spaceId, folderId}: NoteLocation,

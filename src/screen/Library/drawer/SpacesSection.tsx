@@ -4,6 +4,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {useEntities} from '../../../hooks/useEntities';
 import {getSpaceIcon, getSpaceLabel, sortSpaces} from '../../../utils/spaces';
+import {NoteDropTarget} from '../drag/NoteDropTarget';
 import {useLibraryParams} from '../libraryRoute';
 import {useSharedNoteIds} from '../useLibraryNotes';
 
@@ -20,16 +21,17 @@ export function SpacesSection() {
     <>
       <SectionLabel>Spaces</SectionLabel>
       {spaces.map(space => (
-        <NavigationRow
-          key={space.id}
-          label={getSpaceLabel(space)}
-          icon={getSpaceIcon(space)}
-          isSelected={space.id === spaceId && isSpaceListed}
-          onPress={() => {
-            selectSpace(space.id);
-            navigate('Library', {spaceId: space.id});
-          }}
-        />
+        <NoteDropTarget key={space.id} spaceId={space.id} folderId={null}>
+          <NavigationRow
+            label={getSpaceLabel(space)}
+            icon={getSpaceIcon(space)}
+            isSelected={space.id === spaceId && isSpaceListed}
+            onPress={() => {
+              selectSpace(space.id);
+              navigate('Library', {spaceId: space.id});
+            }}
+          />
+        </NoteDropTarget>
       ))}
       {hasSharedNotes && (
         <NavigationRow

@@ -15,6 +15,7 @@ import type {PressHandler} from '../../../components/Touchable';
 import {spacing} from '../../../utils/metrics';
 import {getFolderMenuActions} from '../actions/folderActions';
 import {useActionContext} from '../actions/useActionContext';
+import {NoteDropTarget} from '../drag/NoteDropTarget';
 import {
   expandFolders,
   selectFolderExpansion,
@@ -56,32 +57,37 @@ const FolderItem = memo(function FolderItem({
           )
       : undefined;
   return (
-    <FolderTreeRow
-      row={row}
-      isSelected={isSelected}
-      noteCount={noteCount}
-      trailing={
-        isSelected &&
-        openMenu && (
-          <IconButton
-            icon="dots-horizontal"
-            label={`Actions for ${folder.name}`}
-            size={20}
-            color="primary"
-            onPress={openMenu}
-            style={styles.menuButton}
-          />
-        )
-      }
-      onPress={() =>
-        showLocation(context.navigation, {
-          spaceId: folder.spaceId,
-          folderId: folder.id,
-        })
-      }
-      onToggle={() => context.store.dispatch(toggleFolder(folder.id))}
-      onContextMenu={openMenu}
-    />
+    <NoteDropTarget
+      spaceId={folder.spaceId}
+      folderId={folder.id}
+      onLongHover={() => context.store.dispatch(expandFolders([folder.id]))}>
+      <FolderTreeRow
+        row={row}
+        isSelected={isSelected}
+        noteCount={noteCount}
+        trailing={
+          isSelected &&
+          openMenu && (
+            <IconButton
+              icon="dots-horizontal"
+              label={`Actions for ${folder.name}`}
+              size={20}
+              color="primary"
+              onPress={openMenu}
+              style={styles.menuButton}
+            />
+          )
+        }
+        onPress={() =>
+          showLocation(context.navigation, {
+            spaceId: folder.spaceId,
+            folderId: folder.id,
+          })
+        }
+        onToggle={() => context.store.dispatch(toggleFolder(folder.id))}
+        onContextMenu={openMenu}
+      />
+    </NoteDropTarget>
   );
 });
 

@@ -12,10 +12,12 @@ import {
   type FocusRegistry,
 } from '../../../hooks/useRovingFocus';
 import {spacing} from '../../../utils/metrics';
+import {useNoteDragSource, type NoteDrag} from '../drag/noteDrag';
 
 /** These props must keep their identity, or every row renders again. */
 interface SharedRowProps {
   isFolderShown: boolean;
+  createDrag(noteId: string): NoteDrag;
   onPressNote(noteId: string, event: GestureResponderEvent): void;
   onOpenMenu?(
     note: NoteSummary,
@@ -51,6 +53,7 @@ const NoteItem = memo(function NoteItem({
   isFolderShown,
   isTabStop,
   focusRegistry,
+  createDrag,
   onPressNote,
   onOpenMenu,
 }: NoteItemProps) {
@@ -62,8 +65,9 @@ const NoteItem = memo(function NoteItem({
     isTabStop,
     isCheckbox: isChecked !== undefined,
   });
+  const dragSourceRef = useNoteDragSource(() => createDrag(note.id));
   return (
-    <View role="listitem" style={styles.item}>
+    <View ref={dragSourceRef} role="listitem" style={styles.item}>
       <NoteRow
         {...focusProps}
         note={note}

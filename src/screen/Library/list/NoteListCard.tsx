@@ -1,6 +1,7 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
 import {useCallback, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
@@ -11,6 +12,7 @@ import {getKeyDownProps, type ModifierKeys} from '../../../utils/keyBindings';
 import {spacing} from '../../../utils/metrics';
 import {getNoteMenuActions} from '../actions/noteMenu';
 import {useActionContext} from '../actions/useActionContext';
+import type {NoteDrag} from '../drag/noteDrag';
 import {listScopeNotes, type LibraryScope} from '../libraryScope';
 import {useIsSplit} from '../useIsSplit';
 import {useLetterShortcut} from '../useLetterShortcut';
@@ -87,6 +89,15 @@ export function NoteListCard({
     [context, onCloseNote, onOpenNote, selectNotes],
   );
 
+  const createDrag = useLatestCallback((noteId: string): NoteDrag =>
+    selectedIds?.has(noteId)
+      ? {
+          noteIds: notes.map(({id}) => id).filter(id => selectedIds.has(id)),
+          onMove: endSelection,
+        }
+      : {noteIds: [noteId]},
+  );
+
   function openAdjacentNote(step: number) {
     const note = notes[notes.findIndex(({id}) => id === openNoteId) + step];
     if (note) {
@@ -155,6 +166,7 @@ export function NoteListCard({
           selectedIds={selectedIds}
           isFolderShown={scope.type === 'space' || scope.type === 'tag'}
           bottomInset={bottomInset}
+          createDrag={createDrag}
           onPressNote={pressRow}
           onOpenMenu={selectedIds ? undefined : openRowMenu}
         />
