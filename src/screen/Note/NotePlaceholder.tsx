@@ -1,4 +1,5 @@
 import type {NoteSummary} from '@inkleaf/model/entities';
+import {isRightToLeft} from '@inkleaf/model/isRightToLeft';
 import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {getNoteTitle} from '../../components/notes/noteLabels';
@@ -19,7 +20,12 @@ export function NotePlaceholder({note, children}: NotePlaceholderProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {note && (
-          <Text role="heading" variant="display" numberOfLines={3}>
+          <Text
+            role="heading"
+            variant="display"
+            numberOfLines={3}
+            align={isRightToLeft(note.title) ? 'right' : 'left'}
+            style={styles.title}>
             {getNoteTitle(note)}
           </Text>
         )}
@@ -37,4 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: NOTE_PADDING,
     paddingBottom: NOTE_PADDING,
   },
+  title: {maxWidth: sizes.content},
 });

@@ -30,6 +30,7 @@ function promptPageNumber(
     title: 'Go to page',
     label: 'Page number',
     confirmLabel: 'Go',
+    inputProps: {inputMode: 'numeric'},
     schema: string()
       .trim()
       .test(

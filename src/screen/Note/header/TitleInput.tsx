@@ -7,6 +7,7 @@ import {showToast} from '../../../components/overlay/toast';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../core/theme';
 import {typography} from '../../../utils/fonts';
+import {sizes} from '../../../utils/metrics';
 import {useNote, useNoteView} from '../NoteContext';
 
 /** What the user has typed since focusing the field, and the view that the typing started from. */
@@ -47,7 +48,7 @@ export function TitleInput() {
   }
 
   return (
-    <View>
+    <View style={styles.container}>
       {/* A textarea does not grow with its text; this invisible copy gives it its height. */}
       <Text
         aria-hidden
@@ -77,6 +78,8 @@ export function TitleInput() {
 }
 
 const styles = StyleSheet.create({
+  // A right-to-left title starts where the body does.
+  container: {maxWidth: sizes.content},
   sizer: {opacity: 0},
   // The caret shows focus, as it does in the body.
   input: {
