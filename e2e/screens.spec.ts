@@ -135,6 +135,26 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
     await expectAccessible(page);
     await page.keyboard.press('Escape');
   }
+
+  // A 1366 by 800 window at 200% zoom.
+  await page.setViewportSize({width: 683, height: 400});
+  for (const title of ['Second', 'Third', 'Fourth']) {
+    await user.createNote({
+      title,
+      blocks: [{id: 'task', type: 'todo', fields: {text: title}}],
+    });
+  }
+  const library = new LibraryPage(page);
+  await library.getRow('Fourth').waitFor();
+  await expectAccessible(page);
+  await library.folders.hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(library.folders).not.toBeInViewport();
+  await expect(library.getRow('Note')).toBeInViewport({ratio: 1});
+  await library.openFolder('Work');
+  await expect(getButton(library.folders, 'Work')).toBeFocused();
+  await page.getByRole('tab', {name: 'Tasks'}).click();
+  await expect(page.getByRole('checkbox').nth(2)).toBeInViewport({ratio: 1});
 });
 
 test('a note is written, commented on, deleted and restored by keyboard alone', async ({

@@ -60,49 +60,49 @@ export function ProgressRingCard({
 }: ProgressRingCardProps) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isLandscapePhone} = useLayout();
-  // The ring would leave no height for the card's content.
-  if (isLandscapePhone) {
-    return (
-      <Card style={[styles.compactCard, style]}>
-        <Text variant="caption" color="textSecondary" align="center">
-          {startFigure.label}: {startFigure.value} · {endFigure.label}:{' '}
-          {endFigure.value}
-        </Text>
-        {children}
-      </Card>
-    );
-  }
+  // In a short window the ring would leave no height for the card's content.
+  const {isLandscapePhone, isShort} = useLayout();
+  const isCompact = isLandscapePhone || isShort;
   const percentage = Math.min(Math.round(progress * 100), 100);
   return (
     <View style={styles.container}>
-      <View style={styles.summary}>
-        <Figure {...startFigure} />
-        <View
-          accessible
-          role="progressbar"
-          aria-label={label}
-          aria-valuenow={percentage}
-          style={styles.rim}>
-          <ProgressCircle
-            animated={false}
-            progress={Math.min(progress, 1)}
-            size={RING_SIZE - 2 * RIM_WIDTH}
-            thickness={ARC_WIDTH}
-            borderWidth={0}
-            fill="none"
-            color={colors[color]}
-            unfilledColor={colors.track}
-          />
-          <View style={styles.center}>
-            <Text variant="display" color="onHeader" allowFontScaling={false}>
-              {percentage}%
-            </Text>
+      {!isCompact && (
+        <View style={styles.summary}>
+          <Figure {...startFigure} />
+          <View
+            accessible
+            role="progressbar"
+            aria-label={label}
+            aria-valuenow={percentage}
+            style={styles.rim}>
+            <ProgressCircle
+              animated={false}
+              progress={Math.min(progress, 1)}
+              size={RING_SIZE - 2 * RIM_WIDTH}
+              thickness={ARC_WIDTH}
+              borderWidth={0}
+              fill="none"
+              color={colors[color]}
+              unfilledColor={colors.track}
+            />
+            <View style={styles.center}>
+              <Text variant="display" color="onHeader" allowFontScaling={false}>
+                {percentage}%
+              </Text>
+            </View>
           </View>
+          <Figure {...endFigure} />
         </View>
-        <Figure {...endFigure} />
-      </View>
-      <Card style={[styles.card, style]}>{children}</Card>
+      )}
+      <Card style={[isCompact ? styles.compactCard : styles.card, style]}>
+        {isCompact && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {startFigure.label}: {startFigure.value} · {endFigure.label}:{' '}
+            {endFigure.value}
+          </Text>
+        )}
+        {children}
+      </Card>
     </View>
   );
 }

@@ -9,23 +9,28 @@ interface Layout {
   isDesktop: boolean;
   /** Wide, but with little height for stacked cards. */
   isLandscapePhone: boolean;
+  /** Too low for fixed content above a list, as at a high browser zoom. */
+  isShort: boolean;
 }
 
 const MIN_TABLET_SCREEN_SIDE = 500;
+const SHORT_WINDOW_HEIGHT = 560;
 
 export function useLayout(): Layout {
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  // Unlike the window, the screen does not shrink when a keyboard opens.
+  const screen = Dimensions.get('screen');
+  const isShort = height < SHORT_WINDOW_HEIGHT && screen.width > screen.height;
   if (width >= breakpoints.threePanes) {
     return {
       paneCount: 3,
       isWide: true,
       isDesktop: true,
       isLandscapePhone: false,
+      isShort,
     };
   }
   const isWide = width >= breakpoints.twoPanes;
-  // Unlike the window, the screen does not shrink when a keyboard opens.
-  const screen = Dimensions.get('screen');
   const isLandscapePhone =
     isWide && Math.min(screen.width, screen.height) < MIN_TABLET_SCREEN_SIDE;
   return {
@@ -33,5 +38,6 @@ export function useLayout(): Layout {
     isWide,
     isDesktop: false,
     isLandscapePhone,
+    isShort,
   };
 }

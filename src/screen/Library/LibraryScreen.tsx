@@ -23,9 +23,6 @@ const NotePane = lazy(() => import('../Note/NotePane'));
 /** Below this window width, a note's side panel takes the room of the list. */
 const FOUR_PANE_WIDTH = 1600;
 
-/** Below this window height, as at a high browser zoom, the folders scroll with the notes. */
-const MIN_STACKED_CARDS_HEIGHT = 560;
-
 const CLOSED_NOTE_PARAMS = {
   noteId: undefined,
   blockId: undefined,
@@ -41,9 +38,9 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
   } = screenProps;
   const scope = useLibraryScope(screenProps);
   const {navigate} = useAppNavigation();
-  const {isDesktop, isLandscapePhone} = useLayout();
+  const {isDesktop, isLandscapePhone, isShort} = useLayout();
   const isSplit = useIsSplit();
-  const {width, height} = useWindowDimensions();
+  const {width} = useWindowDimensions();
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
   const noteId = params?.noteId;
@@ -106,8 +103,7 @@ export function LibraryScreen(screenProps: ScreenProps<'Library'>) {
     isDesktop && Boolean(noteId && params?.panel) && width < FOUR_PANE_WIDTH;
   const hasFolders =
     !isDesktop && (scope.type === 'space' || scope.type === 'folder');
-  const areFoldersInList =
-    hasFolders && !isLandscapePhone && height < MIN_STACKED_CARDS_HEIGHT;
+  const areFoldersInList = hasFolders && !isLandscapePhone && isShort;
   return (
     <ScreenLayout
       isScrollable={false}
