@@ -3,6 +3,7 @@ import type {Locator, Page} from '@playwright/test';
 import {createTestImage} from './files/support';
 import {getButton, LibraryPage, NotePage} from './library/pages';
 import {expect, test} from './support/fixtures';
+import {expectClearOfToast} from './support/toast';
 import {createGroup} from './teams/createGroup';
 
 /** The document title of each screen, by its path below `/app/`. */
@@ -123,7 +124,8 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
     viewport: {width: 360, height: 740},
     colorScheme: 'dark',
   });
-  await new LibraryPage(page).getRow('Note').waitFor();
+  const library = new LibraryPage(page);
+  await library.getRow('Note').waitFor();
   await expectAccessible(page);
   for (const [triggerName, itemName] of [
     ['List actions', 'Close'],
@@ -136,6 +138,13 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
     await page.keyboard.press('Escape');
   }
 
+  const note = await library.openNote('Note');
+  await getButton(note.root, 'More formatting').click();
+  await note.chooseAction('Duplicate');
+  await expectClearOfToast(note.root.getByRole('toolbar'));
+  await getButton(page, 'Dismiss message').click();
+  await note.goBack();
+
   // A 1366 by 800 window at 200% zoom.
   await page.setViewportSize({width: 683, height: 400});
   for (const title of ['Second', 'Third', 'Fourth']) {
@@ -144,7 +153,6 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
       blocks: [{id: 'task', type: 'todo', fields: {text: title}}],
     });
   }
-  const library = new LibraryPage(page);
   await library.getRow('Fourth').waitFor();
   await expectAccessible(page);
   await library.folders.hover();

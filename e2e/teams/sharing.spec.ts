@@ -5,6 +5,7 @@ import {
   submitDialogField,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
+import {expectClearOfToast} from '../support/toast';
 import {createGroup} from './createGroup';
 
 test('a note is shared with a person, by public link and to a group @phone', async ({
@@ -29,7 +30,9 @@ test('a note is shared with a person, by public link and to a group @phone', asy
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(page.url());
-  await getButton(page, 'Dismiss message').click();
+  await expectClearOfToast(
+    getButton(page, 'Close').or(page.getByRole('switch')),
+  );
   await page.getByRole('radio', {name: 'Reader'}).click();
   await submitDialogField(page, 'E-mail', mei.email);
   await meiLibrary.openDrawerItem('Shared with me');

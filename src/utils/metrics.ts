@@ -14,6 +14,7 @@ export const sizes = {
   header: 60,
   headerEdge: 4,
   tabBar: 76,
+  sheetHandle: 19,
   drawer: 260,
   listPane: 340,
   form: 480,

@@ -4,7 +4,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {radii, sizes, spacing} from '../../utils/metrics';
 import {ModalLayer} from './ModalLayer';
 import {OverlayContent, type OverlayProps} from './OverlayContent';
-import {ToastSpacer} from './ToastSpacer';
+import {CenteredToastSpacers} from './ToastSpacer';
 import {useModalInsets} from './useModalInsets';
 
 export function Dialog(props: OverlayProps) {
@@ -15,15 +15,17 @@ export function Dialog(props: OverlayProps) {
   return (
     <ModalLayer isDimmed label={props.title} onClose={props.onClose}>
       <View style={styles.container}>
-        <View
-          style={[
-            styles.dialog,
-            isLandscapePhone && styles.wideDialog,
-            {marginTop: top + margin, marginBottom: bottom + margin},
-          ]}>
-          <OverlayContent {...props} />
-        </View>
-        <ToastSpacer padding={bottom + margin - spacing.sm} />
+        <CenteredToastSpacers padding={bottom + margin - spacing.sm}>
+          {' '}
+          <View
+            style={[
+              styles.dialog,
+              isLandscapePhone && styles.wideDialog,
+              {marginTop: top + margin, marginBottom: bottom + margin},
+            ]}>
+            <OverlayContent {...props} />
+          </View>
+        </CenteredToastSpacers>
       </View>
     </ModalLayer>
   );

@@ -62,7 +62,7 @@ function BottomSheet(props: OverlayProps) {
         draggableIcon: styles.handle,
       }}>
       <ToastLayoutProvider>
-        <ToastSpacer />
+        <ToastSpacer padding={sizes.sheetHandle} />
         {isGuarded && <View style={styles.handleSpacer} />}
         <DismissalGuardContext value={addGuard}>
           <IconColorContext value="text">
@@ -92,6 +92,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
-  handleSpacer: {height: 19},
+  handleSpacer: {height: sizes.sheetHandle},
   handle: {width: 44, marginBottom: 4, backgroundColor: colors.inputBorder},
 }));

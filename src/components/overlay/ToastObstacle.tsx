@@ -3,7 +3,12 @@ import {useEffect, useId, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useToastInset, useToastLayout} from './toastLayout';
 
-function MeasuredObstacle() {
+interface ToastObstacleProps {
+  /** The edge of the parent that toasts stay above. */
+  edge?: 'top' | 'bottom';
+}
+
+function MeasuredObstacle({edge = 'top'}: ToastObstacleProps) {
   const layout = useToastLayout();
   const obstacleId = useId();
   const viewRef = useRef<View>(null);
@@ -17,9 +22,10 @@ function MeasuredObstacle() {
     viewRef.current?.measureInWindow((_x, y, _width, height) => {
       // The result is asynchronous, and may follow the unmount.
       const isVisible = viewRef.current && height > 0;
+      const edgeY = edge === 'top' ? y : y + height;
       layout.setObstacleOffset(
         obstacleId,
-        isVisible ? windowHeight - y : undefined,
+        isVisible ? windowHeight - edgeY : undefined,
       );
     });
   }
@@ -27,10 +33,10 @@ function MeasuredObstacle() {
   return <View ref={viewRef} onLayout={measureOffset} style={styles.overlay} />;
 }
 
-/** Keeps toasts above its parent, a bar of controls near the bottom of a screen. */
-export function ToastObstacle() {
+/** Raises toasts above the fixed controls near the bottom of a screen. */
+export function ToastObstacle(props: ToastObstacleProps) {
   const isFocused = useIsFocused();
-  return useToastInset() > 0 && isFocused && <MeasuredObstacle />;
+  return useToastInset() > 0 && isFocused && <MeasuredObstacle {...props} />;
 }
 
 const styles = StyleSheet.create({

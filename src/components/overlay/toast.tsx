@@ -129,7 +129,8 @@ export const ToastHost = memo(function ToastHost({
   const {top, bottom} = useSafeAreaInsets();
   // Hand a visible toast to the host below when a modal closes.
   useEffect(() => renderVisibleToast, []);
-  const topOffset = (isAtTopEdge ? 0 : top + sizes.header) + spacing.sm;
+  const topOffset =
+    (isAtTopEdge ? sizes.sheetHandle : top + sizes.header) + spacing.sm;
   const bottomOffset =
     bottom + (isAtBottomEdge ? 0 : sizes.tabBar) + spacing.md;
   const config: ToastConfig = {

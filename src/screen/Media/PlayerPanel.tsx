@@ -5,7 +5,6 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {ToastObstacle} from '../../components/overlay/ToastObstacle';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
@@ -43,7 +42,6 @@ export default function PlayerPanel({block, onClose}: PlayerPanelProps) {
       role="region"
       aria-label="Player"
       style={[styles.panel, isExpanded ? styles.expanded : styles.docked]}>
-      {!isExpanded && <ToastObstacle />}
       <View style={styles.header}>
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {link?.siteName ?? getEmbedLabel(block)}

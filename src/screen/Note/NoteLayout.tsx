@@ -1,6 +1,5 @@
 import {useState, useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ToastObstacle} from '../../components/overlay/ToastObstacle';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../utils/metrics';
 import {NoteBody} from './editor/NoteBody';
@@ -76,7 +75,6 @@ export function NoteLayout() {
       <NoteBody isSourceShown={isSourceShown} isPreviewShown={isPreviewShown} />
       <ExtensionSlot name="Footer" />
       <View style={styles.bottomBars}>
-        <ToastObstacle />
         {isEditing && <TableBar />}
         {isEditing && <CodeLanguagePicker />}
         {!isToolbarInHeader && formatBar}

@@ -1,13 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import type {ButtonProps} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
+import {CenteredToastSpacers} from '../../../components/overlay/ToastSpacer';
 import {Skeleton} from '../../../components/Skeleton';
+import {useBottomInset} from '../../../hooks/useBottomInset';
 import {useHasSynced, useIsOffline} from '../../../hooks/useSyncStatus';
 import type {LibraryScope} from '../libraryScope';
 
 interface EmptyListProps {
   scopeType: LibraryScope['type'];
   newNoteButton: ButtonProps | undefined;
+  /** True when a parent scrolls it. */
+  isInList: boolean;
 }
 
 const EMPTY_MESSAGES: Record<LibraryScope['type'], string> = {
@@ -18,23 +22,33 @@ const EMPTY_MESSAGES: Record<LibraryScope['type'], string> = {
   shared: 'Nothing is shared with you',
 };
 
-export function EmptyList({scopeType, newNoteButton}: EmptyListProps) {
+export function EmptyList({
+  scopeType,
+  newNoteButton,
+  isInList,
+}: EmptyListProps) {
   const hasSynced = useHasSynced();
   const isOffline = useIsOffline();
+  const bottomInset = useBottomInset();
   if (!hasSynced && !isOffline) {
     return <Skeleton />;
   }
-  return (
-    <View style={styles.container}>
-      <EmptyState
-        message={
-          hasSynced
-            ? EMPTY_MESSAGES[scopeType]
-            : 'Your notes will appear when you’re back online'
-        }
-        action={newNoteButton}
-      />
-    </View>
+  const emptyState = (
+    <EmptyState
+      message={
+        hasSynced
+          ? EMPTY_MESSAGES[scopeType]
+          : 'Your notes will appear when you’re back online'
+      }
+      action={newNoteButton}
+    />
+  );
+  return isInList ? (
+    emptyState
+  ) : (
+    <CenteredToastSpacers padding={bottomInset}>
+      <View style={styles.container}>{emptyState}</View>
+    </CenteredToastSpacers>
   );
 }
 

@@ -6,7 +6,6 @@ import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {openActionMenu} from '../../../components/overlay/openActionMenu';
-import {ToastSpacer} from '../../../components/overlay/ToastSpacer';
 import {useBottomInset} from '../../../hooks/useBottomInset';
 import {getKeyDownProps, type ModifierKeys} from '../../../utils/keyBindings';
 import {spacing} from '../../../utils/metrics';
@@ -122,7 +121,11 @@ export function NoteListCard({
     />
   );
   const emptyState = notes.length === 0 && (
-    <EmptyList scopeType={scope.type} newNoteButton={newNoteButton} />
+    <EmptyList
+      isInList={folders !== undefined}
+      scopeType={scope.type}
+      newNoteButton={newNoteButton}
+    />
   );
   const listHeader = folders && (
     <>
@@ -154,7 +157,6 @@ export function NoteListCard({
       {emptyState && !listHeader ? (
         <View style={[styles.emptyState, {paddingBottom: bottomInset}]}>
           {emptyState}
-          <ToastSpacer padding={tabBarInset} />
         </View>
       ) : (
         <NoteList

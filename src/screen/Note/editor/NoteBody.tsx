@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {DeferredSuspense} from '../../../components/DeferredSuspense';
+import {ToastObstacle} from '../../../components/overlay/ToastObstacle';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useLetterShortcut} from '../../Library/useLetterShortcut';
@@ -33,6 +34,7 @@ export function NoteBody({isSourceShown, isPreviewShown}: NoteBodyProps) {
   useLetterShortcut('e', () => editor.runCommand({name: 'focus'}));
   return (
     <View style={styles.columns}>
+      <ToastObstacle edge="bottom" />
       {/* A hidden editor stays mounted, to keep its selection and undo history. */}
       <View style={isSourceShown ? styles.column : styles.hidden}>
         <EditorView ref={attachView} onEvent={dispatchEvent} />
