@@ -86,6 +86,8 @@ test('a prototype is view-only for a reader, cannot frame the app, and loads on 
   const [owner, reader] = await Promise.all([createUser(), createUser()]);
   const {id: noteId} = await owner.createNote({
     blocks: [
+      {id: 'text', type: 'paragraph', fields: {text: 'التصميم'}},
+      {id: 'code', type: 'code', fields: {text: 'let a;', language: 'js'}},
       {
         id: 'design',
         type: 'prototype_link',
@@ -118,6 +120,8 @@ test('a prototype is view-only for a reader, cannot frame the app, and loads on 
 
   const requests = await stubExternalSites(visitorPage, server.url);
   await visitorPage.goto(await publishNote(owner, noteId));
+  await expect(visitorPage.locator('article')).toHaveCSS('direction', 'rtl');
+  await expect(visitorPage.locator('pre')).toHaveCSS('direction', 'ltr');
   await expect(
     visitorPage.getByRole('link', {name: 'Open link'}),
   ).toBeVisible();

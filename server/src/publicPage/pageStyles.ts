@@ -82,7 +82,7 @@ hr { margin: 1.6em 0; border: 0; border-top: 2px solid var(--line); }
 blockquote { padding-inline-start: 16px; border-inline-start: 4px solid var(--primary); color: var(--secondary); }
 pre, code { border-radius: 6px; background: var(--inset); font: .875rem/1.55 ui-monospace, Menlo, monospace; }
 code { padding: .15em .35em; }
-pre { padding: 14px 16px; border-radius: 16px; white-space: pre-wrap; }
+pre { padding: 14px 16px; border-radius: 16px; white-space: pre-wrap; direction: ltr; }
 pre code { padding: 0; }
 ${createTokenCss('light', 'pre')}
 @media screen and (prefers-color-scheme: dark) { ${createTokenCss('dark', 'pre')} }

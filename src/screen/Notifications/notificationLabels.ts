@@ -1,5 +1,6 @@
 import type {Notification} from '@inkleaf/model/entities';
 import type {NotificationKind} from '@inkleaf/model/notificationProtocol';
+import {isolateDirection} from '../../utils/textFormats';
 import type {NoteParams} from '../Note/noteRoute';
 
 const HEADLINES: Record<NotificationKind, (actorName: string) => string> = {
@@ -16,7 +17,7 @@ export function getHeadline(
   kind: NotificationKind,
   actorName: string | null | undefined,
 ): string {
-  return HEADLINES[kind](actorName ?? 'Someone');
+  return HEADLINES[kind](isolateDirection(actorName ?? 'Someone'));
 }
 
 /** Returns the route params that open the note at the notification's thread, history entry or block. */

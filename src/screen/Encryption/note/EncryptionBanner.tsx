@@ -10,6 +10,7 @@ import {Text} from '../../../components/Text';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useHasRefusedSealedEdit} from '../../../hooks/useRefusedSealedEdits';
 import {spacing} from '../../../utils/metrics';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useNote} from '../../Note/NoteContext';
 import {useSessionValue} from '../../Note/useSessionValue';
 import {ReaderList} from '../access/ReaderList';
@@ -45,7 +46,7 @@ function AccessPrompt({readers, onReview}: AccessPromptProps) {
   const hasOthers = otherWaitingReaders.length > 0;
   const subject = hasOthers
     ? `${otherWaitingReaders.length + 1} people`
-    : waitingReader.displayName;
+    : isolateDirection(waitingReader.displayName);
   const grantAction = {
     label: 'Grant access',
     onPress: () => grant.mutate(waitingReader),
