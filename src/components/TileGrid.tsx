@@ -47,9 +47,10 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexGrow: 1,
     minHeight: 96,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
-    paddingVertical: spacing.xs,
+    // A fixed top keeps a row's icons level when one label wraps.
+    paddingTop: 19,
+    paddingBottom: spacing.gutter,
     borderWidth: 2,
     borderColor: colors.divider,
     borderRadius: radii.tile,

@@ -66,4 +66,6 @@ export function ConfirmEmailReminder() {
   return null;
 }
 
-const styles = StyleSheet.create({prompt: {marginBottom: spacing.md}});
+const styles = StyleSheet.create({
+  prompt: {marginTop: spacing.xs, marginBottom: spacing.md},
+});

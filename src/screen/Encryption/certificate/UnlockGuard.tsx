@@ -11,7 +11,7 @@ export function UnlockGuard({children}: PropsWithChildren) {
   switch (useLockStatus()) {
     case 'noCertificate':
       return (
-        <View style={styles.setup}>
+        <View style={styles.form}>
           <Text color="textSecondary">
             First set a certificate password. It opens all your encrypted notes,
             on any device.
@@ -20,10 +20,15 @@ export function UnlockGuard({children}: PropsWithChildren) {
         </View>
       );
     case 'locked':
-      return <UnlockForm />;
+      return (
+        <View style={styles.form}>
+          <Text color="textSecondary">First unlock your encrypted notes.</Text>
+          <UnlockForm />
+        </View>
+      );
     case 'unlocked':
       return children;
   }
 }
 
-const styles = StyleSheet.create({setup: {gap: spacing.md}});
+const styles = StyleSheet.create({form: {gap: spacing.md}});

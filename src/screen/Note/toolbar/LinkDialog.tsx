@@ -67,7 +67,13 @@ export function LinkDialog({onClose}: LinkDialogProps) {
               label="Remove link"
               onPress={() => closeWithCommand({name: 'setLink', url: null})}
             />
-          ) : null}
+          ) : (
+            <Button
+              variant="secondary"
+              label="Cancel"
+              onPress={() => closeWithCommand({name: 'focus'})}
+            />
+          )}
           <SubmitButton label="Save link" />
         </ButtonRow>
       </Form>
