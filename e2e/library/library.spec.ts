@@ -106,6 +106,17 @@ test('notes are pinned, duplicated, tagged and moved, one by one or together', a
   await expect(library.list.getByText('3 selected')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(library.rows.getByRole('button').nth(2)).toBeFocused();
+
+  const workFolder = getButton(library.folders, 'Work');
+  await library.getRow('Second').dragTo(workFolder);
+  await expect(workFolder).toContainText('3');
+  await library.chooseRowAction('First', 'Select');
+  const thirdRow = library.rows.getByRole('checkbox', {name: 'Third'});
+  await thirdRow.check();
+  await thirdRow.dragTo(getButton(library.drawer, 'Personal'));
+  await expect(thirdRow).toBeHidden();
+  await library.openFolder('Work');
+  await expect.poll(() => library.getTitles()).toEqual(['Second']);
 });
 
 test('Trash undoes, restores, purges and empties, and never holds an untouched new note @phone', async ({

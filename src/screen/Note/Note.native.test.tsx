@@ -90,6 +90,10 @@ it('renders the Markdown preview with native views', async () => {
     '| cell | 2 |',
     '',
     '<script>run()</script>',
+    '',
+    '```js',
+    'const total = 1;',
+    '```',
   ];
   const blocks = lines.map((text, index) => ({
     id: `line${index}`,
@@ -102,6 +106,7 @@ it('renders the Markdown preview with native views', async () => {
   expect(screen.getByLabelText('Done')).toBeOnTheScreen();
   expect(screen.getByText('cell')).toBeOnTheScreen();
   expect(screen.queryByText(/run\(\)/)).toBeNull();
+  expect(await screen.findByText('const')).toHaveStyle({color: '#8023b0'});
 });
 
 it('explains a link to a note that the user cannot reach', async () => {
