@@ -85,6 +85,7 @@ export async function createSyncClient(
     getEntities: name => entities.getEntities(name),
     getEntity: (name, id) => entities.getEntity(name, id),
     getStatus: noteId => scheduler.getStatus(noteId),
+    isConnected: () => scheduler.isConnected(),
     hasSynced: () => replica.feedState.epoch !== undefined,
     getUnsentChangeCount: () =>
       queue.getUnsentCount() +

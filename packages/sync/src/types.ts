@@ -141,6 +141,8 @@ export interface SyncClient {
   ): ReplicaEntities[Name] | undefined;
   /** The status of one note, or of the whole device. */
   getStatus(noteId?: string): SyncStatus;
+  /** False from the start or a failure until the feed has been pulled to its end. Topic: `status`. */
+  isConnected(): boolean;
   /** False until the first page of the feed has arrived on this device. Topic: `status`. */
   hasSynced(): boolean;
   getUnsentChangeCount(): number;

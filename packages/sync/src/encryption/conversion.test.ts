@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {afterAll, expect, it} from 'vitest';
+import {afterAll, expect, it, vi} from 'vitest';
 import {
   getStorageUsedBytes,
   listBlobKeys,
@@ -295,7 +295,15 @@ it('encrypts a file that was queued before the note was', async () => {
     noteId,
     createTextFile(MARKER, `${MARKER}.txt`),
   );
+  const earlierPage = (await account.request('GET', '/sync?projections=false'))
+    .body;
   await device.encryptNote(noteId);
+  // The encryption arrives on the second page of the feed.
+  offline.sendRequest.mockResolvedValueOnce({...earlierPage, hasMore: true});
+  // The file is encrypted while the sender reads its plaintext.
+  vi.spyOn(offline.stores.uploadFiles, 'getFileUri').mockImplementationOnce(
+    () => offline.service.retryUploads(id).then(() => MARKER),
+  );
   offline.network.setOnline(true);
   await waitFor(() =>
     expect(device.service.getAttachments().get(id)?.fileName).toBe(

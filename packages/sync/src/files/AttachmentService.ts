@@ -219,7 +219,7 @@ export class AttachmentService {
       (await this.content.loadQueuedFile(upload));
     await (plainFile
       ? this.enqueueFile(id, {id: attachmentId, noteId}, plainFile)
-      : this.queue.setRefusal(id, null));
+      : this.queue.setRefusal(upload, null));
     await this.queue.deleteOrphanedFiles();
   }
 

@@ -66,10 +66,13 @@ export class UploadQueue extends Emitter<{changed: []; progress: []}> {
     });
   }
 
-  setRefusal(uploadId: string, refusal: string | null): Promise<void> {
+  /** Has no effect if the upload has been encoded again since it was read. */
+  setRefusal({id, cipher}: Upload, refusal: string | null): Promise<void> {
     return this.updateUploads(async uploads =>
       uploads.map(upload =>
-        upload.id === uploadId ? {...upload, refusal} : upload,
+        upload.id === id && upload.cipher === cipher
+          ? {...upload, refusal}
+          : upload,
       ),
     );
   }

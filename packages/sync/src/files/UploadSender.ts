@@ -72,12 +72,13 @@ export class UploadSender {
     }
   }
 
-  /** A `saved` note has no queued creation, so it exists on the server. */
+  /** Waits for the pull, which may report that the note is encrypted. A `saved` note exists on the server. */
   private findSendableUpload(): Upload | undefined {
     const {client, queue} = this.options;
     return queue.uploads.find(
       ({attachmentId, noteId, refusal}) =>
         !this.isClosed &&
+        client.isConnected() &&
         refusal === null &&
         !this.deferredAttachmentIds.has(attachmentId) &&
         client.getStatus(noteId) === 'saved',
@@ -95,8 +96,9 @@ export class UploadSender {
       try {
         await tabs.runExclusive('send', async () => {
           await queue.reloadUploads();
-          if (this.findSendableUpload()?.id === upload.id) {
-            await this.sendUpload(upload);
+          const storedUpload = this.findSendableUpload();
+          if (storedUpload?.id === upload.id) {
+            await this.sendUpload(storedUpload);
           }
         });
         this.failureCount = 0;
@@ -117,14 +119,14 @@ export class UploadSender {
     try {
       const file = await queue.getFile(upload);
       if (!file) {
-        await queue.setRefusal(upload.id, MISSING_FILE_REFUSAL);
+        await queue.setRefusal(upload, MISSING_FILE_REFUSAL);
       } else if (
         !upload.cipher &&
         client.getEntity('notes', upload.noteId)?.encrypted
       ) {
-        await queue.setRefusal(upload.id, ENCRYPTED_NOTE_REFUSAL);
+        await queue.setRefusal(upload, ENCRYPTED_NOTE_REFUSAL);
       } else if (await this.hasOutdatedKey(upload)) {
-        await queue.setRefusal(upload.id, CHANGED_KEY_REFUSAL);
+        await queue.setRefusal(upload, CHANGED_KEY_REFUSAL);
       } else {
         await this.transferFile(upload, file, controller.signal);
       }
@@ -132,7 +134,7 @@ export class UploadSender {
       if (!isRefusal(error)) {
         throw error;
       }
-      await queue.setRefusal(upload.id, error.message);
+      await queue.setRefusal(upload, error.message);
     } finally {
       this.activeRequest = undefined;
       queue.setActiveTransfer(undefined);
