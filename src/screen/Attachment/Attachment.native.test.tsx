@@ -1,5 +1,7 @@
+import {readUploads} from '@inkleaf/sync/files/UploadQueue';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {openSettings, request} from 'react-native-permissions';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
@@ -7,6 +9,7 @@ import {handleTransfer, mockFiles} from '../../testing/mocks/blobUtil';
 import {launchApp} from '../../testing/renderApp';
 import {pressButton} from '../../testing/userActions';
 import {renderNote} from '../Note/testing/renderNote';
+import {openAttachmentStores} from './attachmentStores';
 import {captureWithPermission} from './captureWithPermission';
 import {attachmentFeature} from './feature';
 import {renderAttachment} from './testing/renderAttachment';
@@ -46,6 +49,43 @@ it('shows a pasted image in the WebView, lists it as unsent and clears it at sig
   ).toBe(1);
   await attachmentFeature.clearDeviceData(platform, server.user.id);
   expect(mockFiles.size).toBe(0);
+});
+
+it('inserts a file whose note closes while it is copied, and moves it with the refused edit to a new note', async () => {
+  const {platform, server, noteId} = await renderNote();
+  await emitEditorEvent({type: 'ready'});
+  server.readOnlyNoteIds.add(noteId);
+  handleTransfer.mockResolvedValue({
+    status: 403,
+    content: '{"code": "forbidden", "message": "Refused"}',
+  });
+  const stores = openAttachmentStores(platform, server.user.id);
+  let finishCopy;
+  const copyFinished = new Promise(resolve => (finishCopy = resolve));
+  const {mv} = BlobUtil.fs;
+  jest
+    .spyOn(BlobUtil.fs, 'mv')
+    .mockImplementationOnce((...paths) =>
+      copyFinished.then(() => mv(...paths)),
+    );
+  const file = {fileName: 'a.txt', mime: 'text/plain', sizeBytes: 1};
+  await emitEditorEvent({
+    type: 'filesAdded',
+    files: [{...file, url: 'data:text/plain;base64,YQ=='}],
+  });
+  await pressButton('Back');
+  await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+  await act(async () => finishCopy());
+  await pressButton('View');
+  await waitFor(async () =>
+    expect(await readUploads(stores)).toMatchObject([{refusal: 'Refused'}]),
+  );
+
+  await pressButton('Save as new note');
+  await screen.findByLabelText('Title');
+  expect(await readUploads(stores)).toMatchObject([
+    {...file, noteId: expect.not.stringMatching(noteId)},
+  ]);
 });
 
 it('offers Settings and the gallery when the camera is denied', async () => {

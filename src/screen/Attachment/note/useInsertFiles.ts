@@ -1,3 +1,4 @@
+import type {Block} from '@inkleaf/model/blocks';
 import {hasStatus} from '@inkleaf/sync/errors';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
@@ -18,6 +19,16 @@ export function useInsertFiles(): (
   const {navigate} = useAppNavigation();
   const {fileSystem} = usePlatform();
 
+  /** The note can close while a large file is copied, and then has no cursor. */
+  function insertBlock(block: Block) {
+    if (editor.hasView()) {
+      editor.runCommand({name: 'insertBlocks', blocks: [block]});
+    } else {
+      const afterBlockId = session.getView().blocks.at(-1)?.id ?? null;
+      session.submitOps([{type: 'insertBlock', afterBlockId, block}]);
+    }
+  }
+
   async function insertFile({blockId, ...file}: InsertedFile) {
     try {
       const attachmentId = await service.addFile(note.id, file);
@@ -26,10 +37,7 @@ export function useInsertFiles(): (
           {type: 'updateBlock', blockId, fields: {attachmentId}},
         ]);
       } else {
-        editor.runCommand({
-          name: 'insertBlocks',
-          blocks: [createAttachmentBlock(attachmentId, file)],
-        });
+        insertBlock(createAttachmentBlock(attachmentId, file));
       }
     } catch (error) {
       showFileError(

@@ -107,33 +107,35 @@ export function promptTagNotes(
   ));
 }
 
+/** Creates a note with its own copy of each file that its blocks refer to. */
+export async function createNoteWithFiles(
+  {client, attachmentService}: ActionContext,
+  newNote: NewNote,
+): Promise<NoteSummary> {
+  const note = await client.createNote(newNote);
+  const copyOps = await copyForeignAttachments(
+    attachmentService,
+    note.id,
+    newNote.blocks ?? [],
+  );
+  if (copyOps.length > 0) {
+    await client.submitOps(note.id, copyOps);
+  }
+  return note;
+}
+
 /** Creates a note with the content and files of `noteId`. `fields` override the content. */
 export async function copyNote(
-  {client, attachmentService}: ActionContext,
+  context: ActionContext,
   noteId: string,
   fields: NewNote,
 ): Promise<NoteSummary> {
-  const view = await client.readNote(noteId);
+  const view = await context.client.readNote(noteId);
   if (!view) {
     throw new Error(`note ${noteId} is not in the replica`);
   }
   const {title, format, blocks, tags} = view;
-  const copy = await client.createNote({
-    title,
-    format,
-    blocks,
-    tags,
-    ...fields,
-  });
-  const copyOps = await copyForeignAttachments(
-    attachmentService,
-    copy.id,
-    view.blocks,
-  );
-  if (copyOps.length > 0) {
-    await client.submitOps(copy.id, copyOps);
-  }
-  return copy;
+  return createNoteWithFiles(context, {title, format, blocks, tags, ...fields});
 }
 
 export async function duplicateNote(

@@ -10,6 +10,7 @@ import {formatDateTime} from '../../../utils/dateFormats';
 import {UserFacingError} from '../../../utils/errorMessages';
 import {useActionContext} from '../actions/useActionContext';
 import {RECOVERY_REASON_MESSAGES} from './recoveryReasons';
+import {saveRecoveredEdit} from './saveRecoveredEdit';
 import {UnsentTextCard} from './UnsentTextCard';
 
 interface RecoveredEditCardProps {
@@ -17,7 +18,7 @@ interface RecoveredEditCardProps {
 }
 
 export function RecoveredEditCard({edit}: RecoveredEditCardProps) {
-  const {client, navigation} = useActionContext();
+  const context = useActionContext();
   const text = useMemo(
     () => convertBlocksToMarkdown(edit.blocks).trimEnd(),
     [edit.blocks],
@@ -25,15 +26,8 @@ export function RecoveredEditCard({edit}: RecoveredEditCardProps) {
 
   const saving = useMutation({
     async mutationFn() {
-      const {title, format, blocks} = edit;
-      const note = await client.createNote({
-        spaceId: client.getUser().personalSpaceId,
-        title,
-        format,
-        blocks,
-      });
-      await client.discardRecoveredEdit(edit.id);
-      navigation.navigate('Note', {noteId: note.id});
+      const noteId = await saveRecoveredEdit(context, edit);
+      context.navigation.navigate('Note', {noteId});
     },
     onError: error =>
       showErrorToast(
@@ -50,7 +44,7 @@ export function RecoveredEditCard({edit}: RecoveredEditCardProps) {
       title={getNoteTitle(edit)}
       caption={`${formatDateTime(edit.createdAt)} · ${RECOVERY_REASON_MESSAGES[edit.reason]}`}
       text={text}
-      onDiscard={() => client.discardRecoveredEdit(edit.id)}>
+      onDiscard={() => context.client.discardRecoveredEdit(edit.id)}>
       <Button
         label="Save as new note"
         isPending={saving.isPending}
