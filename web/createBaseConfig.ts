@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import {join} from 'node:path';
-import type {ConfigEnv, UserConfig} from 'vite';
+import type {ConfigEnv, Rolldown, UserConfig} from 'vite';
 import {createIconSubsetPlugin} from './plugins/iconSubset.ts';
 import {createPwaPlugin} from './plugins/pwa.ts';
 import {createSourceWatcherPlugin} from './plugins/sourceWatcher.ts';
@@ -16,6 +16,22 @@ const extensions = [
   '.json',
 ];
 const moduleTypes = {'.js': 'jsx'} as const;
+
+/**
+ * Automatic splitting emits over 100 chunks below 3 kB, each a request. A group takes the modules
+ * that match and those of their imports that no earlier group has.
+ */
+const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
+  {name: 'app', tags: ['$initial']},
+  {name: 'background', test: /src\/screen\/.*Background\.tsx$/},
+  {name: 'auth', test: /src\/navigation\/AuthStack\.tsx$/},
+  {name: 'note', test: /src\/screen\/.*\/(noteExtension|NoteScreen)\.tsx?$/},
+  // These two screens import large libraries.
+  {
+    name: 'screens',
+    test: /src\/screen\/.*(?<!Diagram|Journal)(Screen|Sheet)\.tsx$/,
+  },
+];
 
 /** The Vite configuration that is independent of the entry point. */
 export function createBaseConfig({command}: ConfigEnv): UserConfig {
@@ -34,7 +50,10 @@ export function createBaseConfig({command}: ConfigEnv): UserConfig {
       // The Content Security Policy refuses `data:` fonts.
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 1500,
-      rolldownOptions: {moduleTypes},
+      rolldownOptions: {
+        moduleTypes,
+        output: {codeSplitting: {groups: CHUNK_GROUPS}},
+      },
     },
     plugins: [
       createWorkletsPlugin(),
