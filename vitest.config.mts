@@ -22,15 +22,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{packages,src,dev,scripts,web}/**/*.test.ts'],
-          exclude: OTHER_SUITES,
-        },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['server/**/*.test.ts'],
+          include: ['{packages,server,src,dev,scripts,web}/**/*.test.ts'],
           exclude: OTHER_SUITES,
           // Importing the server again for each file would cost more than its tests.
           isolate: false,

@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Locator, Page} from '@playwright/test';
 import {createTestImage} from './files/support';
 import {getButton, LibraryPage, NotePage} from './library/pages';
+import {expectAccessiblePage} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {expectClearOfToast} from './support/toast';
 import {createGroup} from './teams/createGroup';
@@ -41,18 +41,6 @@ const SIGNED_IN_SCREENS = {
   tasks: 'Tasks',
 };
 
-async function expectAccessible(page: Page) {
-  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .analyze();
-  const findings = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
-  expect.soft(findings, page.url()).toEqual([]);
-}
-
 /** Opens each path in the running app, then reloads the URL that the app wrote for it. */
 async function checkScreens(page: Page, titlesByPath: Record<string, string>) {
   for (const [path, title] of Object.entries(titlesByPath)) {
@@ -64,7 +52,7 @@ async function checkScreens(page: Page, titlesByPath: Record<string, string>) {
     await expect(page).toHaveTitle(`${title} · Inkleaf`);
     await page.reload();
     await expect(page).toHaveTitle(`${title} · Inkleaf`);
-    await expectAccessible(page);
+    await expectAccessiblePage(page);
     await expect(getButton(page, 'Try again')).toBeHidden();
     expect(page.url()).toContain(`/app/${path}`);
   }
@@ -126,7 +114,7 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
   });
   const library = new LibraryPage(page);
   await library.getRow('Note').waitFor();
-  await expectAccessible(page);
+  await expectAccessiblePage(page);
   for (const [triggerName, itemName] of [
     ['List actions', 'Close'],
     ['New folder', 'Create'],
@@ -134,7 +122,7 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
   ]) {
     await getButton(page, triggerName).click();
     await expect(getButton(page, itemName)).toBeInViewport({ratio: 1});
-    await expectAccessible(page);
+    await expectAccessiblePage(page);
     await page.keyboard.press('Escape');
   }
 
@@ -154,7 +142,7 @@ test('the phone layout and its overlays have no serious axe finding in the dark 
     });
   }
   await library.getRow('Fourth').waitFor();
-  await expectAccessible(page);
+  await expectAccessiblePage(page);
   await library.folders.hover();
   await page.mouse.wheel(0, 1000);
   await expect(library.folders).not.toBeInViewport();

@@ -11,7 +11,6 @@ import {MailCatcher} from './MailCatcher';
 import {OffsetClock} from './OffsetClock';
 import {registerOutbox} from './outbox';
 import {sourceWorkerRuntime} from './sourceWorkerRuntime';
-import {registerViteWebApp} from './viteWebApp';
 
 export interface DevServer extends Server {
   mailCatcher: MailCatcher;
@@ -41,6 +40,6 @@ export async function createDevServer(
   registerOutbox(server, mailCatcher);
   await (config.webDirectory
     ? registerWebApp(server.httpServer, config.webDirectory)
-    : registerViteWebApp(server));
+    : (await import('./viteWebApp')).registerViteWebApp(server));
   return {...server, mailCatcher, clock};
 }

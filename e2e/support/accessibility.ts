@@ -2,10 +2,13 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect, type Page} from '@playwright/test';
 
 export async function expectAccessiblePage(page: Page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  expect(
-    violations.filter(
-      ({impact}) => impact === 'serious' || impact === 'critical',
-    ),
-  ).toEqual([]);
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .analyze();
+  const findings = violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
+  expect.soft(findings, page.url()).toEqual([]);
 }

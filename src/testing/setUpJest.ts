@@ -19,6 +19,11 @@ afterEach(assertNoConsoleWarnings);
 const {major, minor, patch} = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, {major, minor, patch});
 
+// React captures a stack for each element, and its scheduler reads the clock for each component.
+// Jest's 100 frames and the preset's recording mock make both slow.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
+
 // React Native defines WebSocket; Node 20 does not.
 globalThis.WebSocket = jest.fn();
 

@@ -1,7 +1,8 @@
+import * as ids from '@inkleaf/model/ids';
 import {applyFieldChanges, diffFields} from '@inkleaf/model/blockDiff';
 import {createUpdateOp, TestNote} from '@inkleaf/model/merge/testing/TestNote';
 import fc from 'fast-check';
-import {expect, it, vi} from 'vitest';
+import {beforeAll, expect, it, vi} from 'vitest';
 import {EditHistory} from './EditHistory';
 import {readElements, setLabel} from './fields';
 import {
@@ -25,9 +26,10 @@ import {renderDiagramSvg} from './svg';
 import {createChartFields, createGridFields} from './testing/charts';
 
 // Ids break ties, so random ones would make a seeded run irreproducible.
-vi.mock('@inkleaf/model/ids', () => {
+beforeAll(() => {
   let idCount = 0;
-  return {createShortId: () => `id${++idCount}`};
+  vi.spyOn(ids, 'createShortId').mockImplementation(() => `id${++idCount}`);
+  return () => vi.restoreAllMocks();
 });
 
 const CLIENT_COUNT = 3;

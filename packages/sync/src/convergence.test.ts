@@ -15,7 +15,7 @@ const CLIENT_COUNT = 4;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 60);
 
 beforeEach(() => vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']}));
-afterEach(() => vi.useRealTimers());
+afterEach(() => vi.useRealTimers().restoreAllMocks());
 
 /** Edits the view of one client. Text that the client saw and replaced may disappear; no other may. */
 function submitEdit({session, blockIndex, expectedTexts, text}, kind) {

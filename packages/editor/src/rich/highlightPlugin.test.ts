@@ -1,16 +1,14 @@
 import {getSchema} from '@tiptap/core';
 import {EditorState} from '@tiptap/pm/state';
 import fc from 'fast-check';
-import {beforeAll, expect, it, vi} from 'vitest';
+import {beforeAll, expect, it, onTestFinished, vi} from 'vitest';
 import {CODE_LANGUAGES} from '../code/languages';
-import {MAX_TOKENIZED_LENGTH, tokenizeCode} from '../code/tokenizeCode';
+import * as tokenizer from '../code/tokenizeCode';
 import {createBlockNode} from './blockMapping';
 import {createHighlightPlugin, loadTokenizer} from './highlightPlugin';
 import {createPatchTransaction} from './patch';
 import {SCHEMA_EXTENSIONS} from './schema';
-
-vi.mock('../code/tokenizeCode', {spy: true});
-
+const {MAX_TOKENIZED_LENGTH, tokenizeCode} = tokenizer;
 const schema = getSchema(SCHEMA_EXTENSIONS);
 const plugin = createHighlightPlugin();
 
@@ -48,12 +46,13 @@ it('tokenizes only the edited block', () => {
     createCodeBlock('a', '1'),
     createCodeBlock('b', 'def', 'Py'),
   ]);
-  vi.mocked(tokenizeCode).mockClear();
+  const tokenizeSpy = vi.spyOn(tokenizer, 'tokenizeCode');
+  onTestFinished(() => tokenizeSpy.mockRestore());
   expect(getTokens(state.apply(state.tr.insertText('//', 1)))).toEqual([
     [1, '//1', 'ink-token-comment'],
     [6, 'def', 'ink-token-keyword'],
   ]);
-  expect(tokenizeCode).toHaveBeenCalledExactlyOnceWith('//1', 'javascript');
+  expect(tokenizeSpy).toHaveBeenCalledExactlyOnceWith('//1', 'javascript');
 });
 
 it('has the same tokens after a patch as after a load', () => {
