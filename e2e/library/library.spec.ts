@@ -107,6 +107,9 @@ test('notes are pinned, duplicated, tagged and moved, one by one or together', a
   await page.keyboard.press('Escape');
   await expect(library.rows.getByRole('button').nth(2)).toBeFocused();
 
+  // Holding the button, as before a drag, is not a long press.
+  await library.getRow('Second').click({delay: 600});
+  await expect(note.title).toHaveValue('Second');
   const workFolder = getButton(library.folders, 'Work');
   await library.getRow('Second').dragTo(workFolder);
   await expect(workFolder).toContainText('3');

@@ -1,5 +1,6 @@
 import {useContext, useRef, useState, type ReactNode, type Ref} from 'react';
 import {
+  Platform,
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
@@ -18,7 +19,7 @@ export interface TouchableProps extends Omit<
 > {
   /** The accessible name. */
   label: string;
-  /** Called on a right click and on a long press. */
+  /** Called on a right click and on the long press of a touch. */
   onContextMenu?: PressHandler;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -39,6 +40,8 @@ export function Touchable({
   const isLongPressRef = useRef(false);
   const overlayThemeName = useContext(OverlayThemeContext);
   const {disabled} = pressableProps;
+  // A mouse has the right click, and holds its button to start a drag.
+  const hasMouse = isHovered && Platform.OS === 'web';
 
   function handlePress(event: GestureResponderEvent) {
     setNextOverlayTheme(overlayThemeName);
@@ -48,6 +51,11 @@ export function Touchable({
   function handleContextMenu(event: GestureResponderEvent) {
     setNextOverlayTheme(overlayThemeName);
     onContextMenu?.(event);
+  }
+
+  function handleLongPress(event: GestureResponderEvent) {
+    isLongPressRef.current = true;
+    handleContextMenu(event);
   }
 
   // React Native's types omit these handlers, which react-native-web forwards to the DOM.
@@ -75,13 +83,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       onPress={handlePress}
-      onLongPress={
-        onContextMenu &&
-        (event => {
-          isLongPressRef.current = true;
-          handleContextMenu(event);
-        })
-      }
+      onLongPress={onContextMenu && !hasMouse ? handleLongPress : undefined}
       onTouchEnd={event => {
         // A browser's click after the long press would land on the menu that it opened.
         if (isLongPressRef.current) {

@@ -4,7 +4,6 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import type {View} from 'react-native';
 import {isNoteActionAllowed} from '../../../components/notes/noteAccess';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
-import {closeActionMenus} from '../../../components/overlay/openActionMenu';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useSyncClient} from '../../../hooks/useSyncClient';
 import {formatCount} from '../../../utils/textFormats';
@@ -43,8 +42,6 @@ export function useNoteDragSource(createDrag: () => NoteDrag) {
       activeDrag = undefined;
       return undefined;
     }
-    // Holding the button before moving counts as a long press.
-    closeActionMenus();
     return notes.length > 1
       ? formatCount(notes.length, 'note')
       : getNoteTitle(notes[0]);
