@@ -42,16 +42,20 @@ function captureFrame(
 function CameraDialog({onClose}: CameraDialogProps) {
   const [video, setVideo] = useState<HTMLVideoElement>();
   return (
-    <Dialog title="Camera" onClose={() => onClose([])}>
+    <Dialog
+      footer={
+        <ButtonRow>
+          <Button
+            label="Take photo"
+            icon="camera-outline"
+            disabled={!video}
+            onPress={() => video && captureFrame(video, onClose)}
+          />
+        </ButtonRow>
+      }
+      title="Camera"
+      onClose={() => onClose([])}>
       <Viewfinder constraints={CAMERA_CONSTRAINTS} onReady={setVideo} />
-      <ButtonRow>
-        <Button
-          label="Take photo"
-          icon="camera-outline"
-          disabled={!video}
-          onPress={() => video && captureFrame(video, onClose)}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }

@@ -35,6 +35,18 @@ export async function captureWithPermission(
   const isDenied = status === 'denied';
   const isFallbackChosen = await requestOverlayResult<boolean>(closeWith => (
     <Dialog
+      footer={
+        <ButtonRow>
+          {isDenied && openSettings && (
+            <Button
+              variant="secondary"
+              label="Open Settings"
+              onPress={() => openSettings().catch(showErrorToast)}
+            />
+          )}
+          <Button label={fallback.label} onPress={() => closeWith(true)} />
+        </ButtonRow>
+      }
       title={
         isDenied
           ? `Inkleaf can’t use the ${permissionName}`
@@ -46,16 +58,6 @@ export async function captureWithPermission(
           ? getInstructions(permissions, permissionName)
           : `This device has no ${permissionName}, or another app is using it.`}
       </Text>
-      <ButtonRow>
-        {isDenied && openSettings && (
-          <Button
-            variant="secondary"
-            label="Open Settings"
-            onPress={() => openSettings().catch(showErrorToast)}
-          />
-        )}
-        <Button label={fallback.label} onPress={() => closeWith(true)} />
-      </ButtonRow>
     </Dialog>
   ));
   return isFallbackChosen ? fallback.pickFiles() : [];
