@@ -16,7 +16,6 @@ export function Dialog(props: OverlayProps) {
     <ModalLayer isDimmed label={props.title} onClose={props.onClose}>
       <View style={styles.container}>
         <CenteredToastSpacers padding={bottom + margin - spacing.sm}>
-          {' '}
           <View
             style={[
               styles.dialog,
