@@ -24,6 +24,7 @@ export function UnconfirmedAccountForm({
       message:
         'Someone else may have registered your address. We’ll remove the password, sign out every device and stop everything that this account shared.',
       confirmLabel: 'Continue',
+      isDestructive: true,
     });
     if (isConfirmed) {
       await onSignIn().catch(showErrorToast);
@@ -34,6 +35,7 @@ export function UnconfirmedAccountForm({
     <Form
       initialValues={{password: ''}}
       schema={schema}
+      errorFieldName="password"
       onSubmit={({password}) => onSignIn(password)}>
       <Text color="textSecondary">
         This address hasn’t been confirmed before. Enter the password that you
