@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.inset,
   },
-  message: {flex: 1, paddingVertical: spacing.gutter},
+  message: {flex: 1, minWidth: 0, paddingVertical: spacing.gutter},
   dismiss: {marginHorizontal: -spacing.sm},
 });

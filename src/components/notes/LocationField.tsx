@@ -61,5 +61,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.inputBorder,
     borderRadius: radii.card,
   },
-  path: {flex: 1},
+  path: {flex: 1, minWidth: 0},
 }));

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingStart: PADDING,
     paddingEnd: spacing.gutter,
   },
-  title: {flex: 1, paddingVertical: spacing.sm},
+  title: {flex: 1, minWidth: 0, paddingVertical: spacing.sm},
   scrollView: {flexGrow: 0},
   body: {
     paddingHorizontal: PADDING,

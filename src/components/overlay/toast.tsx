@@ -164,5 +164,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     boxShadow: `0 0 0 1px ${colors.track}, ${shadows.floating}`,
   },
   stripe: {width: 6, alignSelf: 'stretch'},
-  message: {flex: 1, padding: spacing.md},
+  message: {flex: 1, minWidth: 0, padding: spacing.md},
 }));
