@@ -77,7 +77,8 @@ export function ProgressRingCard({
             style={styles.rim}>
             <ProgressCircle
               animated={false}
-              progress={Math.min(progress, 1)}
+              // Rounded, because an arc far below 1% is drawn as a split dot.
+              progress={percentage / 100}
               size={RING_SIZE - 2 * RIM_WIDTH}
               thickness={ARC_WIDTH}
               borderWidth={0}
