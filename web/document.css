@@ -34,6 +34,13 @@ body {
   touch-action: pan-x pan-y;
 }
 
+/* Rows below the touch target size leave height for the folders in a low window. */
+@media (pointer: fine) and (min-width: 1101px) and (max-height: 700px) {
+  #drawer button {
+    min-height: 36px;
+  }
+}
+
 /* Drawn behind the app, only for the browser to capture as a drag image. */
 .drag-label {
   position: fixed;
@@ -41,6 +48,7 @@ body {
   max-width: 240px;
   padding: 8px 16px;
   overflow: hidden;
+  border: 1px solid #8a8a8a;
   border-radius: 20px;
   background: #212121;
   color: #fff;

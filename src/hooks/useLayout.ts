@@ -11,10 +11,13 @@ interface Layout {
   isLandscapePhone: boolean;
   /** Too low for fixed content above a list, as at a high browser zoom. */
   isShort: boolean;
+  /** A landscape phone, or one short pane with the width for controls side by side. */
+  isShortLandscape: boolean;
 }
 
 const MIN_TABLET_SCREEN_SIDE = 500;
 const SHORT_WINDOW_HEIGHT = 560;
+const MIN_LANDSCAPE_WIDTH = 600;
 
 export function useLayout(): Layout {
   const {width, height} = useWindowDimensions();
@@ -28,6 +31,7 @@ export function useLayout(): Layout {
       isDesktop: true,
       isLandscapePhone: false,
       isShort,
+      isShortLandscape: false,
     };
   }
   const isWide = width >= breakpoints.twoPanes;
@@ -39,5 +43,8 @@ export function useLayout(): Layout {
     isDesktop: false,
     isLandscapePhone,
     isShort,
+    isShortLandscape: isWide
+      ? isLandscapePhone
+      : isShort && width >= MIN_LANDSCAPE_WIDTH,
   };
 }

@@ -57,6 +57,7 @@ export const DrawerContent = memo(function DrawerContent() {
   const {top, bottom, left} = useSafeAreaInsets();
   return (
     <View
+      id="drawer"
       role="navigation"
       aria-label="Menu"
       style={[

@@ -55,7 +55,7 @@ function OfflineBanner() {
 /** The route's `itemId` is the comment to show, or the block to comment on. */
 export default function CommentsPanel() {
   const {note, session, route} = useNote();
-  const {isDesktop, isLandscapePhone} = useLayout();
+  const {isDesktop, isShortLandscape} = useLayout();
   const {itemId} = route.params;
   const threads = useThreads(note.id);
   const selectedRoot = findThread(threads, itemId)?.root;
@@ -84,7 +84,7 @@ export default function CommentsPanel() {
     resolved: threads.filter(thread => !isThreadOpen(thread)),
   };
   return (
-    <View style={[styles.panel, isLandscapePhone && styles.columns]}>
+    <View style={[styles.panel, isShortLandscape && styles.columns]}>
       <View style={styles.panel}>
         {threads.length > 0 && (
           <SegmentedControl
@@ -113,7 +113,7 @@ export default function CommentsPanel() {
         </View>
         <OfflineBanner />
       </View>
-      <View style={isLandscapePhone ? styles.sideComposer : styles.composer}>
+      <View style={isShortLandscape ? styles.sideComposer : styles.composer}>
         <CommentComposer
           requestedTarget={requestedTarget}
           autoFocus={isDesktop || threads.length === 0}

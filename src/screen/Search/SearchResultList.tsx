@@ -4,6 +4,7 @@ import {RowSeparator} from '../../components/Divider';
 import {SyncedList} from '../../components/SyncedList';
 import {Text} from '../../components/Text';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../utils/metrics';
 import {getResultRoute} from './resultRoute';
 import {SearchResultRow} from './SearchResultRow';
@@ -20,6 +21,7 @@ export function SearchResultList({
   onEndReached,
 }: SearchResultListProps) {
   const navigation = useAppNavigation();
+  const {isShort} = useLayout();
   return (
     <>
       <Text
@@ -36,6 +38,7 @@ export function SearchResultList({
           <View role="listitem" style={styles.item}>
             <SearchResultRow
               result={item}
+              isDense={isShort}
               onPress={() => navigation.navigate(...getResultRoute(item))}
             />
           </View>

@@ -18,6 +18,8 @@ interface SearchResultRowProps {
   isActive?: boolean;
   /** Omits the snippet. */
   isCompact?: boolean;
+  /** Reduces the spacing. Defaults to `isCompact`. */
+  isDense?: boolean;
   onPress(): void;
 }
 
@@ -72,6 +74,7 @@ export function SearchResultRow({
   result,
   isActive,
   isCompact,
+  isDense = isCompact,
   onPress,
 }: SearchResultRowProps) {
   const styles = useStyles();
@@ -84,11 +87,7 @@ export function SearchResultRow({
       accessibilityHint={snippet.text}
       aria-current={isActive}
       onPress={onPress}
-      style={[
-        styles.row,
-        isCompact && styles.compact,
-        isActive && styles.active,
-      ]}>
+      style={[styles.row, isDense && styles.dense, isActive && styles.active]}>
       <View style={styles.line}>
         <HighlightedText
           text={result.title.trimEnd() || title}
@@ -127,7 +126,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.inset,
     outlineOffset: -2,
   },
-  compact: {gap: 0, paddingVertical: spacing.xs},
+  dense: {gap: 0, paddingVertical: spacing.xs},
   active: {backgroundColor: colors.tint},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   shrinking: {flexShrink: 1},

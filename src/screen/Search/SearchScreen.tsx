@@ -39,7 +39,7 @@ function useTypedQuery({route, navigation}: ScreenProps<'Search'>) {
 export default function SearchScreen(props: ScreenProps<'Search'>) {
   const {scope, folderId, tag} = props.route.params ?? {};
   const {setParams} = props.navigation;
-  const {isDesktop} = useLayout();
+  const {isDesktop, isShortLandscape} = useLayout();
   const {spaceId} = useCurrentSpace();
   const folder = useEntity('folders', folderId);
   const inputRef = useRef<TextInput>(null);
@@ -61,26 +61,30 @@ export default function SearchScreen(props: ScreenProps<'Search'>) {
       isScrollable={false}
       maxWidth={isDesktop ? undefined : sizes.content}>
       <Card role="region" aria-label="Search" style={useListCardStyle()}>
-        <View style={styles.controls}>
-          <SearchField
-            ref={inputRef}
-            autoFocus={query === ''}
-            value={query}
-            onChangeText={setQuery}
-            onSubmitEditing={isDesktop ? undefined : Keyboard.dismiss}
-            trailing={
-              query !== '' && (
-                <IconButton
-                  icon="close"
-                  label="Clear search"
-                  size={20}
-                  color="textSecondary"
-                  onPress={clearQuery}
-                />
-              )
-            }
-          />
-          <SearchFilterBar filters={filters} onChange={setParams} />
+        <View style={[styles.controls, isShortLandscape && styles.row]}>
+          <View style={isShortLandscape && styles.rowField}>
+            <SearchField
+              ref={inputRef}
+              autoFocus={query === ''}
+              value={query}
+              onChangeText={setQuery}
+              onSubmitEditing={isDesktop ? undefined : Keyboard.dismiss}
+              trailing={
+                query !== '' && (
+                  <IconButton
+                    icon="close"
+                    label="Clear search"
+                    size={20}
+                    color="textSecondary"
+                    onPress={clearQuery}
+                  />
+                )
+              }
+            />
+          </View>
+          <View style={styles.filters}>
+            <SearchFilterBar filters={filters} onChange={setParams} />
+          </View>
         </View>
         <SearchResults
           request={{q: query, ...filters}}
@@ -99,4 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  rowField: {flexGrow: 1, flexBasis: 200},
+  filters: {maxWidth: '100%'},
 });
