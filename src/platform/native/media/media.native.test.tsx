@@ -4,6 +4,7 @@ import {launchCamera} from 'react-native-image-picker';
 import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {mockFiles} from '../../../testing/mocks/blobUtil';
+import {createNativePlatform} from '../createNativePlatform';
 import {pickers} from '../pickers';
 import NativeWindow from '../specs/NativeWindow';
 import {media} from './media';
@@ -44,22 +45,52 @@ it('does not play audio that was released while loading', async () => {
   expect(getLastSound().play).not.toHaveBeenCalled();
 });
 
-it('keeps the screen on until an audio recording stops, and does not store one for an encrypted note', async () => {
+function startEncryptedNoteRecording() {
   jest.mocked(createSound).mockReturnValue({
     startRecorder: async path => mockFiles.set(path, Buffer.from('audio')),
     stopRecorder: jest.fn(),
     addRecordBackListener: jest.fn(),
     removeRecordBackListener: jest.fn(),
   });
-  const recording = await media.startAudioRecording({
+  return media.startAudioRecording({
     userId: 'user',
     noteId: 'note',
     isNoteEncrypted: () => true,
   });
+}
+
+it('keeps the screen on until an audio recording stops, and does not store one for an encrypted note', async () => {
+  const recording = await startEncryptedNoteRecording();
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(true);
   expect(await media.recordingStore.countRecordings('user')).toBe(0);
   await recording.stop();
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(false);
+});
+
+describe('the recording file of an encrypted note', () => {
+  const startApp = () => createNativePlatform('https://notes.example.com');
+
+  it('survives the clearing of temporary files until it is released', async () => {
+    const {fileSystem} = startApp();
+    const recording = await startEncryptedNoteRecording();
+    await fileSystem.clearTemporaryFiles();
+    const {uri} = await recording.stop();
+    expect(Buffer.from(await fileSystem.readBytes(uri)).toString()).toBe(
+      'audio',
+    );
+    await fileSystem.releaseFile(uri);
+    expect(mockFiles.size).toBe(0);
+  });
+
+  it.each([
+    ['the next start', startApp],
+    ['sign-out', () => media.recordingStore.clearRecordings('user')],
+  ])('is deleted at %s', async (_eventName, triggerEvent) => {
+    await startEncryptedNoteRecording();
+    expect(mockFiles.size).toBe(1);
+    await triggerEvent();
+    await waitFor(() => expect(mockFiles.size).toBe(0));
+  });
 });
 
 it('keeps the video source unchanged as playback advances', () => {

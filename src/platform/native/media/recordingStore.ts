@@ -4,12 +4,14 @@ import {createCaptureFileName} from '../../../components/media/mediaFormats';
 import type {RecordingStore, RecordingTarget} from '../../mediaPorts';
 import {
   convertPathToUri,
-  createTemporaryPath,
   ensureDirectory,
   listDirectory,
   removePath,
 } from '../filePaths';
 import {createLocalFile} from '../pickers';
+
+/** Holds plaintext. It is outside `TEMPORARY_DIRECTORY`, which can be cleared during a recording. */
+const ENCRYPTED_NOTE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/encrypted-note-recordings`;
 
 function getDirectory(userId: string): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/recordings/${userId}`;
@@ -21,13 +23,15 @@ export async function createRecordingPath({
   noteId,
   isNoteEncrypted,
 }: RecordingTarget): Promise<string> {
-  const name = `${noteId}_${Date.now()}.aac`;
-  if (isNoteEncrypted()) {
-    return createTemporaryPath(name);
-  }
-  const directory = getDirectory(userId);
+  const directory = isNoteEncrypted()
+    ? ENCRYPTED_NOTE_DIRECTORY
+    : getDirectory(userId);
   await ensureDirectory(directory);
-  return `${directory}/${name}`;
+  return `${directory}/${noteId}_${Date.now()}.aac`;
+}
+
+export function clearEncryptedNoteRecordings(): Promise<void> {
+  return removePath(ENCRYPTED_NOTE_DIRECTORY);
 }
 
 export function readRecordedFile(path: string): Promise<LocalFile> {
@@ -53,5 +57,10 @@ export const recordingStore: RecordingStore = {
     );
   },
 
-  clearRecordings: userId => removePath(getDirectory(userId)),
+  async clearRecordings(userId) {
+    await Promise.all([
+      removePath(getDirectory(userId)),
+      clearEncryptedNoteRecordings(),
+    ]);
+  },
 };
