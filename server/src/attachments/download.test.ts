@@ -12,6 +12,8 @@ import {createUserWithNote, uploadTestFile} from './testing/fixtures';
 const SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="20"><script>alert(1)</script></svg>';
 const MP4_HEADER = Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isomiso2');
+/** AAC-LC, 44.1 kHz and mono, as phones record it. */
+const ADTS_HEADER = Buffer.from('fff1504000fffc', 'hex');
 
 const server = useTestServer({
   extendServer: ({httpServer, context}) =>
@@ -102,6 +104,7 @@ describe('GET /attachments/:id', () => {
     ['doc', {fileName: 'download', content: createDocx(['text'])}],
     ['video', {fileName: 'clip', content: MP4_HEADER}],
     ['audio', {fileName: 'memo', mime: 'audio/mp4', content: MP4_HEADER}],
+    ['audio', {fileName: 'memo.aac', mime: 'audio/aac', content: ADTS_HEADER}],
     ['other', {fileName: 'table.csv', mime: 'application/vnd.ms-excel'}],
     [
       'other',
