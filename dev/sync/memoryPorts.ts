@@ -68,13 +68,14 @@ export class MemoryNetwork implements NetworkMonitor {
 
 /** Returns a function that creates the coordinator of one more tab in the same browser. */
 export function createTabGroup(): () => TabCoordinator {
-  const {runExclusive} = createSingleTabCoordinator();
+  const {runExclusive, blockUnloadUntil} = createSingleTabCoordinator();
   const channel = new Emitter<{
     message: [sender: TabCoordinator, message: string];
   }>();
   return () => {
     const tab: TabCoordinator = {
       runExclusive,
+      blockUnloadUntil,
       postMessage: message =>
         void setImmediate(() => channel.emit('message', tab, message)),
       subscribe: listener =>

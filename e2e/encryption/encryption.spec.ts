@@ -14,6 +14,8 @@ import {
   dumpBrowserStorage,
   dumpServerDatabase,
   fillNewPassword,
+  isUnloadBlocked,
+  pauseEncryption,
   recordTraffic,
   setUpCertificate,
   unlockNotes,
@@ -103,8 +105,13 @@ test('a new encrypted note sends and stores no plaintext, shows its files and op
 
   await setDeviceOffline(page);
   await note.body.press('ControlOrMeta+Home');
+  await expect.poll(() => isUnloadBlocked(page)).toBe(false);
+  const resumeEncryption = await pauseEncryption(page);
   await page.keyboard.type(`Offline ${marker}. `);
   await note.expectStatus('Offline');
+  expect(await isUnloadBlocked(page)).toBe(true);
+  await resumeEncryption();
+  await expect.poll(() => isUnloadBlocked(page)).toBe(false);
   await getButton(page, 'Lock now').click();
   await expect(page.getByText('Unlock the note to sync them')).toBeVisible();
   await page.reload();

@@ -69,3 +69,21 @@ export function recordTraffic(page: Page) {
   );
   return payloads;
 }
+
+/** Delays the page's `crypto.subtle.encrypt` calls until the returned function is called. */
+export async function pauseEncryption(page: Page) {
+  const handle = await page.evaluateHandle(() => {
+    const {promise, resolve} = Promise.withResolvers();
+    const encrypt = crypto.subtle.encrypt.bind(crypto.subtle);
+    crypto.subtle.encrypt = (...args) => promise.then(() => encrypt(...args));
+    return resolve;
+  });
+  return () => handle.evaluate(resolve => resolve(undefined));
+}
+
+/** True when the browser would ask before it reloads or closes the tab. */
+export function isUnloadBlocked(page: Page) {
+  return page.evaluate(
+    () => !window.dispatchEvent(new Event('beforeunload', {cancelable: true})),
+  );
+}

@@ -46,6 +46,6 @@ export function createSyncContext(options: SyncClientOptions): SyncContext {
     queue,
     documents: new DocumentCache({store, replica, entities, queue}),
     recoveredEdits: new RecoveredEdits(store, events),
-    sealedEdits: new SealedEdits(store, events),
+    sealedEdits: new SealedEdits(store, events, options.tabs),
   };
 }

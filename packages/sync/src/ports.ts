@@ -20,6 +20,8 @@ export interface TabCoordinator {
     lockName: string,
     task: () => Promise<Result>,
   ): Promise<Result>;
+  /** Makes a browser ask before it reloads or closes this tab. Settles with `completion`. */
+  blockUnloadUntil(completion: Promise<void>): Promise<void>;
   /** Delivers `message` to every other tab. */
   postMessage(message: string): void;
   subscribe(listener: (message: string) => void): Unsubscribe;

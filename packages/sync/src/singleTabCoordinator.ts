@@ -10,6 +10,7 @@ export function createSingleTabCoordinator(): TabCoordinator {
       lastTasks.set(lockName, result);
       return result;
     },
+    blockUnloadUntil: completion => completion,
     postMessage() {},
     subscribe: () => () => {},
   };

@@ -1,19 +1,9 @@
 import type {KeyValueStore} from '@inkleaf/sync/ports';
 import {type DBSchema, openDB, unwrap} from 'idb';
+import {blockUnloadUntil} from './blockUnloadUntil';
 
 interface StoreSchema extends DBSchema {
   entries: {key: string; value: string};
-}
-
-/** Closing a tab aborts its unfinished transactions, so the browser is told to ask first. */
-async function blockUnloadUntil(completion: Promise<void>): Promise<void> {
-  const blockUnload = (event: Event) => event.preventDefault();
-  window.addEventListener('beforeunload', blockUnload);
-  try {
-    await completion;
-  } finally {
-    window.removeEventListener('beforeunload', blockUnload);
-  }
 }
 
 export function openIndexedDbStore(storeName: string): KeyValueStore {
@@ -52,6 +42,7 @@ export function openIndexedDbStore(storeName: string): KeyValueStore {
       }
       // Auto-commit needs a round trip to the page, which a closing tab never completes.
       transaction.commit();
+      // Closing a tab aborts its unfinished transactions.
       await blockUnloadUntil(transaction.done);
     },
 

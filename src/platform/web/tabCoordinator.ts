@@ -1,4 +1,5 @@
 import type {TabCoordinator} from '@inkleaf/sync/ports';
+import {blockUnloadUntil} from './blockUnloadUntil';
 
 export function openTabCoordinator(channelName: string): TabCoordinator {
   const channel = new BroadcastChannel(`inkleaf.${channelName}`);
@@ -7,6 +8,7 @@ export function openTabCoordinator(channelName: string): TabCoordinator {
       await navigator.locks.request(`${channel.name}.${lockName}`, () =>
         task(),
       ),
+    blockUnloadUntil,
     postMessage: message => channel.postMessage(message),
     subscribe(listener) {
       const handleMessage = (event: MessageEvent<string>) =>

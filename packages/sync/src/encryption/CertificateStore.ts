@@ -54,13 +54,16 @@ export class CertificateStore {
     return this.getCertificate() !== undefined && !this.isSuspended();
   }
 
-  readonly sealValue: Sealer = async (noteId, value) => {
+  /** Generates and wraps a sealing key on the first call for each certificate. */
+  loadSealer(): Promise<Sealer> {
     const {encPublicKey} = this.requireCertificate();
-    const sealer = await getOrInsert(this.sealers, encPublicKey, () =>
+    return getOrInsert(this.sealers, encPublicKey, () =>
       createSealer(this.context.crypto, encPublicKey),
     );
-    return sealer(noteId, value);
-  };
+  }
+
+  readonly sealValue: Sealer = async (noteId, value) =>
+    (await this.loadSealer())(noteId, value);
 
   /** Rejects with 409 unless the server's certificate is `previous`. */
   async replaceCertificate(

@@ -115,6 +115,8 @@ export class EncryptionService extends Emitter<{changed: []; activity: []}> {
       this.certificates.requireCertificate(),
       password,
     );
+    // Otherwise the first keystroke would wait for the sealing key before it is stored.
+    await this.certificates.loadSealer();
     this.setDecryptor(new NoteDecryptor(this.context, keyPair));
     this.sender.scheduleSend();
   }

@@ -1,6 +1,6 @@
 import {DecryptionError} from '@inkleaf/crypto/errors';
 import {MAX_BLOCK_SIZE} from '@inkleaf/model/limits';
-import {expect, it} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 import {CERTIFICATE_PASSWORD} from '../../../../server/src/encryption/testing/fixtures';
 import {
   createTestNote,
@@ -77,6 +77,40 @@ it('stores and sends only ciphertext for a note that is created offline, across 
   expect((await newDevice.service.content.loadFile(getAttachment())).uri).toBe(
     'marker file',
   );
+});
+
+it('seals each edit in one WebCrypto call that waits for no earlier edit, and stores them in order', async () => {
+  const {noteId, device} = await startWithEncryptedNote();
+  const {client, context, encryption} = device;
+  device.network.setOnline(false);
+  const session = await encryption.openNote(noteId);
+  const {subtle} = context.crypto;
+  const encrypt = subtle.encrypt.bind(subtle);
+  let releaseFirstCall;
+  const firstCallRelease = new Promise(resolve => (releaseFirstCall = resolve));
+  const encryptSpy = vi
+    .spyOn(subtle, 'encrypt')
+    .mockImplementationOnce((...args) =>
+      firstCallRelease.then(() => encrypt(...args)),
+    );
+  onTestFinished(() => {
+    releaseFirstCall();
+    encryptSpy.mockRestore();
+  });
+
+  session.submitOps([createTextOp('first', 'one')]);
+  session.submitOps([createTextOp('second', 'two')]);
+  await new Promise(setImmediate);
+  expect(encryptSpy.mock.calls.map(([{name}]) => name)).toEqual([
+    'AES-GCM',
+    'AES-GCM',
+  ]);
+  await encryptSpy.mock.results[1].value;
+  releaseFirstCall();
+  await client.sealedEdits.flushEdits();
+
+  const {edits} = await encryption.requireDecryptor().readPendingNote(noteId);
+  expect(edits.map(({ops}) => ops[0].op.blockId)).toEqual(['first', 'second']);
 });
 
 it('merges concurrent saves, with an encrypted conflict copy and versions', async () => {

@@ -1,5 +1,6 @@
 import {createShortId} from '@inkleaf/model/ids';
 import type {SyncEvents} from '../events';
+import type {TabCoordinator} from '../ports';
 import type {DeviceStore} from '../replica/DeviceStore';
 
 export const SEALED_EDIT_KEY_PREFIX = 'sealed/';
@@ -35,6 +36,7 @@ export class SealedEdits {
   constructor(
     private readonly store: DeviceStore,
     private readonly events: SyncEvents,
+    private readonly tabs: TabCoordinator,
   ) {}
 
   /** Counts the edits that are still to be sent: those of one note, or all. */
@@ -72,11 +74,16 @@ export class SealedEdits {
   ): Promise<string> {
     this.unwrittenEdits.add(newEdit);
     this.events.emit('status');
-    const key = this.lastAppend.then(sealPayload).then(payload => {
-      this.unwrittenEdits.delete(newEdit);
-      return this.addEdit({...newEdit, payload});
-    });
+    // Seal concurrently, so that the latency of WebCrypto does not accumulate over a burst of edits.
+    const sealedPayload = sealPayload();
+    const key = Promise.allSettled([this.lastAppend, sealedPayload])
+      .then(() => sealedPayload)
+      .then(payload => {
+        this.unwrittenEdits.delete(newEdit);
+        return this.addEdit({...newEdit, payload});
+      });
     this.lastAppend = key.catch(() => this.store.reportFailure());
+    void this.tabs.blockUnloadUntil(this.flushEdits());
     return key;
   }
 
