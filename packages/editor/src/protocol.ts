@@ -102,6 +102,8 @@ export interface EditorFile {
    * has inserted this `image` block, and the host sets its `attachmentId` instead of inserting one.
    */
   blockId?: string;
+  /** Set by the host for a recording, of which no other copy exists. */
+  isRecording?: boolean;
 }
 
 export interface ToolbarState {

@@ -1,5 +1,6 @@
 import {saveDocuments} from '@react-native-documents/picker';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import BlobUtil from 'react-native-blob-util';
 import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
@@ -93,6 +94,14 @@ it('offers to save a recording that exceeds the plan’s limit until it is saved
   await screen.findByText(/Saving was cancelled/);
   await pressButton('Save to device');
   await waitFor(() => expect(saveDocuments).toHaveBeenCalledTimes(2));
+});
+
+it('offers to save a recording that the device fails to queue', async () => {
+  await startRecording();
+  jest.spyOn(BlobUtil.fs, 'mv').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Add to note');
+  await pressButton('Save to device');
+  await waitFor(() => expect(saveDocuments).toHaveBeenCalledTimes(1));
 });
 
 it('streams uncached audio in the viewer and seeks', async () => {

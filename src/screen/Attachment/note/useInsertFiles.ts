@@ -1,14 +1,16 @@
+import type {EditorFile} from '@inkleaf/editor/protocol';
 import type {Block} from '@inkleaf/model/blocks';
 import {hasStatus} from '@inkleaf/sync/errors';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAttachmentService} from '../../../hooks/useAttachments';
 import {usePlatform} from '../../../hooks/usePlatform';
+import {getErrorMessage} from '../../../utils/errorMessages';
+import {offerToSave} from '../../Media/recording/recordedFiles';
 import {useNote} from '../../Note/NoteContext';
 import {createAttachmentBlock, showFileError} from '../attachmentBlocks';
 
-/** With `blockId`, the file is the content of that existing block. */
-type InsertedFile = LocalFile & {blockId?: string};
+type InsertedFile = LocalFile & Pick<EditorFile, 'blockId' | 'isRecording'>;
 
 /** Returns a function that queues files, inserts their blocks at the cursor and releases them. It shows each refusal. */
 export function useInsertFiles(): (
@@ -17,7 +19,7 @@ export function useInsertFiles(): (
   const {note, editor, session} = useNote();
   const service = useAttachmentService();
   const {navigate} = useAppNavigation();
-  const {fileSystem} = usePlatform();
+  const platform = usePlatform();
 
   /** The note can close while a large file is copied, and then has no cursor. */
   function insertBlock(block: Block) {
@@ -29,7 +31,7 @@ export function useInsertFiles(): (
     }
   }
 
-  async function insertFile({blockId, ...file}: InsertedFile) {
+  async function insertFile({blockId, isRecording, ...file}: InsertedFile) {
     try {
       const attachmentId = await service.addFile(note.id, file);
       if (blockId) {
@@ -40,6 +42,9 @@ export function useInsertFiles(): (
         insertBlock(createAttachmentBlock(attachmentId, file));
       }
     } catch (error) {
+      if (isRecording) {
+        return offerToSave(platform, file, getErrorMessage(error));
+      }
       showFileError(
         file.fileName,
         error,
@@ -57,6 +62,8 @@ export function useInsertFiles(): (
     for (const file of files) {
       await insertFile(file);
     }
-    await Promise.allSettled(files.map(({uri}) => fileSystem.releaseFile(uri)));
+    await Promise.allSettled(
+      files.map(({uri}) => platform.fileSystem.releaseFile(uri)),
+    );
   };
 }

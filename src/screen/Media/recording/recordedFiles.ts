@@ -45,7 +45,7 @@ export async function checkRecordings(
   {editor, isReadOnly}: OpenNote,
   {attachmentService, platform}: ActionContext,
   recordings: LocalFile[],
-): Promise<LocalFile[]> {
+): Promise<(LocalFile & {isRecording: true})[]> {
   try {
     if (!editor.hasView()) {
       throw new UserFacingError(
@@ -56,7 +56,7 @@ export async function checkRecordings(
       throw new UserFacingError('You can no longer edit this note.');
     }
     attachmentService.assertWithinQuota(recordings);
-    return recordings;
+    return recordings.map(file => ({...file, isRecording: true}));
   } catch (error) {
     for (const file of recordings) {
       await offerToSave(platform, file, getErrorMessage(error));
