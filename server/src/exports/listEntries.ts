@@ -10,6 +10,7 @@ import type {Queryable} from '../core/database';
 import {loadNotes} from '../notes/loadNotes';
 import {listLinkedNoteIds} from '../notes/projectNote';
 import {listNoteAccess} from '../policy/authorization';
+import {mapWithPrefetch} from '../utils/mapWithPrefetch';
 import {splitIntoBatches} from '../utils/splitIntoBatches';
 import {isAnyOf} from '../utils/sqlConditions';
 import {RECORD_DIRECTORY} from './noteRecord';
@@ -18,6 +19,8 @@ import type renderNotes from './renderNotes.worker';
 import type {ExportedNote, ZipEntry} from './renderNotes.worker';
 
 const RENDER_TIMEOUT_MS = 5 * MINUTE_MS;
+/** One batch is loaded and one is rendered while a third is written. */
+const PREFETCH_BATCH_COUNT = 2;
 
 async function listComments(
   db: Queryable,
@@ -84,7 +87,7 @@ async function loadBatch(
   });
 }
 
-/** Yields the files of an export, holding one batch of notes in memory at a time. */
+/** Yields the files of an export, holding a few batches of notes in memory at a time. */
 export async function* listEntries(
   context: ServerContext,
   userId: string,
@@ -94,14 +97,21 @@ export async function* listEntries(
   const notesById = new Map(notes.map(note => [note.id, note]));
   let hasEncryptedNotes = false;
   yield* directories.map(directory => ({path: directory, text: ''}));
-  for (const batch of splitIntoBatches(notes, note => note.sizeBytes)) {
-    const exportedNotes = await loadBatch(context, userId, batch, notesById);
-    hasEncryptedNotes ||= exportedNotes.some(({note}) => note.encrypted);
-    yield* await workers.runTask<typeof renderNotes>(
-      'exports/renderNotes.worker',
-      exportedNotes,
-      RENDER_TIMEOUT_MS,
-    );
+  const renderedBatches = mapWithPrefetch(
+    splitIntoBatches(notes, note => note.sizeBytes),
+    PREFETCH_BATCH_COUNT,
+    async batch => {
+      const exportedNotes = await loadBatch(context, userId, batch, notesById);
+      hasEncryptedNotes ||= exportedNotes.some(({note}) => note.encrypted);
+      return workers.runTask<typeof renderNotes>(
+        'exports/renderNotes.worker',
+        exportedNotes,
+        RENDER_TIMEOUT_MS,
+      );
+    },
+  );
+  for await (const entries of renderedBatches) {
+    yield* entries;
   }
   if (hasEncryptedNotes) {
     const {encPublicKey, encPrivateKeyWrapped} = await getUser(
