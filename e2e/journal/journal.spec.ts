@@ -32,8 +32,13 @@ test('the journal dates entries in the writer’s time zone, and keeps the entri
   const laptop = await openDevice(user, '/app/journal', {timezoneId});
 
   // An entry that is left empty is discarded.
-  await writeEntry(phone, '');
-  await expect(getEntries(phone)).toHaveText([/First snow/]);
+  await getButton(phone, 'Write today').click();
+  await expect(new NotePage(phone).body).toBeVisible();
+  await expect(getEntries(laptop)).toHaveCount(2);
+  await phone.goBack();
+  for (const page of [phone, laptop]) {
+    await expect(getEntries(page)).toHaveText([/First snow/]);
+  }
   await setDeviceOffline(phone);
   await writeEntry(phone, 'Morning');
   await writeEntry(phone, ' walk');
