@@ -1,5 +1,9 @@
 import type {Locator, Page, Route} from '@playwright/test';
-import {setUpCertificate, unlockNotes} from '../encryption/support';
+import {
+  dumpBrowserStorage,
+  setUpCertificate,
+  unlockNotes,
+} from '../encryption/support';
 import {
   chooseFile,
   createTestFile,
@@ -16,6 +20,9 @@ import {
 import {expect, test} from '../support/fixtures';
 import type {TestUser} from '../support/users';
 import {chooseComponent, getPlayer, publishNote} from './support';
+
+/** Occurs in the header of each container that `MediaRecorder` writes. */
+const CONTAINER_SIGNATURE = /A_OPUS|ftypiso/;
 
 async function waitForRecordedMedia(page: Page) {
   await expect(page.getByRole('timer')).not.toHaveText(/0:0[0-2]/);
@@ -39,6 +46,14 @@ function countStoredChunks(page: Page, user: TestUser) {
       database.transaction('chunks').objectStore('chunks').count(),
     );
   }, `inkleaf.recordings.${user.id}`);
+}
+
+async function crashPage(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const crashEvent = page.waitForEvent('crash');
+  // The renderer ends before it can answer.
+  session.send('Page.crash').catch(() => {});
+  await crashEvent;
 }
 
 async function startVideoRecording(page: Page) {
@@ -141,6 +156,7 @@ test('a video survives the closing of the tab that records it, then streams and 
   await expect
     .poll(() => countStoredChunks(recordingPage, user))
     .toBeGreaterThan(2);
+  expect(await dumpBrowserStorage(recordingPage)).toMatch(CONTAINER_SIGNATURE);
   await recordingPage.close();
   const page = await recordingPage.context().newPage();
   await page.goto('/app/');
@@ -183,20 +199,36 @@ test('a video survives the closing of the tab that records it, then streams and 
   );
 });
 
-test('a video recorded in an encrypted note plays on another device, and its URL is revoked on lock', async ({
+test('a video recorded in an encrypted note survives a lock and a crash as ciphertext, plays on another device, and its URL is revoked on lock', async ({
   createUser,
   openDevice,
 }) => {
   const user = await createUser();
-  const page = await openDevice(user, '/app/library', {
+  const recordingPage = await openDevice(user, '/app/library', {
     permissions: ['camera', 'microphone'],
   });
-  await new LibraryPage(page).chooseListAction('New encrypted note');
-  await setUpCertificate(page);
-  await getButton(page, 'Create note').click();
-  await startVideoRecording(page);
-  expect(await countStoredChunks(page, user)).toBe(0);
-  await finishRecording(page);
+  await new LibraryPage(recordingPage).chooseListAction('New encrypted note');
+  await setUpCertificate(recordingPage);
+  await getButton(recordingPage, 'Create note').click();
+  await startVideoRecording(recordingPage);
+  await recordingPage.getByLabel('Lock now').dispatchEvent('click');
+  await expect(recordingPage.getByText('This note is locked')).toBeAttached();
+  const chunkCountAtLock = await countStoredChunks(recordingPage, user);
+  await expect
+    .poll(() => countStoredChunks(recordingPage, user))
+    .toBeGreaterThan(chunkCountAtLock);
+  await crashPage(recordingPage);
+
+  const page = await recordingPage.context().newPage();
+  await page.goto('/app/settings');
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('This device has 1 change')).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  expect(await dumpBrowserStorage(page)).not.toMatch(CONTAINER_SIGNATURE);
+  await getButton(page, 'Encryption').click();
+  await unlockNotes(page);
+  await getButton(page, 'Add to note').click();
+  await expect.poll(() => countStoredChunks(page, user)).toBe(0);
   await expect
     .poll(() => listAttachments(user))
     .toMatchObject([{cipher: expect.any(String)}]);

@@ -1,3 +1,4 @@
+import type {Bytes} from '@inkleaf/crypto/WebCrypto';
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import type {ComponentType} from 'react';
 
@@ -40,22 +41,31 @@ export interface EmbedViewProps {
   title: string;
 }
 
+/** Seals or unseals one chunk of a recording. */
+export type ChunkCipher = (chunk: Bytes) => Promise<Bytes>;
+
 export interface RecordingTarget {
   userId: string;
   noteId: string;
-  /** A recording for an encrypted note stays out of the `RecordingStore`. */
-  isNoteEncrypted(): boolean;
+  /** Undefined while chunks are stored in plaintext. A phone's recorder can only write plaintext. */
+  getChunkSealer(): ChunkCipher | undefined;
 }
 
 export interface InterruptedRecording {
   noteId: string;
-  file: LocalFile;
+  isEmpty(): Promise<boolean>;
+  isSealed(): Promise<boolean>;
+  /** Replaces any stored plaintext. An interruption loses nothing, and the next call completes it. */
+  sealContent(sealChunk: ChunkCipher): Promise<void>;
+  /** Release the file only when the recording is no longer needed, since that can delete it. */
+  loadFile(unsealChunk: ChunkCipher): Promise<LocalFile>;
+  deleteContent(): Promise<void>;
 }
 
 /** Holds each recording durably, from its start until its file is released. */
 export interface RecordingStore {
   countRecordings(userId: string): Promise<number>;
-  /** Omits the recordings that other tabs are making. Call it before this one starts any. */
+  /** Omits the recordings that other tabs are making. Call it while this one makes none. */
   listInterruptedRecordings(userId: string): Promise<InterruptedRecording[]>;
   clearRecordings(userId: string): Promise<void>;
 }

@@ -11,6 +11,7 @@ import type {Bytes, KeyHandle, WebCrypto} from './WebCrypto';
 
 const RSA_OAEP = {name: 'RSA-OAEP', hash: 'SHA-256'} as const;
 const MODULUS_BIT_COUNT = 2048;
+export const WRAPPED_KEY_LENGTH = MODULUS_BIT_COUNT / 8;
 const PBKDF2_ITERATION_COUNT = 200_000;
 const SALT_LENGTH = 16;
 

@@ -7,6 +7,8 @@ const KEY_ID_LENGTH = 16;
 const NONCE_LENGTH = 12;
 const NONCE_OFFSET = 1 + KEY_ID_LENGTH;
 const CIPHERTEXT_OFFSET = NONCE_OFFSET + NONCE_LENGTH;
+const TAG_LENGTH = 16;
+export const ENVELOPE_OVERHEAD_LENGTH = CIPHERTEXT_OFFSET + TAG_LENGTH;
 export const KEY_LENGTH = 32;
 
 export function createRandomBytes(crypto: WebCrypto, length: number): Bytes {

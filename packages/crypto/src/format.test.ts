@@ -13,7 +13,7 @@ import {createCertificate, unlockCertificate} from './certificate';
 import {DecryptionError} from './errors';
 import {Keyring} from './Keyring';
 import {createEncryptedBody} from './noteBody';
-import {createSealer, createUnsealer} from './sealing';
+import {createSealers, createUnsealers, SEAL_OVERHEAD_LENGTH} from './sealing';
 
 const PASSWORD = 'crème brûlée 密码';
 const TEXT = 'Gate 14 🛫 预算 مرحبا';
@@ -173,13 +173,27 @@ it('unlocks with the password in any Unicode form, but not with another password
   ).rejects.toThrow(DecryptionError);
 });
 
-it('unseals a value only for its note', async () => {
-  const sealedValue = await (
-    await createSealer(webcrypto, owner.encPublicKey)
-  )(noteId, `${TEXT}\ud800`);
-  const unsealValue = createUnsealer(webcrypto, keyPair);
+it('unseals a value or bytes only for their note and certificate', async () => {
+  const {sealValue, sealBytes} = await createSealers(
+    webcrypto,
+    owner.encPublicKey,
+  );
+  const {unsealValue, unsealBytes} = createUnsealers(webcrypto, keyPair);
+  const sealedValue = await sealValue(noteId, `${TEXT}\ud800`);
   expect(await unsealValue(noteId, sealedValue)).toBe(`${TEXT}\ud800`);
   await expect(unsealValue(createId(), sealedValue)).rejects.toThrow(
     DecryptionError,
   );
+
+  const bytes = new TextEncoder().encode(TEXT);
+  const sealedBytes = await sealBytes(noteId, bytes);
+  expect(sealedBytes).toHaveLength(bytes.length + SEAL_OVERHEAD_LENGTH);
+  expect(await unsealBytes(noteId, sealedBytes)).toEqual(bytes);
+  await expect(unsealBytes(createId(), sealedBytes)).rejects.toThrow(
+    DecryptionError,
+  );
+  const memberSealers = await createSealers(webcrypto, member.encPublicKey);
+  await expect(
+    unsealBytes(noteId, await memberSealers.sealBytes(noteId, bytes)),
+  ).rejects.toThrow(DecryptionError);
 });

@@ -13,7 +13,6 @@ import {createFileSystem, getEditorImageUrl} from './fileSystem';
 import {KeyboardAvoidingView, useKeyboardInset} from './KeyboardAvoidingView';
 import {openKeychainStore} from './keychainStore';
 import {media} from './media/media';
-import {clearEncryptedNoteRecordings} from './media/recordingStore';
 import {openMmkvStore} from './mmkvStore';
 import {createNetworkMonitor} from './networkMonitor';
 import {PdfView} from './PdfView';
@@ -29,7 +28,6 @@ import {webCrypto} from './webCrypto';
 export function createNativePlatform(
   defaultServerUrl: string,
 ): PlatformServices {
-  void clearEncryptedNoteRecordings();
   const network = createNetworkMonitor();
   return {
     server: {

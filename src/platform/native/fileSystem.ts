@@ -104,7 +104,7 @@ function openFileStore(storeName: string): FileStore {
   };
 }
 
-async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
+export async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const path = convertUriToPath(uri);
   const bytes = new Uint8Array(Number((await fs.stat(path)).size));
   const stream = await fs.readStream(path, 'base64', CHUNK_BYTES);
@@ -121,6 +121,19 @@ async function readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   });
 }
 
+export async function appendBytes(
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    await fs.appendFile(
+      path,
+      fromByteArray(bytes.slice(offset, offset + CHUNK_BYTES)),
+      'base64',
+    );
+  }
+}
+
 export function createFileSystem(): FileSystem {
   const clearTemporaryFiles = () => removePath(TEMPORARY_DIRECTORY);
   void clearTemporaryFiles();
@@ -134,13 +147,7 @@ export function createFileSystem(): FileSystem {
     async createTemporaryFile(bytes, {fileName, mime}) {
       const path = await createTemporaryPath(fileName);
       await fs.writeFile(path, '', 'utf8');
-      for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-        await fs.appendFile(
-          path,
-          fromByteArray(bytes.slice(offset, offset + CHUNK_BYTES)),
-          'base64',
-        );
-      }
+      await appendBytes(path, bytes);
       return {
         uri: convertPathToUri(path),
         fileName,

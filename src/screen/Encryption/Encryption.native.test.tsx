@@ -4,15 +4,21 @@ import {createEncryptedBody} from '@inkleaf/crypto/noteBody';
 import {createId} from '@inkleaf/model/ids';
 import {createNoteState} from '@inkleaf/model/merge/noteState';
 import {ApiError} from '@inkleaf/sync/errors';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {launchCamera} from 'react-native-image-picker';
+import {createSound} from 'react-native-nitro-sound';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
 import NativeWindow from '../../platform/native/specs/NativeWindow';
 import {webCrypto} from '../../platform/native/webCrypto';
 import {mockAppState} from '../../testing/appState';
 import {emitEditorEvent, getEditorMessages} from '../../testing/editorBridge';
+import {mockFiles} from '../../testing/mocks/blobUtil';
 import {launchApp, renderApp} from '../../testing/renderApp';
-import {pressButton, submitForm} from '../../testing/userActions';
+import {
+  chooseMenuItem,
+  pressButton,
+  submitForm,
+} from '../../testing/userActions';
 import {IDLE_TIMEOUT_MINUTES} from './useAutoLock';
 
 const PASSWORD = 'violet tulip lantern';
@@ -177,4 +183,74 @@ it('blocks screen capture from the unlock until the locked app is active again',
 
   await setAppState('active');
   expect(setCaptureBlocked).toHaveBeenLastCalledWith(false);
+});
+
+describe('a recording', () => {
+  const CONTENT = Buffer.from('recorded media');
+  const hasPlaintextFile = () =>
+    [...mockFiles.values()].some(file => file.includes(CONTENT));
+
+  async function startRecording(componentLabel, actionLabel) {
+    const device = await renderLockedNote();
+    await unlockNote();
+    await pressButton('Insert component');
+    await pressButton(componentLabel);
+    await chooseMenuItem(actionLabel);
+    await waitFor(() => expect(hasPlaintextFile()).toBe(true));
+    return device;
+  }
+
+  async function expectEncryptedAttachment(blockType) {
+    await emitEditorEvent({type: 'ready'});
+    await waitFor(() =>
+      expect(JSON.stringify(getEditorMessages())).toContain(
+        `"type":"${blockType}"`,
+      ),
+    );
+    await waitFor(() => expect(mockFiles.size).toBe(1));
+    expect(hasPlaintextFile()).toBe(false);
+  }
+
+  it('is sealed at the start after a kill, and added only while the notes are unlocked', async () => {
+    jest.mocked(createSound).mockReturnValue({
+      startRecorder: async path => mockFiles.set(path, CONTENT),
+      // The process is killed before the recorder stops.
+      stopRecorder: () => new Promise(() => {}),
+      addRecordBackListener: jest.fn(),
+      removeRecordBackListener: jest.fn(),
+    });
+    const device = await startRecording('Audio', 'Record audio');
+    screen.unmount();
+    await launchApp(device);
+    await pressButton('View');
+    expect(hasPlaintextFile()).toBe(false);
+    await submitForm({'Certificate password': PASSWORD}, 'Unlock');
+    await screen.findByText(/Your recording in “Diary” was interrupted/);
+
+    await setAppState('background');
+    await pressButton('Add to note');
+    await screen.findByText(/Unlock your encrypted notes to get it back/);
+    expect(hasPlaintextFile()).toBe(false);
+    await submitForm({'Certificate password': PASSWORD}, 'Unlock');
+    await expectEncryptedAttachment('audio');
+  });
+
+  it('asks for an unlock when the notes locked before it ended', async () => {
+    let closeCamera;
+    jest.mocked(launchCamera).mockImplementation(() => {
+      mockFiles.set('/cache/clip', CONTENT);
+      return new Promise(resolve => (closeCamera = resolve));
+    });
+    await startRecording('Video', 'Record video');
+    await pressButton('Lock now');
+    await screen.findByText('This note is locked');
+    closeCamera({assets: [{uri: 'file:///cache/clip', type: 'video/mp4'}]});
+    await screen.findByText('Add the recording');
+    await userEvent.paste(
+      screen.getAllByLabelText('Certificate password').at(-1),
+      PASSWORD,
+    );
+    await userEvent.press(screen.getAllByText('Unlock').at(-1));
+    await expectEncryptedAttachment('video');
+  });
 });

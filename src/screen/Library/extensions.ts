@@ -1,4 +1,5 @@
 import type {Folder, NoteSummary} from '@inkleaf/model/entities';
+import type {EncryptionService} from '@inkleaf/sync/encryption/EncryptionService';
 import type {AttachmentService} from '@inkleaf/sync/files/AttachmentService';
 import type {Transport} from '@inkleaf/sync/ports';
 import type {SyncClient} from '@inkleaf/sync/types';
@@ -13,6 +14,7 @@ import type {PlatformServices} from '../../platform/PlatformServices';
 export interface ActionContext {
   client: SyncClient;
   attachmentService: AttachmentService;
+  encryptionService: EncryptionService;
   transport: Transport;
   platform: PlatformServices;
   store: Store;

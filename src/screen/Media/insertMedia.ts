@@ -6,6 +6,7 @@ import type {ActionContext} from '../Library/extensions';
 import type {OpenNote} from '../Note/NoteContext';
 import {getAudioRecorder} from './recording/AudioRecorder';
 import {checkRecordings} from './recording/recordedFiles';
+import {getChunkSealer} from './recording/recordingEncryption';
 
 interface MediaSources {
   kind: 'audio' | 'video';
@@ -22,13 +23,12 @@ export function insertFiles({editor}: OpenNote, files: LocalFile[]): void {
 
 function getRecordingTarget(
   {note}: OpenNote,
-  {client}: ActionContext,
+  context: ActionContext,
 ): RecordingTarget {
   return {
-    userId: client.getUser().id,
+    userId: context.client.getUser().id,
     noteId: note.id,
-    isNoteEncrypted: () =>
-      (client.getEntity('notes', note.id) ?? note).encrypted,
+    getChunkSealer: () => getChunkSealer(context, note.id),
   };
 }
 

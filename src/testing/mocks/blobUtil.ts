@@ -55,7 +55,10 @@ const fs = {
   appendFile: async (path, data, encoding) =>
     mockFiles.set(
       path,
-      Buffer.concat([readFile(path), Buffer.from(data, encoding)]),
+      Buffer.concat([
+        mockFiles.get(path) ?? Buffer.alloc(0),
+        Buffer.from(data, encoding),
+      ]),
     ),
   async readStream(path, encoding, bufferSize) {
     const listeners: any = {};

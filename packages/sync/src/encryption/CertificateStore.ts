@@ -1,5 +1,10 @@
 import {getSerialNumber, type KeyPair} from '@inkleaf/crypto/certificate';
-import {createSealer, type Sealer} from '@inkleaf/crypto/sealing';
+import {
+  createSealers,
+  type ByteCipher,
+  type Sealer,
+  type Sealers,
+} from '@inkleaf/crypto/sealing';
 import type {
   Certificate,
   SetCertificateRequest,
@@ -14,7 +19,7 @@ export function getCertificateSecretName(userId: string): string {
 /** The user's wrapped certificate. The device's copy outlives a server that is restored to before it. */
 export class CertificateStore {
   private deviceCertificate: Certificate | undefined;
-  private readonly sealers = new Map<string, Promise<Sealer>>();
+  private readonly sealers = new Map<string, Promise<Sealers>>();
   private readonly secretName: string;
 
   constructor(private readonly context: EncryptionContext) {
@@ -55,15 +60,18 @@ export class CertificateStore {
   }
 
   /** Generates and wraps a sealing key on the first call for each certificate. */
-  loadSealer(): Promise<Sealer> {
+  loadSealers(): Promise<Sealers> {
     const {encPublicKey} = this.requireCertificate();
     return getOrInsert(this.sealers, encPublicKey, () =>
-      createSealer(this.context.crypto, encPublicKey),
+      createSealers(this.context.crypto, encPublicKey),
     );
   }
 
   readonly sealValue: Sealer = async (noteId, value) =>
-    (await this.loadSealer())(noteId, value);
+    (await this.loadSealers()).sealValue(noteId, value);
+
+  readonly sealBytes: ByteCipher = async (noteId, bytes) =>
+    (await this.loadSealers()).sealBytes(noteId, bytes);
 
   /** Rejects with 409 unless the server's certificate is `previous`. */
   async replaceCertificate(

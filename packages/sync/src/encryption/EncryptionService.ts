@@ -69,6 +69,13 @@ export class EncryptionService extends Emitter<{changed: []; activity: []}> {
     return this.certificates.getCertificate() ? 'locked' : 'noCertificate';
   }
 
+  async waitUntilUnlocked(): Promise<NoteDecryptor> {
+    while (!this.decryptor) {
+      await new Promise<void>(resolve => this.once('changed', resolve));
+    }
+    return this.decryptor;
+  }
+
   requireDecryptor(): NoteDecryptor {
     if (!this.decryptor) {
       throw new ApiError(409, {
@@ -116,7 +123,7 @@ export class EncryptionService extends Emitter<{changed: []; activity: []}> {
       password,
     );
     // Otherwise the first keystroke would wait for the sealing key before it is stored.
-    await this.certificates.loadSealer();
+    await this.certificates.loadSealers();
     this.setDecryptor(new NoteDecryptor(this.context, keyPair));
     this.sender.scheduleSend();
   }

@@ -2,7 +2,11 @@ import type {KeyPair} from '@inkleaf/crypto/certificate';
 import {DecryptionError, MissingKeyError} from '@inkleaf/crypto/errors';
 import {Keyring} from '@inkleaf/crypto/Keyring';
 import type {EncryptedBody} from '@inkleaf/crypto/noteBody';
-import {createUnsealer, type Unsealer} from '@inkleaf/crypto/sealing';
+import {
+  createUnsealers,
+  type ByteCipher,
+  type Unsealer,
+} from '@inkleaf/crypto/sealing';
 import type {NoteCipher} from '@inkleaf/model/encryptionProtocol';
 import type {ClientOp} from '@inkleaf/model/ops';
 import type {SealedEdit} from '../queue/SealedEdits';
@@ -39,6 +43,7 @@ export function ignoreKeyError(error: unknown): undefined {
 /** Holds the private key and everything decrypted with it. Locking drops the instance. */
 export class NoteDecryptor {
   readonly unsealValue: Unsealer;
+  readonly unsealBytes: ByteCipher;
   private readonly notes = new Map<
     string,
     {cipher: string; note: Promise<DecryptedNote>}
@@ -49,7 +54,9 @@ export class NoteDecryptor {
     private readonly context: EncryptionContext,
     readonly keyPair: KeyPair,
   ) {
-    this.unsealValue = createUnsealer(context.crypto, keyPair);
+    const unsealers = createUnsealers(context.crypto, keyPair);
+    this.unsealValue = unsealers.unsealValue;
+    this.unsealBytes = unsealers.unsealBytes;
   }
 
   /** Decrypts the replica's cipher. Throws `MissingKeyError` or `DecryptionError`. */

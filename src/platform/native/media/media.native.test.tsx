@@ -1,12 +1,19 @@
+import {randomBytes} from 'node:crypto';
+import {
+  createCertificate,
+  unlockCertificate,
+} from '@inkleaf/crypto/certificate';
+import {createSealers, createUnsealers} from '@inkleaf/crypto/sealing';
 import {keepLocalCopy, pick, types} from '@react-native-documents/picker';
 import {render, screen, waitFor} from '@testing-library/react-native';
 import {launchCamera} from 'react-native-image-picker';
 import {createSound} from 'react-native-nitro-sound';
 import Sound from 'react-native-sound';
 import {mockFiles} from '../../../testing/mocks/blobUtil';
-import {createNativePlatform} from '../createNativePlatform';
+import {createFileSystem} from '../fileSystem';
 import {pickers} from '../pickers';
 import NativeWindow from '../specs/NativeWindow';
+import {webCrypto} from '../webCrypto';
 import {media} from './media';
 
 function createOptions(uri) {
@@ -45,52 +52,97 @@ it('does not play audio that was released while loading', async () => {
   expect(getLastSound().play).not.toHaveBeenCalled();
 });
 
-function startEncryptedNoteRecording() {
+function startRecording(content = Buffer.from('audio')) {
   jest.mocked(createSound).mockReturnValue({
-    startRecorder: async path => mockFiles.set(path, Buffer.from('audio')),
+    startRecorder: async path => mockFiles.set(path, content),
     stopRecorder: jest.fn(),
     addRecordBackListener: jest.fn(),
     removeRecordBackListener: jest.fn(),
   });
-  return media.startAudioRecording({
-    userId: 'user',
-    noteId: 'note',
-    isNoteEncrypted: () => true,
-  });
+  return media.startAudioRecording({userId: 'user', noteId: 'note'});
 }
 
-it('keeps the screen on until an audio recording stops, and does not store one for an encrypted note', async () => {
-  const recording = await startEncryptedNoteRecording();
+it('keeps the screen on until an audio recording stops, and stores it until its file is released', async () => {
+  const fileSystem = createFileSystem();
+  const recording = await startRecording();
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(true);
-  expect(await media.recordingStore.countRecordings('user')).toBe(0);
-  await recording.stop();
+  await fileSystem.clearTemporaryFiles();
+  const {uri} = await recording.stop();
   expect(NativeWindow.setScreenKeptOn).toHaveBeenLastCalledWith(false);
+  expect(await media.recordingStore.countRecordings('user')).toBe(1);
+  await fileSystem.releaseFile(uri);
+  expect(mockFiles.size).toBe(0);
 });
 
-describe('the recording file of an encrypted note', () => {
-  const startApp = () => createNativePlatform('https://notes.example.com');
+describe('an interrupted recording', () => {
+  const content = randomBytes(1024 * 1024 + 100);
+  const listRecordings = () =>
+    media.recordingStore.listInterruptedRecordings('user');
+  let sealChunk;
+  let unsealChunk;
 
-  it('survives the clearing of temporary files until it is released', async () => {
-    const {fileSystem} = startApp();
-    const recording = await startEncryptedNoteRecording();
-    await fileSystem.clearTemporaryFiles();
-    const {uri} = await recording.stop();
-    expect(Buffer.from(await fileSystem.readBytes(uri)).toString()).toBe(
-      'audio',
+  async function expectStoredContent() {
+    const recordings = await listRecordings();
+    expect(recordings).toMatchObject([{noteId: 'note'}]);
+    const {uri, fileName} = await recordings[0].loadFile(unsealChunk);
+    expect(fileName).toMatch(/^Recording \d{4}-.*\.aac$/);
+    expect(content.equals(mockFiles.get(uri.replace('file://', '')))).toBe(
+      true,
     );
-    await fileSystem.releaseFile(uri);
-    expect(mockFiles.size).toBe(0);
+  }
+
+  beforeAll(async () => {
+    const certificate = await createCertificate(webCrypto, 'password');
+    const {sealBytes} = await createSealers(
+      webCrypto,
+      certificate.encPublicKey,
+    );
+    const {unsealBytes} = createUnsealers(
+      webCrypto,
+      await unlockCertificate(webCrypto, certificate, 'password'),
+    );
+    sealChunk = chunk => sealBytes('note', chunk);
+    unsealChunk = chunk => unsealBytes('note', chunk);
   });
 
-  it.each([
-    ['the next start', startApp],
-    ['sign-out', () => media.recordingStore.clearRecordings('user')],
-  ])('is deleted at %s', async (_eventName, triggerEvent) => {
-    await startEncryptedNoteRecording();
-    expect(mockFiles.size).toBe(1);
-    await triggerEvent();
-    await waitFor(() => expect(mockFiles.size).toBe(0));
+  it('is replaced by its ciphertext, also after a crash has left both files', async () => {
+    await startRecording(content);
+    const [plainPath] = mockFiles.keys();
+    const [recording] = await listRecordings();
+    await recording.sealContent(sealChunk);
+    mockFiles.set(plainPath, content);
+    expect(await media.recordingStore.countRecordings('user')).toBe(1);
+    await recording.sealContent(sealChunk);
+    await recording.sealContent(sealChunk);
+    expect(
+      [...mockFiles.values()].map(file => file.includes(content.subarray(-16))),
+    ).toEqual([false]);
+    expect(await recording.isSealed()).toBe(true);
+    await expectStoredContent();
   });
+
+  it('keeps its plaintext when the temporary files are cleared while it is sealed', async () => {
+    const fileSystem = createFileSystem();
+    await startRecording(content);
+    const [recording] = await listRecordings();
+    await expect(
+      recording.sealContent(chunk =>
+        fileSystem.clearTemporaryFiles().then(() => sealChunk(chunk)),
+      ),
+    ).rejects.toThrow(/bytes, expected/);
+    expect(mockFiles.size).toBe(1);
+    await expectStoredContent();
+  });
+
+  it.each(['/documents/recordings/user', '/cache/encrypted-note-recordings'])(
+    'is recovered from %s, where version 1.0.0 wrote it',
+    async directory => {
+      mockFiles.set(`${directory}/note_1799400000000.aac`, content);
+      await expectStoredContent();
+      await media.recordingStore.clearRecordings('user');
+      expect(mockFiles.size).toBe(0);
+    },
+  );
 });
 
 it('keeps the video source unchanged as playback advances', () => {

@@ -1,7 +1,12 @@
 import type {FileDescription} from '@inkleaf/sync/files/ports';
 import {getOrInsert} from '@inkleaf/sync/util/getOrInsert';
 import {openDB, type DBSchema, type IDBPDatabase} from 'idb';
-import type {InterruptedRecording, RecordingStore} from '../../mediaPorts';
+import type {
+  ChunkCipher,
+  InterruptedRecording,
+  RecordingStore,
+} from '../../mediaPorts';
+import {decodeChunk, encodeChunk, type StoredChunk} from './storedChunks';
 
 export interface RecordingMetadata extends FileDescription {
   /** Also the name of the Web Lock that the tab holds while it records. */
@@ -12,7 +17,7 @@ export interface RecordingMetadata extends FileDescription {
 
 interface RecordingSchema extends DBSchema {
   recordings: {key: string; value: RecordingMetadata};
-  chunks: {key: [recordingId: string, chunkIndex: number]; value: Blob};
+  chunks: {key: [recordingId: string, chunkIndex: number]; value: StoredChunk};
 }
 
 const connections = new Map<string, Promise<IDBPDatabase<RecordingSchema>>>();
@@ -49,16 +54,16 @@ export async function addRecording(metadata: RecordingMetadata): Promise<void> {
 }
 
 /** Stores nothing unless the recording was added and has not been deleted, as by a sign-out. */
-export async function addChunk(
+export async function putChunk(
   {id, userId}: RecordingMetadata,
   chunkIndex: number,
-  chunk: Blob,
+  chunk: StoredChunk,
 ): Promise<void> {
   const {recordings, chunks, done} = await beginWrite(userId);
   await Promise.all([
     recordings
       .getKey(id)
-      .then(key => (key ? chunks.add(chunk, [id, chunkIndex]) : undefined)),
+      .then(key => (key ? chunks.put(chunk, [id, chunkIndex]) : undefined)),
     done,
   ]);
 }
@@ -75,29 +80,55 @@ export async function deleteRecording({
   ]);
 }
 
+async function readChunks({id, userId}: RecordingMetadata, maxCount?: number) {
+  return (await openDatabase(userId)).getAll(
+    'chunks',
+    getChunkRange(id),
+    maxCount,
+  );
+}
+
+/** Seals in order, so the first chunk is sealed if any is. */
+export async function sealStoredChunks(
+  metadata: RecordingMetadata,
+  sealChunk: ChunkCipher,
+): Promise<void> {
+  for (const [chunkIndex, chunk] of (await readChunks(metadata)).entries()) {
+    if (chunk instanceof Blob) {
+      await putChunk(metadata, chunkIndex, await encodeChunk(chunk, sealChunk));
+    }
+  }
+}
+
+function openRecording(metadata: RecordingMetadata): InterruptedRecording {
+  return {
+    noteId: metadata.noteId,
+    isEmpty: async () => (await readChunks(metadata, 1)).length === 0,
+    isSealed: async () =>
+      (await readChunks(metadata, 1)).some(chunk => !(chunk instanceof Blob)),
+    sealContent: sealChunk => sealStoredChunks(metadata, sealChunk),
+    async loadFile(unsealChunk) {
+      const blobs: Blob[] = [];
+      for (const chunk of await readChunks(metadata)) {
+        blobs.push(await decodeChunk(chunk, unsealChunk));
+      }
+      const {createRecordedFile} = await import('./createRecordedFile');
+      return createRecordedFile(metadata, blobs);
+    },
+    deleteContent: () => deleteRecording(metadata),
+  };
+}
+
 export const recordingStore: RecordingStore = {
   countRecordings: async userId =>
     (await openDatabase(userId)).count('recordings'),
 
   async listInterruptedRecordings(userId) {
-    const database = await openDatabase(userId);
-    const storedRecordings = await database.getAll('recordings');
+    const recordings = await (await openDatabase(userId)).getAll('recordings');
     const {held: locks = []} = await navigator.locks.query();
-    const recordings: InterruptedRecording[] = [];
-    for (const metadata of storedRecordings) {
-      if (!locks.some(({name}) => name === metadata.id)) {
-        const chunks = await database.getAll(
-          'chunks',
-          getChunkRange(metadata.id),
-        );
-        const {createRecordedFile} = await import('./createRecordedFile');
-        recordings.push({
-          noteId: metadata.noteId,
-          file: await createRecordedFile(metadata, chunks),
-        });
-      }
-    }
-    return recordings;
+    return recordings
+      .filter(({id}) => !locks.some(({name}) => name === id))
+      .map(openRecording);
   },
 
   async clearRecordings(userId) {

@@ -1,13 +1,14 @@
 import {createId} from '@inkleaf/model/ids';
 import {createCaptureFileName} from '../../../components/media/mediaFormats';
-import type {Recording, RecordingTarget} from '../../mediaPorts';
+import type {ChunkCipher, Recording, RecordingTarget} from '../../mediaPorts';
 import {createRecordedFile} from './createRecordedFile';
 import {
-  addChunk,
   addRecording,
-  deleteRecording,
+  putChunk,
+  sealStoredChunks,
   type RecordingMetadata,
 } from './recordingStore';
+import {encodeChunk} from './storedChunks';
 
 const CHUNK_DURATION_MS = 1000;
 
@@ -49,18 +50,27 @@ function preventUnload(event: BeforeUnloadEvent) {
 function collectChunks(
   recorder: MediaRecorder,
   metadata: RecordingMetadata,
-  {isNoteEncrypted}: RecordingTarget,
+  target: RecordingTarget,
 ): Promise<Blob[]> {
   const chunks: Blob[] = [];
-  let lastWrite = isNoteEncrypted()
-    ? Promise.resolve()
-    : addRecording(metadata);
+  let sealChunk: ChunkCipher | undefined;
+
+  /** From the moment that the note is encrypted, every chunk is sealed, the earlier ones included. */
+  async function storeChunk(chunkIndex: number, chunk: Blob) {
+    if (!sealChunk) {
+      sealChunk = target.getChunkSealer();
+      if (sealChunk) {
+        await sealStoredChunks(metadata, sealChunk);
+      }
+    }
+    await putChunk(metadata, chunkIndex, await encodeChunk(chunk, sealChunk));
+  }
+
+  let lastWrite = addRecording(metadata);
   recorder.ondataavailable = ({data}) => {
     const chunkIndex = chunks.push(data) - 1;
     // A failed write skips the later ones, so the stored part has no gap. `chunks` stays complete.
-    lastWrite = isNoteEncrypted()
-      ? deleteRecording(metadata)
-      : lastWrite.then(() => addChunk(metadata, chunkIndex, data));
+    lastWrite = lastWrite.then(() => storeChunk(chunkIndex, data));
     lastWrite.catch(() => {});
   };
   return new Promise(resolve => {

@@ -12,6 +12,8 @@ import {Dialog} from '../../../components/overlay/Dialog';
 import {showToast} from '../../../components/overlay/toast';
 import {QueryContent} from '../../../components/QueryContent';
 import {Text} from '../../../components/Text';
+import {usePlatform} from '../../../hooks/usePlatform';
+import {useUser} from '../../../hooks/useUser';
 import {useEncryptionService, useSealedEdits} from '../useEncryption';
 import {
   NEW_PASSWORD_SCHEMAS,
@@ -50,7 +52,14 @@ function NoteTitles({
 
 export function NewCertificateDialog({onClose}: {onClose(): void}) {
   const service = useEncryptionService();
-  const hasSealedEdits = useSealedEdits().length > 0;
+  const {recordingStore} = usePlatform().media;
+  const userId = useUser().id;
+  const {data: recordingCount = 0} = useQuery({
+    queryKey: ['recordingCount', userId],
+    queryFn: () => recordingStore.countRecordings(userId),
+    gcTime: 0,
+  });
+  const hasUnsavedWork = useSealedEdits().length + recordingCount > 0;
   const notesQuery = useQuery({
     queryKey: ['certificateNotes'],
     queryFn: () => service.listCertificateNotes(),
@@ -77,7 +86,7 @@ export function NewCertificateDialog({onClose}: {onClose(): void}) {
                 entries.length > 0
                   ? 'A new certificate won’t open the notes below.'
                   : 'No note uses your present certificate.'
-              }${hasSealedEdits ? ' This device’s unsaved edits to encrypted notes will be lost.' : ''}`}
+              }${hasUnsavedWork ? ' This device’s unsaved edits and recordings in encrypted notes will be lost.' : ''}`}
             />
             <NoteTitles
               label="Unreadable for good"

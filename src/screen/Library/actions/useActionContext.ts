@@ -6,11 +6,13 @@ import {useFeatures} from '../../../hooks/useFeatures';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useSyncClient} from '../../../hooks/useSyncClient';
 import {useTransport} from '../../../hooks/useTransport';
+import {useEncryptionService} from '../../Encryption/useEncryption';
 import type {ActionContext} from '../extensions';
 
 export function useActionContext(): ActionContext {
   const client = useSyncClient();
   const attachmentService = useAttachmentService();
+  const encryptionService = useEncryptionService();
   const transport = useTransport();
   const platform = usePlatform();
   const store = useStore();
@@ -20,6 +22,7 @@ export function useActionContext(): ActionContext {
     () => ({
       client,
       attachmentService,
+      encryptionService,
       transport,
       platform,
       store,
@@ -29,6 +32,7 @@ export function useActionContext(): ActionContext {
     [
       client,
       attachmentService,
+      encryptionService,
       transport,
       platform,
       store,

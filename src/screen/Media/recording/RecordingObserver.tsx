@@ -1,50 +1,44 @@
 import {lazy, useEffect, useEffectEvent} from 'react';
 import {showErrorToast} from '../../../components/overlay/toast';
-import {usePlatform} from '../../../hooks/usePlatform';
 import {useActionContext} from '../../Library/actions/useActionContext';
+import type {ActionContext} from '../../Library/extensions';
+import {getAudioRecorder} from './AudioRecorder';
+import {sealInterruptedRecordings} from './recordingEncryption';
 import {useAudioRecorder} from './useAudioRecorder';
 
 const RecordingIndicator = lazy(() => import('./RecordingIndicator'));
 
 /** Offers each recording that an earlier session of the user left unfinished. */
-function useRecordingRecovery(): void {
-  const context = useActionContext();
-  const recoverRecordings = useEffectEvent(async (signal: AbortSignal) => {
-    const {client, platform} = context;
-    const recordings =
-      await platform.media.recordingStore.listInterruptedRecordings(
-        client.getUser().id,
-      );
-    for (const recording of recordings) {
-      const {recoverRecording} = await import('./recoverRecording');
-      if (!signal.aborted) {
-        await recoverRecording(context, recording);
-      }
-    }
-  });
-  useEffect(() => {
-    const controller = new AbortController();
-    recoverRecordings(controller.signal).catch(showErrorToast);
-    return () => controller.abort();
-  }, []);
+async function startRecovery(context: ActionContext, signal: AbortSignal) {
+  const recordings = await sealInterruptedRecordings(context);
+  if (recordings.length > 0) {
+    const {recoverRecordings} = await import('./recoverRecordings');
+    await recoverRecordings(context, recordings, signal);
+  }
 }
 
-/** Shows a recording whose note is not on screen, and frees the microphone when the session ends. */
+/** Frees the microphone. The file is not released, so it stays in the `RecordingStore`. */
+async function interruptRecording(context: ActionContext) {
+  const files = await getAudioRecorder(context.client).stopRecording();
+  if (files.length > 0) {
+    await sealInterruptedRecordings(context);
+  }
+}
+
+/** Shows a recording whose note is not on screen, and carries recordings from one session to the next. */
 export function RecordingObserver() {
-  const {fileSystem} = usePlatform();
+  const context = useActionContext();
   const {recorder, noteRecording, isBarShown} = useAudioRecorder();
-  useRecordingRecovery();
+  const getContext = useEffectEvent(() => context);
   useEffect(() => {
-    // A file that is not released stays in the `RecordingStore`.
-    async function interruptRecording() {
-      const isNoteEncrypted = recorder.current?.isNoteEncrypted();
-      const [file] = await recorder.stopRecording();
-      if (file && isNoteEncrypted) {
-        await fileSystem.releaseFile(file.uri);
-      }
-    }
-    return () => void interruptRecording().catch(showErrorToast);
-  }, [recorder, fileSystem]);
+    const sessionContext = getContext();
+    const controller = new AbortController();
+    startRecovery(sessionContext, controller.signal).catch(showErrorToast);
+    return () => {
+      controller.abort();
+      interruptRecording(sessionContext).catch(showErrorToast);
+    };
+  }, []);
   return (
     noteRecording &&
     !isBarShown && <RecordingIndicator recorder={recorder} {...noteRecording} />

@@ -3,8 +3,10 @@ import {confirmDiscard} from '../../../components/media/openRecorder';
 import {confirmAction} from '../../../components/overlay/confirmAction';
 import type {PlatformServices} from '../../../platform/PlatformServices';
 import {getErrorMessage, UserFacingError} from '../../../utils/errorMessages';
+import {requestUnlock} from '../../Encryption/certificate/requestUnlock';
 import type {ActionContext} from '../../Library/extensions';
 import type {OpenNote} from '../../Note/NoteContext';
+import {appendRecording, getEditableNote} from './appendRecording';
 
 /** Asks until `file` is saved or the user confirms discarding it, and then releases it. */
 export async function offerToSave(
@@ -40,18 +42,42 @@ export async function saveRecording(
     : platform.fileSystem.releaseFile(file.uri);
 }
 
-/** Returns the recordings if the note can take them. They exist nowhere else, so otherwise it offers to save them. */
+/** Adds `file` at the end of the note, first asking for an unlock if that needs one, and releases it. */
+export async function appendOrOfferToSave(
+  context: ActionContext,
+  noteId: string,
+  file: LocalFile,
+): Promise<void> {
+  const {platform, encryptionService} = context;
+  if (
+    getEditableNote(context, noteId)?.encrypted &&
+    encryptionService.getStatus() === 'locked'
+  ) {
+    await requestUnlock('Add the recording');
+  }
+  try {
+    await appendRecording(context, noteId, file);
+  } catch (error) {
+    return offerToSave(platform, file, getErrorMessage(error));
+  }
+  await platform.fileSystem.releaseFile(file.uri);
+}
+
+/** Returns the recordings if the editor can take them. They exist nowhere else, so otherwise it appends or offers to save them. */
 export async function checkRecordings(
-  {editor, isReadOnly}: OpenNote,
-  {attachmentService, platform}: ActionContext,
+  {note, editor, isReadOnly}: OpenNote,
+  context: ActionContext,
   recordings: LocalFile[],
 ): Promise<(LocalFile & {isRecording: true})[]> {
-  try {
-    if (!editor.hasView()) {
-      throw new UserFacingError(
-        'The note was closed or locked while you recorded.',
-      );
+  const {attachmentService, platform} = context;
+  // The note was closed or locked during the recording.
+  if (!editor.hasView()) {
+    for (const file of recordings) {
+      await appendOrOfferToSave(context, note.id, file);
     }
+    return [];
+  }
+  try {
     if (isReadOnly) {
       throw new UserFacingError('You can no longer edit this note.');
     }
