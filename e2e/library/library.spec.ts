@@ -29,6 +29,10 @@ test('folders are created, renamed, moved and deleted offline, within the folder
   await expect(getButton(library.list, 'Go to Work')).toBeVisible();
 
   await library.openFolder('Archive');
+  await getButton(library.folders, 'Archive').dragTo(
+    getButton(library.folders, 'Ideas'),
+  );
+  await expect(getButton(library.list, 'Go to Ideas')).toBeVisible();
   await library.chooseListAction('Delete folder');
   await expect(page.getByText('1 note will move to Trash')).toBeVisible();
   await getButton(page, 'Delete').click();

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../utils/metrics';
 import {IconButton} from '../IconButton';
@@ -15,6 +15,7 @@ interface FolderTreeRowProps {
   onPress(): void;
   onToggle(): void;
   onContextMenu?: PressHandler;
+  ref?: Ref<View>;
 }
 
 const FULLY_INDENTED_LEVEL_COUNT = 3;
@@ -32,6 +33,7 @@ export function FolderTreeRow({
   onPress,
   onToggle,
   onContextMenu,
+  ref,
 }: FolderTreeRowProps) {
   const {folder, level, hasChildren, isExpanded} = row;
   const toggle = hasChildren ? (
@@ -49,6 +51,7 @@ export function FolderTreeRow({
   );
   return (
     <View
+      ref={ref}
       role="listitem"
       aria-level={level + 1}
       style={{marginStart: getIndent(level)}}>

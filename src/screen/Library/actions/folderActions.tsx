@@ -13,6 +13,7 @@ import {presentOverlay} from '../../../components/overlay/OverlayHost';
 import {promptText} from '../../../components/overlay/promptText';
 import {formatCount} from '../../../utils/textFormats';
 import type {ActionContext} from '../extensions';
+import {expandFolders} from '../library.slice';
 import {showLocation} from '../libraryRoute';
 
 /** Asks for a name, then creates the folder in `location` and shows it. */
@@ -35,7 +36,23 @@ function promptRenameFolder(client: SyncClient, folder: Folder) {
   });
 }
 
-function promptMoveFolder(client: SyncClient, folder: Folder) {
+export function canManageFolder(client: SyncClient, folder: Folder): boolean {
+  return canActOnSpace(getSpaceRole(client, folder.spaceId), 'manageFolders');
+}
+
+/** Moves `folder` under `parentId`, and expands that parent so that the folder stays visible. */
+export async function moveFolder(
+  {client, store}: ActionContext,
+  folder: Folder,
+  parentId: string | null,
+): Promise<void> {
+  await client.updateFolder(folder.id, {parentId});
+  if (parentId) {
+    store.dispatch(expandFolders([parentId]));
+  }
+}
+
+function promptMoveFolder(context: ActionContext, folder: Folder) {
   presentOverlay(close => (
     <FolderPickerSheet
       title={`Move “${folder.name}”`}
@@ -43,9 +60,7 @@ function promptMoveFolder(client: SyncClient, folder: Folder) {
       initialLocation={{spaceId: folder.spaceId, folderId: folder.parentId}}
       isSpaceListed={space => space.id === folder.spaceId}
       excludedFolderId={folder.id}
-      onConfirm={({folderId}) =>
-        client.updateFolder(folder.id, {parentId: folderId})
-      }
+      onConfirm={({folderId}) => moveFolder(context, folder, folderId)}
       onClose={close}
     />
   ));
@@ -99,7 +114,7 @@ export function getFolderMenuActions(
   const extensionActions = libraryExtensions.flatMap(
     extension => extension.getFolderActions?.(folder, context) ?? [],
   );
-  if (!canActOnSpace(getSpaceRole(client, folder.spaceId), 'manageFolders')) {
+  if (!canManageFolder(client, folder)) {
     return [...newFolderActions, ...extensionActions];
   }
   return [
@@ -112,7 +127,7 @@ export function getFolderMenuActions(
     {
       label: 'Move folder',
       icon: 'folder-move-outline',
-      onPress: () => promptMoveFolder(client, folder),
+      onPress: () => promptMoveFolder(context, folder),
     },
     ...extensionActions,
     {

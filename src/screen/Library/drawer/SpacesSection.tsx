@@ -4,7 +4,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {useEntities} from '../../../hooks/useEntities';
 import {getSpaceIcon, getSpaceLabel, sortSpaces} from '../../../utils/spaces';
-import {NoteDropTarget} from '../drag/NoteDropTarget';
+import {LocationDropTarget} from '../drag/LocationDropTarget';
 import {useLibraryParams} from '../libraryRoute';
 import {useSharedNoteIds} from '../useLibraryNotes';
 
@@ -21,7 +21,7 @@ export function SpacesSection() {
     <>
       <SectionLabel>Spaces</SectionLabel>
       {spaces.map(space => (
-        <NoteDropTarget key={space.id} spaceId={space.id} folderId={null}>
+        <LocationDropTarget key={space.id} spaceId={space.id} folderId={null}>
           <NavigationRow
             label={getSpaceLabel(space)}
             icon={getSpaceIcon(space)}
@@ -31,7 +31,7 @@ export function SpacesSection() {
               navigate('Library', {spaceId: space.id});
             }}
           />
-        </NoteDropTarget>
+        </LocationDropTarget>
       ))}
       {hasSharedNotes && (
         <NavigationRow

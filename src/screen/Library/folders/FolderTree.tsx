@@ -15,7 +15,9 @@ import type {PressHandler} from '../../../components/Touchable';
 import {spacing} from '../../../utils/metrics';
 import {getFolderMenuActions} from '../actions/folderActions';
 import {useActionContext} from '../actions/useActionContext';
-import {NoteDropTarget} from '../drag/NoteDropTarget';
+import {createFolderDrag} from '../drag/folderDrag';
+import {LocationDropTarget} from '../drag/LocationDropTarget';
+import {useDragSource} from '../drag/useDragSource';
 import {
   expandFolders,
   selectFolderExpansion,
@@ -44,6 +46,7 @@ const FolderItem = memo(function FolderItem({
 }: FolderItemProps) {
   const {folder} = row;
   const context = useActionContext();
+  const dragSourceRef = useDragSource(() => createFolderDrag(context, folder));
   const actions = getFolderMenuActions(context, folder);
   const openMenu: PressHandler | undefined =
     actions.length > 0
@@ -57,11 +60,12 @@ const FolderItem = memo(function FolderItem({
           )
       : undefined;
   return (
-    <NoteDropTarget
+    <LocationDropTarget
       spaceId={folder.spaceId}
       folderId={folder.id}
       onLongHover={() => context.store.dispatch(expandFolders([folder.id]))}>
       <FolderTreeRow
+        ref={dragSourceRef}
         row={row}
         isSelected={isSelected}
         noteCount={noteCount}
@@ -87,7 +91,7 @@ const FolderItem = memo(function FolderItem({
         onToggle={() => context.store.dispatch(toggleFolder(folder.id))}
         onContextMenu={openMenu}
       />
-    </NoteDropTarget>
+    </LocationDropTarget>
   );
 });
 

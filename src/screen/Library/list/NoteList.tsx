@@ -12,12 +12,12 @@ import {
   type FocusRegistry,
 } from '../../../hooks/useRovingFocus';
 import {spacing} from '../../../utils/metrics';
-import {useNoteDragSource, type NoteDrag} from '../drag/noteDrag';
+import {useDragSource, type Drag} from '../drag/useDragSource';
 
 /** These props must keep their identity, or every row renders again. */
 interface SharedRowProps {
   isFolderShown: boolean;
-  createDrag(noteId: string): NoteDrag;
+  createDrag(noteId: string): Drag | undefined;
   onPressNote(noteId: string, event: GestureResponderEvent): void;
   onOpenMenu?(
     note: NoteSummary,
@@ -65,7 +65,7 @@ const NoteItem = memo(function NoteItem({
     isTabStop,
     isCheckbox: isChecked !== undefined,
   });
-  const dragSourceRef = useNoteDragSource(() => createDrag(note.id));
+  const dragSourceRef = useDragSource(() => createDrag(note.id));
   return (
     <View ref={dragSourceRef} role="listitem" style={styles.item}>
       <NoteRow

@@ -11,7 +11,7 @@ import {getKeyDownProps, type ModifierKeys} from '../../../utils/keyBindings';
 import {spacing} from '../../../utils/metrics';
 import {getNoteMenuActions} from '../actions/noteMenu';
 import {useActionContext} from '../actions/useActionContext';
-import type {NoteDrag} from '../drag/noteDrag';
+import {createNoteDrag} from '../drag/noteDrag';
 import {listScopeNotes, type LibraryScope} from '../libraryScope';
 import {useIsSplit} from '../useIsSplit';
 import {useLetterShortcut} from '../useLetterShortcut';
@@ -88,13 +88,14 @@ export function NoteListCard({
     [context, onCloseNote, onOpenNote, selectNotes],
   );
 
-  const createDrag = useLatestCallback((noteId: string): NoteDrag =>
+  const createDrag = useLatestCallback((noteId: string) =>
     selectedIds?.has(noteId)
-      ? {
-          noteIds: notes.map(({id}) => id).filter(id => selectedIds.has(id)),
-          onMove: endSelection,
-        }
-      : {noteIds: [noteId]},
+      ? createNoteDrag(
+          context.client,
+          notes.map(({id}) => id).filter(id => selectedIds.has(id)),
+          endSelection,
+        )
+      : createNoteDrag(context.client, [noteId]),
   );
 
   function openAdjacentNote(step: number) {

@@ -10,52 +10,40 @@ import type {NoteLocation} from '../../../components/notes/noteLocation';
 import {showErrorToast} from '../../../components/overlay/toast';
 import {createThemedStyles} from '../../../core/theme';
 import {usePlatform} from '../../../hooks/usePlatform';
-import {useSyncClient} from '../../../hooks/useSyncClient';
 import {radii} from '../../../utils/metrics';
-import {moveNotes} from '../actions/noteActions';
-import {getActiveDrag, getDraggedNotes} from './noteDrag';
+import {getActiveDrag} from './useDragSource';
 
-interface NoteDropTargetProps extends PropsWithChildren, NoteLocation {
+interface LocationDropTargetProps extends PropsWithChildren, NoteLocation {
   /** Called when a drag has stayed over the target for `LONG_HOVER_DELAY_MS`. */
   onLongHover?(): void;
 }
 
 const LONG_HOVER_DELAY_MS = 700;
 
-/** Accepts notes of its own space only: a move between spaces changes access, which the Move dialog explains. */
-export function NoteDropTarget({
+export function LocationDropTarget({
   spaceId,
   folderId,
   onLongHover,
   children,
-}: NoteDropTargetProps) {
+}: LocationDropTargetProps) {
   const styles = useStyles();
-  const client = useSyncClient();
   const {dragAndDrop} = usePlatform();
   const viewRef = useRef<View>(null);
   const [isHovered, setIsHovered] = useState(false);
 
-  const getAcceptedNotes = useEffectEvent(() =>
-    getDraggedNotes(client).filter(note => note.spaceId === spaceId),
+  const canDrop = useEffectEvent(
+    () => getActiveDrag()?.canDropAt({spaceId, folderId}) ?? false,
   );
-  const dropNotes = useEffectEvent(() => {
-    const [firstNote, ...otherNotes] = getAcceptedNotes().filter(
-      note => note.folderId !== folderId,
-    );
-    if (firstNote) {
-      moveNotes(client, [firstNote, ...otherNotes], {spaceId, folderId}).then(
-        getActiveDrag()?.onMove,
-        showErrorToast,
-      );
-    }
+  const handleDrop = useEffectEvent(() => {
+    getActiveDrag()?.dropAt({spaceId, folderId}).catch(showErrorToast);
   });
   useEffect(
     () =>
       viewRef.current
         ? dragAndDrop?.registerTarget(viewRef.current, {
-            canDrop: () => getAcceptedNotes().length > 0,
+            canDrop: () => canDrop(),
             onHoverChange: setIsHovered,
-            onDrop: () => dropNotes(),
+            onDrop: () => handleDrop(),
           })
         : undefined,
     [dragAndDrop],
