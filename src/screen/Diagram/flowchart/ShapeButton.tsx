@@ -1,7 +1,9 @@
 import type {Shape} from '@inkleaf/diagram/flowchart/flowchart';
 import {formatOutline} from '@inkleaf/diagram/flowchart/shapes';
 import type {Swatch} from '@inkleaf/diagram/palette';
+import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {Touchable, type TouchableProps} from '../../../components/Touchable';
 import {createThemedStyles} from '../../../core/theme';
@@ -22,6 +24,7 @@ export function ShapeButton({
   ...touchableProps
 }: ShapeButtonProps) {
   const styles = useStyles();
+  const isChecked = touchableProps['aria-checked'];
   const outline = formatOutline({
     shape,
     x: ICON_SIZE / 2,
@@ -34,13 +37,18 @@ export function ShapeButton({
       style={[
         styles.button,
         caption !== undefined && styles.captioned,
-        touchableProps['aria-checked'] && styles.checked,
+        isChecked && styles.checked,
       ]}
       {...touchableProps}>
       <Svg width={ICON_SIZE} height={ICON_SIZE}>
         <Path d={outline} strokeWidth={1.8} {...swatch} />
       </Svg>
       {caption !== undefined && <Text variant="smallLabel">{caption}</Text>}
+      {isChecked && (
+        <View style={styles.checkMark}>
+          <Icon name="check-bold" size={11} color="onPrimary" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -56,9 +64,14 @@ const useStyles = createThemedStyles(({colors}) => ({
     outlineOffset: -2,
   },
   captioned: {gap: 6, paddingHorizontal: spacing.md},
-  checked: {
-    borderWidth: 2,
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
+  // No border, which would look like the focus ring.
+  checked: {backgroundColor: colors.tint},
+  checkMark: {
+    position: 'absolute',
+    end: 0,
+    bottom: 0,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
   },
 }));
