@@ -1,6 +1,7 @@
-import {useEffect, type PropsWithChildren} from 'react';
+import {useContext, useEffect, type PropsWithChildren} from 'react';
 import {useEntity} from '../hooks/useEntity';
 import {
+  OverlayThemeContext,
   OverlayThemeProvider,
   setNextOverlayTheme,
 } from './overlay/overlayTheme';
@@ -15,11 +16,12 @@ export function SpaceThemeProvider({
   children,
 }: SpaceThemeProviderProps) {
   const themeName = useEntity('spaces', spaceId)?.theme;
+  const parentThemeName = useContext(OverlayThemeContext);
   // A shortcut or an editor event opens an overlay without a press.
   useEffect(() => {
     setNextOverlayTheme(themeName);
-    return () => setNextOverlayTheme(undefined);
-  }, [themeName]);
+    return () => setNextOverlayTheme(parentThemeName);
+  }, [themeName, parentThemeName]);
   return (
     <OverlayThemeProvider themeName={themeName}>
       {children}

@@ -1,3 +1,4 @@
+import type {ThemeName} from '@inkleaf/model/entities';
 import {memo, useEffect} from 'react';
 import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import {radii, shadows, sizes, spacing} from '../../utils/metrics';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
+import {getNextOverlayTheme, OverlayThemeProvider} from './overlayTheme';
 import {ToastFrame} from './ToastFrame';
 
 export interface ToastOptions {
@@ -18,6 +20,12 @@ export interface ToastOptions {
   isPersistent?: boolean;
 }
 
+interface ToastState {
+  options: ToastOptions;
+  themeName: ThemeName | undefined;
+  expiresAt: number;
+}
+
 const STRIPE_COLORS = {
   success: 'progress',
   error: 'destructive',
@@ -26,8 +34,8 @@ const STRIPE_COLORS = {
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
-let visibleToast: {options: ToastOptions; expiresAt: number} | undefined;
-let persistentToast: typeof visibleToast;
+let visibleToast: ToastState | undefined;
+let persistentToast: ToastState | undefined;
 
 function handleToastHide(): void {
   if (visibleToast === persistentToast) {
@@ -41,7 +49,7 @@ function handleToastHide(): void {
 function renderVisibleToast(): void {
   if (visibleToast && visibleToast.expiresAt > Date.now()) {
     Toast.show({
-      props: visibleToast.options,
+      props: visibleToast,
       position: Keyboard.isVisible() ? 'top' : undefined,
       autoHide: !visibleToast.options.isPersistent,
       visibilityTime: visibleToast.expiresAt - Date.now(),
@@ -57,6 +65,7 @@ export function showToast(options: ToastOptions): void {
       : SHORT_DURATION_MS;
   visibleToast = {
     options,
+    themeName: getNextOverlayTheme(),
     expiresAt: options.isPersistent ? Infinity : Date.now() + durationMs,
   };
   if (options.isPersistent) {
@@ -138,7 +147,9 @@ export const ToastHost = memo(function ToastHost({
     message: ({isVisible, props}) =>
       isVisible && (
         <ToastFrame offset={isAtTopEdge ? topOffset : bottomOffset}>
-          <ToastCard {...props} />
+          <OverlayThemeProvider themeName={props.themeName}>
+            <ToastCard {...props.options} />
+          </OverlayThemeProvider>
         </ToastFrame>
       ),
   };

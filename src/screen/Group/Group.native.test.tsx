@@ -1,6 +1,7 @@
 import {createId} from '@inkleaf/model/ids';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {InMemoryServer} from '../../../dev/sync/InMemoryServer';
+import {showToast} from '../../components/overlay/toast';
 import {renderApp} from '../../testing/renderApp';
 import {getPalette} from '../../utils/colors';
 
@@ -56,13 +57,21 @@ it('lists members and invitations, and changes a role', async () => {
   );
 });
 
-it('opens a dialog in the theme of its group while the personal space is selected', async () => {
+it('shows a dialog and a toast in the theme of its group while the personal space is selected', async () => {
   await renderWithGroup(`groups/${spaceId}`, {
     [`GET /spaces/${spaceId}/invitations`]: () => ({invitations: []}),
   });
-  fireEvent.press(await screen.findByLabelText('Rename group'));
+  const {primary} = getPalette('navy', 'light');
+  const renameButton = await screen.findByLabelText('Rename group');
+  act(() =>
+    showToast({message: 'Done', action: {label: 'Undo', onPress() {}}}),
+  );
+  expect(await screen.findByText('Undo')).toHaveStyle({color: primary});
+  fireEvent.press(screen.getByLabelText('Dismiss message'));
+
+  fireEvent.press(renameButton);
   expect(await screen.findByRole('button', {name: 'Rename'})).toHaveStyle({
-    backgroundColor: getPalette('navy', 'light').primary,
+    backgroundColor: primary,
   });
 });
 
