@@ -174,6 +174,9 @@ test('a note is written, commented on, deleted and restored by keyboard alone', 
   await keyboard.type('Check the date');
   await activateByKeyboard(page.getByRole('button', {name: /^Send/}));
   await expect(getButton(note.root, 'Comments, 1 open')).toBeVisible();
+  await page.getByRole('textbox', {name: /comment/i}).press('Escape');
+  await expect(note.body).toBeFocused();
+  await keyboard.press('Escape');
 
   await activateByKeyboard(getButton(note.root, 'Note actions'));
   await activateByKeyboard(page.getByRole('menuitem', {name: 'Delete'}));

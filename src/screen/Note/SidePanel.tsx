@@ -2,6 +2,7 @@ import {useEffect, useRef, type PropsWithChildren} from 'react';
 import {StyleSheet, type View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
+import {isCompositionKey, type KeyEvent} from '../../utils/keyBindings';
 import {sizes, spacing} from '../../utils/metrics';
 import {useNote} from './NoteContext';
 
@@ -11,8 +12,8 @@ interface SidePanelProps extends PropsWithChildren {
 }
 
 /** The part of the DOM event that is used. React Native's types omit it. */
-interface KeyEvent {
-  key: string;
+interface PanelKeyEvent extends KeyEvent {
+  nativeEvent: KeyEvent['nativeEvent'] & {defaultPrevented: boolean};
   target: unknown;
   currentTarget: {contains(node: unknown): boolean};
 }
@@ -21,12 +22,21 @@ interface KeyEvent {
 export function SidePanel({title, onClose, children}: SidePanelProps) {
   const {editor} = useNote();
   const closeButtonRef = useRef<View>(null);
+  const keyDownRef = useRef<PanelKeyEvent['nativeEvent']>(null);
   useEffect(() => closeButtonRef.current?.focus(), []);
 
+  // A text input stops `keydown` from bubbling, so it is captured. By `keyup`, an input that used
+  // Escape itself has prevented its default action.
   const domHandlers: object = {
-    onKeyDown({key, target, currentTarget}: KeyEvent) {
-      // React also bubbles the events of a dialog that the panel has opened in a portal.
-      if (key === 'Escape' && currentTarget.contains(target)) {
+    onKeyDownCapture(event: PanelKeyEvent) {
+      // React also propagates the events of a dialog that the panel has opened in a portal.
+      const isOwnKey =
+        event.currentTarget.contains(event.target) && !isCompositionKey(event);
+      keyDownRef.current = isOwnKey ? event.nativeEvent : null;
+    },
+    onKeyUp() {
+      const keyDown = keyDownRef.current;
+      if (keyDown?.key === 'Escape' && !keyDown.defaultPrevented) {
         onClose();
         editor.runCommand({name: 'focus'});
       }
