@@ -1,12 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {isBrowserModalOpen} from '../overlay/isBrowserModalOpen';
 
 interface DomElement {
   parentElement: {matches(selector: string): boolean};
 }
-
-declare const document: {querySelector(selector: string): object | null};
 
 /**
  * In a browser, takes the keyboard focus when its screen opens, unless its parent or a modal has it.
@@ -19,7 +18,7 @@ export function FocusAnchor() {
     if (
       isFocused &&
       !anchorRef.current?.parentElement.matches(':focus-within') &&
-      !document.querySelector('[aria-modal]')
+      !isBrowserModalOpen()
     ) {
       anchorRef.current?.focus();
     }

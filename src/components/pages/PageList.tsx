@@ -13,6 +13,7 @@ import {
   View,
   type NativeScrollEvent,
 } from 'react-native';
+import {isBrowserModalOpen} from '../overlay/isBrowserModalOpen';
 import {
   getPageLayout,
   getPageOffset,
@@ -65,7 +66,7 @@ function PageScroller({
 
   // A browser scrolls by keyboard only the element that has the focus.
   useEffect(() => {
-    if (Platform.OS === 'web') {
+    if (Platform.OS === 'web' && !isBrowserModalOpen()) {
       verticalRef.current
         ?.getScrollableNode()
         .focus({focusVisible: false, preventScroll: true});
