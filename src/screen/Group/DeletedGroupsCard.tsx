@@ -10,6 +10,7 @@ import {showErrorToast, showToast} from '../../components/overlay/toast';
 import {QueryContent} from '../../components/QueryContent';
 import {useTransport} from '../../hooks/useTransport';
 import {fetchDeletedGroups, restoreGroup} from '../../services/groups.api';
+import {isolateDirection} from '../../utils/textFormats';
 import {
   ACCESS_QUERY_SCOPE,
   useAccessMutation,
@@ -20,7 +21,11 @@ function DeletedGroupRow({id, name, theme, deletedAt}: DeletedGroup) {
   const {mutateAsync, isPending} = useAccessMutation(restoreGroup);
   const recoverGroup = () =>
     mutateAsync(id).then(
-      () => showToast({type: 'success', message: `${name} is back`}),
+      () =>
+        showToast({
+          type: 'success',
+          message: `${isolateDirection(name)} is back`,
+        }),
       showErrorToast,
     );
   return (

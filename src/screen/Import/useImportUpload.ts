@@ -10,6 +10,7 @@ import {useFileTransport} from '../../hooks/useFileTransport';
 import {usePlatform} from '../../hooks/usePlatform';
 import {uploadImport} from '../../services/transfer.api';
 import {getErrorMessage, UserFacingError} from '../../utils/errorMessages';
+import {isolateDirection} from '../../utils/textFormats';
 import {IMPORTS_QUERY} from './useImports';
 
 export interface ImportUpload {
@@ -58,7 +59,7 @@ export function useImportUpload() {
         if (!controller.signal.aborted) {
           showToast({
             type: 'error',
-            message: `“${file.fileName}” wasn’t sent. ${getErrorMessage(error)}`,
+            message: `“${isolateDirection(file.fileName)}” wasn’t sent. ${getErrorMessage(error)}`,
           });
         }
       });

@@ -11,6 +11,7 @@ import {showErrorToast} from '../../components/overlay/toast';
 import {Text} from '../../components/Text';
 import {useAttachments, useAttachmentService} from '../../hooks/useAttachments';
 import {useSyncClient} from '../../hooks/useSyncClient';
+import {isolateDirection} from '../../utils/textFormats';
 import {selectOpenedAttachmentIds} from '../Attachment/attachments.slice';
 import {canReplaceAttachment} from '../Attachment/canReplaceAttachment';
 import {findReplaceTargets} from './findReplaceTargets';
@@ -55,7 +56,7 @@ export function ReplaceCard({file, onReplaced}: ReplaceCardProps) {
           <ListRow
             key={target.id}
             title={target.fileName}
-            subtitle={`${getNoteTitle(client.getEntity('notes', target.noteId) ?? {title: ''})} · Version ${target.version}`}
+            subtitle={`${isolateDirection(getNoteTitle(client.getEntity('notes', target.noteId) ?? {title: ''}))} · Version ${target.version}`}
             trailing={
               <Button
                 label="Replace"

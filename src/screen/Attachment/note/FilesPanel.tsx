@@ -11,6 +11,7 @@ import {
 } from '../../../components/overlay/openActionMenu';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAttachmentService} from '../../../hooks/useAttachments';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useNote, useNoteView} from '../../Note/NoteContext';
 import {
   createAttachmentBlock,
@@ -35,7 +36,7 @@ function FileRow({attachment, isReferenced}: FileRowProps) {
   async function deleteFile() {
     const isConfirmed = await confirmAction({
       title: 'Delete this file for good?',
-      message: `${fileName} and its earlier versions are deleted for everyone. The note’s history can’t bring them back.`,
+      message: `${isolateDirection(fileName)} and its earlier versions are deleted for everyone. The note’s history can’t bring them back.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

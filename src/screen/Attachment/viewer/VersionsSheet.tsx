@@ -14,6 +14,7 @@ import {useEntity} from '../../../hooks/useEntity';
 import {useTransport} from '../../../hooks/useTransport';
 import {deleteVersion, listVersions} from '../../../services/attachments.api';
 import {formatDateTime} from '../../../utils/dateFormats';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useFileExport} from './useFileActions';
 
 interface VersionsSheetProps {
@@ -36,7 +37,7 @@ function VersionRow({file, isCurrent, onDelete}: VersionRowProps) {
       title={`Version ${file.version}${isCurrent ? ' (current)' : ''}`}
       subtitle={[
         formatDateTime(file.updatedAt),
-        uploaderName,
+        uploaderName && isolateDirection(uploaderName),
         formatByteSize(file.sizeBytes),
       ]
         .filter(Boolean)

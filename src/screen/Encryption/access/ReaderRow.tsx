@@ -5,6 +5,7 @@ import {Chip} from '../../../components/Chip';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import {spacing} from '../../../utils/metrics';
+import {isolateDirection} from '../../../utils/textFormats';
 import {Fingerprint} from './Fingerprint';
 import {useAcceptKey, useGrantAccess} from './useAccessChange';
 import type {AccessTarget} from './useReaderAccess';
@@ -34,7 +35,7 @@ export function ReaderRow({
       </View>
       <View style={styles.lines}>
         <Text variant="label" numberOfLines={2}>
-          {isSelf ? `${displayName} (you)` : displayName}
+          {isSelf ? `${isolateDirection(displayName)} (you)` : displayName}
         </Text>
         <Text
           variant="caption"

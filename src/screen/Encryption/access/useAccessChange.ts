@@ -6,6 +6,7 @@ import {
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {confirmAction} from '../../../components/overlay/confirmAction';
 import {showErrorToast, showToast} from '../../../components/overlay/toast';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useEncryptionService} from '../useEncryption';
 import {formatFingerprint} from './Fingerprint';
 import {READER_ACCESS_KEY} from './useReaderAccess';
@@ -31,7 +32,7 @@ export function useGrantAccess(noteId: string) {
     );
     showToast({
       type: 'success',
-      message: `${reader.displayName} can now open this note.`,
+      message: `${isolateDirection(reader.displayName)} can now open this note.`,
     });
   });
 }

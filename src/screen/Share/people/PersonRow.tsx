@@ -14,6 +14,7 @@ import {createThemedStyles} from '../../../core/theme';
 import {useUser} from '../../../hooks/useUser';
 import {changeRole, revokeGrant} from '../../../services/sharing.api';
 import {radii} from '../../../utils/metrics';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useAccessMutation} from '../useAccessMutation';
 import {getGrantableRoles, ROLE_DETAILS} from './roles';
 import type {Person} from './usePeople';
@@ -69,6 +70,7 @@ function RoleMenuChip({person, target}: Omit<PersonRowProps, 'canManage'>) {
         label: 'Remove',
         icon: 'account-remove-outline',
         isDestructive: true,
+        hasDividerAbove: true,
         onPress: removePerson,
       });
     }
@@ -91,7 +93,11 @@ export function PersonRow({person, target, canManage}: PersonRowProps) {
   const isSelf = useUser().id === person.id;
   return (
     <ListRow
-      title={isSelf ? `${person.displayName} (you)` : person.displayName}
+      title={
+        isSelf
+          ? `${isolateDirection(person.displayName)} (you)`
+          : person.displayName
+      }
       subtitle={person.email}
       leading={
         <View aria-hidden>
