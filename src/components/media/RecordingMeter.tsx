@@ -59,7 +59,7 @@ export function RecordingMeter({
   return (
     <View style={[styles.meter, style]}>
       <Icon
-        name={activeRecording ? 'record' : 'pause'}
+        name={activeRecording || elapsedMs === 0 ? 'record' : 'pause'}
         color={activeRecording ? 'destructive' : 'textSecondary'}
       />
       <Text role="timer" variant="heading" style={styles.time}>

@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
     paddingStart: PADDING,
     paddingEnd: spacing.gutter,
   },
-  title: {flex: 1, minWidth: 0, paddingVertical: spacing.sm},
+  // Browsers draw the lines beyond `numberOfLines` into a text's padding.
+  title: {flex: 1, minWidth: 0, marginVertical: spacing.sm},
   scrollView: {flexGrow: 0},
   body: {
     paddingHorizontal: PADDING,

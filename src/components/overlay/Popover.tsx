@@ -23,7 +23,8 @@ interface PopoverProps extends PropsWithChildren {
   onClose(): void;
 }
 
-const WIDTH = 264;
+const MIN_WIDTH = 264;
+const MAX_WIDTH = 400;
 const MARGIN = spacing.md;
 
 /** Returns the pointer's position, or undefined when the keyboard caused `event`. */
@@ -40,7 +41,7 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
   const {isWide} = useLayout();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  const [{width, height}, setSize] = useState({width: 0, height: 0});
 
   if (!isWide || !anchor) {
     return (
@@ -55,17 +56,20 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
   const fittingTop = [anchor.y + MARGIN, anchor.y - MARGIN - height].find(
     top => top >= minTop && top <= maxTop,
   );
+  const isMeasured = height > 0;
+  const maxLeft = window.width - insets.right - width - MARGIN;
   const position = {
-    left: Math.min(anchor.x, window.width - insets.right - WIDTH - MARGIN),
+    // Measured at the left edge, where the window does not limit its width.
+    left: isMeasured ? Math.min(anchor.x, maxLeft) : 0,
     top: fittingTop ?? maxTop,
     maxHeight: maxBottom - minTop,
-    opacity: height === 0 ? 0 : 1,
+    opacity: isMeasured ? 1 : 0,
   };
   return (
     <ModalLayer label={title} onClose={onClose}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        onLayout={event => setSize(event.nativeEvent.layout)}
         style={[styles.panel, position]}
         contentContainerStyle={styles.content}>
         {children}
@@ -77,7 +81,8 @@ export function Popover({title, anchor, onClose, children}: PopoverProps) {
 const useStyles = createThemedStyles(({colors}) => ({
   panel: {
     position: 'absolute',
-    width: WIDTH,
+    minWidth: MIN_WIDTH,
+    maxWidth: MAX_WIDTH,
     borderWidth: 1,
     borderColor: colors.track,
     borderRadius: radii.card,

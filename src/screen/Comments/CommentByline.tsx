@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
   },
   lines: {
     flex: 1,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,5 +1,5 @@
 import type {Mentionable} from '@inkleaf/model/mentions';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -32,17 +32,14 @@ export function MentionSuggestions({
           onPress={() => onSelect(person)}
           style={[styles.item, person === activePerson && styles.active]}>
           <Avatar user={person} size={26} />
-          <Text variant="label" numberOfLines={1} style={styles.name}>
-            {person.displayName}
-          </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            align="right"
-            numberOfLines={1}
-            style={styles.email}>
-            {person.email}
-          </Text>
+          <View style={styles.lines}>
+            <Text variant="label" numberOfLines={1}>
+              {person.displayName}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {person.email}
+            </Text>
+          </View>
         </Touchable>
       ))}
     </ScrollView>
@@ -65,6 +62,5 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingHorizontal: spacing.md,
   },
   active: {backgroundColor: colors.tint},
-  name: {flexShrink: 1},
-  email: {flex: 1},
+  lines: {flex: 1, paddingVertical: spacing.xs},
 }));

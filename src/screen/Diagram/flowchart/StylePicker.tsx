@@ -7,7 +7,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import {useLayout} from '../../../hooks/useLayout';
-import {sizes, spacing} from '../../../utils/metrics';
+import {spacing} from '../../../utils/metrics';
 import {useDiagramPalette} from '../useDiagramPalette';
 import type {FlowchartActions} from './FlowchartActions';
 import {ShapeButton} from './ShapeButton';
@@ -66,10 +66,6 @@ export function StylePicker({actions}: StylePickerProps) {
 
 const styles = StyleSheet.create({
   container: {gap: spacing.xs},
-  popoverContent: {
-    alignSelf: 'center',
-    width: SHAPES.length * sizes.touchTarget,
-    paddingVertical: spacing.sm,
-  },
+  popoverContent: {padding: spacing.sm},
   options: {flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.xs},
 });

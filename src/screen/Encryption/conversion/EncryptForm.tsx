@@ -1,5 +1,7 @@
 import type {ReaderAccess} from '@inkleaf/sync/encryption/keyAccess';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {QueryContent} from '../../../components/QueryContent';
+import {Text} from '../../../components/Text';
 import {ReaderList} from '../access/ReaderList';
 import {useReaderAccess, type AccessTarget} from '../access/useReaderAccess';
 import {ConfirmationForm, type ConfirmationFormProps} from './ConfirmationForm';
@@ -18,6 +20,7 @@ export function EncryptForm({
   children,
   ...formProps
 }: EncryptFormProps) {
+  const maxListHeight = useWindowDimensions().height / 3;
   return (
     <QueryContent query={useReaderAccess(note)}>
       {readers => (
@@ -31,8 +34,21 @@ export function EncryptForm({
           <Fact icon="link-variant-off">
             It has no public link or live editing, and stays off the Task board.
           </Fact>
-          {readers.length > 1 && <ReaderList readers={readers} note={note} />}
           {children}
+          {readers.length > 1 && (
+            <View>
+              <Text variant="captionLabel" color="textSecondary">
+                {readers.length} people have access
+              </Text>
+              {/* The height limit keeps the buttons in view. */}
+              <ScrollView
+                nestedScrollEnabled
+                tabIndex={0}
+                style={{maxHeight: maxListHeight}}>
+                <ReaderList readers={readers} note={note} />
+              </ScrollView>
+            </View>
+          )}
         </ConfirmationForm>
       )}
     </QueryContent>

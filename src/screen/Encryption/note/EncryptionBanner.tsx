@@ -103,7 +103,7 @@ function UnlockedBanner({session}: {session: EncryptedSession}) {
       )}
       {isSheetOpen && (
         <Sheet title="Key holders" onClose={() => setIsSheetOpen(false)}>
-          <Text color="textSecondary">
+          <Text color="textSecondary" style={styles.hint}>
             To be sure that a key is theirs, compare its fingerprint with the
             one in their Settings › Encryption.
           </Text>
@@ -128,5 +128,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingStart: spacing.xs,
   },
+  hint: {marginBottom: spacing.sm},
   status: {flex: 1, marginStart: spacing.sm},
 });

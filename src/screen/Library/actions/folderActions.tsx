@@ -134,6 +134,7 @@ export function getFolderMenuActions(
       label: 'Delete folder',
       icon: 'trash-can-outline',
       isDestructive: true,
+      hasDividerAbove: true,
       onPress: () => deleteFolder(client, folder),
     },
   ];
