@@ -48,6 +48,14 @@ function countStoredChunks(page: Page, user: TestUser) {
   }, `inkleaf.recordings.${user.id}`);
 }
 
+/** Waits for a new chunk, and at least for the fourth: on a busy machine the first three hold less than a second. */
+async function waitForStoredChunks(page: Page, user: TestUser) {
+  const initialCount = await countStoredChunks(page, user);
+  await expect
+    .poll(() => countStoredChunks(page, user), {intervals: [100]})
+    .toBeGreaterThan(Math.max(initialCount, 3));
+}
+
 async function crashPage(page: Page) {
   const session = await page.context().newCDPSession(page);
   const crashEvent = page.waitForEvent('crash');
@@ -153,9 +161,7 @@ test('a video survives the closing of the tab that records it, then streams and 
     permissions: ['camera', 'microphone'],
   });
   await startVideoRecording(recordingPage);
-  await expect
-    .poll(() => countStoredChunks(recordingPage, user))
-    .toBeGreaterThan(2);
+  await waitForStoredChunks(recordingPage, user);
   expect(await dumpBrowserStorage(recordingPage)).toMatch(CONTAINER_SIGNATURE);
   await recordingPage.close();
   const page = await recordingPage.context().newPage();
@@ -213,10 +219,7 @@ test('a video recorded in an encrypted note survives a lock and a crash as ciphe
   await startVideoRecording(recordingPage);
   await recordingPage.getByLabel('Lock now').dispatchEvent('click');
   await expect(recordingPage.getByText('This note is locked')).toBeAttached();
-  const chunkCountAtLock = await countStoredChunks(recordingPage, user);
-  await expect
-    .poll(() => countStoredChunks(recordingPage, user))
-    .toBeGreaterThan(chunkCountAtLock);
+  await waitForStoredChunks(recordingPage, user);
   await crashPage(recordingPage);
 
   const page = await recordingPage.context().newPage();
