@@ -65,6 +65,9 @@ async function offerRecording(
     if (!(await confirmKeep(message))) {
       return true;
     }
+    // Loading an hour of chunks takes seconds.
+    navigation.navigate('Note', {noteId});
+    showToast({message: 'Adding the recording to the end of the note…'});
   }
   // The notes can lock while the dialog is open, so nothing is decrypted before it closes.
   let decryptor: NoteDecryptor | undefined;
@@ -82,7 +85,6 @@ async function offerRecording(
     await platform.fileSystem.releaseFile(file.uri);
   } else if (note) {
     await appendOrOfferToSave(context, noteId, file);
-    navigation.navigate('Note', {noteId});
   } else {
     await offerToSave(
       platform,
