@@ -14,6 +14,7 @@ import {QueryContent} from '../../../components/QueryContent';
 import {Text} from '../../../components/Text';
 import {usePlatform} from '../../../hooks/usePlatform';
 import {useUser} from '../../../hooks/useUser';
+import {isolateDirection} from '../../../utils/textFormats';
 import {useEncryptionService, useSealedEdits} from '../useEncryption';
 import {
   NEW_PASSWORD_SCHEMAS,
@@ -41,7 +42,7 @@ function NoteTitles({
               role="listitem"
               color="textSecondary"
               numberOfLines={2}>
-              • {getNoteTitle(note)}
+              • {isolateDirection(getNoteTitle(note))}
             </Text>
           ))}
         </View>

@@ -38,7 +38,7 @@ export function EncryptForm({
           {readers.length > 1 && (
             <View>
               <Text variant="captionLabel" color="textSecondary">
-                {readers.length} people have access
+                {readers.length} people can reach this note
               </Text>
               {/* The height limit keeps the buttons in view. */}
               <ScrollView
