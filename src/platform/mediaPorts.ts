@@ -59,6 +59,8 @@ export interface InterruptedRecording {
   sealContent(sealChunk: ChunkCipher): Promise<void>;
   /** Release the file only when the recording is no longer needed, since that can delete it. */
   loadFile(unsealChunk: ChunkCipher): Promise<LocalFile>;
+  /** Frees the result of `loadFile`, including any decrypted copy, and keeps the recording. */
+  unloadFile(file: LocalFile): Promise<void>;
   deleteContent(): Promise<void>;
 }
 

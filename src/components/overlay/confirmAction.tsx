@@ -12,33 +12,41 @@ interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-/** Asks a question in a dialog. Resolves to true when the user confirms. */
-export function confirmAction({
+/** `dismiss` is the close icon, Back, Escape or the backdrop. */
+type Choice = 'confirm' | 'cancel' | 'dismiss';
+
+/** Asks a question whose cancel button is an action of its own. */
+export function requestChoice({
   title,
   message,
   cancelLabel = 'Cancel',
   confirmLabel,
   isDestructive,
-}: ConfirmOptions): Promise<boolean> {
-  return requestOverlayResult<boolean>(closeWith => (
+}: ConfirmOptions): Promise<Choice> {
+  return requestOverlayResult<Choice>(closeWith => (
     <Dialog
       title={title}
-      onClose={() => closeWith(false)}
+      onClose={() => closeWith('dismiss')}
       footer={
         <ButtonRow>
           <Button
             variant="secondary"
             label={cancelLabel}
-            onPress={() => closeWith(false)}
+            onPress={() => closeWith('cancel')}
           />
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={() => closeWith(true)}
+            onPress={() => closeWith('confirm')}
           />
         </ButtonRow>
       }>
       <Text>{message}</Text>
     </Dialog>
   ));
+}
+
+/** Asks a question in a dialog. Resolves to true when the user confirms. */
+export async function confirmAction(options: ConfirmOptions): Promise<boolean> {
+  return (await requestChoice(options)) === 'confirm';
 }

@@ -65,12 +65,17 @@ it('discards a recording only after confirmation', async () => {
   await waitFor(() => expect(recorder.stopRecorder).toHaveBeenCalled());
 });
 
-it('adds an interrupted recording to its note at the next start, and deletes the stored copy', async () => {
+it('offers an interrupted recording at each start until it is added to its note, and deletes the stored copy', async () => {
   const {device} = await startRecording();
   const {platform, server} = device;
   const {recordingStore} = platform.media;
   screen.unmount();
   expect(await recordingStore.countRecordings('another-user')).toBe(0);
+  await launchApp(device);
+  await screen.findByText('Keep this recording?');
+  await pressButton('Close');
+  await screen.findByText(/The recording is kept/);
+  screen.unmount();
   await launchApp(device);
   await screen.findByText(/Your recording in “Plan” was interrupted/);
   await pressButton('Add to note');

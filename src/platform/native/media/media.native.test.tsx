@@ -84,11 +84,15 @@ describe('an interrupted recording', () => {
   async function expectStoredContent() {
     const recordings = await listRecordings();
     expect(recordings).toMatchObject([{noteId: 'note'}]);
-    const {uri, fileName} = await recordings[0].loadFile(unsealChunk);
+    const storedPaths = [...mockFiles.keys()];
+    const file = await recordings[0].loadFile(unsealChunk);
+    const {uri, fileName} = file;
     expect(fileName).toMatch(/^Recording \d{4}-.*\.aac$/);
     expect(content.equals(mockFiles.get(uri.replace('file://', '')))).toBe(
       true,
     );
+    await recordings[0].unloadFile(file);
+    expect([...mockFiles.keys()]).toEqual(storedPaths);
   }
 
   beforeAll(async () => {

@@ -8,6 +8,7 @@ import type {
 } from '../../mediaPorts';
 import {
   convertPathToUri,
+  convertUriToPath,
   ensureDirectory,
   listDirectory,
   removePath,
@@ -83,6 +84,11 @@ function openRecording(directory: string, name: string): InterruptedRecording {
           ? plainPath
           : await createUnsealedCopy(sealedPath, name, unsealChunk),
       ),
+    async unloadFile({uri}) {
+      if (uri !== convertPathToUri(plainPath)) {
+        await removePath(convertUriToPath(uri));
+      }
+    },
     async deleteContent() {
       await Promise.all([removePath(plainPath), removePath(sealedPath)]);
     },

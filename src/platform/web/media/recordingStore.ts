@@ -115,6 +115,7 @@ function openRecording(metadata: RecordingMetadata): InterruptedRecording {
       const {createRecordedFile} = await import('./createRecordedFile');
       return createRecordedFile(metadata, blobs);
     },
+    unloadFile: async ({uri}) => URL.revokeObjectURL(uri),
     deleteContent: () => deleteRecording(metadata),
   };
 }

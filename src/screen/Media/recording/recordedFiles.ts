@@ -1,6 +1,6 @@
 import type {LocalFile} from '@inkleaf/sync/files/ports';
 import {confirmDiscard} from '../../../components/media/openRecorder';
-import {confirmAction} from '../../../components/overlay/confirmAction';
+import {requestChoice} from '../../../components/overlay/confirmAction';
 import type {PlatformServices} from '../../../platform/PlatformServices';
 import {getErrorMessage, UserFacingError} from '../../../utils/errorMessages';
 import {requestUnlock} from '../../Encryption/certificate/requestUnlock';
@@ -8,46 +8,79 @@ import type {ActionContext} from '../../Library/extensions';
 import type {OpenNote} from '../../Note/NoteContext';
 import {appendRecording, getEditableNote} from './appendRecording';
 
-/** Asks until `file` is saved or the user confirms discarding it, and then releases it. */
+interface SaveOptions {
+  /** The `RecordingStore` has the whole file, so dismissing the dialog postpones the decision. */
+  isStored?: boolean;
+}
+
+/** Asks until the user keeps the recording, confirms discarding it, or postpones a stored one. */
+export async function requestDecision(
+  question: {title: string; message: string; confirmLabel: string},
+  options: SaveOptions = {},
+): Promise<'keep' | 'discard' | 'postpone'> {
+  const choice = await requestChoice({...question, cancelLabel: 'Discard'});
+  if (choice === 'confirm') {
+    return 'keep';
+  }
+  if (choice === 'dismiss' && options.isStored) {
+    return 'postpone';
+  }
+  return (await confirmDiscard())
+    ? 'discard'
+    : requestDecision(question, options);
+}
+
+/** Asks until `file` is saved or discarded, and releases it. Resolves to false, without a release, if the user postpones. */
 export async function offerToSave(
   platform: PlatformServices,
   file: LocalFile,
   reason: string,
-): Promise<void> {
-  const shouldSave = await confirmAction({
-    title: 'This recording isn’t saved yet',
-    message: `${reason} Save the recording to this device to keep it.`,
-    confirmLabel: 'Save to device',
-  });
-  if (shouldSave) {
-    return saveRecording(platform, file);
+  options?: SaveOptions,
+): Promise<boolean> {
+  const decision = await requestDecision(
+    {
+      title: 'This recording isn’t saved yet',
+      message: `${reason} Save the recording to this device to keep it.`,
+      confirmLabel: 'Save to device',
+    },
+    options,
+  );
+  if (decision === 'postpone') {
+    return false;
   }
-  return (await confirmDiscard())
-    ? platform.fileSystem.releaseFile(file.uri)
-    : offerToSave(platform, file, reason);
+  if (decision === 'keep') {
+    return saveRecording(platform, file, options);
+  }
+  await platform.fileSystem.releaseFile(file.uri);
+  return true;
 }
 
+/** Resolves like `offerToSave`. */
 export async function saveRecording(
   platform: PlatformServices,
   file: LocalFile,
-): Promise<void> {
+  options?: SaveOptions,
+): Promise<boolean> {
   const failureReason = await platform
     .saveFile(file)
     .then(
       isSaved => (isSaved ? undefined : 'Saving was cancelled.'),
       getErrorMessage,
     );
-  return failureReason
-    ? offerToSave(platform, file, failureReason)
-    : platform.fileSystem.releaseFile(file.uri);
+  if (failureReason) {
+    return offerToSave(platform, file, failureReason, options);
+  }
+  await platform.fileSystem.releaseFile(file.uri);
+  return true;
 }
 
-/** Adds `file` at the end of the note, first asking for an unlock if that needs one, and releases it. */
+/** Adds `file` at the end of the note, first asking for an unlock if that needs one. Releases it and resolves like `offerToSave`. */
 export async function appendOrOfferToSave(
   context: ActionContext,
   noteId: string,
   file: LocalFile,
-): Promise<void> {
+  options?: SaveOptions,
+): Promise<boolean> {
   const {platform, encryptionService} = context;
   if (
     getEditableNote(context, noteId)?.encrypted &&
@@ -58,9 +91,10 @@ export async function appendOrOfferToSave(
   try {
     await appendRecording(context, noteId, file);
   } catch (error) {
-    return offerToSave(platform, file, getErrorMessage(error));
+    return offerToSave(platform, file, getErrorMessage(error), options);
   }
   await platform.fileSystem.releaseFile(file.uri);
+  return true;
 }
 
 /** Returns the recordings if the editor can take them. They exist nowhere else, so otherwise it appends or offers to save them. */

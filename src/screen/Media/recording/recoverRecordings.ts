@@ -2,26 +2,20 @@ import {
   ignoreKeyError,
   type NoteDecryptor,
 } from '@inkleaf/sync/encryption/NoteDecryptor';
-import {confirmDiscard} from '../../../components/media/openRecorder';
 import {getNoteTitle} from '../../../components/notes/noteLabels';
 import {confirmAction} from '../../../components/overlay/confirmAction';
 import {hideToast, showToast} from '../../../components/overlay/toast';
 import type {InterruptedRecording} from '../../../platform/mediaPorts';
 import type {ActionContext} from '../../Library/extensions';
 import {getEditableNote} from './appendRecording';
-import {appendOrOfferToSave, offerToSave} from './recordedFiles';
+import {
+  appendOrOfferToSave,
+  offerToSave,
+  requestDecision,
+} from './recordedFiles';
 import {isUnlockRequired} from './recordingEncryption';
 
-/** Resolves to false once the user has confirmed discarding the recording. */
-async function confirmKeep(message: string): Promise<boolean> {
-  const shouldAdd = await confirmAction({
-    title: 'Keep this recording?',
-    message,
-    cancelLabel: 'Discard',
-    confirmLabel: 'Add to note',
-  });
-  return shouldAdd || (!(await confirmDiscard()) && confirmKeep(message));
-}
+const SAVE_OPTIONS = {isStored: true};
 
 function confirmDiscardUnreadable(): Promise<boolean> {
   return confirmAction({
@@ -49,7 +43,7 @@ async function waitForUnlock({
   return decryptor;
 }
 
-/** Asks until the recording is in its note, saved to the device or discarded. Resolves to false if it is none of them. */
+/** Asks until the recording is in its note, saved to the device or discarded. Resolves to false if the user postpones. */
 async function offerRecording(
   context: ActionContext,
   recording: InterruptedRecording,
@@ -62,8 +56,12 @@ async function offerRecording(
     const warning =
       isProtected && !note.encrypted ? ' The note is no longer encrypted.' : '';
     const message = `Your recording in “${getNoteTitle(note)}” was interrupted. What you had recorded is on this device.${warning}`;
-    if (!(await confirmKeep(message))) {
-      return true;
+    const decision = await requestDecision(
+      {title: 'Keep this recording?', message, confirmLabel: 'Add to note'},
+      SAVE_OPTIONS,
+    );
+    if (decision !== 'keep') {
+      return decision === 'discard';
     }
     // Loading an hour of chunks takes seconds.
     navigation.navigate('Note', {noteId});
@@ -83,16 +81,20 @@ async function offerRecording(
   if (file.sizeBytes === 0) {
     // Another tab has recovered it in the meantime.
     await platform.fileSystem.releaseFile(file.uri);
-  } else if (note) {
-    await appendOrOfferToSave(context, noteId, file);
-  } else {
-    await offerToSave(
-      platform,
-      file,
-      'It was interrupted, and you can no longer edit its note.',
-    );
+    return true;
   }
-  return true;
+  const isReleased = note
+    ? await appendOrOfferToSave(context, noteId, file, SAVE_OPTIONS)
+    : await offerToSave(
+        platform,
+        file,
+        'It was interrupted, and you can no longer edit its note.',
+        SAVE_OPTIONS,
+      );
+  if (!isReleased) {
+    await recording.unloadFile(file);
+  }
+  return isReleased;
 }
 
 /** Offers each recording: those of plain notes at once, and the others after the next unlock. */
@@ -121,6 +123,10 @@ export async function recoverRecordings(
       (await offerRecording(context, recording, isProtected))
     ) {
       await recording.deleteContent();
+    } else {
+      showToast({
+        message: 'The recording is kept. Inkleaf will ask again next time.',
+      });
     }
   }
 }
