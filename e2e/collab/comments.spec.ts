@@ -34,7 +34,7 @@ test('acceptance 11: a mention notifies the member and opens the note', async ({
   await getButton(anaPage, 'Comments').click();
   await getComposer(anaPage).pressSequentially('Hi @');
   await expect(anaPage.getByRole('menuitem')).toHaveCount(1);
-  await anaPage.keyboard.down('Escape');
+  await anaPage.keyboard.press('Escape');
   await expect(anaPage.getByRole('menuitem')).toHaveCount(0);
   await anaPage.keyboard.type('M');
   await chooseMenuItem(anaPage, 'Mei Lin');

@@ -43,6 +43,7 @@ export function CommentInput({
   const {isWide} = useLayout();
   const [contentHeight, setContentHeight] = useState(0);
   const isSubmittingRef = useRef(false);
+  const isPickerKeyDownRef = useRef(false);
   const excessLength = text.length - MAX_COMMENT_LENGTH;
   const isValid = text.trim() !== '' && excessLength <= 0;
 
@@ -67,12 +68,23 @@ export function CommentInput({
       return;
     }
     if (picker.handleKey(key)) {
+      isPickerKeyDownRef.current = true;
       event.preventDefault();
     } else if (key === 'Enter' && isWide) {
       event.preventDefault();
       void submitText();
     }
   }
+
+  // react-native-web closes a modal on the `keyup` of Escape. React Native's types omit the handler.
+  const domHandlers: object = {
+    onKeyUp(event: {stopPropagation(): void}) {
+      if (isPickerKeyDownRef.current) {
+        isPickerKeyDownRef.current = false;
+        event.stopPropagation();
+      }
+    },
+  };
 
   return (
     <View style={styles.container}>
@@ -88,6 +100,7 @@ export function CommentInput({
       )}
       <TextField
         {...picker.inputProps}
+        {...domHandlers}
         ref={inputRef}
         multiline
         isLabelHidden
