@@ -179,6 +179,9 @@ test('a note is written, commented on, deleted and restored by keyboard alone', 
   await keyboard.press('Escape');
 
   await activateByKeyboard(getButton(note.root, 'Note actions'));
+  // A menu without an anchor would be a dialog with a Close button.
+  await expect(page.getByRole('menu')).toBeVisible();
+  await expect(getButton(page.getByRole('dialog'), 'Close')).toHaveCount(0);
   await activateByKeyboard(page.getByRole('menuitem', {name: 'Delete'}));
   await activateByKeyboard(getButton(library.drawer, 'Trash'));
   await activateByKeyboard(library.getRow('Packing'));

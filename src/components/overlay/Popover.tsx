@@ -27,12 +27,18 @@ const MIN_WIDTH = 264;
 const MAX_WIDTH = 400;
 const MARGIN = spacing.md;
 
-/** Returns the pointer's position, or undefined when the keyboard caused `event`. */
+/** Returns the pointer's position, or the centre of the control when the keyboard caused `event`. */
 export function getEventAnchor(
   event?: GestureResponderEvent,
 ): Anchor | undefined {
   const {pageX, pageY} = event?.nativeEvent ?? {};
-  return pageX && pageY ? {x: pageX, y: pageY} : undefined;
+  if (pageX && pageY) {
+    return {x: pageX, y: pageY};
+  }
+  const bounds = event?.target?.getBoundingClientRect?.();
+  return (
+    bounds && {x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2}
+  );
 }
 
 /** A panel at `anchor` on wide screens. On phones, and without an anchor, it is a sheet. */
