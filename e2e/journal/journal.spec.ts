@@ -94,6 +94,10 @@ test('a link made with [[ survives a rename and is listed as a backlink @phone',
   if (isMobile) {
     await suggestion.tap();
   } else {
+    const line = (await note.body.getByText('See').boundingBox())!;
+    await expect
+      .poll(async () => Math.abs((await suggestion.boundingBox())!.y - line.y))
+      .toBeLessThan(150);
     await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Enter');
   }

@@ -202,6 +202,10 @@ export class NoteEditor {
       () => this.keyboard.handleExternalInput(),
       {capture: true, signal},
     );
+    parent.addEventListener('scroll', () => this.noteLinks.emitOpenQuery(), {
+      capture: true,
+      signal,
+    });
     // The host inserts dropped files at the cursor.
     const handleDrop = (event: DragEvent) => {
       if (event.dataTransfer?.files.length) {

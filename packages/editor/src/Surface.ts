@@ -3,6 +3,7 @@ import type {BlockOp} from '@inkleaf/model/ops';
 import type {TextSelection} from '@inkleaf/model/protocol';
 import type {
   BlockAnnotation,
+  CaretBounds,
   EditingCommand,
   EditorEvent,
   RemoteCursor,
@@ -57,6 +58,7 @@ export interface Surface {
   getToolbarState(): ToolbarState;
   runCommand(command: EditingCommand): void;
   getCursorPosition(): number;
+  getCaretBounds(position: number): CaretBounds;
   moveCursorToPoint(clientX: number, clientY: number): void;
   /** The text of the current block before the cursor; empty in code and for a range selection. */
   getTextBeforeCursor(): string;

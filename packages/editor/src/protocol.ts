@@ -145,6 +145,13 @@ export type HostMessage =
   /** Ends an open composition and emits its `change`, then `flushed`. */
   | {type: 'flush'; requestId: number};
 
+/** A caret's box in the coordinates of the editor's viewport, which in a browser is the window. */
+export interface CaretBounds {
+  left: number;
+  top: number;
+  bottom: number;
+}
+
 /** Messages from the editor to the host. */
 export type EditorEvent =
   | {type: 'ready'}
@@ -162,8 +169,10 @@ export type EditorEvent =
   /** `action` is `open` or `removed` (an embed), `comments`, `editTodo`, or one of the embed's `actions`. */
   | {type: 'blockAction'; blockId: string; action: string}
   | {type: 'filesAdded'; files: EditorFile[]}
-  /** The text typed after `[[`; null when the cursor has left it. */
-  | {type: 'noteLinkQuery'; query: string | null}
+  /** The text typed after `[[`, and where the brackets start. Repeated when they move. */
+  | {type: 'noteLinkQuery'; query: string; caret: CaretBounds}
+  /** The cursor has left the query. */
+  | {type: 'noteLinkQuery'; query: null}
   /** A key pressed while a note link query is open. */
   | {type: 'noteLinkKey'; key: 'ArrowUp' | 'ArrowDown' | 'Enter'}
   /** `matchIndex` is zero-based, and 0 when there is no match. */

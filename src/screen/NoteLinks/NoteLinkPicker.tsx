@@ -1,6 +1,7 @@
+import type {CaretBounds} from '@inkleaf/editor/protocol';
 import type {SearchResult} from '@inkleaf/model/search/protocol';
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {createThemedStyles} from '../../core/theme';
 import {useEntities} from '../../hooks/useEntities';
@@ -10,6 +11,7 @@ import {useEditorEvent, useNote} from '../Note/NoteContext';
 import {SearchResultRow} from '../Search/SearchResultRow';
 import {searchTitles} from '../Search/searchTitles';
 import {useActiveIndex} from '../Search/useActiveIndex';
+import {CaretPopup} from './CaretPopup';
 
 function Suggestions({query}: {query: string}) {
   const styles = useStyles();
@@ -67,13 +69,27 @@ function Suggestions({query}: {query: string}) {
 /** Suggests notes while the cursor is after `[[`. */
 export function NoteLinkPicker() {
   const {isReadOnly} = useNote();
-  const [query, setQuery] = useState<string | null>(null);
-  useEditorEvent('noteLinkQuery', event => setQuery(event.query));
-  return query !== null && !isReadOnly && <Suggestions query={query} />;
+  const {isDesktop} = useLayout();
+  const [request, setRequest] = useState<{query: string; caret: CaretBounds}>();
+  useEditorEvent('noteLinkQuery', event =>
+    setRequest(event.query === null ? undefined : event),
+  );
+  if (!request || isReadOnly) {
+    return null;
+  }
+  const suggestions = <Suggestions query={request.query} />;
+  // Elsewhere they stay above the toolbar and the on-screen keyboard.
+  return isDesktop && Platform.OS === 'web' ? (
+    <CaretPopup caret={request.caret}>{suggestions}</CaretPopup>
+  ) : (
+    suggestions
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
   panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
     maxWidth: sizes.form,
     marginHorizontal: spacing.md,
     marginVertical: spacing.xs,

@@ -8,7 +8,12 @@ import {
   type Transaction,
 } from '@codemirror/state';
 import {Decoration, EditorView} from '@codemirror/view';
-import type {EditingCommand, RemoteCursor, ToolbarState} from '../protocol';
+import type {
+  CaretBounds,
+  EditingCommand,
+  RemoteCursor,
+  ToolbarState,
+} from '../protocol';
 import {getMatchClass} from '../shared/FindController';
 import type {Surface, SurfaceContext, TextRange, TextRun} from '../Surface';
 import {dispatchEdit, runMarkdownCommand} from './commands';
@@ -93,6 +98,12 @@ export class MarkdownSurface implements Surface {
 
   getCursorPosition(): number {
     return this.view.state.selection.main.from;
+  }
+
+  getCaretBounds(position: number): CaretBounds {
+    // CodeMirror has no coordinates for a line that is far outside the viewport.
+    const top = this.view.documentTop + this.view.lineBlockAt(position).top;
+    return this.view.coordsAtPos(position) ?? {left: 0, top, bottom: top};
   }
 
   moveCursorToPoint(x: number, y: number): void {

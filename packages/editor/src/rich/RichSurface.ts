@@ -11,7 +11,12 @@ import {
   type Transaction,
 } from '@tiptap/pm/state';
 import {Decoration, type EditorView} from '@tiptap/pm/view';
-import type {EditingCommand, RemoteCursor, ToolbarState} from '../protocol';
+import type {
+  CaretBounds,
+  EditingCommand,
+  RemoteCursor,
+  ToolbarState,
+} from '../protocol';
 import {getMatchClass} from '../shared/FindController';
 import type {Surface, SurfaceContext, TextRange, TextRun} from '../Surface';
 import {
@@ -126,6 +131,10 @@ export class RichSurface implements Surface {
 
   getCursorPosition(): number {
     return this.view.state.selection.from;
+  }
+
+  getCaretBounds(position: number): CaretBounds {
+    return this.view.coordsAtPos(position);
   }
 
   moveCursorToPoint(clientX: number, clientY: number): void {

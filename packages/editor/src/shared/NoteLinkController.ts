@@ -19,9 +19,24 @@ export class NoteLinkController {
     const typedQuery = this.getTypedQuery();
     this.isDismissed &&= typedQuery !== null;
     const query = this.isDismissed ? null : typedQuery;
-    if (query !== this.query) {
-      this.query = query;
+    if (query === null && this.query !== null) {
       this.emitEvent({type: 'noteLinkQuery', query});
+    }
+    this.query = query;
+    this.emitOpenQuery();
+  }
+
+  emitOpenQuery(): void {
+    const {query, surface} = this;
+    if (query !== null) {
+      const {left, top, bottom} = surface.getCaretBounds(
+        surface.getCursorPosition() - query.length - TRIGGER.length,
+      );
+      this.emitEvent({
+        type: 'noteLinkQuery',
+        query,
+        caret: {left, top, bottom},
+      });
     }
   }
 
