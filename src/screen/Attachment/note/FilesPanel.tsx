@@ -96,15 +96,17 @@ function FileRow({attachment, isReferenced}: FileRowProps) {
 export function FilesPanel() {
   const attachments = useNoteAttachments();
   const referencedIds = new Set(getAttachmentIds(useNoteView('blocks')));
+  const {isReadOnly} = useNote();
+  if (attachments.length === 0) {
+    const hint = isReadOnly ? '' : ' Add them from the toolbar.';
+    return <EmptyState message={`This note has no images or files.${hint}`} />;
+  }
   return (
     <FlatList
       data={attachments}
       renderItem={({item}) => (
         <FileRow attachment={item} isReferenced={referencedIds.has(item.id)} />
       )}
-      ListEmptyComponent={
-        <EmptyState message="This note has no images or files." />
-      }
     />
   );
 }
