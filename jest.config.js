@@ -30,6 +30,8 @@ function createProject(platform) {
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.native.test.{ts,tsx}'],
+    // src/screen/features.native.test.ts runs these.
+    testPathIgnorePatterns: ['/screen/(\\w+)/\\1\\.native\\.test\\.tsx$'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.ts'],
     clearMocks: true,

@@ -91,7 +91,7 @@ it('inserts a file whose note closes while it is copied, and moves it with the r
 it('offers Settings and the gallery when the camera is denied', async () => {
   const {permissions, pickers} = (await renderNote()).platform;
   await screen.findByRole('button', {name: 'Add image'});
-  jest.mocked(request).mockResolvedValue('blocked');
+  jest.mocked(request).mockResolvedValueOnce('blocked');
   mockFiles.set('/cache/sky.jpg', Buffer.from('jpeg'));
   jest.mocked(launchImageLibrary).mockResolvedValue({
     assets: [{uri: 'file:///cache/sky.jpg', type: 'image/jpeg'}],
