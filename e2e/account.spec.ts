@@ -3,7 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {expectAccessiblePage} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {composeWithEnter} from './support/ime';
-import {setDeviceOffline, waitForServiceWorker} from './support/serviceWorker';
+import {
+  NO_SERVICE_WORKER,
+  setDeviceOffline,
+  waitForServiceWorker,
+} from './support/serviceWorker';
 import {waitForCode} from './support/users';
 
 const NEW_PASSWORD = 'another long password';
@@ -208,7 +212,11 @@ test('sends the unsent changes of a revoked device after it signs in again @serv
   await setDeviceOffline(revokedPage);
   await getField(revokedPage, 'Title').fill('Flight from gate 14');
 
-  const page = await openDevice(user, '/app/settings/devices');
+  const page = await openDevice(
+    user,
+    '/app/settings/devices',
+    NO_SERVICE_WORKER,
+  );
   await page.getByRole('button', {name: /^Sign out ./}).click();
   await confirmDialog(page, 'Sign out');
   await expect(page.getByRole('button', {name: /^Sign out ./})).toBeHidden();

@@ -1,6 +1,6 @@
 import {chooseMenuItem, getButton, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {setDeviceOffline} from '../support/serviceWorker';
+import {NO_SERVICE_WORKER, setDeviceOffline} from '../support/serviceWorker';
 import {createGroup} from '../teams/createGroup';
 
 async function openTaskBoard(page) {
@@ -35,7 +35,7 @@ test('the Task board lists, ticks, assigns and filters to-dos @phone @serviceWor
   });
   await ana.api.delete(`/notes/${trashedNote.id}`);
 
-  const page = await openDevice(ana, group.libraryPath);
+  const page = await openDevice(ana, group.libraryPath, NO_SERVICE_WORKER);
   await openTaskBoard(page);
   const checkboxes = page.getByRole('checkbox');
   await expect(checkboxes).toHaveCount(3);

@@ -10,7 +10,7 @@ import {
   submitDialogField,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {setDeviceOffline} from '../support/serviceWorker';
+import {NO_SERVICE_WORKER, setDeviceOffline} from '../support/serviceWorker';
 import {
   chooseFile,
   createTestFile,
@@ -37,7 +37,7 @@ test('acceptance 9: an edited docx returns through the share target and replaces
   await readImage(page, original.name);
   await getButton(page, `Open ${original.name}`).click();
   const firstPreview = await readImage(page, 'Page 1');
-  const otherDevice = await openDevice(user, page.url());
+  const otherDevice = await openDevice(user, page.url(), NO_SERVICE_WORKER);
   await readImage(otherDevice, 'Page 1');
 
   expect(original).toMatchObject(await downloadFile(page, 'Open in…'));

@@ -7,7 +7,7 @@ import {
   NotePage,
 } from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {setDeviceOffline} from '../support/serviceWorker';
+import {NO_SERVICE_WORKER, setDeviceOffline} from '../support/serviceWorker';
 
 function getEntries(page: Page) {
   return page.getByRole('button', {name: /^Entry for/});
@@ -29,7 +29,10 @@ test('the journal dates entries in the writer’s time zone, and keeps the entri
   const timezoneId =
     new Date().getUTCHours() < 11 ? 'Etc/GMT+12' : 'Etc/GMT-14';
   const phone = await openDevice(user, '/app/journal', {timezoneId});
-  const laptop = await openDevice(user, '/app/journal', {timezoneId});
+  const laptop = await openDevice(user, '/app/journal', {
+    ...NO_SERVICE_WORKER,
+    timezoneId,
+  });
 
   // An entry that is left empty is discarded.
   await getButton(phone, 'Write today').click();

@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {setDeviceOffline} from '../support/serviceWorker';
+import {NO_SERVICE_WORKER, setDeviceOffline} from '../support/serviceWorker';
 import {getButton, LibraryPage, NotePage} from './pages';
 
 const SECOND_DEVICE_TIMEOUT_MS = 5000;
@@ -81,7 +81,9 @@ test('acceptance 4: an offline edit reaches the other device after reconnecting 
     blocks: [{id: 'first', type: 'paragraph', fields: {text: 'Pack'}}],
   });
   const firstNote = new NotePage(await openDevice(user, `/app/notes/${id}`));
-  const secondNote = new NotePage(await openDevice(user, `/app/notes/${id}`));
+  const secondNote = new NotePage(
+    await openDevice(user, `/app/notes/${id}`, NO_SERVICE_WORKER),
+  );
   await expect(firstNote.body).toHaveText('Pack');
 
   await setDeviceOffline(firstNote.page);

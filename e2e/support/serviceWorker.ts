@@ -1,5 +1,8 @@
 import {expect, type Page} from '@playwright/test';
 
+/** For a device that stays online in a `@serviceWorker` test. */
+export const NO_SERVICE_WORKER = {serviceWorkers: 'block'} as const;
+
 /** Waits until the whole app is cached, after which it reloads and opens any screen offline. */
 export async function waitForServiceWorker(page: Page) {
   await expect

@@ -1,6 +1,6 @@
 import {getButton, LibraryPage, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
-import {setDeviceOffline} from '../support/serviceWorker';
+import {NO_SERVICE_WORKER, setDeviceOffline} from '../support/serviceWorker';
 
 function createParagraph(id: string, text: string) {
   return {id, type: 'paragraph', fields: {text}};
@@ -29,7 +29,9 @@ test('S3: the app restarts offline with its queued edit, which then reaches a se
   await expect(reopenedNote.body).toHaveText('gate 14');
   await reopenedNote.expectStatus('Offline');
 
-  const secondNote = new NotePage(await openDevice(user, `/app/notes/${id}`));
+  const secondNote = new NotePage(
+    await openDevice(user, `/app/notes/${id}`, NO_SERVICE_WORKER),
+  );
   await context.setOffline(false);
   await expect(secondNote.body).toHaveText('gate 14');
   await reopenedNote.expectStatus('Saved');
