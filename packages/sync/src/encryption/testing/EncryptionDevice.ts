@@ -1,7 +1,9 @@
-import {webcrypto} from 'node:crypto';
 import {expect, onTestFinished, vi} from 'vitest';
 import {MemoryStore} from '../../../../../dev/sync/memoryPorts';
-import {CERTIFICATE_PASSWORD} from '../../../../../server/src/encryption/testing/fixtures';
+import {
+  CERTIFICATE_PASSWORD,
+  testCrypto,
+} from '../../../../../server/src/encryption/testing/fixtures';
 import {FileTransport} from '../../files/FileTransport';
 import {postFile, startFileDevice} from '../../files/testing/FileDevice';
 import {createSingleTabCoordinator} from '../../singleTabCoordinator';
@@ -44,7 +46,7 @@ export async function startLockedDevice(
   addBinaryFiles(device);
   const sendRequest = vi.spyOn(transport, 'sendRequest');
   const context = {
-    crypto: webcrypto,
+    crypto: testCrypto,
     client,
     transport,
     fileSystem,
