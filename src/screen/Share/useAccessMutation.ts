@@ -19,6 +19,11 @@ export function useAccessMutation<Variables, Result>(
   const client = useSyncClient();
   const transport = useTransport();
   const queryClient = useQueryClient();
+  const refreshAccess = () =>
+    Promise.all([
+      client.syncNow(),
+      queryClient.invalidateQueries({queryKey: [ACCESS_QUERY_SCOPE]}),
+    ]);
   return useMutation({
     async mutationFn(variables: Variables) {
       // Queued edits go first: the request may end the user's access.
@@ -32,10 +37,8 @@ export function useAccessMutation<Variables, Result>(
       }
       return sendRequest(transport, variables);
     },
-    onSettled: () =>
-      Promise.all([
-        client.syncNow(),
-        queryClient.invalidateQueries({queryKey: [ACCESS_QUERY_SCOPE]}),
-      ]),
+    onSuccess: refreshAccess,
+    // The request can have taken effect, but its error must not wait for the retries of a refresh.
+    onError: () => void refreshAccess(),
   });
 }
