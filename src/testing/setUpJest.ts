@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
+import {focusManager} from '@tanstack/react-query';
 import {cleanupAsync, configure} from '@testing-library/react-native';
-import {Dimensions, Platform, ReactNativeVersion} from 'react-native';
+import {AppState, Dimensions, Platform, ReactNativeVersion} from 'react-native';
 import {
   assertNoConsoleWarnings,
   recordConsoleWarnings,
@@ -31,6 +32,10 @@ globalThis.WebSocket = jest.fn();
 const PHONE_SIZE = {width: 390, height: 844, scale: 3, fontScale: 1};
 beforeEach(() => Dimensions.set({window: PHONE_SIZE, screen: PHONE_SIZE}));
 beforeEach(resetBlobUtil);
+beforeEach(() => {
+  AppState.currentState = 'active';
+  focusManager.setFocused(undefined);
+});
 
 // Each native module is replaced by its library's own mock, or by one in ./mocks if it has none.
 // react-native-mmkv switches to memory by itself, but still imports Nitro.
