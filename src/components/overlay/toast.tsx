@@ -1,5 +1,12 @@
 import type {ThemeName} from '@inkleaf/model/entities';
-import {memo, useEffect} from 'react';
+import {Emitter} from '@inkleaf/sync/util/Emitter';
+import {
+  memo,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from 'react';
 import {AccessibilityInfo, Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
@@ -24,6 +31,7 @@ interface ToastState {
   options: ToastOptions;
   themeName: ThemeName | undefined;
   expiresAt: number;
+  hostId?: string;
 }
 
 const STRIPE_COLORS = {
@@ -36,6 +44,29 @@ const LONG_DURATION_MS = 8000;
 
 let visibleToast: ToastState | undefined;
 let persistentToast: ToastState | undefined;
+/** From the bottom host to the topmost. */
+let hostIds: readonly string[] = [];
+const emitter = new Emitter<'change'>();
+
+function subscribeToHosts(listener: () => void) {
+  return emitter.subscribe('change', listener);
+}
+
+/** A host below another one only finishes its own toast. */
+function isHostActive(hostId: string): boolean {
+  return (
+    !hostIds.slice(0, -1).includes(hostId) || visibleToast?.hostId === hostId
+  );
+}
+
+function registerHost(hostId: string) {
+  hostIds = [...hostIds, hostId];
+  emitter.emit('change');
+  return () => {
+    hostIds = hostIds.filter(id => id !== hostId);
+    emitter.emit('change');
+  };
+}
 
 function handleToastHide(): void {
   if (visibleToast === persistentToast) {
@@ -48,6 +79,7 @@ function handleToastHide(): void {
 /** Shows `visibleToast` in the topmost host for the rest of its duration. */
 function renderVisibleToast(): void {
   if (visibleToast && visibleToast.expiresAt > Date.now()) {
+    visibleToast.hostId = hostIds.at(-1);
     Toast.show({
       props: visibleToast,
       position: Keyboard.isVisible() ? 'top' : undefined,
@@ -56,6 +88,7 @@ function renderVisibleToast(): void {
       onHide: handleToastHide,
     });
   }
+  emitter.emit('change');
 }
 
 export function showToast(options: ToastOptions): void {
@@ -130,14 +163,27 @@ export interface ToastHostProps {
   isAtBottomEdge?: boolean;
 }
 
-/** Memoized because the library sends each toast to the host that rendered last. */
+/** The library sends each toast to the `Toast` that rendered last, so an inactive host has none. */
 export const ToastHost = memo(function ToastHost({
   isAtTopEdge,
   isAtBottomEdge,
 }: ToastHostProps) {
   const {top, bottom} = useSafeAreaInsets();
-  // Hand a visible toast to the host below when a modal closes.
-  useEffect(() => renderVisibleToast, []);
+  const hostId = useId();
+  const isActive = useSyncExternalStore(subscribeToHosts, () =>
+    isHostActive(hostId),
+  );
+  useLayoutEffect(() => registerHost(hostId), [hostId]);
+  // Take over the toast of a modal that has closed.
+  useEffect(() => {
+    const toastHostId = hostIds.find(id => id === visibleToast?.hostId);
+    if (isActive && (toastHostId ?? hostId) === hostId) {
+      renderVisibleToast();
+    }
+  }, [hostId, isActive]);
+  if (!isActive) {
+    return null;
+  }
   const topOffset =
     (isAtTopEdge ? sizes.sheetHandle : top + sizes.header) + spacing.sm;
   const bottomOffset =

@@ -1,20 +1,35 @@
 import {ApiError} from '@inkleaf/sync/errors';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {Modal} from 'react-native';
+import {showToast} from '../../components/overlay/toast';
 import {emitEditorEvent} from '../../testing/editorBridge';
 import {renderNote} from '../Note/testing/renderNote';
 
 it('offers the three ways to share, and keeps a typed address when offline', async () => {
   const {setOnline} = await renderNote();
-  fireEvent.press(await screen.findByLabelText('Share'));
+  const shareButton = await screen.findByLabelText('Share');
+  act(() => showToast({message: 'Copied'}));
+  fireEvent.press(shareButton);
   expect(await screen.findByText('Share to group')).toBeOnTheScreen();
   expect(
     screen.getByRole('switch', {name: 'Public read link'}),
   ).not.toBeChecked();
 
+  // A toast that expires below the sheet must not draw the next one there.
+  await waitFor(() => expect(screen.queryAllByText('Copied').length).toBe(0), {
+    interval: 500,
+  });
   await act(async () => setOnline(false));
   fireEvent.changeText(screen.getByLabelText('E-mail'), 'mei@example.com');
   fireEvent.press(screen.getByLabelText('Invite'));
-  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  expect(await sheet.findByText(/Can’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('mei@example.com');
 });
 
