@@ -69,7 +69,10 @@ test('a note is shared with a person, by public link and to a group @phone', asy
   await expect(
     page.getByText('moves to Product team with its files and comments'),
   ).toBeVisible();
+  await page.context().setOffline(true);
   await new LibraryPage(page).pickFolder(['Planning'], 'Share here');
+  await expect(page.getByText('will be shared to Product team')).toBeVisible();
+  await page.context().setOffline(false);
   await expect
     .poll(() => ana.api.get(`/notes/${id}`))
     .toMatchObject({spaceId: group.id, folderId: folder.id});

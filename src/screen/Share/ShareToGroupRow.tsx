@@ -40,7 +40,14 @@ export function ShareToGroupRow({note, onMove}: ShareToGroupRowProps) {
     await waitForModalDismissal();
     onMove();
     const group = client.getEntity('spaces', location.spaceId);
-    showToast({type: 'success', message: `Shared to ${getSpaceLabel(group)}`});
+    const groupName = getSpaceLabel(group);
+    showToast(
+      client.getStatus() === 'offline'
+        ? {
+            message: `The note will be shared to ${groupName} once you’re online.`,
+          }
+        : {type: 'success', message: `Shared to ${groupName}`},
+    );
   }
 
   function pickLocation() {
