@@ -23,13 +23,16 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
+const ALL_TESTS = '**/*.native.test.{ts,tsx}';
+const FEATURE_TESTS = '**/screen/features.native.test.ts';
+
+function createProject(displayName, platform, testMatch) {
   return {
-    displayName: platform,
+    displayName,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/src'],
-    testMatch: ['**/*.native.test.{ts,tsx}'],
+    testMatch,
     // src/screen/features.native.test.ts runs these.
     testPathIgnorePatterns: ['/screen/(\\w+)/\\1\\.native\\.test\\.tsx$'],
     resolver: 'react-native-reanimated/jest/resolver',
@@ -48,7 +51,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios', 'ios', [ALL_TESTS]),
+    createProject('android', 'android', [ALL_TESTS, `!${FEATURE_TESTS}`]),
+    createProject('extended', 'android', [FEATURE_TESTS]),
+  ],
   // Each test file loads the whole app, and Jest does not release all of it.
   workerIdleMemoryLimit: '1GB',
   // A first run transforms React Native inside the first test.

@@ -2,11 +2,13 @@ import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 const CORPUS_TESTS = '**/*.corpus.test.ts';
+const EXTENDED_TESTS = '**/*.extended.test.ts';
 const S3_TESTS = '**/*.s3.test.ts';
 const OTHER_SUITES = [
   '**/node_modules/**',
   '**/*.native.test.ts',
   CORPUS_TESTS,
+  EXTENDED_TESTS,
   S3_TESTS,
 ];
 
@@ -29,6 +31,7 @@ export default defineConfig({
         },
       },
       {extends: true, test: {name: 'corpus', include: [CORPUS_TESTS]}},
+      {extends: true, test: {name: 'extended', include: [EXTENDED_TESTS]}},
       {extends: true, test: {name: 's3', include: [S3_TESTS]}},
     ],
   },

@@ -1,6 +1,12 @@
 import {defineConfig} from '@playwright/test';
 import {launchOptions} from './support/chromium';
 
+const PHONE_OPTIONS = {
+  viewport: {width: 360, height: 740},
+  isMobile: true,
+  hasTouch: true,
+};
+
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   outputDir: '../test-results',
@@ -22,14 +28,8 @@ export default defineConfig({
   },
   projects: [
     {name: 'desktop', use: {viewport: {width: 1366, height: 800}}},
-    {
-      name: 'phone',
-      grep: /acceptance \d+|@phone/,
-      use: {
-        viewport: {width: 360, height: 740},
-        isMobile: true,
-        hasTouch: true,
-      },
-    },
+    {name: 'phone', grep: /acceptance \d+/, use: PHONE_OPTIONS},
+    // `--grep` also matches a project's name.
+    {name: 'phone @extended', grep: /@phone/, use: PHONE_OPTIONS},
   ],
 });

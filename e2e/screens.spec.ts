@@ -73,7 +73,7 @@ async function activateByKeyboard(target: Locator) {
   await keyboard.press('Enter');
 }
 
-test('every screen survives a reload and has no serious axe finding', async ({
+test('every screen survives a reload and has no serious axe finding @extended', async ({
   page: signedOutPage,
   createUser,
   openDevice,

@@ -150,7 +150,7 @@ test('a denied microphone offers the file picker; an allowed one records and pla
   ]);
 });
 
-test('a video survives the closing of the tab that records it, then streams and seeks on another device, in the viewer, as a link and on the public page', async ({
+test('a video survives the closing of the tab that records it, then streams and seeks on another device, in the viewer, as a link and on the public page @extended', async ({
   createUser,
   openDevice,
   page: visitorPage,
@@ -205,7 +205,7 @@ test('a video survives the closing of the tab that records it, then streams and 
   );
 });
 
-test('a video recorded in an encrypted note survives a lock and a crash as ciphertext, plays on another device, and its URL is revoked on lock', async ({
+test('a video recorded in an encrypted note survives a lock and a crash as ciphertext, plays on another device, and its URL is revoked on lock @extended', async ({
   createUser,
   openDevice,
 }) => {
