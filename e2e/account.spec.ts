@@ -119,7 +119,7 @@ test('signs up, confirms the address and edits the profile @phone', async ({
   ).toBeVisible();
 });
 
-test('keeps the form after a failed sign-in, then opens the requested link @serviceWorker', async ({
+test('keeps the form after a failed sign-in, then opens the requested link @serviceWorker @extended', async ({
   page,
   createUser,
 }) => {
@@ -159,7 +159,7 @@ test('asks for the password when an unconfirmed account signs in by code', async
   await expect(page.getByText('No notes yet')).toBeVisible();
 });
 
-test('resets the password, changes the credentials and deletes the account', async ({
+test('resets the password, changes the credentials and deletes the account @extended', async ({
   page,
   api,
   createUser,
@@ -200,7 +200,7 @@ test('resets the password, changes the credentials and deletes the account', asy
   expect(response.status).toBe(401);
 });
 
-test('sends the unsent changes of a revoked device after it signs in again @serviceWorker', async ({
+test('sends the unsent changes of a revoked device after it signs in again @serviceWorker @extended', async ({
   createUser,
   openDevice,
 }) => {
@@ -233,7 +233,7 @@ test('sends the unsent changes of a revoked device after it signs in again @serv
   await expect(page.getByText('Flight from gate 14')).toBeVisible();
 });
 
-test('warns of unsent changes at sign-out, then clears the device in every tab @serviceWorker', async ({
+test('warns of unsent changes at sign-out, then clears the device in every tab @serviceWorker @extended', async ({
   createUser,
   openDevice,
 }) => {

@@ -101,7 +101,7 @@ test('every screen survives a reload and has no serious axe finding @extended', 
   });
 });
 
-test('the phone layout and its overlays have no serious axe finding in the dark scheme', async ({
+test('the phone layout and its overlays have no serious axe finding in the dark scheme @extended', async ({
   createUser,
   openDevice,
 }) => {

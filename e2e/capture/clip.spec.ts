@@ -10,7 +10,7 @@ import {getButton, LibraryPage, NotePage} from '../library/pages';
 import {expect, test} from '../support/fixtures';
 import {setDeviceOffline} from '../support/serviceWorker';
 
-test('a link that is clipped offline is fetched on reconnect, and Retry follows a failure @serviceWorker', async ({
+test('a link that is clipped offline is fetched on reconnect, and Retry follows a failure @serviceWorker @extended', async ({
   server,
   createUser,
   openDevice,

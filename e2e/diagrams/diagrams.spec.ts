@@ -142,7 +142,7 @@ test('draws a flowchart that a second device follows live @phone', async ({
   );
 });
 
-test('builds a mind map and a flowchart by keyboard', async ({
+test('builds a mind map and a flowchart by keyboard @extended', async ({
   createUser,
   openDevice,
 }) => {
@@ -244,7 +244,7 @@ test('builds a mind map and a flowchart by keyboard', async ({
   );
 });
 
-test('keeps diagrams through copy and paste and the Markdown toggle', async ({
+test('keeps diagrams through copy and paste and the Markdown toggle @extended', async ({
   createUser,
   openDevice,
 }) => {
@@ -275,7 +275,7 @@ test('keeps diagrams through copy and paste and the Markdown toggle', async ({
   );
 });
 
-test('shows diagrams to a reader and on the public page', async ({
+test('shows diagrams to a reader and on the public page @extended', async ({
   createUser,
   openDevice,
   page,

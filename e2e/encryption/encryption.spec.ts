@@ -140,7 +140,7 @@ test('a new encrypted note sends and stores no plaintext, shows its files and op
   expect(traffic.join()).not.toContain(marker);
 });
 
-test('a key holder grants access to a later member, and again after verifying a new certificate', async ({
+test('a key holder grants access to a later member, and again after verifying a new certificate @extended', async ({
   createUser,
   openDevice,
   server,

@@ -212,7 +212,7 @@ test('files without a block are listed, a 600-page PDF mounts few pages and a da
   await expect(getButton(page, 'Open in…')).toBeVisible();
 });
 
-test('a folder kept offline has its files without opening them @serviceWorker', async ({
+test('a folder kept offline has its files without opening them @serviceWorker @extended', async ({
   createUser,
   openDevice,
 }) => {
@@ -237,7 +237,7 @@ test('a folder kept offline has its files without opening them @serviceWorker', 
   expect(ticket).toMatchObject(await downloadFile(page, 'Open in…'));
 });
 
-test('a file shared while signed out becomes a note after sign-in @serviceWorker', async ({
+test('a file shared while signed out becomes a note after sign-in @serviceWorker @extended', async ({
   createUser,
   page,
 }) => {

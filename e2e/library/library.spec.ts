@@ -49,7 +49,7 @@ test('folders are created, renamed, moved and deleted offline, within the folder
     .toEqual(['1 Work', '2 Ideas']);
 });
 
-test('notes are pinned, duplicated, tagged and moved, one by one or together', async ({
+test('notes are pinned, duplicated, tagged and moved, one by one or together @extended', async ({
   createUser,
   openDevice,
 }) => {

@@ -77,7 +77,7 @@ test('a video link is validated, loads only when pressed, is edited and survives
     .toContain('https://vimeo.com/76979871');
 });
 
-test('a prototype is view-only for a reader, cannot frame the app, and loads on a press in History and on the public page @serviceWorker', async ({
+test('a prototype is view-only for a reader, cannot frame the app, and loads on a press in History and on the public page @serviceWorker @extended', async ({
   createUser,
   openDevice,
   server,

@@ -63,7 +63,7 @@ test('acceptance 10: search lists matching notes with the term highlighted, onli
   await expect(search.highlights).toHaveText(['预算']);
 });
 
-test('search filters and pages, finds unsent text, and survives a server that does not answer', async ({
+test('search filters and pages, finds unsent text, and survives a server that does not answer @extended', async ({
   createUser,
   openDevice,
 }) => {

@@ -73,7 +73,7 @@ test('E8: typing in a 50,000-word note sends only the changed block, and it reop
   expect((await user.api.get(`/notes/${id}`)).blocks).toEqual(blocks);
 });
 
-test('text typed offline into a note that was purged meanwhile is saved from Recovered edits @serviceWorker', async ({
+test('text typed offline into a note that was purged meanwhile is saved from Recovered edits @serviceWorker @extended', async ({
   createUser,
   openDevice,
 }) => {
